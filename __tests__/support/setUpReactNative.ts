@@ -1,0 +1,6 @@
+import "react-native-gesture-handler/jestSetup"
+import { setUpTests } from "react-native-reanimated"
+
+jest.mock("react-native-safe-area-context", () => jest.requireActual("react-native-safe-area-context/jest/mock").default)
+
+setUpTests()

@@ -1,0 +1,16 @@
+module.exports = {
+    presets: ["module:@react-native/babel-preset"],
+    plugins: [
+        // zod uses `export * as`, which the React Native preset does not transform.
+        "@babel/plugin-transform-export-namespace-from",
+        [
+            "module-resolver",
+            {
+                cwd: __dirname,
+                alias: { "^(assets|components|dev|hooks|locales|models|providers|screens|services|stores|utils)/(.+)": "./\\1/\\2" }
+            }
+        ],
+        // Must be the last plugin.
+        "react-native-worklets/plugin"
+    ]
+}

@@ -1,0 +1,48 @@
+import { z } from "zod"
+
+export const vinSchema = z.string().regex(/^[A-Z0-9]{17}$/, "Expected 17 upper-case letters or digits")
+
+/** `null` means that the car did not report the capability, which rules nothing out. */
+const capabilitySchema = z.boolean().nullable()
+
+export const capabilitiesSchema = z.object({
+    canLock: capabilitySchema,
+    canUnlock: capabilitySchema,
+    canUnlockBoot: capabilitySchema,
+    canFlash: capabilitySchema,
+    canHeat: capabilitySchema,
+    canCool: capabilitySchema,
+    canSetTemperature: capabilitySchema,
+    canHeatFrontSeats: capabilitySchema,
+    canHeatRearSeats: capabilitySchema
+})
+export type Capabilities = z.infer<typeof capabilitiesSchema>
+
+export const carSchema = z.object({
+    vin: vinSchema,
+    registration: z.string().nullable(),
+    modelName: z.string(),
+    imageUrl: z.string().nullable(),
+    steeringSide: z.enum(["left", "right"]).nullable(),
+    capabilities: capabilitiesSchema
+})
+export type Car = z.infer<typeof carSchema>
+
+export const carListSchema = z.object({ cars: z.array(carSchema) })
+
+export const MAX_NICKNAME_LENGTH = 24
+
+/** An empty nickname restores the model name. The limit counts code points, so an emoji is one character. */
+export const nicknameSchema = z
+    .string()
+    .transform((text) => text.normalize().replace(/\s+/g, " ").trim())
+    .refine((nickname) => Array.from(nickname).length <= MAX_NICKNAME_LENGTH)
+
+/** A car with the owner's preferences, which stay on the phone. */
+export interface OwnedCar extends Car {
+    /** Random identifier for widgets and watches, which never receive the VIN. */
+    carId: string
+    /** The owner's name for the car, or its model name. */
+    nickname: string
+    hidden: boolean
+}

@@ -1,0 +1,84 @@
+import { vinSchema } from "models/car"
+import { positionSchema } from "models/position"
+import { isoTimeSchema } from "models/time"
+import { tyresSchema } from "models/tyres"
+import { z } from "zod"
+
+const flag = z.boolean().nullable()
+const percentage = z.int().min(0).max(100).nullable()
+const quantity = z.number().nonnegative().nullable()
+const temperature = z.number().nullable()
+
+/** The car reports each group of readings separately. `null` means that the car has no plausible reading. */
+export const READING_SCHEMAS_BY_GROUP = {
+    battery: {
+        batteryPct: percentage,
+        rangeKm: quantity,
+        chargeState: z.enum(["disconnected", "connected", "charging", "done", "fault"]).nullable(),
+        chargeAmps: quantity,
+        chargeKw: quantity,
+        minutesToTarget: z.int().nonnegative().nullable(),
+        isChargeScheduled: flag
+    },
+    chargeLimit: { targetPct: percentage },
+    exterior: {
+        locked: flag,
+        bootLocked: flag,
+        bootOpen: flag,
+        bonnetOpen: flag,
+        frontLeftDoorOpen: flag,
+        frontRightDoorOpen: flag,
+        rearLeftDoorOpen: flag,
+        rearRightDoorOpen: flag,
+        frontLeftWindowOpen: flag,
+        frontRightWindowOpen: flag,
+        rearLeftWindowOpen: flag,
+        rearRightWindowOpen: flag
+    },
+    climate: {
+        climateOn: flag,
+        cabinTempC: temperature,
+        requestedTempC: temperature,
+        frontLeftSeatHeated: flag,
+        frontRightSeatHeated: flag,
+        rearLeftSeatHeated: flag,
+        rearRightSeatHeated: flag
+    },
+    health: { tyres: tyresSchema.nullable(), isServiceDue: flag },
+    odometer: { odometerKm: quantity },
+    location: { lat: positionSchema.shape.lat.nullable(), lon: positionSchema.shape.lon.nullable() },
+    availability: { isDriving: flag }
+}
+
+export type StateGroup = keyof typeof READING_SCHEMAS_BY_GROUP
+export const STATE_GROUPS = Object.keys(READING_SCHEMAS_BY_GROUP) as StateGroup[]
+export const stateGroupSchema = z.enum(STATE_GROUPS)
+
+const { battery, chargeLimit, exterior, climate, health, odometer, location, availability } = READING_SCHEMAS_BY_GROUP
+export const carReadingsSchema = z.object({
+    ...battery,
+    ...chargeLimit,
+    ...exterior,
+    ...climate,
+    ...health,
+    ...odometer,
+    ...location,
+    ...availability
+})
+export type CarReadings = z.infer<typeof carReadingsSchema>
+export type ChargeState = NonNullable<CarReadings["chargeState"]>
+
+const metadataShape = {
+    vin: vinSchema,
+    updatedAt: isoTimeSchema,
+    source: z.enum(["sync", "live"]),
+    reportedAtByGroup: z.partialRecord(stateGroupSchema, isoTimeSchema)
+}
+
+/** A sync, a targeted refresh or a live event. It carries only the groups named in `reportedAtByGroup`. */
+export const carStateUpdateSchema = carReadingsSchema.partial().extend(metadataShape)
+export type CarStateUpdate = z.infer<typeof carStateUpdateSchema>
+
+/** The result of merging updates. A reading that no update has carried is `null`. */
+export const carStateSchema = carReadingsSchema.extend(metadataShape)
+export type CarState = z.infer<typeof carStateSchema>

@@ -1,0 +1,76 @@
+import { Capabilities } from "models/car"
+import { CarReadings } from "models/carState"
+import { heatedSeatsSchema } from "models/climate"
+import { errorCodeSchema } from "models/errorCode"
+import { IsoTime, isoTimeSchema, SECOND_MS } from "models/time"
+import { z } from "zod"
+
+export const HOLD_DURATION_MS = 1500
+export const COMMAND_TIMEOUT_MS = 60 * SECOND_MS
+
+export const CHARGE_LIMITS_PCT = [50, 60, 70, 80, 90, 100] as const
+export type ChargeLimitPct = (typeof CHARGE_LIMITS_PCT)[number]
+
+export const QUICK_ACTION_TYPES = ["lock", "unlock", "boot", "flash"] as const
+export type QuickActionType = (typeof QUICK_ACTION_TYPES)[number]
+
+const identityShape = { id: z.guid(), createdAt: isoTimeSchema }
+
+export const commandRequestSchema = z.discriminatedUnion("type", [
+    z.object({ ...identityShape, type: z.enum([...QUICK_ACTION_TYPES, "cool", "stopClimate"]), params: z.strictObject({}).optional() }),
+    z.object({ ...identityShape, type: z.literal("heat"), params: z.strictObject({ heatedSeats: heatedSeatsSchema.default([]) }).prefault({}) }),
+    z.object({
+        ...identityShape,
+        type: z.literal("seatToggle"),
+        params: z.strictObject({ heatedSeats: heatedSeatsSchema, tempC: z.number().min(15).max(32) })
+    }),
+    z.object({ ...identityShape, type: z.literal("setChargeLimit"), params: z.strictObject({ targetPct: z.literal(CHARGE_LIMITS_PCT) }) })
+])
+export type CommandRequest = z.infer<typeof commandRequestSchema>
+export type CommandType = CommandRequest["type"]
+
+type OmitFromEach<Union, Key extends string> = Union extends unknown ? Omit<Union, Key> : never
+
+/** What the owner asks the car to do: a command's `type` and `params`. */
+export type CommandAction = OmitFromEach<CommandRequest, keyof typeof identityShape>
+
+/** The server's record of a command. `sentAt` is when the server passed it to the maker; `pending` means that the maker has not answered. */
+export const commandResultSchema = z.object({
+    id: z.guid(),
+    status: z.enum(["pending", "sent", "confirmed", "failed"]),
+    sentAt: isoTimeSchema,
+    isDelivered: z.boolean(),
+    error: errorCodeSchema.nullable()
+})
+export type CommandResult = z.infer<typeof commandResultSchema>
+
+export type CommandStatus = CommandResult["status"] | "timedOut"
+
+/** The app's record of a command. */
+export type Command = CommandRequest & {
+    vin: string
+    status: CommandStatus
+    sentAt: IsoTime | null
+    /** The reason for a failure, in the owner's words. */
+    error: string | null
+    /** The car's readings when the command was created. */
+    initialReadings: Partial<CarReadings>
+}
+
+export const isCommandUnfinished = ({ status }: Pick<Command, "status">): boolean => status === "pending" || status === "sent"
+
+const REQUIRED_CAPABILITY_BY_TYPE: Partial<Record<CommandType, keyof Capabilities>> = {
+    lock: "canLock",
+    unlock: "canUnlock",
+    boot: "canUnlockBoot",
+    flash: "canFlash",
+    heat: "canHeat",
+    cool: "canCool",
+    stopClimate: "canHeat"
+}
+
+export const isCommandSupported = (type: CommandType, capabilities: Capabilities): boolean => {
+    const requiredCapability = REQUIRED_CAPABILITY_BY_TYPE[type]
+
+    return requiredCapability === undefined || capabilities[requiredCapability] !== false
+}

@@ -1,0 +1,39 @@
+import { z } from "zod"
+
+/** Reasons for which the maker or the car rejects a command. */
+export const COMMAND_REJECTION_CODES = [
+    "carOffline",
+    "carInUse",
+    "blockedByPrivacySetting",
+    "commandConflict",
+    "commandUnsupported",
+    "commandRejected"
+] as const
+export type CommandRejectionCode = (typeof COMMAND_REJECTION_CODES)[number]
+
+const ERROR_CODES = [
+    "invalidRequest",
+    "payloadTooLarge",
+    "routeNotFound",
+    "invalidCredentials",
+    "invalidToken",
+    "accountActionRequired",
+    "carNotFound",
+    "commandNotFound",
+    "commandExpired",
+    "stationsNotConfigured",
+    "tooManySignInAttempts",
+    "tooManyCommands",
+    "makerRateLimited",
+    "makerUnavailable",
+    "makerTimeout",
+    "internalError",
+    ...COMMAND_REJECTION_CODES
+] as const
+
+/** A code that a newer server adds is read as `internalError`, so an installed app keeps working. */
+export const errorCodeSchema = z.enum(ERROR_CODES).catch("internalError")
+export type ErrorCode = z.infer<typeof errorCodeSchema>
+
+export const errorResponseSchema = z.object({ code: errorCodeSchema, message: z.string() })
+export type ErrorResponse = z.infer<typeof errorResponseSchema>

@@ -1,0 +1,42 @@
+import { CarReadings, carReadingsSchema, CarState, CarStateUpdate, READING_SCHEMAS_BY_GROUP, STATE_GROUPS, StateGroup } from "models/carState"
+import { IsoTime } from "models/time"
+
+const UNKNOWN_READINGS = Object.fromEntries(Object.keys(carReadingsSchema.shape).map((field) => [field, null])) as CarReadings
+
+/**
+ * Selects a state's `updatedAt`: the battery's timestamp, or that of the first other group.
+ * The newest timestamp would be wrong, because a group without one of its own carries its time of receipt.
+ */
+export const selectUpdatedAt = (reportedAtByGroup: CarState["reportedAtByGroup"]): IsoTime | undefined =>
+    STATE_GROUPS.map((group) => reportedAtByGroup[group]).find((reportedAt) => reportedAt !== undefined)
+
+/** Returns the groups that `update` carries, except those that are older than in `stored`. */
+export const getCurrentGroups = (stored: CarState | undefined, update: CarStateUpdate): StateGroup[] =>
+    STATE_GROUPS.filter((group) => {
+        const reportedAt = update.reportedAtByGroup[group]
+        const storedReportedAt = stored?.reportedAtByGroup[group]
+
+        return reportedAt !== undefined && (storedReportedAt === undefined || Date.parse(reportedAt) >= Date.parse(storedReportedAt))
+    })
+
+/** Applies the current groups of `update` to a copy of `stored`. An absent field keeps its stored value. */
+export const mergeCarState = (stored: CarState | undefined, update: CarStateUpdate): CarState => {
+    const readings: Partial<CarReadings> = {}
+    const reportedAtByGroup = { ...stored?.reportedAtByGroup }
+
+    for (const group of getCurrentGroups(stored, update)) {
+        const groupEntries = Object.entries(update).filter(([field, value]) => field in READING_SCHEMAS_BY_GROUP[group] && value !== undefined)
+
+        Object.assign(readings, Object.fromEntries(groupEntries))
+        reportedAtByGroup[group] = update.reportedAtByGroup[group]
+    }
+
+    return {
+        ...(stored ?? UNKNOWN_READINGS),
+        ...readings,
+        vin: update.vin,
+        source: update.source,
+        updatedAt: selectUpdatedAt(reportedAtByGroup) ?? update.updatedAt,
+        reportedAtByGroup
+    }
+}

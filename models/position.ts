@@ -1,0 +1,4 @@
+import { z } from "zod"
+
+export const positionSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) })
+export type Position = z.infer<typeof positionSchema>

@@ -1,0 +1,29 @@
+import { Credentials, Tokens } from "models/auth"
+import { Car } from "models/car"
+import { CarStateUpdate, StateGroup } from "models/carState"
+import { CommandRequest, CommandResult } from "models/command"
+import { Position } from "models/position"
+import { StationList } from "models/station"
+import { ApiError } from "services/api/ApiError"
+
+export interface LiveStreamListener {
+    onState(update: CarStateUpdate): void
+    onCommandResult(result: CommandResult): void
+    /** Called once when an open stream ends for any reason other than its abort signal. */
+    onClose(error: ApiError): void
+}
+
+/** Ursa's backend. Every call rejects with an `ApiError`; a rejected token has the code `invalidToken`. */
+export interface Api {
+    signIn(credentials: Credentials): Promise<Tokens>
+    refreshTokens(refreshToken: string): Promise<Tokens>
+    signOut(refreshToken: string): Promise<void>
+    getCars(accessToken: string): Promise<Car[]>
+    /** A full sync, or with `groups` a targeted refresh. */
+    getCarState(accessToken: string, vin: string, groups?: StateGroup[]): Promise<CarStateUpdate>
+    sendCommand(accessToken: string, vin: string, request: CommandRequest): Promise<CommandResult>
+    getCommandResult(accessToken: string, vin: string, commandId: string): Promise<CommandResult>
+    getStations(accessToken: string, vin: string, carPosition: Position): Promise<StationList>
+    /** Resolves when the server is ready to stream. Aborting `signal` closes the stream. */
+    openLiveStream(accessToken: string, vin: string, listener: LiveStreamListener, signal: AbortSignal): Promise<void>
+}

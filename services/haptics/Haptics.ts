@@ -1,0 +1,5 @@
+export type HapticEffect = "holdStarted" | "holdCompleted" | "success" | "error"
+
+export interface Haptics {
+    play(effect: HapticEffect): void
+}

@@ -1,0 +1,32 @@
+import { EpochMs } from "models/time"
+
+export interface ReminderContent {
+    title: string
+    body: string
+    isTimeSensitive: boolean
+}
+
+export interface ScheduledReminder {
+    id: string
+    vin: string
+    fireAt: EpochMs
+}
+
+export interface NotificationPermission {
+    isGranted: boolean
+    /** False on Android without the exact-alarm permission, where a reminder can arrive late. */
+    isExactAlarmAllowed: boolean
+}
+
+export interface ReminderScheduler {
+    /** Schedules the car's reminder, replacing its pending one. `fireAt` must be in the future. */
+    schedule(vin: string, fireAt: EpochMs, content: ReminderContent): Promise<void>
+    cancel(id: string): Promise<void>
+    /** Returns the reminders that have not fired yet, including those that an earlier process scheduled. */
+    listScheduled(): Promise<ScheduledReminder[]>
+    permission(): Promise<NotificationPermission>
+    /** Shows the system's notification prompt and resolves when the owner has answered. */
+    requestPermission(): Promise<void>
+    openNotificationSettings(): Promise<void>
+    openExactAlarmSettings(): Promise<void>
+}

@@ -1,0 +1,7 @@
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+    getItem(key: string): Promise<string | null>
+    setItem(key: string, value: string): Promise<void>
+    removeMany(keys: string[]): Promise<void>
+    getAllKeys(): Promise<string[]>
+}

@@ -1,0 +1,14 @@
+/**
+ * - `tokens`: the encrypted token pair.
+ * - `protectedKey`: its key. Reading it shows the system's biometric or passcode prompt; on Android, so does writing it.
+ * - `unprotectedKey`: a copy of the key that needs no prompt.
+ */
+export type KeychainItem = "tokens" | "protectedKey" | "unprotectedKey"
+
+export interface Keychain {
+    /** Resolves `null` only when the item is absent. Rejects when the prompt is cancelled or the keystore fails. */
+    read(item: KeychainItem): Promise<string | null>
+    write(item: KeychainItem, value: string): Promise<void>
+    remove(item: KeychainItem): Promise<void>
+    isPasscodeSet(): Promise<boolean>
+}

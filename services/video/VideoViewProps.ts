@@ -1,0 +1,6 @@
+/** Plays the bundled intro video once, fitted inside its parent. */
+export interface VideoViewProps {
+    isPaused: boolean
+    onEnd(): void
+    onError(): void
+}

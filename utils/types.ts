@@ -1,0 +1,2 @@
+/** Ends a subscription, a reaction or a timer. */
+export type Disposer = () => void
