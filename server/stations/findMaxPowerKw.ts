@@ -1,13 +1,13 @@
-import { LOW_POWER_SOCKET_KEY } from "server/stations/sockets"
+import { CAR_SOCKET_KEY, LOW_POWER_SOCKET_KEY } from "server/stations/sockets"
 import type { Tags } from "server/stations/tags"
 
 const MIN_PLAUSIBLE_KW = 1.4
 const MAX_PLAUSIBLE_KW = 1500
 
 const POWER_KEY = /^(socket:(.+:)?|charging_station:)?(output|power|max_?power)$/
-// A number takes the next unit in the text, so both numbers of "11/22 kW" are powers and neither of "200-920 V" is.
-// A multiplication sign counts as a unit, which discards the count in "24 x 7 kW".
-const QUANTITY = /\d+(?:[.,]\d+)?(?=[^\p{L}×*]*(\p{L}+|[×*])?)/gu
+const NUMBER = /\d+(?:[.,]\d+)?/g
+// A multiplication sign counts as a unit, which discards the count in "24 × 7 kW".
+const UNIT = /\p{L}+|[×*]/u
 const THOUSANDS_SEPARATOR_IN_WATTS = /(?<=\d)[\s.,](?=\d{3}\s*w)/g
 
 const WATTS_PER_UNIT = new Map([
@@ -20,21 +20,29 @@ const WATTS_PER_UNIT = new Map([
     ["mw", 1_000_000]
 ])
 
-const convertToKw = (amount: number, unit: string | undefined): number | null => {
-    const defaultUnit = amount > MAX_PLAUSIBLE_KW ? "w" : "kw"
-    const wattsPerUnit = WATTS_PER_UNIT.get(unit ?? defaultUnit)
-    return wattsPerUnit ? Math.round(amount * wattsPerUnit) / 1000 : null
-}
+const inferUnit = (amount: number): string => (amount > MAX_PLAUSIBLE_KW ? "w" : "kw")
 
 const parsePowersKw = (value: string): number[] => {
-    const quantities = value.toLowerCase().replace(THOUSANDS_SEPARATOR_IN_WATTS, "").matchAll(QUANTITY)
-    return Array.from(quantities, ([amount, unit]) => convertToKw(Number(amount.replace(",", ".")), unit))
-        .filter((powerKw) => powerKw !== null)
-        .filter((powerKw) => powerKw >= MIN_PLAUSIBLE_KW && powerKw <= MAX_PLAUSIBLE_KW)
+    const text = value.toLowerCase().replace(THOUSANDS_SEPARATOR_IN_WATTS, "")
+    return [...text.matchAll(NUMBER)].flatMap((match) => {
+        const amount = Number(match[0].replace(",", "."))
+        // A number takes the next unit in the text, so both numbers of "11/22 kW" are powers and neither of "200-920 V" is.
+        const unit = UNIT.test(text) ? UNIT.exec(text.slice(match.index))?.[0] : inferUnit(amount)
+        const wattsPerUnit = unit && WATTS_PER_UNIT.get(unit)
+        return wattsPerUnit ? [Math.round(amount * wattsPerUnit) / 1000] : []
+    })
 }
 
-/** Ignores household sockets: their power would understate a site whose car sockets give none. */
+const readPowersKw = ([key, value]: [string, string]): number[] => {
+    if (POWER_KEY.test(key)) {
+        // A household socket's power would understate a site whose car sockets give none.
+        return LOW_POWER_SOCKET_KEY.test(key) ? [] : parsePowersKw(value)
+    }
+    // Some mappers write the power where the socket count belongs: socket:type2_combo=60 kW.
+    return CAR_SOCKET_KEY.test(key) && UNIT.test(value) ? parsePowersKw(value) : []
+}
+
 export const findMaxPowerKw = (tags: Tags): number | null => {
-    const powersKw = [...tags].filter(([key]) => POWER_KEY.test(key) && !LOW_POWER_SOCKET_KEY.test(key)).flatMap(([, value]) => parsePowersKw(value))
+    const powersKw = [...tags].flatMap(readPowersKw).filter((powerKw) => powerKw >= MIN_PLAUSIBLE_KW && powerKw <= MAX_PLAUSIBLE_KW)
     return powersKw.length > 0 ? Math.max(...powersKw) : null
 }

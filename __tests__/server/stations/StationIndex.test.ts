@@ -1,0 +1,45 @@
+import { stationListSchema } from "models/station"
+import { StationIndex } from "server/stations/StationIndex"
+
+const ORIGIN = { lat: 51, lon: -2 }
+const KM_PER_DEGREE = 111.195
+
+const createSite = (id, position) => ({ id, name: null, maxPowerKw: null, ...position })
+const createSiteAtDistance = (distanceKm) => createSite(`${distanceKm} km`, { ...ORIGIN, lat: ORIGIN.lat + distanceKm / KM_PER_DEGREE })
+const findIds = (sites, position = ORIGIN) => new StationIndex(sites).findNearest(position).stations.map(({ id }) => id)
+
+test("lists stations nearest first", () => {
+    expect(findIds([3, 1, 2].map(createSiteAtDistance))).toEqual(["1 km", "2 km", "3 km"])
+})
+
+test("gives the distance in whole metres", () => {
+    const { stations } = new StationIndex([createSiteAtDistance(0.4503)]).findNearest(ORIGIN)
+
+    expect(stations[0].distanceM).toBe(450)
+})
+
+test("leaves out stations beyond 50 km", () => {
+    expect(findIds([49.9, 50.1].map(createSiteAtDistance))).toEqual(["49.9 km"])
+})
+
+test("returns only the nearest 50 stations", () => {
+    const sites = Array.from({ length: 200 }, (_, index) => createSiteAtDistance(index / 10))
+
+    expect(findIds(sites.toReversed())).toEqual(sites.slice(0, 50).map(({ id }) => id))
+})
+
+test("finds a station across the antimeridian", () => {
+    expect(findIds([createSite("east", { lat: -16.8, lon: -179.99 })], { lat: -16.8, lon: 179.99 })).toEqual(["east"])
+})
+
+test("credits OpenStreetMap, also when no station is in range", () => {
+    const stationList = new StationIndex([createSiteAtDistance(100)]).findNearest(ORIGIN)
+
+    expect(stationList).toEqual({ stations: [], attribution: "© OpenStreetMap contributors" })
+})
+
+test("returns a list that satisfies the app's schema", () => {
+    const stationList = new StationIndex([createSiteAtDistance(0)]).findNearest(ORIGIN)
+
+    expect(stationListSchema.parse(stationList)).toEqual(stationList)
+})
