@@ -1,9 +1,9 @@
 // The native code in android/ and ios/ uses the same values.
 
 /** The Android headless tasks. `watchRequest` receives `{ nodeId, requestJson }`. */
-export const HEADLESS_TASK_NAMES = { refresh: "UrsaRefresh", watchRequest: "UrsaWatchRequest" } as const
+export const HEADLESS_TASK_NAMES = { keepAlive: "UrsaKeepAlive", refresh: "UrsaRefresh", watchRequest: "UrsaWatchRequest" } as const
 
-/** The values of the iOS `onNativeEvent` emitter. */
+/** The values of `onNativeEvent`. Only iOS emits `refreshRequested`. */
 export const NATIVE_EVENT_NAMES = {
     refreshRequested: "refreshRequested",
     phoneSceneActive: "phoneSceneActive",

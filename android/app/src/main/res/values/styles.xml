@@ -1,9 +1,15 @@
 <resources>
-
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
+        <item name="android:windowBackground">@color/background</item>
+        <item name="colorAccent">@color/accent</item>
+        <!-- Text fields draw their own background, and AppCompat's default drawable can crash TextInput. -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
     </style>
 
+    <style name="BootTheme" parent="Theme.BootSplash">
+        <item name="bootSplashBackground">@color/background</item>
+        <item name="bootSplashLogo">@drawable/splash_logo</item>
+        <item name="darkContentBarsStyle">false</item>
+        <item name="postBootSplashTheme">@style/AppTheme</item>
+    </style>
 </resources>

@@ -1,0 +1,4 @@
+<resources>
+    <string name="app_name">Ursa</string>
+    <string name="open_phone_app">Open Ursa on your phone.</string>
+</resources>
