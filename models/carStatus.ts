@@ -42,3 +42,10 @@ export const getReportedAt = (state: CarStateUpdate, group: StateGroup): EpochMs
 }
 
 export const isStale = (reportedAt: EpochMs, now: EpochMs): boolean => now - reportedAt >= STALE_AGE_MS
+
+/** Returns the time of the lock reading if `updatedAt` would misrepresent its age, and otherwise `null`. */
+export const getOutdatedLockTime = (state: CarStateUpdate, now: EpochMs): EpochMs | null => {
+    const reportedAt = getReportedAt(state, "exterior")
+
+    return reportedAt !== null && isStale(reportedAt, now) && Date.parse(state.updatedAt) - reportedAt >= MINUTE_MS ? reportedAt : null
+}

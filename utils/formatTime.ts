@@ -1,0 +1,43 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
+import { EpochMs, MINUTE_MS } from "models/time"
+import { Units } from "models/units"
+import { i18n, translate } from "utils/i18n"
+
+/** A weekday identifies a day only within this distance of today. */
+export const MAX_WEEKDAY_DISTANCE = 6
+
+export const formatClockTime = (time: EpochMs, { clock }: Units): string => i18n.strftime(new Date(time), clock === "24h" ? "%H:%M" : "%-I:%M %P")
+
+/** Returns "Sunday" for a day within a week of `now`, otherwise "4 Jan" or "4 Jan 2026". */
+const formatDay = (time: EpochMs, now: EpochMs): string => {
+    const date = new Date(time)
+
+    if (Math.abs(differenceInCalendarDays(time, now)) <= MAX_WEEKDAY_DISTANCE) {
+        return i18n.strftime(date, "%A")
+    }
+
+    return i18n.strftime(date, date.getFullYear() === new Date(now).getFullYear() ? "%-d %b" : "%-d %b %Y")
+}
+
+export const formatDayUnlessToday = (time: EpochMs, now: EpochMs): string | null =>
+    differenceInCalendarDays(time, now) === 0 ? null : formatDay(time, now)
+
+/** Returns "15:40" for today, and otherwise the time with its day: "Sunday 07:00". */
+export const formatTime = (time: EpochMs, now: EpochMs, units: Units): string => {
+    const day = formatDayUnlessToday(time, now)
+    const clockTime = formatClockTime(time, units)
+
+    return day ? `${day} ${clockTime}` : clockTime
+}
+
+export const formatDuration = (durationMs: number): string => {
+    const totalMinutes = Math.max(1, Math.round(durationMs / MINUTE_MS))
+    const hours = Math.floor(totalMinutes / 60)
+    const minutes = totalMinutes % 60
+
+    if (hours === 0) {
+        return translate("Duration_Minutes", { minutes })
+    }
+
+    return translate(minutes === 0 ? "Duration_Hours" : "Duration_HoursMinutes", { hours, minutes })
+}
