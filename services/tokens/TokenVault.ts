@@ -1,0 +1,91 @@
+import { Tokens } from "models/auth"
+import pLimit from "p-limit"
+import { Keychain, KeychainItem } from "services/tokens/Keychain"
+import { decryptTokens, encryptTokens, generateKey } from "services/tokens/tokenCipher"
+
+type KeyItem = Exclude<KeychainItem, "tokens">
+
+/**
+ * Keeps the token pair encrypted in the keychain. Only its key is behind the biometric prompt, so a token rotation never prompts.
+ * Once read, the key stays in memory until the process ends or the vault is cleared.
+ */
+export class TokenVault {
+    private key: string | null = null
+    private tokens: Tokens | null = null
+    /** Orders access to the token item, so that no write completes after `clear`. */
+    private readonly enqueue = pLimit(1)
+
+    constructor(private readonly keychain: Keychain) {}
+
+    get isKeyLoaded(): boolean {
+        return this.key !== null
+    }
+
+    /** Stores `tokens` under a new key, which the caller must then save with `saveKey`. */
+    async create(tokens: Tokens): Promise<void> {
+        await this.clear()
+        this.key = generateKey()
+        await this.saveTokens(tokens)
+    }
+
+    /** Shows the system's prompt. Resolves `false` when the keystore no longer holds the key, and rejects when the prompt fails. */
+    async loadProtectedKey(): Promise<boolean> {
+        const key = await this.keychain.read("protectedKey")
+        this.key ??= key
+
+        return key !== null
+    }
+
+    async saveKey(item: KeyItem): Promise<void> {
+        await this.keychain.write(item, await this.requireKey())
+    }
+
+    removeKey(item: KeyItem): Promise<void> {
+        return this.keychain.remove(item)
+    }
+
+    /** Never prompts. Resolves `null` when the tokens or their key are not available. */
+    loadTokens(): Promise<Tokens | null> {
+        return this.enqueue(async () => {
+            if (this.tokens === null) {
+                const [key, ciphertext] = await Promise.all([this.loadKey(), this.keychain.read("tokens")])
+
+                this.tokens = key && ciphertext ? decryptTokens(ciphertext, key) : null
+            }
+
+            return this.tokens
+        })
+    }
+
+    /** If the write fails, the tokens still serve this process: the previous refresh token is already spent. */
+    saveTokens(tokens: Tokens): Promise<void> {
+        return this.enqueue(async () => {
+            this.tokens = tokens
+            await this.keychain.write("tokens", encryptTokens(tokens, await this.requireKey()))
+        })
+    }
+
+    clear(): Promise<void> {
+        return this.enqueue(async () => {
+            this.key = null
+            this.tokens = null
+            await Promise.all([this.keychain.remove("tokens"), this.keychain.remove("protectedKey"), this.keychain.remove("unprotectedKey")])
+        })
+    }
+
+    private async loadKey(): Promise<string | null> {
+        this.key ??= await this.keychain.read("unprotectedKey")
+
+        return this.key
+    }
+
+    private async requireKey(): Promise<string> {
+        const key = await this.loadKey()
+
+        if (key === null) {
+            throw new Error("The token key is neither in memory nor in the unprotectedKey item")
+        }
+
+        return key
+    }
+}
