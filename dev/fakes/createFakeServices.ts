@@ -1,0 +1,67 @@
+import { FakeKeychain } from "dev/fakes/FakeKeychain"
+import { FakeLifecycle } from "dev/fakes/FakeLifecycle"
+import { FakeLocation } from "dev/fakes/FakeLocation"
+import { FakeNetwork } from "dev/fakes/FakeNetwork"
+import { FakeReminderScheduler } from "dev/fakes/FakeReminderScheduler"
+import { FakeStorage } from "dev/fakes/FakeStorage"
+import { DisplaySnapshot } from "models/displaySnapshot"
+import { HapticEffect } from "services/haptics/Haptics"
+import { Destination } from "services/map/MapsApp"
+import { AlertContent } from "services/notifications/AlertNotifier"
+import { Services } from "services/Services"
+import { ToastMessage } from "services/toast/Toaster"
+
+/** What the output-only services have received, oldest first. */
+interface RecordedOutput {
+    alerts: AlertContent[]
+    destinations: Destination[]
+    hapticEffects: HapticEffect[]
+    snapshots: DisplaySnapshot[]
+    toasts: ToastMessage[]
+}
+
+export interface FakeServices extends Omit<Services, "api"> {
+    keychain: FakeKeychain
+    lifecycle: FakeLifecycle
+    location: FakeLocation
+    network: FakeNetwork
+    reminderScheduler: FakeReminderScheduler
+    storage: FakeStorage
+    recorded: RecordedOutput
+}
+
+/** Creates an in-memory phone. The caller adds the `api`. */
+export const createFakeServices = (): FakeServices => {
+    const recorded: RecordedOutput = { alerts: [], destinations: [], hapticEffects: [], snapshots: [], toasts: [] }
+
+    return {
+        recorded,
+        keychain: new FakeKeychain(new FakeStorage()),
+        lifecycle: new FakeLifecycle(),
+        location: new FakeLocation(),
+        network: new FakeNetwork(),
+        reminderScheduler: new FakeReminderScheduler(),
+        storage: new FakeStorage(),
+        region: { getDefaultUnits: () => ({ distance: "km", pressure: "bar", temperature: "celsius", clock: "24h" }) },
+        haptics: { play: (effect) => recorded.hapticEffects.push(effect) },
+        toaster: { show: (toast) => recorded.toasts.push(toast), hide: () => recorded.toasts.splice(0) },
+        alertNotifier: {
+            show: async (alert) => {
+                recorded.alerts.push(alert)
+            },
+            dismissAll: async () => {
+                recorded.alerts.splice(0)
+            }
+        },
+        mapsApp: {
+            openDirections: async (destination) => {
+                recorded.destinations.push(destination)
+            }
+        },
+        snapshotPublisher: {
+            publish: async (snapshot) => {
+                recorded.snapshots.push(snapshot)
+            }
+        }
+    }
+}
