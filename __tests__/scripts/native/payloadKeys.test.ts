@@ -1,0 +1,23 @@
+import { editFile } from "__tests__/scripts/native/editFile"
+import { checkPayloadKeys } from "scripts/native/payloadKeys"
+
+test("reports a new TypeScript key for both Swift and Kotlin", () => {
+    const files = editFile("models/displaySnapshot.ts", "    carId: string\n", "    carId: string\n    colour: string\n")
+
+    expect(checkPayloadKeys(files)).toEqual([
+        expect.stringContaining("DisplaySnapshot.swift: SnapshotCar lacks key colour"),
+        expect.stringContaining("DisplaySnapshot.kt: SnapshotCar lacks key colour")
+    ])
+})
+
+test("reports a nullable key that native code requires", () => {
+    const files = editFile("ios/Shared/DisplaySnapshot.swift", "let locked: Bool?", "let locked: Bool")
+
+    expect(checkPayloadKeys(files)).toContainEqual(expect.stringContaining("SnapshotCar lacks key locked?"))
+})
+
+test("reports a misspelt watch request key", () => {
+    const files = editFile("ios/UrsaWatch/WatchRequest.swift", "let sentAt", "let sendAt")
+
+    expect(checkPayloadKeys(files)).toContainEqual(expect.stringContaining("WatchRequest has unexpected key sendAt"))
+})

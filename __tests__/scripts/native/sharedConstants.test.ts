@@ -1,0 +1,15 @@
+import { editFile } from "__tests__/scripts/native/editFile"
+import { checkSharedConstants } from "scripts/native/sharedConstants"
+
+test.each([
+    ["App Group", "ios/UrsaWidgets/UrsaWidgets.entitlements", "group.app.ursa.companion", "group.other"],
+    ["iOS URL scheme", "ios/Ursa/Info.plist", "<string>ursa</string>", "<string>other</string>"],
+    ["event name", "ios/Shared/BridgeConstants.swift", "phoneSceneActive", "sceneActive"],
+    ["hold duration", "ios/Shared/BridgeConstants.swift", "1500", "15000"],
+    ["Android URL scheme", "android/app/src/main/AndroidManifest.xml", 'scheme="ursa"', 'scheme="other"'],
+    ["Wear message path", "android/app/src/main/AndroidManifest.xml", "/ursa/request", "/ursa/command"],
+    ["headless task name", "android/app/src/main/java/app/ursa/companion/bridge/HeadlessTask.kt", "UrsaRefresh", "Refresh"],
+    ["snapshot version", "android/shared/kotlin/app/ursa/companion/shared/DisplaySnapshot.kt", "VERSION = ", "VERSION = 9"]
+])("reports a different %s", (_description, path, expectedText, replacement) => {
+    expect(checkSharedConstants(editFile(path, expectedText, replacement))).toEqual([expect.stringMatching(`^${path}: expected .*${expectedText}`)])
+})

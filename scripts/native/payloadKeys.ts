@@ -1,0 +1,32 @@
+import { watchRequestSchema } from "models/watchMessage"
+import { findCaptures, getSource, NativeFiles, SHARED_PACKAGE } from "scripts/native/nativeFiles"
+
+const SNAPSHOT_PATHS = ["ios/Shared/DisplaySnapshot.swift", `${SHARED_PACKAGE}/DisplaySnapshot.kt`]
+const WATCH_REQUEST_PATHS = ["ios/UrsaWatch/WatchRequest.swift", `${SHARED_PACKAGE}/WatchMessage.kt`]
+
+/** Reads an interface, struct or data class that declares one property per line. A nullable key ends with "?". */
+const findKeys = (source: string, typeName: string): string[] => {
+    const [body = ""] = findCaptures(source, new RegExp(`(?:interface|struct|class) ${typeName}\\b(.*?)^[})]`, "gms"))
+
+    return [...body.matchAll(/^ +(?:let |val )?(\w+): (.+)$/gm)].map(([, key = "", type = ""]) => (/\?|\| null/.test(type) ? `${key}?` : key))
+}
+
+const compareKeys = (files: NativeFiles, paths: string[], typeName: string, expectedKeys: string[]): string[] =>
+    paths.flatMap((path) => {
+        const actualKeys = findKeys(getSource(files, path), typeName)
+
+        return [
+            ...expectedKeys.filter((key) => !actualKeys.includes(key)).map((key) => `${path}: ${typeName} lacks key ${key}`),
+            ...actualKeys.filter((key) => !expectedKeys.includes(key)).map((key) => `${path}: ${typeName} has unexpected key ${key}`)
+        ]
+    })
+
+export const checkPayloadKeys = (files: NativeFiles): string[] => {
+    const modelSource = getSource(files, "models/displaySnapshot.ts")
+    const snapshotTypeNames = findCaptures(modelSource, /^export interface (\w+)/gm)
+
+    return [
+        ...snapshotTypeNames.flatMap((typeName) => compareKeys(files, SNAPSHOT_PATHS, typeName, findKeys(modelSource, typeName))),
+        ...compareKeys(files, WATCH_REQUEST_PATHS, "WatchRequest", Object.keys(watchRequestSchema.shape))
+    ]
+}
