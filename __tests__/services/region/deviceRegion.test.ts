@@ -1,0 +1,35 @@
+import { getCountry, getTemperatureUnit, uses24HourClock, usesMetricSystem } from "react-native-localize"
+import { deviceRegion } from "services/region/deviceRegion"
+
+jest.mock("react-native-localize", () => ({
+    getCountry: jest.fn(),
+    getTemperatureUnit: jest.fn(),
+    uses24HourClock: jest.fn(),
+    usesMetricSystem: jest.fn()
+}))
+
+test.each([
+    { country: "SE", isMetric: true, distance: "km", pressure: "bar" },
+    { country: "GB", isMetric: true, distance: "mi", pressure: "psi" },
+    { country: "US", isMetric: false, distance: "mi", pressure: "psi" }
+])("uses $distance and $pressure in $country", ({ country, isMetric, distance, pressure }) => {
+    getCountry.mockReturnValue(country)
+    usesMetricSystem.mockReturnValue(isMetric)
+
+    expect(deviceRegion.getDefaultUnits()).toMatchObject({ distance, pressure })
+})
+
+test("uses the phone's temperature unit", () => {
+    getTemperatureUnit.mockReturnValue("fahrenheit")
+
+    expect(deviceRegion.getDefaultUnits().temperature).toBe("fahrenheit")
+})
+
+test.each([
+    [true, "24h"],
+    [false, "12h"]
+])("maps uses24HourClock %s to %s", (is24Hour, expectedClock) => {
+    uses24HourClock.mockReturnValue(is24Hour)
+
+    expect(deviceRegion.getDefaultUnits().clock).toBe(expectedClock)
+})

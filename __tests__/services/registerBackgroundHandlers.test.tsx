@@ -1,0 +1,172 @@
+import { nativeAndroidWidget } from "__tests__/support/device/nativeAndroidWidget"
+import { nativeWatchConnectivity } from "__tests__/support/device/nativeWatchConnectivity"
+import { describeOnPlatform } from "__tests__/support/device/platform"
+import { emitNativeEvent, platformBridge } from "__tests__/support/device/platformBridge"
+import notifee from "@notifee/react-native"
+import { AppRegistry, DeviceEventEmitter } from "react-native"
+import { TextWidget } from "react-native-android-widget"
+import BackgroundFetch from "react-native-background-fetch"
+import { registerBackgroundHandlers } from "services/registerBackgroundHandlers"
+import { deviceWatchLink } from "services/watch/deviceWatchLink"
+
+jest.mock("@notifee/react-native", () => ({ onBackgroundEvent: jest.fn() }))
+jest.mock("@react-native-async-storage/async-storage", () => ({ getItem: async () => null }))
+jest.mock("react-native-background-fetch", () => ({ configure: jest.fn(async () => 2), finish: jest.fn(), registerHeadlessTask: jest.fn() }))
+
+const REQUEST_JSON = '{"type":"lock"}'
+const REPLY = { requestId: "1", status: "sent", message: "Locking…" }
+
+const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask").mockReturnValue(undefined)
+const handlers = {
+    refresh: jest.fn(async () => undefined),
+    handleWatchRequest: jest.fn(async (_requestJson, sendReply) => sendReply(REPLY)),
+    renderWidget: () => <TextWidget text="Widget" />
+}
+
+const runHeadlessTask = (taskName, taskData = {}) => {
+    const [, getTask] = registerHeadlessTask.mock.calls.find(([registeredName]) => registeredName === taskName)
+
+    return getTask()(taskData)
+}
+
+beforeEach(() => {
+    jest.clearAllMocks()
+    DeviceEventEmitter.removeAllListeners()
+    registerBackgroundHandlers(handlers)
+})
+
+test("registers a handler for Notifee's background events", () => {
+    expect(notifee.onBackgroundEvent).toHaveBeenCalledTimes(1)
+})
+
+describe("periodic refresh", () => {
+    const getFetchArguments = () => {
+        const [config, onEvent, onTimeout] = BackgroundFetch.configure.mock.lastCall
+
+        return { config, onEvent, onTimeout }
+    }
+    const runHeadlessFetch = (event) => BackgroundFetch.registerHeadlessTask.mock.lastCall[0](event)
+
+    test("continues after the app is closed and after a reboot", () => {
+        expect(getFetchArguments().config).toMatchObject({ enableHeadless: true, startOnBoot: true, stopOnTerminate: false })
+    })
+
+    test("finishes the task only after the refresh", async () => {
+        const task = getFetchArguments().onEvent("task")
+
+        expect(handlers.refresh).toHaveBeenCalledTimes(1)
+        expect(BackgroundFetch.finish).not.toHaveBeenCalled()
+        await task
+        expect(BackgroundFetch.finish).toHaveBeenCalledWith("task")
+    })
+
+    test("extends the background time for the refresh", async () => {
+        await getFetchArguments().onEvent("task")
+
+        expect(platformBridge.extendBackgroundTime).toHaveBeenCalledTimes(1)
+    })
+
+    test("finishes the task on the system's timeout", () => {
+        getFetchArguments().onTimeout("task")
+
+        expect(BackgroundFetch.finish).toHaveBeenCalledWith("task")
+    })
+
+    test("refreshes in the headless task", async () => {
+        await runHeadlessFetch({ taskId: "task", timeout: false })
+
+        expect(handlers.refresh).toHaveBeenCalledTimes(1)
+        expect(BackgroundFetch.finish).toHaveBeenCalledWith("task")
+    })
+
+    test("finishes a timed-out headless task without a refresh", async () => {
+        await runHeadlessFetch({ taskId: "task", timeout: true })
+
+        expect(handlers.refresh).not.toHaveBeenCalled()
+        expect(BackgroundFetch.finish).toHaveBeenCalledWith("task")
+    })
+})
+
+describeOnPlatform("android", () => {
+    test("refreshes at Android Auto's request", async () => {
+        await runHeadlessTask("UrsaRefresh")
+
+        expect(handlers.refresh).toHaveBeenCalledTimes(1)
+    })
+
+    test("passes a watch's request to the handler", async () => {
+        await runHeadlessTask("UrsaWatchRequest", { nodeId: "node", requestJson: REQUEST_JSON })
+
+        expect(handlers.handleWatchRequest).toHaveBeenCalledWith(REQUEST_JSON, expect.any(Function))
+    })
+
+    test("replies to the watch that sent the request", async () => {
+        await runHeadlessTask("UrsaWatchRequest", { nodeId: "node", requestJson: REQUEST_JSON })
+
+        expect(platformBridge.sendWatchReply.mock.calls).toEqual([["node", JSON.stringify(REPLY)]])
+    })
+
+    test("leaves the keep-alive task pending", async () => {
+        expect(await Promise.race([runHeadlessTask("UrsaKeepAlive"), Promise.resolve("pending")])).toBe("pending")
+    })
+
+    test("draws a widget at the system's request", async () => {
+        await runHeadlessTask("RNWidgetBackgroundTask", { widgetAction: "WIDGET_ADDED", widgetName: "SmallWidget", widgetId: 7 })
+
+        expect(nativeAndroidWidget.drawWidgetById).toHaveBeenCalledWith(expect.anything(), "SmallWidget", 7)
+    })
+})
+
+describeOnPlatform("ios", () => {
+    const emitWatchMessage = (payload) => DeviceEventEmitter.emit("WatchReceiveMessage", payload)
+
+    test("refreshes at CarPlay's request", () => {
+        emitNativeEvent("refreshRequested")
+
+        expect(handlers.refresh).toHaveBeenCalledTimes(1)
+    })
+
+    test("does not refresh on a scene event", () => {
+        emitNativeEvent("phoneSceneBackground")
+
+        expect(handlers.refresh).not.toHaveBeenCalled()
+    })
+
+    test("passes a watch's request to the handler", () => {
+        emitWatchMessage({ id: "message", request: REQUEST_JSON })
+
+        expect(handlers.handleWatchRequest).toHaveBeenCalledWith(REQUEST_JSON, expect.any(Function))
+    })
+
+    test("replies to the watch's message", () => {
+        emitWatchMessage({ id: "message", request: REQUEST_JSON })
+
+        expect(nativeWatchConnectivity.replyToMessageWithId.mock.calls).toEqual([["message", { reply: JSON.stringify(REPLY) }]])
+    })
+
+    test("extends the background time for a watch's request", () => {
+        emitWatchMessage({ id: "message", request: REQUEST_JSON })
+
+        expect(platformBridge.extendBackgroundTime).toHaveBeenCalledTimes(1)
+    })
+
+    test("handles a request that has no reply handler", async () => {
+        emitWatchMessage({ request: REQUEST_JSON })
+
+        await expect(handlers.handleWatchRequest.mock.results[0].value).resolves.toBeUndefined()
+    })
+
+    test("ignores a message without a request", () => {
+        emitWatchMessage({ id: "message" })
+
+        expect(handlers.handleWatchRequest).not.toHaveBeenCalled()
+    })
+
+    test.each(["WatchInstallStatusChanged", "WatchReachabilityChanged"])("sends the latest snapshot again on %s", (eventName) => {
+        deviceWatchLink.sendSnapshot("{}")
+
+        DeviceEventEmitter.emit(eventName, {})
+
+        expect(nativeWatchConnectivity.updateApplicationContext.mock.calls).toEqual([[{ snapshot: "{}" }], [{ snapshot: "{}" }]])
+    })
+})

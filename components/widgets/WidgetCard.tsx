@@ -1,0 +1,32 @@
+import { OVERVIEW_PATH, URL_PREFIX } from "models/displaySnapshot"
+import { ReactElement, ReactNode } from "react"
+import { FlexWidget } from "react-native-android-widget"
+import { colors, radii, spacing } from "utils/theme"
+
+interface WidgetCardProps {
+    /** The widget is a bitmap, so TalkBack reads only these. */
+    accessibilityTexts: string[]
+    isCompact?: boolean
+    children: ReactNode
+}
+
+const WidgetCard = ({ accessibilityTexts, isCompact = false, children }: WidgetCardProps): ReactElement => (
+    <FlexWidget
+        accessibilityLabel={accessibilityTexts.join(", ")}
+        clickAction="OPEN_URI"
+        clickActionData={{ uri: URL_PREFIX + OVERVIEW_PATH }}
+        style={{
+            width: "match_parent",
+            height: "match_parent",
+            justifyContent: "space-between",
+            paddingHorizontal: spacing.lg,
+            paddingVertical: isCompact ? spacing.sm : spacing.lg,
+            borderRadius: radii.card,
+            backgroundGradient: { from: colors.gradientStart, to: colors.gradientEnd, orientation: "BL_TR" }
+        }}
+    >
+        {children}
+    </FlexWidget>
+)
+
+export default WidgetCard

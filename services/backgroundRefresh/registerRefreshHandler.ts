@@ -1,0 +1,56 @@
+import { AppRegistry, Platform } from "react-native"
+import BackgroundFetch, { BackgroundFetchConfig } from "react-native-background-fetch"
+import { HEADLESS_TASK_NAMES, NATIVE_EVENT_NAMES } from "services/platformBridge/constants"
+import PlatformBridge from "services/platformBridge/NativePlatformBridge"
+
+/** Syncs the car without the user interface. It never rejects. */
+export type RefreshHandler = () => Promise<void>
+
+const FETCH_CONFIG: BackgroundFetchConfig = {
+    // In minutes; the shortest interval that either system allows.
+    minimumFetchInterval: 15,
+    requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+    enableHeadless: true,
+    startOnBoot: true,
+    stopOnTerminate: false
+}
+
+const registerPeriodicRefresh = (refresh: RefreshHandler): void => {
+    const runTask = async (taskId: string): Promise<void> => {
+        // Android delivers this event outside a headless task, where timers, and therefore fetch(), are paused.
+        PlatformBridge.extendBackgroundTime()
+        await refresh()
+        BackgroundFetch.finish(taskId)
+    }
+
+    BackgroundFetch.configure(FETCH_CONFIG, runTask, (taskId) => BackgroundFetch.finish(taskId)).catch((error: unknown) => {
+        // iOS rejects when Background App Refresh is off, and always in the simulator.
+        console.info("BackgroundFetch.configure failed, so periodic refresh is unavailable.", error)
+    })
+
+    BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout: isTimedOut }) => {
+        if (!isTimedOut) {
+            await refresh()
+        }
+        BackgroundFetch.finish(taskId)
+    })
+}
+
+const registerCarDisplayRefresh = (refresh: RefreshHandler): void => {
+    if (Platform.OS === "android") {
+        AppRegistry.registerHeadlessTask(HEADLESS_TASK_NAMES.refresh, () => refresh)
+        return
+    }
+
+    PlatformBridge.onNativeEvent((eventName) => {
+        if (eventName === NATIVE_EVENT_NAMES.refreshRequested) {
+            PlatformBridge.extendBackgroundTime()
+            void refresh()
+        }
+    })
+}
+
+export const registerRefreshHandler = (refresh: RefreshHandler): void => {
+    registerPeriodicRefresh(refresh)
+    registerCarDisplayRefresh(refresh)
+}

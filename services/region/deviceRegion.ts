@@ -1,0 +1,16 @@
+import { getCountry, getTemperatureUnit, uses24HourClock, usesMetricSystem } from "react-native-localize"
+import { Region } from "services/region/Region"
+
+export const deviceRegion: Region = {
+    getDefaultUnits: () => {
+        // The system counts the UK as metric, but its drivers use miles and psi.
+        const usesImperialUnits = !usesMetricSystem() || getCountry() === "GB"
+
+        return {
+            distance: usesImperialUnits ? "mi" : "km",
+            pressure: usesImperialUnits ? "psi" : "bar",
+            temperature: getTemperatureUnit(),
+            clock: uses24HourClock() ? "24h" : "12h"
+        }
+    }
+}
