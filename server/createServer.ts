@@ -1,0 +1,76 @@
+import rateLimit from "@fastify/rate-limit"
+import websocket from "@fastify/websocket"
+import fastify, { FastifyInstance } from "fastify"
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod"
+import { SECOND_MS } from "models/time"
+import { CommandRegistry } from "server/commands/CommandRegistry"
+import { Config } from "server/config"
+import { DEFAULT_TIMINGS, MAX_PAYLOAD_BYTES, Timings } from "server/limits"
+import { createLogOptions, logResponse, LogStream } from "server/logging"
+import { createPolestar } from "server/polestar/createPolestar"
+import { authRoutes } from "server/routes/authRoutes"
+import { requireSession } from "server/routes/authentication"
+import { carRoutes } from "server/routes/carRoutes"
+import { commandRoutes } from "server/routes/commandRoutes"
+import { liveRoutes, WEBSOCKET_OPTIONS } from "server/routes/liveRoutes"
+import { RouteDependencies } from "server/routes/RouteDependencies"
+import { sendError } from "server/routes/sendError"
+import { ServerError } from "server/ServerError"
+import { SessionService } from "server/session/SessionService"
+import { TokenCipher } from "server/session/TokenCipher"
+import { loadStationIndex } from "server/stations/loadStationIndex"
+
+const REQUEST_UPLOAD_TIMEOUT_MS = 15 * SECOND_MS
+
+export interface ServerOptions {
+    timings?: Partial<Timings>
+    /** Defaults to standard output. */
+    logStream?: LogStream
+}
+
+/** Builds the server without listening. Rejects when `config.stationsFile` is not a usable export. */
+export const createServer = async (config: Config, options: ServerOptions = {}): Promise<FastifyInstance> => {
+    const stationIndex = config.stationsFile === undefined ? undefined : await loadStationIndex(config.stationsFile)
+    const timings = { ...DEFAULT_TIMINGS, ...options.timings }
+    const server = fastify({
+        ...createLogOptions(options.logStream),
+        bodyLimit: MAX_PAYLOAD_BYTES,
+        requestTimeout: REQUEST_UPLOAD_TIMEOUT_MS,
+        trustProxy: config.trustedProxies,
+        frameworkErrors: sendError
+    })
+    const polestar = createPolestar(config.polestar, timings, server.log)
+    const sessions = new SessionService(polestar.identity, new TokenCipher(config.tokenEncryptionKey), timings)
+    const dependencies: RouteDependencies = { polestar, sessions, commands: new CommandRegistry(polestar.commands), stationIndex, timings }
+
+    server.setValidatorCompiler(validatorCompiler)
+    server.setSerializerCompiler(serializerCompiler)
+    server.setErrorHandler(sendError)
+    server.setNotFoundHandler(() => {
+        throw new ServerError("routeNotFound", "No route matches this method and path")
+    })
+
+    server.addHook("onSend", async (_request, reply) => {
+        reply.header("cache-control", "no-store")
+
+        // During a shutdown, a keep-alive connection would hold the process until its idle timeout.
+        if (!server.server.listening) {
+            reply.header("connection", "close")
+        }
+    })
+    server.addHook("onResponse", logResponse)
+    server.addHook("onClose", async () => polestar.close())
+
+    await server.register(rateLimit, { global: false })
+    await server.register(websocket, WEBSOCKET_OPTIONS)
+    await server.register(liveRoutes, dependencies)
+    await server.register(authRoutes, dependencies)
+    await server.register(async (authenticatedScope) => {
+        requireSession(authenticatedScope, sessions)
+        await authenticatedScope.register(carRoutes, dependencies)
+        await authenticatedScope.register(commandRoutes, dependencies)
+    })
+    server.get("/health", async () => ({ status: "ok" }))
+
+    return server
+}

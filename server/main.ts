@@ -1,0 +1,23 @@
+import { parseConfig } from "server/config"
+import { createServer } from "server/createServer"
+
+const startServer = async (): Promise<void> => {
+    const config = parseConfig(process.env)
+    const server = await createServer(config)
+
+    const stopServer = async (): Promise<void> => {
+        await server.close()
+        server.log.info("Server stopped")
+        // A maker call that outlived its request would delay a natural exit.
+        process.exit(0)
+    }
+
+    process.once("SIGTERM", stopServer)
+    process.once("SIGINT", stopServer)
+    await server.listen({ host: config.host, port: config.port })
+}
+
+startServer().catch((error: Error) => {
+    console.error(error.message)
+    process.exit(1)
+})

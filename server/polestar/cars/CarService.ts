@@ -1,0 +1,60 @@
+import { FastifyBaseLogger } from "fastify"
+import { Car, vinSchema } from "models/car"
+import { ImageConfig } from "server/config"
+import { Timings } from "server/limits"
+import { logFailure } from "server/logging"
+import { decodeCar } from "server/polestar/cars/decodeCar"
+import { fetchImageUrls } from "server/polestar/cars/fetchImageUrls"
+import { CarInformation } from "server/polestar/generated/car_information_pb"
+import { GrpcClient } from "server/polestar/grpc/GrpcClient"
+import { withTimeout } from "server/polestar/withTimeout"
+import { ServerError, toServerError } from "server/ServerError"
+import { Session } from "server/session/TokenCipher"
+
+export class CarService {
+    constructor(
+        private readonly grpc: GrpcClient,
+        private readonly imageConfig: ImageConfig | undefined,
+        private readonly timings: Timings,
+        private readonly log: FastifyBaseLogger
+    ) {}
+
+    async listCars(session: Session): Promise<Car[]> {
+        // In sequence, so that a rate limit or a rejected token also prevents the image calls.
+        const cars = await this.readCars(session, this.timings.makerCallMs)
+        const imageUrlsByVin = await this.findImageUrls(session)
+
+        return cars.map((car) => ({ ...car, imageUrl: imageUrlsByVin?.get(car.vin) ?? null }))
+    }
+
+    /** Rejects with `carNotFound` unless the maker lists `vin` for the account. The result has no image. */
+    async getCar(session: Session, vin: string): Promise<Car> {
+        const cars = await this.readCars(session, this.timings.secondaryCallMs)
+        const car = cars.find((candidate) => candidate.vin === vin)
+
+        if (car === undefined) {
+            throw new ServerError("carNotFound", "The account has no car with this vin")
+        }
+
+        return car
+    }
+
+    private async readCars(session: Session, timeoutMs: number): Promise<Car[]> {
+        const { cars } = await withTimeout(timeoutMs, (signal) => this.grpc.readResponse(CarInformation.method.getMyCars, {}, { session, signal }))
+
+        // No call can address a car without a valid VIN, such as an order that is not built yet.
+        return cars.flatMap(({ details, registrationPlate }) =>
+            details && vinSchema.safeParse(details.vin).success ? [decodeCar(details, registrationPlate)] : []
+        )
+    }
+
+    private async findImageUrls({ imageAccessToken }: Session): Promise<Map<string, string | undefined> | undefined> {
+        if (this.imageConfig === undefined || imageAccessToken === undefined) {
+            return undefined
+        }
+
+        return fetchImageUrls(this.imageConfig, imageAccessToken, AbortSignal.timeout(this.timings.secondaryCallMs), (error) =>
+            logFailure(this.log, toServerError(error), "Car image lookup failed")
+        )
+    }
+}

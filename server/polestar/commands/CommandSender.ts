@@ -1,0 +1,92 @@
+import { CommandRequest, CommandType, isCommandSupported, isCommandUnfinished } from "models/command"
+import { Timings } from "server/limits"
+import { CarService } from "server/polestar/cars/CarService"
+import { callCommand } from "server/polestar/commands/callCommand"
+import { CommandProgress, CONFIRMED, decodeProgress, DELIVERED } from "server/polestar/commands/commandProgress"
+import { GrpcClient } from "server/polestar/grpc/GrpcClient"
+import { MakerRefusalError } from "server/polestar/grpc/grpcErrors"
+import { withTimeout } from "server/polestar/withTimeout"
+import { hasErrorCode, ServerError } from "server/ServerError"
+import { Session } from "server/session/TokenCipher"
+
+type ProgressListener = (progress: CommandProgress) => void
+
+const createUnknownOutcomeError = (cause?: unknown): ServerError =>
+    new ServerError("makerTimeout", "The command call ended without a status, so its outcome is unknown", { cause })
+
+/** Only an explicit refusal proves that a failed command call had no effect. */
+const convertCallError = (error: unknown): unknown => {
+    if (error instanceof MakerRefusalError) {
+        return new ServerError(error.isUnsupported ? "commandUnsupported" : "commandRejected", error.message)
+    }
+
+    return hasErrorCode(error, "invalidToken", "makerRateLimited") ? error : createUnknownOutcomeError(error)
+}
+
+/** The app reads `makerTimeout` as "the command may have been sent", and every other error as "it had no effect". */
+export class CommandSender {
+    constructor(
+        private readonly grpc: GrpcClient,
+        private readonly cars: CarService,
+        private readonly timings: Timings
+    ) {}
+
+    /** Checks that the maker is reachable, that the car is the account's and that it supports `type`. */
+    async checkCommand(session: Session, vin: string, type: CommandType): Promise<void> {
+        const car = await this.cars.getCar(session, vin).catch((error: unknown) => {
+            throw hasErrorCode(error, "makerTimeout")
+                ? new ServerError("makerUnavailable", "The car list timed out, so the command was not sent", { cause: error })
+                : error
+        })
+
+        if (!isCommandSupported(type, car.capabilities)) {
+            throw new ServerError("commandUnsupported", `The car's capabilities rule out type "${type}"`)
+        }
+    }
+
+    /** Sends `command` once and settles at the maker's first status. `onProgress` also receives the later ones, even after a timeout. */
+    sendCommand(session: Session, vin: string, command: CommandRequest, onProgress: ProgressListener): Promise<void> {
+        // Only the first call of `resolve` or `reject` counts: a reset after the first status does not fail the command.
+        const acceptance = new Promise<void>((resolve, reject) => {
+            const handleProgress: ProgressListener = (progress) => {
+                onProgress(progress)
+
+                if (progress.error) {
+                    reject(new ServerError(progress.error, "The maker rejected the command"))
+                } else {
+                    resolve()
+                }
+            }
+
+            this.readProgress(session, vin, command, handleProgress).then(
+                () => reject(createUnknownOutcomeError()),
+                (error: unknown) => reject(convertCallError(error))
+            )
+        })
+
+        return withTimeout(this.timings.makerCallMs, () => acceptance)
+    }
+
+    /** The maker has no lookup by id, so a command's result exists only on the stream of its own call. */
+    private async readProgress(session: Session, vin: string, command: CommandRequest, onProgress: ProgressListener): Promise<void> {
+        const signal = AbortSignal.timeout(this.timings.commandResultMs)
+        let progress: CommandProgress | undefined
+
+        for await (const response of callCommand(this.grpc, command, { session, vin, signal })) {
+            progress = decodeProgress(response)
+
+            if (progress) {
+                onProgress(progress)
+
+                if (!isCommandUnfinished(progress)) {
+                    return
+                }
+            }
+        }
+
+        // Flash changes no reading, so delivery followed by a clean end is the only remaining evidence.
+        if (command.type === "flash" && progress === DELIVERED) {
+            onProgress(CONFIRMED)
+        }
+    }
+}

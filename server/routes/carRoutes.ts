@@ -1,0 +1,30 @@
+import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
+import { carListSchema } from "models/car"
+import { carStateUpdateSchema } from "models/carState"
+import { stationListSchema } from "models/station"
+import { carParamsSchema, positionQuerySchema, stateQuerySchema } from "server/routes/parameters"
+import { RouteDependencies } from "server/routes/RouteDependencies"
+import { ServerError } from "server/ServerError"
+
+export const carRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, stationIndex }) => {
+    server.get("/cars", { schema: { response: { 200: carListSchema } } }, async ({ session }) => ({ cars: await polestar.cars.listCars(session) }))
+
+    server.get(
+        "/cars/:vin/state",
+        { schema: { params: carParamsSchema, querystring: stateQuerySchema, response: { 200: carStateUpdateSchema } } },
+        ({ session, params, query }) => polestar.stateReader.readState(session, params.vin, query.groups)
+    )
+
+    // Stations are public data, so this route makes no maker call to check that the car is the account's.
+    server.get(
+        "/cars/:vin/stations",
+        { schema: { params: carParamsSchema, querystring: positionQuerySchema, response: { 200: stationListSchema } } },
+        async ({ query }) => {
+            if (stationIndex === undefined) {
+                throw new ServerError("stationsNotConfigured", "STATIONS_FILE is not set")
+            }
+
+            return stationIndex.findNearest(query)
+        }
+    )
+}

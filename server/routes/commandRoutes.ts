@@ -1,0 +1,48 @@
+import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
+import { commandRequestSchema, commandResultSchema } from "models/command"
+import { COMMANDS_PER_CAR } from "server/limits"
+import { createRateLimiter } from "server/routes/createRateLimiter"
+import { carParamsSchema, commandParamsSchema } from "server/routes/parameters"
+import { RouteDependencies } from "server/routes/RouteDependencies"
+import { ServerError } from "server/ServerError"
+
+export const commandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { commands }) => {
+    const commandLimiter = createRateLimiter(server, {
+        limit: COMMANDS_PER_CAR,
+        errorCode: "tooManyCommands",
+        subject: "commands per car",
+        // The key includes the account, so another account cannot use up a car's limit.
+        getKey: (request) => `${request.session.accountId}:${carParamsSchema.parse(request.params).vin}`
+    })
+
+    server.post(
+        "/cars/:vin/commands",
+        { schema: { params: carParamsSchema, body: commandRequestSchema, response: { 202: commandResultSchema } } },
+        async (request, reply) => {
+            const { session, params, body } = request
+
+            // A 429 for a repeated id would tell the app that the command was not sent.
+            if (commands.findResult(session.accountId, params.vin, body.id) === undefined) {
+                await commandLimiter.consume(request)
+            }
+
+            const result = await commands.submitCommand(session, params.vin, body)
+
+            return reply.status(202).send(result)
+        }
+    )
+
+    server.get(
+        "/cars/:vin/commands/:id",
+        { schema: { params: commandParamsSchema, response: { 200: commandResultSchema } } },
+        async ({ session, params }) => {
+            const result = commands.findResult(session.accountId, params.vin, params.id)
+
+            if (result === undefined) {
+                throw new ServerError("commandNotFound", "This car has no recent command with this id")
+            }
+
+            return result
+        }
+    )
+}

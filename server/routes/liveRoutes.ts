@@ -1,0 +1,78 @@
+import { WebsocketPluginOptions } from "@fastify/websocket"
+import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
+import { CarStateUpdate } from "models/carState"
+import { MAX_LIVE_CONNECTIONS_PER_ACCOUNT, MAX_PAYLOAD_BYTES } from "server/limits"
+import { LiveConnection } from "server/routes/LiveConnection"
+import { carParamsSchema } from "server/routes/parameters"
+import { RouteDependencies } from "server/routes/RouteDependencies"
+import { ServerError } from "server/ServerError"
+import { Session } from "server/session/TokenCipher"
+
+const GOING_AWAY_CLOSE_CODE = 1001
+const TOO_MANY_CONNECTIONS_CLOSE_CODE = 4429
+
+export const WEBSOCKET_OPTIONS: WebsocketPluginOptions = {
+    options: { maxPayload: MAX_PAYLOAD_BYTES },
+    // The default handler terminates the socket, which discards the close code that `ws` sends for a protocol error.
+    errorHandler: (error, _socket, request) => request.log.info({ name: error.name }, "WebSocket protocol error"),
+    // `liveRoutes` closes its connections itself, with a close code.
+    preClose: async () => undefined
+}
+
+export const liveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, sessions, commands, timings }) => {
+    const connections = new Set<LiveConnection>()
+    const connectionsByAccount = new Map<string, Set<LiveConnection>>()
+
+    const enforceConnectionLimit = (connection: LiveConnection, accountId: string): void => {
+        const accountConnections = connectionsByAccount.get(accountId) ?? new Set()
+
+        if (accountConnections.size >= MAX_LIVE_CONNECTIONS_PER_ACCOUNT) {
+            connection.close(TOO_MANY_CONNECTIONS_CLOSE_CODE, "tooManyLiveConnections")
+            return
+        }
+
+        connectionsByAccount.set(accountId, accountConnections.add(connection))
+        connection.onClose(() => {
+            accountConnections.delete(connection)
+
+            if (accountConnections.size === 0) {
+                connectionsByAccount.delete(accountId)
+            }
+        })
+    }
+
+    const relayCar = async (connection: LiveConnection, session: Session, vin: string): Promise<void> => {
+        const expiryTimer = setTimeout(() => connection.fail(new ServerError("invalidToken", "The token expired")), session.expiresAt - Date.now())
+
+        const onConnect = (): void => {
+            connection.send({ type: "ready" })
+            connection.onClose(commands.subscribe(session.accountId, vin, (command) => connection.send({ type: "command", command })))
+        }
+        const onUpdate = (state: CarStateUpdate): void => connection.send({ type: "state", state })
+
+        connection.onClose(() => clearTimeout(expiryTimer))
+        await polestar.cars.getCar(session, vin)
+        await polestar.stateStreamer.streamState(session, vin, { onConnect, onUpdate }, connection.signal)
+    }
+
+    server.get("/cars/:vin/live", { websocket: true, schema: { params: carParamsSchema } }, async (socket, request) => {
+        const connection = new LiveConnection(socket, timings, request.log)
+
+        connections.add(connection)
+        connection.onClose(() => connections.delete(connection))
+
+        try {
+            const session = await sessions.authenticate(await connection.receiveAccessToken())
+
+            enforceConnectionLimit(connection, session.accountId)
+
+            if (!connection.signal.aborted) {
+                await relayCar(connection, session, request.params.vin)
+            }
+        } catch (error) {
+            connection.fail(error)
+        }
+    })
+
+    server.addHook("preClose", async () => connections.forEach((connection) => connection.close(GOING_AWAY_CLOSE_CODE, "serverShutdown")))
+}
