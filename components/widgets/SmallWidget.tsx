@@ -11,9 +11,9 @@ const SmallWidget = ({ car, entry, isCompact }: CarWidgetProps): ReactElement =>
     <WidgetCard accessibilityTexts={[car.nickname, car.batteryText + car.batteryUnitText, entry.lockText, entry.updatedText]} isCompact={isCompact}>
         <WidgetHeader title={car.nickname} locked={car.locked} />
         <FlexWidget style={{ width: "match_parent" }}>
-            {entry.isStale && <WidgetText text={entry.updatedText} maxLines={2} style={{ fontSize: 12 }} />}
+            {entry.isStale && <WidgetText text={entry.updatedText} maxLines={2} style={{ fontSize: 11 }} />}
             <WidgetBatteryFigure car={car} isCompact={isCompact} />
-            <WidgetBatteryBar batteryPct={car.batteryPct} />
+            {!(isCompact && entry.isStale) && <WidgetBatteryBar batteryPct={car.batteryPct} />}
         </FlexWidget>
     </WidgetCard>
 )

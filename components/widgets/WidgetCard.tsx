@@ -19,7 +19,7 @@ const WidgetCard = ({ accessibilityTexts, isCompact = false, children }: WidgetC
             width: "match_parent",
             height: "match_parent",
             justifyContent: "space-between",
-            paddingHorizontal: spacing.lg,
+            paddingHorizontal: isCompact ? spacing.md : spacing.lg,
             paddingVertical: isCompact ? spacing.sm : spacing.lg,
             borderRadius: radii.card,
             backgroundGradient: { from: colors.gradientStart, to: colors.gradientEnd, orientation: "BL_TR" }

@@ -129,6 +129,13 @@ test("SmallWidget shows the nickname and battery level", async () => {
     expect(texts).toEqual(["Snow", "64", "%"])
 })
 
+test("a low SmallWidget replaces the bar with the time of stale data", async () => {
+    const { texts, weights } = await drawWidget("SmallWidget", { now: STALE_FROM, height: 110 })
+
+    expect(texts).toContain("Updated Thursday 14:30")
+    expect(weights).not.toContain(64)
+})
+
 test("MediumWidget adds the update time, range and charging state", async () => {
     const { texts } = await drawWidget("MediumWidget")
 
