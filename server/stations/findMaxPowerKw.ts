@@ -24,25 +24,34 @@ const inferUnit = (amount: number): string => (amount > MAX_PLAUSIBLE_KW ? "w" :
 
 const parsePowersKw = (value: string): number[] => {
     const text = value.toLowerCase().replace(THOUSANDS_SEPARATOR_IN_WATTS, "")
-    return [...text.matchAll(NUMBER)].flatMap((match) => {
+    const powersKw: number[] = []
+    for (const match of text.matchAll(NUMBER)) {
         const amount = Number(match[0].replace(",", "."))
         // A number takes the next unit in the text, so both numbers of "11/22 kW" are powers and neither of "200-920 V" is.
         const unit = UNIT.test(text) ? UNIT.exec(text.slice(match.index))?.[0] : inferUnit(amount)
         const wattsPerUnit = unit && WATTS_PER_UNIT.get(unit)
-        return wattsPerUnit ? [Math.round(amount * wattsPerUnit) / 1000] : []
-    })
+        if (wattsPerUnit) {
+            powersKw.push(Math.round(amount * wattsPerUnit) / 1000)
+        }
+    }
+    return powersKw.filter((powerKw) => powerKw >= MIN_PLAUSIBLE_KW && powerKw <= MAX_PLAUSIBLE_KW)
 }
 
-const readPowersKw = ([key, value]: [string, string]): number[] => {
+const isCarPowerTag = (key: string, value: string): boolean => {
     if (POWER_KEY.test(key)) {
         // A household socket's power would understate a site whose car sockets give none.
-        return LOW_POWER_SOCKET_KEY.test(key) ? [] : parsePowersKw(value)
+        return !LOW_POWER_SOCKET_KEY.test(key)
     }
     // Some mappers write the power where the socket count belongs: socket:type2_combo=60 kW.
-    return CAR_SOCKET_KEY.test(key) && UNIT.test(value) ? parsePowersKw(value) : []
+    return CAR_SOCKET_KEY.test(key) && UNIT.test(value)
 }
 
 export const findMaxPowerKw = (tags: Tags): number | null => {
-    const powersKw = [...tags].flatMap(readPowersKw).filter((powerKw) => powerKw >= MIN_PLAUSIBLE_KW && powerKw <= MAX_PLAUSIBLE_KW)
+    const powersKw: number[] = []
+    for (const [key, value] of tags) {
+        if (isCarPowerTag(key, value)) {
+            powersKw.push(...parsePowersKw(value))
+        }
+    }
     return powersKw.length > 0 ? Math.max(...powersKw) : null
 }

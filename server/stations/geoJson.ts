@@ -26,7 +26,10 @@ const geometrySchema = z.discriminatedUnion("type", [
 ])
 export type Geometry = z.infer<typeof geometrySchema>
 
-const featureSchema = z.object({ geometry: geometrySchema.nullable(), properties: z.record(z.string(), z.unknown()).nullish() })
+// Not z.record, which would copy every tag of every feature.
+const propertiesSchema = z.custom<Record<string, unknown>>((value) => typeof value === "object", "Invalid input: expected object")
+
+const featureSchema = z.object({ geometry: geometrySchema.nullable(), properties: propertiesSchema.nullish() })
 export type Feature = z.infer<typeof featureSchema>
 
 const featureCollectionSchema = z.object({ type: z.literal("FeatureCollection"), features: z.array(featureSchema) })

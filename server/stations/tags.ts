@@ -12,19 +12,20 @@ const unpackTags = (packedTags: unknown): [string, unknown][] =>
         ? Array.from(packedTags.matchAll(HSTORE_PAIR), ([, key = "", value = ""]) => [key, unescapeHstore(value)])
         : Object.entries(packedTags ?? {})
 
+const addTag = (tags: Map<string, string>, key: string, value: unknown): void => {
+    const text = typeof value === "string" || typeof value === "number" ? String(value).trim() : ""
+    if (text) {
+        tags.set(key, text)
+    }
+}
+
 export const readTags = (properties: Record<string, unknown>): Tags => {
     const tags = new Map<string, string>()
-    const addTag = ([key, value]: [string, unknown]): void => {
-        const text = typeof value === "string" || typeof value === "number" ? String(value).trim() : ""
-        if (text) {
-            tags.set(key, text)
-        }
-    }
-    for (const [key, value] of Object.entries(properties)) {
-        if (PACKED_TAG_PROPERTIES.has(key)) {
-            unpackTags(value).forEach(addTag)
+    for (const propertyName in properties) {
+        if (PACKED_TAG_PROPERTIES.has(propertyName)) {
+            unpackTags(properties[propertyName]).forEach(([key, value]) => addTag(tags, key, value))
         } else {
-            addTag([key, value])
+            addTag(tags, propertyName, properties[propertyName])
         }
     }
     return tags
