@@ -17,7 +17,7 @@ const restrictImports = (files, directories) => ({
                 paths: [{ name: "@fortawesome/free-solid-svg-icons", message: "Import each icon from its own module; the index adds 900 kB." }],
                 patterns: [
                     { regex: `^(\\./)?(${directories.join("|")})/`, message: "This import points against the layer order in eslint.config.js." },
-                    { regex: "^\\.\\./", message: "Use an absolute import." }
+                    { regex: "^\\.\\./(?!package\\.json$)", message: "Use an absolute import." }
                 ]
             }
         ]

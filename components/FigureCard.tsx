@@ -1,0 +1,44 @@
+import AppText from "components/AppText"
+import BrandGradient from "components/BrandGradient"
+import { ReactElement, ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { Figure } from "utils/formatMeasurement"
+import { radii, spacing } from "utils/theme"
+
+const styles = StyleSheet.create({
+    card: { padding: spacing.lg, gap: spacing.xs, borderRadius: radii.card, overflow: "hidden" },
+    top: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", alignItems: "flex-start", columnGap: spacing.sm },
+    labelledFigure: { flexShrink: 1 },
+    figure: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs }
+})
+
+interface FigureCardProps {
+    label?: string
+    figure: Figure
+    badge?: ReactNode
+    children?: ReactNode
+}
+
+/** The gradient card with a screen's one large figure. */
+const FigureCard = ({ label, figure, badge, children }: FigureCardProps): ReactElement => (
+    <View style={styles.card}>
+        <BrandGradient />
+        <View style={styles.top}>
+            <View accessible aria-label={`${label ?? ""} ${figure.value}${figure.unit}`.trim()} style={styles.labelledFigure}>
+                {label !== undefined && <AppText color="textOnPrimary">{label}</AppText>}
+                <View style={styles.figure}>
+                    <AppText variant="figure" color="textOnPrimary">
+                        {figure.value}
+                    </AppText>
+                    <AppText variant="title" color="textOnPrimary">
+                        {figure.unit}
+                    </AppText>
+                </View>
+            </View>
+            {badge}
+        </View>
+        {children}
+    </View>
+)
+
+export default FigureCard

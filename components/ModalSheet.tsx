@@ -1,0 +1,49 @@
+import AppText from "components/AppText"
+import { ReactElement, ReactNode } from "react"
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { translate } from "utils/i18n"
+import { colors, radii, sizes, spacing } from "utils/theme"
+
+const styles = StyleSheet.create({
+    overlay: { flex: 1, alignItems: "center", justifyContent: "flex-end", backgroundColor: colors.scrim },
+    sheet: {
+        flexGrow: 0,
+        width: "100%",
+        maxWidth: sizes.maxContentWidth,
+        maxHeight: "85%",
+        borderTopLeftRadius: radii.panel,
+        borderTopRightRadius: radii.panel,
+        backgroundColor: colors.background
+    },
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xl }
+})
+
+interface ModalSheetProps {
+    title: string
+    text?: string
+    onClose: () => void
+    children: ReactNode
+}
+
+/** A dialog at the bottom of the screen. It is open for as long as it is mounted. */
+const ModalSheet = ({ title, text, onClose, children }: ModalSheetProps): ReactElement => {
+    const insets = useSafeAreaInsets()
+
+    return (
+        <Modal transparent animationType="fade" supportedOrientations={["portrait", "landscape"]} onRequestClose={onClose}>
+            <View style={styles.overlay} onAccessibilityEscape={onClose}>
+                <Pressable role="button" aria-label={translate("Button_Close")} style={StyleSheet.absoluteFill} onPress={onClose} />
+                <ScrollView style={styles.sheet} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+                    <AppText role="heading" variant="title">
+                        {title}
+                    </AppText>
+                    {text !== undefined && <AppText color="textSecondary">{text}</AppText>}
+                    {children}
+                </ScrollView>
+            </View>
+        </Modal>
+    )
+}
+
+export default ModalSheet

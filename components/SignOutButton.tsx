@@ -1,0 +1,19 @@
+import DestructiveButton from "components/DestructiveButton"
+import { useStore } from "hooks/useStore"
+import { ReactElement } from "react"
+import { translate } from "utils/i18n"
+
+const SignOutButton = (): ReactElement => {
+    const { authStore } = useStore()
+
+    return (
+        <DestructiveButton
+            title={translate("SignOut_Button")}
+            question={translate("SignOut_ConfirmTitle")}
+            consequence={translate("SignOut_ConfirmText")}
+            onConfirm={() => authStore.signOut()}
+        />
+    )
+}
+
+export default SignOutButton

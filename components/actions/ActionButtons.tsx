@@ -1,0 +1,35 @@
+import ActionHint from "components/actions/ActionHint"
+import HoldButton from "components/actions/HoldButton"
+import { CommandAction, CommandType } from "models/command"
+import { ReactElement, useState } from "react"
+import { StyleSheet, View } from "react-native"
+import { translate } from "utils/i18n"
+import { spacing } from "utils/theme"
+
+const styles = StyleSheet.create({
+    group: { gap: spacing.sm },
+    buttons: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-around", columnGap: spacing.xs, rowGap: spacing.lg }
+})
+
+interface ActionButtonsProps {
+    vin: string
+    actions: CommandAction[]
+    buttonSize: number
+}
+
+const ActionButtons = ({ vin, actions, buttonSize }: ActionButtonsProps): ReactElement => {
+    const [heldType, setHeldType] = useState<CommandType | null>(null)
+
+    return (
+        <View style={styles.group}>
+            <View style={styles.buttons}>
+                {actions.map((action) => (
+                    <HoldButton key={action.type} vin={vin} action={action} size={buttonSize} onHoldChange={setHeldType} />
+                ))}
+            </View>
+            <ActionHint vin={vin} types={actions.map(({ type }) => type)} heldType={heldType} idleHint={translate("Hold_Hint")} />
+        </View>
+    )
+}
+
+export default ActionButtons

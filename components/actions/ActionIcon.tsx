@@ -1,0 +1,34 @@
+import { IconDefinition } from "@fortawesome/fontawesome-svg-core"
+import { faCarRear } from "@fortawesome/free-solid-svg-icons/faCarRear"
+import { faCheck } from "@fortawesome/free-solid-svg-icons/faCheck"
+import { faFire } from "@fortawesome/free-solid-svg-icons/faFire"
+import { faLightbulb } from "@fortawesome/free-solid-svg-icons/faLightbulb"
+import { faLock } from "@fortawesome/free-solid-svg-icons/faLock"
+import { faLockOpen } from "@fortawesome/free-solid-svg-icons/faLockOpen"
+import { faPowerOff } from "@fortawesome/free-solid-svg-icons/faPowerOff"
+import { faSnowflake } from "@fortawesome/free-solid-svg-icons/faSnowflake"
+import Icon from "components/Icon"
+import { CommandType } from "models/command"
+import { ReactElement } from "react"
+import { ColorName } from "utils/theme"
+
+const APPEARANCE_BY_TYPE: Record<CommandType, { icon: IconDefinition; color?: ColorName }> = {
+    lock: { icon: faLock },
+    unlock: { icon: faLockOpen },
+    boot: { icon: faCarRear },
+    flash: { icon: faLightbulb },
+    heat: { icon: faFire, color: "warning" },
+    cool: { icon: faSnowflake, color: "accent" },
+    stopClimate: { icon: faPowerOff },
+    seatToggle: { icon: faFire, color: "warning" },
+    setChargeLimit: { icon: faCheck }
+}
+
+interface ActionIconProps {
+    type: CommandType
+    size: number
+}
+
+const ActionIcon = ({ type, size }: ActionIconProps): ReactElement => <Icon size={size} {...APPEARANCE_BY_TYPE[type]} />
+
+export default ActionIcon

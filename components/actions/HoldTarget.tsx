@@ -1,0 +1,54 @@
+import ConfirmSheet from "components/ConfirmSheet"
+import { Hold } from "hooks/useHoldToConfirm"
+import { useAccountStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { ReactElement, useState } from "react"
+import { View, ViewProps } from "react-native"
+import { GestureDetector, LongPressGesture } from "react-native-gesture-handler"
+import { translate } from "utils/i18n"
+
+interface HoldTargetProps extends Pick<ViewProps, "style" | "children" | "onLayout"> {
+    hold: Hold
+    /** Omitted when a child has its own gesture. */
+    gesture?: LongPressGesture
+}
+
+/** The accessible element of an action control. A screen reader cannot hold, so its activation asks for confirmation instead. */
+const HoldTarget = ({ hold, gesture, ...viewProps }: HoldTargetProps): ReactElement => {
+    const { selectedCar } = useAccountStore().carListStore
+    const [confirmingVin, setConfirmingVin] = useState<string | null>(null)
+    const title = translate(`Action_${hold.type}`)
+
+    const requestConfirmation = (): void => setConfirmingVin(hold.isEnabled && selectedCar ? selectedCar.vin : null)
+
+    const target = (
+        <View
+            accessible
+            role="button"
+            aria-label={title}
+            aria-disabled={!hold.isEnabled}
+            aria-busy={hold.isCommandInProgress}
+            accessibilityActions={[{ name: "activate" }]}
+            onAccessibilityAction={requestConfirmation}
+            onAccessibilityTap={requestConfirmation}
+            {...viewProps}
+        />
+    )
+
+    return (
+        <>
+            {gesture ? <GestureDetector gesture={gesture}>{target}</GestureDetector> : target}
+            {selectedCar?.vin === confirmingVin && (
+                <ConfirmSheet
+                    title={title}
+                    text={translate("Hold_ConfirmText", { nickname: selectedCar.nickname, verb: translate(`ActionVerb_${hold.type}`) })}
+                    confirmTitle={translate("Hold_Confirm")}
+                    onConfirm={hold.sendAction}
+                    onClose={() => setConfirmingVin(null)}
+                />
+            )}
+        </>
+    )
+}
+
+export default observer(HoldTarget)

@@ -1,0 +1,11 @@
+import { Context, useContext } from "react"
+
+export const useRequiredContext = <Value>(context: Context<Value | null>, contextName: string): Value => {
+    const value = useContext(context)
+
+    if (value === null) {
+        throw new Error(`${contextName} has no provider above this component`)
+    }
+
+    return value
+}
