@@ -1,0 +1,38 @@
+import CarSwitcher from "components/car/CarSwitcher"
+import LastUpdated from "components/car/LastUpdated"
+import LiveBadge from "components/car/LiveBadge"
+import Notice from "components/Notice"
+import { useAccountStore, useStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { translate } from "utils/i18n"
+import { spacing } from "utils/theme"
+
+const styles = StyleSheet.create({
+    header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+    status: { flexGrow: 1, flexBasis: 120, alignItems: "flex-end" }
+})
+
+const CarHeader = (): ReactElement => {
+    const { deviceStore } = useStore()
+    const { carListStore, carStateStore, syncStore } = useAccountStore()
+    const retryAction = { title: translate("Button_Retry"), onPress: () => syncStore.refresh() }
+
+    return (
+        <>
+            <View style={styles.header}>
+                {carListStore.selectedCar && <CarSwitcher selectedCar={carListStore.selectedCar} />}
+                <View style={styles.status}>
+                    <LiveBadge />
+                    <LastUpdated />
+                </View>
+            </View>
+            {carStateStore.state && syncStore.errorCode && (
+                <Notice text={translate(`Error_${syncStore.errorCode}`)} action={deviceStore.isOnline ? retryAction : undefined} />
+            )}
+        </>
+    )
+}
+
+export default observer(CarHeader)

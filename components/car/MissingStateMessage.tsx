@@ -1,0 +1,31 @@
+import { faCarSide } from "@fortawesome/free-solid-svg-icons/faCarSide"
+import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTriangleExclamation"
+import LoadingMessage from "components/LoadingMessage"
+import PillButton from "components/PillButton"
+import StatusMessage from "components/StatusMessage"
+import { useAccountStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { ReactElement } from "react"
+import { translate } from "utils/i18n"
+
+/** Says why the selected car has no state to show. */
+const MissingStateMessage = (): ReactElement => {
+    const { syncStore } = useAccountStore()
+    const { errorCode, isSyncing } = syncStore
+
+    if (isSyncing) {
+        return <LoadingMessage text={translate("CarState_Loading")} />
+    }
+
+    const message = errorCode
+        ? { icon: faTriangleExclamation, title: translate("CarState_FailedTitle"), text: translate(`Error_${errorCode}`) }
+        : { icon: faCarSide, title: translate("CarState_EmptyTitle"), text: translate("CarState_EmptyText") }
+
+    return (
+        <StatusMessage {...message}>
+            <PillButton title={translate("Button_TryAgain")} onPress={() => syncStore.refresh()} />
+        </StatusMessage>
+    )
+}
+
+export default observer(MissingStateMessage)

@@ -1,0 +1,62 @@
+import { faBolt } from "@fortawesome/free-solid-svg-icons/faBolt"
+import { faPlug } from "@fortawesome/free-solid-svg-icons/faPlug"
+import BatteryBar from "components/car/BatteryBar"
+import { CarStateProps } from "components/car/CarStateProps"
+import CardBadge from "components/CardBadge"
+import FigureCard from "components/FigureCard"
+import { useAccountStore, useStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { ReactElement } from "react"
+import { describeChargeState } from "utils/describeCar"
+import { formatDistance, formatPercent, getPercentFigure, UNKNOWN_VALUE } from "utils/formatMeasurement"
+import { formatClockTime, formatDayUnlessToday, formatDuration } from "utils/formatTime"
+import { translate } from "utils/i18n"
+
+const describeRemainingTime = (remainingMs: number, targetPct: number | null): string => {
+    if (remainingMs <= 0) {
+        return translate("Charging_NoEstimate")
+    }
+
+    return translate(targetPct === null ? "Charging_TimeLeft" : "Charging_TimeToLimit", {
+        duration: formatDuration(remainingMs),
+        limit: formatPercent(targetPct)
+    })
+}
+
+/** Shows the completion time during a charge, and the battery level otherwise. */
+const ChargingCard = ({ state }: CarStateProps): ReactElement => {
+    const { deviceStore, settingsStore } = useStore()
+    const { completeAt } = useAccountStore().carStateStore
+    const { batteryPct, targetPct, chargeState } = state
+    const { units } = settingsStore
+    const badge = <CardBadge icon={chargeState === "charging" ? faBolt : faPlug} text={describeChargeState(state)} />
+
+    if (chargeState !== "charging") {
+        return (
+            <FigureCard label={translate("Charging_Battery")} figure={getPercentFigure(batteryPct)} badge={badge}>
+                <BatteryBar batteryPct={batteryPct} targetPct={targetPct} title={formatDistance(state.rangeKm, units)} />
+            </FigureCard>
+        )
+    }
+
+    const day = completeAt === null ? null : formatDayUnlessToday(completeAt, deviceStore.now)
+    const [digits = UNKNOWN_VALUE, dayPeriod = ""] = completeAt === null ? [] : formatClockTime(completeAt, units).split(" ")
+    const remainingMs = completeAt === null ? 0 : completeAt - deviceStore.now
+
+    return (
+        <FigureCard
+            label={day ? translate("Charging_CompleteOnDayAt", { day }) : translate("Charging_CompleteAt")}
+            figure={{ value: digits, unit: dayPeriod }}
+            badge={badge}
+        >
+            <BatteryBar
+                batteryPct={batteryPct}
+                targetPct={targetPct}
+                title={formatPercent(batteryPct)}
+                detail={describeRemainingTime(remainingMs, targetPct)}
+            />
+        </FigureCard>
+    )
+}
+
+export default observer(ChargingCard)

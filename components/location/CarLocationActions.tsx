@@ -1,0 +1,41 @@
+import { faDiamondTurnRight } from "@fortawesome/free-solid-svg-icons/faDiamondTurnRight"
+import HoldPill from "components/actions/HoldPill"
+import { CarLocationProps } from "components/location/CarLocationProps"
+import PillButton from "components/PillButton"
+import { useAccountStore } from "hooks/useStore"
+import { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { translate } from "utils/i18n"
+import { spacing } from "utils/theme"
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, pointerEvents: "box-none" },
+    floatingNavigate: { flexShrink: 1 },
+    navigate: { flexShrink: 1, flexGrow: 1 }
+})
+
+interface CarLocationActionsProps extends CarLocationProps {
+    /** Whether the actions are a toolbar over the map. */
+    isFloating?: boolean
+}
+
+/** Flash and Navigate to car. */
+const CarLocationActions = ({ car, carPosition, isFloating = false }: CarLocationActionsProps): ReactElement => {
+    const { locationStore } = useAccountStore()
+
+    return (
+        <View style={styles.actions}>
+            <HoldPill vin={car.vin} action={{ type: "flash" }} />
+            <View style={isFloating ? styles.floatingNavigate : styles.navigate}>
+                <PillButton
+                    icon={faDiamondTurnRight}
+                    title={translate("Location_NavigateToCar")}
+                    variant={isFloating ? "floating" : "primary"}
+                    onPress={() => locationStore.openDirections({ ...carPosition, name: car.nickname, travelMode: "walking" })}
+                />
+            </View>
+        </View>
+    )
+}
+
+export default CarLocationActions

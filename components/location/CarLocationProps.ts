@@ -1,0 +1,7 @@
+import { OwnedCar } from "models/car"
+import { Position } from "models/position"
+
+export interface CarLocationProps {
+    car: OwnedCar
+    carPosition: Position
+}

@@ -1,0 +1,25 @@
+import ActionButtons from "components/actions/ActionButtons"
+import { CarStateProps } from "components/car/CarStateProps"
+import CarScene from "components/overview/CarScene"
+import OverviewTiles from "components/overview/OverviewTiles"
+import TyreHandle from "components/overview/TyreHandle"
+import { QUICK_ACTION_TYPES } from "models/command"
+import { ReactElement } from "react"
+
+const QUICK_ACTIONS = QUICK_ACTION_TYPES.map((type) => ({ type }))
+
+interface PhoneControlsProps extends CarStateProps {
+    onOpenTyres: () => void
+}
+
+const PhoneControls = ({ state, onOpenTyres }: PhoneControlsProps): ReactElement => (
+    <>
+        <CarScene>
+            <TyreHandle state={state} onPress={onOpenTyres} />
+        </CarScene>
+        <ActionButtons vin={state.vin} actions={QUICK_ACTIONS} buttonSize={64} />
+        <OverviewTiles state={state} />
+    </>
+)
+
+export default PhoneControls

@@ -1,0 +1,92 @@
+import { faEye } from "@fortawesome/free-solid-svg-icons/faEye"
+import { faEyeSlash } from "@fortawesome/free-solid-svg-icons/faEyeSlash"
+import Notice from "components/Notice"
+import PillButton from "components/PillButton"
+import SymbolButton from "components/SymbolButton"
+import TextField from "components/TextField"
+import { useStore } from "hooks/useStore"
+import { credentialsSchema } from "models/auth"
+import { ReactElement, useRef, useState } from "react"
+import { AccessibilityInfo, Keyboard, TextInput } from "react-native"
+import { getErrorCode } from "services/api/ApiError"
+import { translate } from "utils/i18n"
+
+const SignInForm = (): ReactElement => {
+    const { authStore } = useStore()
+    const passwordRef = useRef<TextInput>(null)
+    const [email, setEmail] = useState(authStore.account?.email ?? "")
+    const [password, setPassword] = useState("")
+    const [isPasswordVisible, setIsPasswordVisible] = useState(false)
+    const [hasSubmitted, setHasSubmitted] = useState(false)
+    const [isSubmitting, setIsSubmitting] = useState(false)
+    const [failureText, setFailureText] = useState(authStore.account?.isSessionExpired ? translate("Error_invalidToken") : null)
+
+    const validation = credentialsSchema.safeParse({ email, password })
+    const hasError = (field: string): boolean => hasSubmitted && validation.error?.issues.some(({ path }) => path[0] === field) === true
+    const passwordError = translate(password === "" ? "SignIn_PasswordMissing" : "SignIn_PasswordTooLong")
+
+    const submitForm = async (): Promise<void> => {
+        setHasSubmitted(true)
+
+        if (!validation.success || isSubmitting) {
+            return
+        }
+
+        Keyboard.dismiss()
+        setIsSubmitting(true)
+        setFailureText(null)
+
+        try {
+            await authStore.signIn(validation.data)
+        } catch (error) {
+            const text = translate(`Error_${getErrorCode(error)}`)
+
+            AccessibilityInfo.announceForAccessibility(text)
+            setFailureText(text)
+            setIsSubmitting(false)
+        }
+    }
+
+    return (
+        <>
+            <TextField
+                label={translate("SignIn_Email")}
+                placeholder={translate("SignIn_EmailPlaceholder")}
+                value={email}
+                error={hasError("email") ? translate("SignIn_EmailInvalid") : undefined}
+                inputMode="email"
+                autoComplete="username"
+                autoCapitalize="none"
+                autoCorrect={false}
+                returnKeyType="next"
+                submitBehavior="submit"
+                onChangeText={setEmail}
+                onSubmitEditing={() => passwordRef.current?.focus()}
+            />
+            <TextField
+                ref={passwordRef}
+                label={translate("SignIn_Password")}
+                value={password}
+                error={hasError("password") ? passwordError : undefined}
+                secureTextEntry={!isPasswordVisible}
+                autoComplete="current-password"
+                autoCapitalize="none"
+                autoCorrect={false}
+                returnKeyType="go"
+                accessory={
+                    <SymbolButton
+                        icon={isPasswordVisible ? faEyeSlash : faEye}
+                        label={translate(isPasswordVisible ? "SignIn_HidePassword" : "SignIn_ShowPassword")}
+                        onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+                    />
+                }
+                onChangeText={setPassword}
+                onSubmitEditing={submitForm}
+            />
+            {failureText !== null && <Notice text={failureText} />}
+            <PillButton title={translate("SignIn_Submit")} isBusy={isSubmitting} onPress={submitForm} />
+        </>
+    )
+}
+
+export default SignInForm

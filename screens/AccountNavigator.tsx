@@ -1,0 +1,57 @@
+import { DarkTheme, NavigationContainer, NavigationState, Theme, useNavigationContainerRef } from "@react-navigation/native"
+import ExactAlarmOffer from "components/charging/ExactAlarmOffer"
+import { useAccountStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { OVERVIEW_PATH, URL_PREFIX } from "models/displaySnapshot"
+import { ReactElement, useEffect, useRef } from "react"
+import { Linking } from "react-native"
+import AppLock from "screens/AppLock"
+import NoCars from "screens/NoCars"
+import StackNavigator from "screens/StackNavigator"
+import { colors } from "utils/theme"
+
+const NAVIGATION_THEME: Theme = {
+    ...DarkTheme,
+    colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.background, card: colors.background, text: colors.text }
+}
+
+/** Renders no account screen while the gate is closed, and returns to the same screen when it opens. */
+const AccountNavigator = (): ReactElement => {
+    const { appLockStore, carListStore } = useAccountStore()
+    const navigationRef = useNavigationContainerRef()
+    const savedStateRef = useRef<NavigationState>(undefined)
+
+    // A widget's link can arrive while the gate is closed, when there is no navigator to receive it.
+    useEffect(() => {
+        const subscription = Linking.addEventListener("url", ({ url }) => {
+            if (url === URL_PREFIX + OVERVIEW_PATH) {
+                savedStateRef.current = undefined
+                navigationRef.current?.reset({ routes: [{ name: "Tabs" }] })
+            }
+        })
+
+        return () => subscription.remove()
+    }, [navigationRef])
+
+    if (appLockStore.isLocked) {
+        return <AppLock />
+    }
+
+    if (carListStore.selectedVin === null) {
+        return <NoCars />
+    }
+
+    return (
+        <NavigationContainer
+            ref={navigationRef}
+            theme={NAVIGATION_THEME}
+            initialState={savedStateRef.current}
+            onStateChange={(state) => (savedStateRef.current = state)}
+        >
+            <StackNavigator />
+            <ExactAlarmOffer />
+        </NavigationContainer>
+    )
+}
+
+export default observer(AccountNavigator)

@@ -1,0 +1,34 @@
+import ActionButtons from "components/actions/ActionButtons"
+import CarScreen from "components/car/CarScreen"
+import ClimateCard from "components/climate/ClimateCard"
+import SeatHeating from "components/climate/SeatHeating"
+import { useAccountStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { CommandAction } from "models/command"
+import { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { spacing } from "utils/theme"
+
+const styles = StyleSheet.create({ actions: { paddingVertical: spacing.lg } })
+
+const Climate = (): ReactElement => {
+    const { carListStore, climateStore } = useAccountStore()
+    const { selectedCar } = carListStore
+    const actions: CommandAction[] = [climateStore.quickHeatAction, { type: "cool" }, { type: "stopClimate" }]
+
+    return (
+        <CarScreen>
+            {(state) => (
+                <>
+                    <ClimateCard state={state} />
+                    <View style={styles.actions}>
+                        <ActionButtons vin={state.vin} actions={actions} buttonSize={84} />
+                    </View>
+                    {selectedCar && <SeatHeating car={selectedCar} isClimateOn={state.climateOn === true} />}
+                </>
+            )}
+        </CarScreen>
+    )
+}
+
+export default observer(Climate)

@@ -1,0 +1,46 @@
+import CarHeader from "components/car/CarHeader"
+import CarScreen from "components/car/CarScreen"
+import ReadingAge from "components/car/ReadingAge"
+import CarMap from "components/location/CarMap"
+import LocationFallback from "components/location/LocationFallback"
+import { useNativeViews } from "hooks/useNativeViews"
+import { useAccountStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { colors, radii, sizes, spacing } from "utils/theme"
+
+const styles = StyleSheet.create({
+    header: {
+        width: "100%",
+        maxWidth: sizes.maxContentWidth,
+        alignSelf: "center",
+        gap: spacing.xs,
+        paddingHorizontal: spacing.md,
+        paddingVertical: spacing.sm,
+        borderRadius: radii.card,
+        backgroundColor: colors.background
+    }
+})
+
+const Location = (): ReactElement => {
+    const { MapView } = useNativeViews()
+    const { carListStore, carStateStore } = useAccountStore()
+    const { selectedCar } = carListStore
+    const { state, position } = carStateStore
+
+    if (!MapView || !selectedCar || !state || !position) {
+        return <CarScreen>{(carState) => <LocationFallback state={carState} />}</CarScreen>
+    }
+
+    return (
+        <CarMap key={selectedCar.vin} MapView={MapView} car={selectedCar} carPosition={position}>
+            <View style={styles.header}>
+                <CarHeader />
+                <ReadingAge state={state} group="location" />
+            </View>
+        </CarMap>
+    )
+}
+
+export default observer(Location)

@@ -1,0 +1,51 @@
+import CarScreen from "components/car/CarScreen"
+import DashboardMap from "components/location/DashboardMap"
+import AttentionNotice from "components/overview/AttentionNotice"
+import BatteryCard from "components/overview/BatteryCard"
+import DashboardControls from "components/overview/DashboardControls"
+import HorizontalSwipeArea from "components/overview/HorizontalSwipeArea"
+import OptInOffer from "components/overview/OptInOffer"
+import PhoneControls from "components/overview/PhoneControls"
+import TyrePanel from "components/overview/TyrePanel"
+import { ExpandedLayoutContext } from "providers/LayoutProvider"
+import { ReactElement, useContext, useState } from "react"
+import { StyleSheet, View } from "react-native"
+
+const styles = StyleSheet.create({ dashboard: { flex: 1, flexDirection: "row" } })
+
+/** The first tab. In an expanded window it becomes the combined dashboard, with the map beside it and sliders for its actions. */
+const Overview = (): ReactElement => {
+    const isDashboard = useContext(ExpandedLayoutContext)
+    const [isTyrePanelOpen, setIsTyrePanelOpen] = useState(false)
+    const Controls = isDashboard ? DashboardControls : PhoneControls
+
+    const carScreen = (
+        <CarScreen placement={isDashboard ? "rightPane" : "tab"}>
+            {(state) => (
+                <>
+                    <BatteryCard state={state} />
+                    <AttentionNotice state={state} />
+                    <OptInOffer />
+                    {isTyrePanelOpen ? (
+                        <TyrePanel state={state} onClose={() => setIsTyrePanelOpen(false)} />
+                    ) : (
+                        <Controls state={state} onOpenTyres={() => setIsTyrePanelOpen(true)} />
+                    )}
+                </>
+            )}
+        </CarScreen>
+    )
+
+    if (isDashboard) {
+        return (
+            <View style={styles.dashboard}>
+                <DashboardMap />
+                {carScreen}
+            </View>
+        )
+    }
+
+    return <HorizontalSwipeArea onSwipe={(direction) => setIsTyrePanelOpen(direction === "left")}>{carScreen}</HorizontalSwipeArea>
+}
+
+export default Overview

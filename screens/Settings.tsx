@@ -1,0 +1,84 @@
+import { faCarSide } from "@fortawesome/free-solid-svg-icons/faCarSide"
+import { faCircleInfo } from "@fortawesome/free-solid-svg-icons/faCircleInfo"
+import { faCirclePlay } from "@fortawesome/free-solid-svg-icons/faCirclePlay"
+import { faFingerprint } from "@fortawesome/free-solid-svg-icons/faFingerprint"
+import { faRuler } from "@fortawesome/free-solid-svg-icons/faRuler"
+import { faTowerBroadcast } from "@fortawesome/free-solid-svg-icons/faTowerBroadcast"
+import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTriangleExclamation"
+import { useNavigation } from "@react-navigation/native"
+import AppText from "components/AppText"
+import ReminderSwitch from "components/charging/ReminderSwitch"
+import Footnote from "components/Footnote"
+import LinkRow from "components/LinkRow"
+import ScrollScreen from "components/ScrollScreen"
+import OptInSwitches from "components/settings/OptInSwitches"
+import SignOutButton from "components/SignOutButton"
+import SwitchRow from "components/SwitchRow"
+import { useAccountStore, useStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { ReactElement } from "react"
+import { StackNavigation } from "screens/routes"
+import { translate } from "utils/i18n"
+
+const Settings = (): ReactElement => {
+    const navigation = useNavigation<StackNavigation>()
+    const { authStore, settingsStore } = useStore()
+    const { carListStore, lockSettingsStore } = useAccountStore()
+    const carNames = carListStore.visibleCars.map(({ nickname }) => nickname)
+    const unitNames = Object.values(settingsStore.units).map((unit) => translate(`Unit_${unit}`))
+
+    return (
+        <ScrollScreen placement="tab">
+            <AppText role="heading" variant="title">
+                {translate("Tab_Settings")}
+            </AppText>
+            <LinkRow
+                icon={faCarSide}
+                title={translate("Cars_Title")}
+                hint={carNames.join(", ")}
+                onPress={() => navigation.navigate("SettingsCars")}
+            />
+
+            <Footnote isHeading text={translate("Settings_Preferences")} />
+            <SwitchRow
+                icon={faTowerBroadcast}
+                title={translate("Settings_LiveUpdates")}
+                hint={translate("Settings_LiveUpdatesHint")}
+                isOn={settingsStore.liveUpdates}
+                onChange={(isOn) => settingsStore.setLiveUpdates(isOn)}
+            />
+            <ReminderSwitch />
+            <LinkRow
+                icon={faTriangleExclamation}
+                title={translate("Alerts_Title")}
+                hint={translate("Alerts_Hint")}
+                onPress={() => navigation.navigate("SettingsAlerts")}
+            />
+            <LinkRow
+                icon={faRuler}
+                title={translate("Units_Title")}
+                hint={unitNames.join(", ")}
+                onPress={() => navigation.navigate("SettingsUnits")}
+            />
+
+            <Footnote isHeading text={translate("Settings_Security")} />
+            <SwitchRow
+                icon={faFingerprint}
+                title={translate("Settings_BiometricLock")}
+                hint={translate("Settings_BiometricLockHint")}
+                isOn={lockSettingsStore.biometricLock}
+                onChange={(isOn) => lockSettingsStore.setBiometricLock(isOn)}
+            />
+            {lockSettingsStore.biometricLock && <OptInSwitches />}
+
+            <Footnote isHeading text={translate("Settings_App")} />
+            <LinkRow icon={faCirclePlay} title={translate("Settings_ReplayIntro")} onPress={() => navigation.navigate("SettingsIntro")} />
+            <LinkRow icon={faCircleInfo} title={translate("About_Title")} onPress={() => navigation.navigate("SettingsAbout")} />
+
+            {authStore.account && <Footnote text={translate("Settings_SignedInAs", { email: authStore.account.email })} />}
+            <SignOutButton />
+        </ScrollScreen>
+    )
+}
+
+export default observer(Settings)
