@@ -5,7 +5,7 @@ const { result } = concurrently(
     [
         { name: "backend", command: "node --import tsx dev/server/main.ts" },
         { name: "metro", command: `react-native start --port ${DEV_PORTS.metro}` },
-        { name: "preview", command: `react-native start --config dev/preview/metro.config.js --host 127.0.0.1 --port ${DEV_PORTS.preview}` }
+        { name: "preview", command: `metro serve --config dev/preview/metro.config.js --host 127.0.0.1 --port ${DEV_PORTS.preview}` }
     ],
     { killOthersOn: ["success", "failure"], prefixColors: ["auto"], padPrefix: true }
 )
