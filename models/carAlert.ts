@@ -36,8 +36,13 @@ export const isUnsecuredAlertDue = ({ unsecured }: Pick<AlertStatus, "unsecured"
 const trackUnsecured = (previous: AlertStatus["unsecured"], state: CarState): AlertStatus["unsecured"] => {
     const isUnsecured = state.locked === false || getOpenParts(state).length > 0
 
-    if (!isUnsecured || state.isDriving !== false) {
+    if (state.isDriving || (state.locked && !isUnsecured)) {
         return null
+    }
+
+    // An unknown reading neither counts towards an alert nor ends an event that has raised one.
+    if (!isUnsecured || state.isDriving === null) {
+        return previous?.isNotified ? previous : null
     }
 
     const reportedAt = Math.max(getReportedAt(state, "exterior") ?? 0, getReportedAt(state, "availability") ?? 0)
@@ -65,7 +70,8 @@ export const evaluateAlerts = (previous: AlertStatus, state: CarState, receivedG
     const isFresh = (group: StateGroup): boolean => receivedGroups.includes(group) && now - (getReportedAt(state, group) ?? 0) <= MAX_READING_AGE_MS
     const alerts: CarAlert[] = []
 
-    const isChargeFaultNotified = state.chargeState === "fault" && (previous.isChargeFaultNotified || isFresh("battery"))
+    const hasChargeFault = state.chargeState === "fault"
+    const isChargeFaultNotified = previous.isChargeFaultNotified ? hasChargeFault || state.chargeState === null : hasChargeFault && isFresh("battery")
     if (isChargeFaultNotified && !previous.isChargeFaultNotified) {
         alerts.push({ type: "chargeFault" })
     }

@@ -80,8 +80,9 @@ const isSameSession = (session: ChargeSession, state: CarState, sample: ChargeSa
 export const advanceChargeSession = (session: ChargeSession | null, previousState: CarState | undefined, state: CarState): ChargeSessionChange => {
     const sample = getSample(state)
     const isCharging = state.chargeState === "charging"
+    const lastSampleTime = session ? getLastSample(session).time : -Infinity
 
-    if (sample === null || (session && isCharging && sample.time === getLastSample(session).time)) {
+    if (sample === null || sample.time < lastSampleTime || (isCharging && sample.time === lastSampleTime)) {
         return { activeSession: session, finishedSession: null }
     }
 
@@ -98,7 +99,7 @@ export const advanceChargeSession = (session: ChargeSession | null, previousStat
         return { activeSession: extendedSession, finishedSession: null }
     }
 
-    const isEndMissed = sample.time - getLastSample(session).time > MAX_OBSERVATION_GAP_MS
+    const isEndMissed = sample.time - lastSampleTime > MAX_OBSERVATION_GAP_MS
 
     return { activeSession: null, finishedSession: { ...extendedSession, isEndMissed } }
 }

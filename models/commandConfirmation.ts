@@ -1,8 +1,8 @@
-import { CarReadings, CarStateUpdate, StateGroup } from "models/carState"
+import { CarReadings, CarState, CarStateUpdate, StateGroup } from "models/carState"
 import { getReportedAt } from "models/carStatus"
 import { getHeatedSeats, QUICK_COOL_TEMP_C, QUICK_HEAT_TEMP_C, SEATS } from "models/climate"
 import { Command, CommandResult, CommandType } from "models/command"
-import { SECOND_MS } from "models/time"
+import { EpochMs, SECOND_MS } from "models/time"
 
 /** Allows for cars whose clocks report whole seconds. */
 const CLOCK_TOLERANCE_MS = 2 * SECOND_MS
@@ -50,15 +50,27 @@ const showsEffect = (command: Command, readings: Partial<CarReadings>): boolean 
     }
 }
 
+const getSentAt = ({ sentAt, createdAt }: Command): EpochMs => Date.parse(sentAt ?? createdAt)
+
 /** The maker serves readings that are days old, so `update` confirms `command` only if the car reported it after the command was sent. */
 export const isCommandConfirmed = (command: Command, update: CarStateUpdate): boolean => {
     const group = AFFECTED_GROUP_BY_TYPE[command.type]
     const reportedAt = group && getReportedAt(update, group)
-    const sentAt = Date.parse(command.sentAt ?? command.createdAt)
 
-    return reportedAt !== null && reportedAt >= sentAt - CLOCK_TOLERANCE_MS && showsEffect(command, update)
+    return reportedAt !== null && reportedAt >= getSentAt(command) - CLOCK_TOLERANCE_MS && showsEffect(command, update)
 }
 
 /** A car that is already in the requested state sends neither a new reading nor a success, so delivery is the only evidence. */
 export const isRedundantCommandDelivered = (command: Command, result: CommandResult, currentReadings: Partial<CarReadings>): boolean =>
     result.isDelivered && result.status !== "failed" && showsEffect(command, command.initialReadings) && showsEffect(command, currentReadings)
+
+/** The car's readings can lag behind the maker's confirmation, and its estimate behind a new charge limit. */
+export const isStateCurrent = (command: Command, state: CarState): boolean => {
+    if (AFFECTED_GROUP_BY_TYPE[command.type] === null) {
+        return true
+    }
+
+    const needsNewEstimate = command.type === "setChargeLimit" && state.chargeState === "charging"
+
+    return showsEffect(command, state) && (!needsNewEstimate || (getReportedAt(state, "battery") ?? 0) > getSentAt(command))
+}

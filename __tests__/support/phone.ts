@@ -1,11 +1,15 @@
-import { getAccount, startProcess } from "__tests__/support/appProcess"
-import { FAKE_CREDENTIALS } from "dev/fakes/cannedData"
+import { getAccount, startProcess, stopProcess } from "__tests__/support/appProcess"
+import { CAR_A, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
 import { createFakeServices } from "dev/fakes/createFakeServices"
 import { FakeApi } from "dev/fakes/FakeApi"
+import { CarReadings } from "models/carState"
+import { MINUTE_MS } from "models/time"
 import { RootStore } from "stores/RootStore"
 
 /** A Friday, at 10:00 local time. */
 export const START_TIME = Date.parse("2027-01-08T10:00:00Z")
+
+export const getTimeAfter = (minutes: number) => START_TIME + minutes * MINUTE_MS
 
 export type Phone = ReturnType<typeof createPhone>
 
@@ -57,3 +61,35 @@ export const restartSignedIn = async (phone: Phone) => {
 
     return { phone, api: phone.api, root, account: getAccount(root) }
 }
+
+/** Makes car A report `readings`, then pulls to refresh. */
+export const syncReadings = async ({ api, account }, readings: Partial<CarReadings>) => {
+    api.reportReadings(CAR_A.vin, readings)
+    await account.syncStore.refresh()
+    await advanceTime()
+}
+
+export const setForeground = (phone: Phone, isForeground: boolean) => {
+    phone.lifecycle.setForeground(isForeground)
+
+    return advanceTime()
+}
+
+export const setOnline = (phone: Phone, isOnline: boolean) => {
+    phone.network.setOnline(isOnline)
+
+    return advanceTime()
+}
+
+/** Starts a process without a screen, as a background refresh or a watch request does. */
+export const startHeadless = (phone: Phone) => {
+    stopProcess()
+    phone.lifecycle.setForeground(false)
+
+    return startProcess(phone)
+}
+
+/** Keeps the failures that a test provokes out of its output. */
+export const silenceErrorLog = () => jest.spyOn(console, "warn").mockImplementation()
+
+afterEach(() => jest.mocked(console.warn).mockRestore?.())

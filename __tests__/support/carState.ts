@@ -1,0 +1,30 @@
+import { START_TIME } from "__tests__/support/phone"
+import { CAR_A, NORMAL_TYRES } from "dev/fakes/cannedData"
+import { FakeCar } from "dev/fakes/FakeCar"
+import { CarReadings, CarState } from "models/carState"
+import { ChargeSession } from "models/chargeSession"
+import { mergeCarState } from "models/mergeCarState"
+import { Tyre, Wheel } from "models/tyres"
+
+export const CHARGING: Partial<CarReadings> = { chargeState: "charging", chargeAmps: 16, chargeKw: 11, minutesToTarget: 40 }
+
+/** Returns a sync of car A that carries only `readings`. */
+export const createUpdate = (readings: Partial<CarReadings>, reportedAt = START_TIME) => {
+    const car = new FakeCar(CAR_A.vin)
+
+    return car.createUpdate(car.reportReadings(readings, reportedAt), "sync")
+}
+
+export const createState = (readings: Partial<CarReadings>, reportedAt = START_TIME, storedState?: CarState) =>
+    mergeCarState(storedState, createUpdate(readings, reportedAt))
+
+export const createTyres = (wheel: Wheel, warning: Tyre["warning"]) => ({ ...NORMAL_TYRES, [wheel]: { kpa: 190, warning } })
+
+/** Returns a session that is identified by its start time. */
+export const createSession = (startTime: number): ChargeSession => ({
+    samples: [{ time: startTime, batteryPct: 20 }],
+    peakKw: 11,
+    odometerKm: null,
+    isStartMissed: false,
+    isEndMissed: false
+})

@@ -1,0 +1,31 @@
+import { createState } from "__tests__/support/carState"
+import { getTimeAfter, START_TIME } from "__tests__/support/phone"
+import { describeCarStatus, describeChargeState, describeLock } from "utils/describeCar"
+
+const UNITS = { clock: "24h" }
+
+test.each([
+    [{ chargeState: "disconnected", isChargeScheduled: true }, "Not plugged in."],
+    [{ chargeState: "connected", isChargeScheduled: true }, "Waiting for schedule"],
+    [{ chargeState: "connected", isChargeScheduled: false }, "Plugged in · not charging"],
+    [{ chargeState: null }, "–"]
+])("the charge state %j reads %j", (readings, expected) => {
+    expect(describeChargeState(createState(readings))).toBe(expected)
+})
+
+test.each([
+    ["Charging · complete at 10:40", { chargeState: "charging" }, getTimeAfter(40)],
+    ["Charging", { chargeState: "charging" }, null],
+    ["Driving", { chargeState: "disconnected", isDriving: true }, null],
+    ["Parked", { chargeState: "disconnected" }, null]
+])("the status reads %j", (expected, readings, completeAt) => {
+    expect(describeCarStatus(createState(readings), completeAt, START_TIME, UNITS)).toBe(expected)
+})
+
+test.each([
+    ["Unlocked", false, null],
+    ["Lock –", null, null],
+    ["Locked as of Thursday 10:00", true, getTimeAfter(-1440)]
+])("the lock state reads %j", (expected, locked, outdatedAt) => {
+    expect(describeLock(locked, outdatedAt, START_TIME, UNITS)).toBe(expected)
+})
