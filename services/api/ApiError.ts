@@ -16,3 +16,8 @@ export class ApiError extends Error {
 }
 
 export const getErrorCode = (error: unknown): ApiErrorCode => (error instanceof ApiError ? error.code : "internalError")
+
+const UNKNOWN_OUTCOME_CODES: ApiErrorCode[] = ["timeout", "noConnection", "makerTimeout", "invalidResponse", "internalError"]
+
+/** Whether the call may have taken effect although it failed with `error`. */
+export const isOutcomeUnknown = (error: unknown): boolean => UNKNOWN_OUTCOME_CODES.includes(getErrorCode(error))

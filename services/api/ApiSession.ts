@@ -1,16 +1,20 @@
 import { Tokens } from "models/auth"
 import { EpochMs, SECOND_MS } from "models/time"
 import { Api } from "services/api/Api"
-import { ApiError, getErrorCode } from "services/api/ApiError"
+import { ApiError, getErrorCode, isOutcomeUnknown } from "services/api/ApiError"
 import { TokenVault } from "services/tokens/TokenVault"
+import { logError } from "utils/logError"
 
 const EXPIRY_MARGIN_MS = 10 * SECOND_MS
+/** Falls within the 60 s for which the server repeats a refresh's result. */
+const REFRESH_RECOVERY_DELAY_MS = 20 * SECOND_MS
 
 type AuthorizedRequest<Result> = (api: Api, accessToken: string) => Promise<Result>
 
 /** Makes one account's API calls: supplies the access token, refreshes it silently, and honours the maker's rate limit. */
 export class ApiSession {
     private pendingRefresh: Promise<Tokens> | null = null
+    private isRecoveringRefresh = false
     private rejectedAccessTokens = new Set<string>()
     private rateLimitEndsAt: EpochMs = 0
 
@@ -36,7 +40,7 @@ export class ApiSession {
             this.assertActive()
 
             if (error instanceof ApiError && error.code === "makerRateLimited") {
-                this.rateLimitEndsAt = Date.now() + (error.retryAfterMs ?? 0)
+                this.rateLimitEndsAt = Math.max(this.rateLimitEndsAt, Date.now() + (error.retryAfterMs ?? 0))
             } else if (getErrorCode(error) === "invalidToken") {
                 this.onSessionExpired()
             }
@@ -92,13 +96,31 @@ export class ApiSession {
     }
 
     private async refreshTokens(refreshToken: string): Promise<Tokens> {
-        const tokens = await this.api.refreshTokens(refreshToken)
-        this.assertActive()
+        try {
+            const tokens = await this.api.refreshTokens(refreshToken)
+            this.assertActive()
 
-        await this.vault.saveTokens(tokens)
-        this.rejectedAccessTokens.clear()
+            await this.vault.saveTokens(tokens).catch(logError)
+            this.rejectedAccessTokens.clear()
 
-        return tokens
+            return tokens
+        } catch (error) {
+            if (isOutcomeUnknown(error) && !this.isRecoveringRefresh) {
+                this.scheduleRefreshRecovery()
+            }
+
+            throw error
+        }
+    }
+
+    /** A refresh whose response was lost has spent its token, and the next call may come too late to fetch the result. */
+    private scheduleRefreshRecovery(): void {
+        this.isRecoveringRefresh = true
+
+        setTimeout(async () => {
+            await this.prepareAccessToken()
+            this.isRecoveringRefresh = false
+        }, REFRESH_RECOVERY_DELAY_MS)
     }
 
     private assertActive(): void {

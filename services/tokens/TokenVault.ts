@@ -12,7 +12,9 @@ type KeyItem = Exclude<KeychainItem, "tokens">
 export class TokenVault {
     private key: string | null = null
     private tokens: Tokens | null = null
-    /** Orders access to the token item, so that no write completes after `clear`. */
+    /** Identifies the current sign-in, which can end while a prompt is open. */
+    private clearCount = 0
+    /** Orders access to the keychain, so that no write completes after `clear`. */
     private readonly enqueue = pLimit(1)
 
     constructor(private readonly keychain: Keychain) {}
@@ -30,14 +32,20 @@ export class TokenVault {
 
     /** Shows the system's prompt. Resolves `false` when the keystore no longer holds the key, and rejects when the prompt fails. */
     async loadProtectedKey(): Promise<boolean> {
+        const { clearCount } = this
         const key = await this.keychain.read("protectedKey")
+
+        if (clearCount !== this.clearCount) {
+            throw new Error("The vault was cleared during the read of the protectedKey item")
+        }
+
         this.key ??= key
 
         return key !== null
     }
 
-    async saveKey(item: KeyItem): Promise<void> {
-        await this.keychain.write(item, await this.requireKey())
+    saveKey(item: KeyItem): Promise<void> {
+        return this.enqueue(async () => this.keychain.write(item, await this.requireKey()))
     }
 
     removeKey(item: KeyItem): Promise<void> {
@@ -67,6 +75,7 @@ export class TokenVault {
 
     clear(): Promise<void> {
         return this.enqueue(async () => {
+            this.clearCount += 1
             this.key = null
             this.tokens = null
             await Promise.all([this.keychain.remove("tokens"), this.keychain.remove("protectedKey"), this.keychain.remove("unprotectedKey")])
@@ -74,9 +83,10 @@ export class TokenVault {
     }
 
     private async loadKey(): Promise<string | null> {
-        this.key ??= await this.keychain.read("unprotectedKey")
+        const key = this.key ?? (await this.keychain.read("unprotectedKey"))
 
-        return this.key
+        // `loadProtectedKey` may have finished during the read.
+        return (this.key ??= key)
     }
 
     private async requireKey(): Promise<string> {
