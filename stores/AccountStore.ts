@@ -58,6 +58,7 @@ export class AccountStore {
         this.persistence = new Persistence(this.storage, services.toaster)
         this.apiSession = new ApiSession(services.api, vault, this.signal, () => root.authStore.expireSession())
         makeObservable(this, { isVisible: computed, isVisibleAndOnline: computed })
+        root.signal.addEventListener("abort", this.dispose)
     }
 
     /** Whether the owner can see the account's screens. */
@@ -103,7 +104,8 @@ export class AccountStore {
         await this.storage.flush()
     }
 
-    dispose(): void {
+    readonly dispose = (): void => {
+        this.root.signal.removeEventListener("abort", this.dispose)
         this.abortController.abort()
     }
 }

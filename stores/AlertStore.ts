@@ -76,7 +76,7 @@ export class AlertStore {
         }
 
         for (const alert of alerts) {
-            if (car && root.settingsStore.isAlertOnByType[alert.type]) {
+            if (car && !car.hidden && root.settingsStore.isAlertOnByType[alert.type]) {
                 const content = describeAlert(alert, car, state)
 
                 this.enqueue(() => this.notify(content)).catch(logError)

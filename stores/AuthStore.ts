@@ -31,6 +31,7 @@ export class AuthStore {
             await Promise.all([this.root.vault.clear(), this.clearNotifications()]).catch(logError)
         } else if (account.isSessionExpired) {
             this.setAccount(account, null)
+            await this.root.vault.clear().catch(logError)
         } else {
             await this.openAccount(account)
         }
@@ -38,10 +39,13 @@ export class AuthStore {
 
     /** Rejects with an `ApiError` when the server refuses `credentials` or cannot be reached. */
     async signIn(credentials: Credentials): Promise<void> {
-        const { services, storage } = this.root
+        const { services, storage, vault } = this.root
         const tokens = await services.api.signIn(credentials)
 
         await this.enqueue(async () => {
+            // An overlapping sign-in may have opened an account already.
+            await this.closeAccount(this.account)?.flush()
+
             if (tokens.accountId !== this.account?.id) {
                 const accountKeys = await storage.listKeys(ACCOUNT_KEY_PREFIX)
 
@@ -49,7 +53,12 @@ export class AuthStore {
                 await this.clearNotifications().catch(logError)
             }
 
-            await this.openAccount({ id: tokens.accountId, email: credentials.email, isSessionExpired: false }, tokens)
+            try {
+                await this.openAccount({ id: tokens.accountId, email: credentials.email, isSessionExpired: false }, tokens)
+            } catch (error) {
+                await vault.clear().catch(logError)
+                throw error
+            }
         })
     }
 

@@ -58,7 +58,7 @@ export class CarListStore {
         const { persistence } = this.account
 
         await Promise.all([
-            persistence.persistProperties(this, "cache/cars", carCacheSchema),
+            persistence.cacheProperties(this, "cache/cars", carCacheSchema),
             persistence.persistProperties(this, "carPreferences", preferencesSchema)
         ])
 

@@ -45,7 +45,7 @@ export class CarStateStore {
     }
 
     load(): Promise<void> {
-        return this.account.persistence.persistProperties(this, "cache/carStates", stateCacheSchema)
+        return this.account.persistence.cacheProperties(this, "cache/carStates", stateCacheSchema)
     }
 
     /** The one path for every sync, targeted refresh and live event. */
@@ -61,7 +61,10 @@ export class CarStateStore {
 
         const state = mergeCarState(storedState, update)
 
-        chargeHistoryStore.recordState(storedState, state)
+        if (currentGroups.includes("battery")) {
+            chargeHistoryStore.recordState(storedState, state)
+        }
+
         alertStore.checkState(state, currentGroups)
         commandStore.getTracker(vin)?.handleUpdate(update)
 

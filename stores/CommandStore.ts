@@ -53,7 +53,7 @@ export class CommandStore {
     async requestAction(vin: string, action: CommandAction): Promise<void> {
         const { appLockStore, root, signal } = this.account
 
-        if (this.getRefusal(vin, action.type) || !(await appLockStore.authorize())) {
+        if (this.getRefusal(vin, action.type) === null && !(await appLockStore.authorize())) {
             return
         }
 

@@ -1,23 +1,21 @@
-import { makeAutoObservable, observableRef, reaction } from "mobx"
+import { action, computed, makeObservable, observableRef, reaction } from "mobx"
 import { CarStateUpdate, StateGroup } from "models/carState"
 import { Command, COMMAND_TIMEOUT_MS, CommandRequest, CommandResult, isCommandUnfinished } from "models/command"
-import { AFFECTED_GROUP_BY_TYPE, isCommandConfirmed, isRedundantCommandDelivered } from "models/commandConfirmation"
+import { AFFECTED_GROUP_BY_TYPE, isCommandConfirmed, isRedundantCommandDelivered, isStateCurrent } from "models/commandConfirmation"
 import { EpochMs, SECOND_MS } from "models/time"
-import { ApiErrorCode, getErrorCode } from "services/api/ApiError"
+import { ApiErrorCode, getErrorCode, isOutcomeUnknown } from "services/api/ApiError"
 import type { AccountStore } from "stores/AccountStore"
 import { translate } from "utils/i18n"
 
 const POLL_INTERVAL_MS = 5 * SECOND_MS
 const LIVE_CONFIRMATION_TIMEOUT_MS = 15 * SECOND_MS
 
-/** After these errors the car may still have received the command. */
-const UNKNOWN_OUTCOME_CODES: ApiErrorCode[] = ["timeout", "noConnection", "makerTimeout", "invalidResponse", "internalError"]
-
 /** Sends one command, exactly once, and follows it to `confirmed`, `failed` or `timedOut`. */
 export class CommandTracker {
     command: Command
     private readonly startedAt: EpochMs = Date.now()
-    private isEffectObserved = false
+    /** The updates that arrive during the POST, which may still reject the command. `null` once it has ended. */
+    private deferredUpdates: CarStateUpdate[] | null = []
     private isPolling = false
 
     constructor(
@@ -28,11 +26,15 @@ export class CommandTracker {
         const initialReadings = { ...account.carStateStore.stateByVin[vin] }
 
         this.command = { ...request, vin, status: "pending", sentAt: null, error: null, initialReadings }
-        makeAutoObservable<this, "request" | "isPolling">(this, { command: observableRef, request: false, isPolling: false })
+        makeObservable<this, "updateCommand">(this, { command: observableRef, isFinished: computed, updateCommand: action })
     }
 
     get isFinished(): boolean {
         return !isCommandUnfinished(this.command)
+    }
+
+    private get isPastDeadline(): boolean {
+        return Date.now() - this.startedAt >= COMMAND_TIMEOUT_MS
     }
 
     /** Resolves when the POST has ended. A command that is still `pending` then has an unknown outcome. */
@@ -42,7 +44,7 @@ export class CommandTracker {
                 try {
                     this.handleResult(await api.sendCommand(accessToken, this.command.vin, this.request))
                 } catch (error) {
-                    if (!UNKNOWN_OUTCOME_CODES.includes(getErrorCode(error))) {
+                    if (!isOutcomeUnknown(error)) {
                         throw error
                     }
                 }
@@ -51,11 +53,14 @@ export class CommandTracker {
         } catch (error) {
             this.fail(getErrorCode(error))
         }
+
+        this.applyDeferredUpdates()
     }
 
     handleUpdate(update: CarStateUpdate): void {
-        if (isCommandConfirmed(this.command, update)) {
-            this.isEffectObserved = true
+        if (this.deferredUpdates) {
+            this.deferredUpdates.push(update)
+        } else if (isCommandConfirmed(this.command, update)) {
             this.updateCommand({ status: "confirmed" })
         }
     }
@@ -72,6 +77,13 @@ export class CommandTracker {
         }
     }
 
+    private applyDeferredUpdates(): void {
+        const updates = this.deferredUpdates
+
+        this.deferredUpdates = null
+        updates?.forEach((update) => this.handleUpdate(update))
+    }
+
     private startPolling(): void {
         const { root, signal } = this.account
 
@@ -84,11 +96,12 @@ export class CommandTracker {
         const timer = setInterval(() => {
             this.checkDeadline()
 
-            if (this.isFinished) {
-                stopPolling()
-                this.refreshAfterConfirmation()
-            } else {
+            if (!this.isFinished) {
                 this.poll()
+            } else if (this.isAwaitingReadings()) {
+                this.refreshAffectedGroups()
+            } else {
+                stopPolling()
             }
         }, POLL_INTERVAL_MS)
 
@@ -103,7 +116,7 @@ export class CommandTracker {
     }
 
     private checkDeadline(): void {
-        if (Date.now() - this.startedAt >= COMMAND_TIMEOUT_MS) {
+        if (this.isPastDeadline) {
             this.updateCommand({ status: "timedOut", error: translate("Command_TimedOutDetail") })
         }
     }
@@ -130,14 +143,17 @@ export class CommandTracker {
         }
     }
 
-    /** The car's readings can lag behind the maker's result, and its new estimate behind a new charge limit. */
-    private refreshAfterConfirmation(): void {
-        const { status, type, vin } = this.command
-        const mayBeOutdated = !this.isEffectObserved || type === "setChargeLimit"
+    /** Whether the displayed state is still behind a confirmed command. A live stream or a later command ends the wait. */
+    private isAwaitingReadings(): boolean {
+        const { carStateStore, commandStore, liveStreamStore } = this.account
+        const { status, vin } = this.command
+        const state = carStateStore.stateByVin[vin]
 
-        if (status === "confirmed" && mayBeOutdated && !this.account.liveStreamStore.isConnectedTo(vin)) {
-            this.refreshAffectedGroups()
+        if (status !== "confirmed" || this.isPastDeadline || liveStreamStore.isConnectedTo(vin) || commandStore.getTracker(vin) !== this) {
+            return false
         }
+
+        return state === undefined || !isStateCurrent(this.command, state)
     }
 
     private async refreshAffectedGroups(): Promise<void> {

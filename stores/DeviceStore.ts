@@ -20,7 +20,7 @@ export class DeviceStore {
         signal: AbortSignal
     ) {
         this.regionUnits = services.region.getDefaultUnits()
-        makeAutoObservable(this, { regionUnits: observableStruct })
+        makeAutoObservable<this, "services">(this, { regionUnits: observableStruct, services: false })
 
         this.setForeground(services.lifecycle.isForeground())
         signal.addEventListener(

@@ -22,7 +22,7 @@ export class LocationStore {
     /** Asks for permission if needed, and says why when there is no position. */
     async locateUser(): Promise<void> {
         const { deviceStore, services } = this.account.root
-        const isGranted = await deviceStore.runSystemPrompt(() => services.location.requestPermission())
+        const isGranted = await deviceStore.runSystemPrompt(() => services.location.requestPermission()).catch(() => false)
 
         await this.refreshUserPosition()
 

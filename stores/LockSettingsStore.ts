@@ -1,9 +1,11 @@
-import { makeAutoObservable, reaction } from "mobx"
+import { makeAutoObservable, reaction, runInAction } from "mobx"
 import pLimit from "p-limit"
 import type { AccountStore } from "stores/AccountStore"
 import { translate } from "utils/i18n"
 import { logError } from "utils/logError"
 import { z } from "zod"
+
+const LOCK_SETTINGS_KEY = "lockSettings"
 
 const lockSettingsSchema = z.object({
     biometricLock: z.boolean(),
@@ -43,8 +45,10 @@ export class LockSettingsStore {
         return this.biometricLock && !this.isOptInOfferDismissed
     }
 
-    load(): Promise<void> {
-        return this.account.persistence.persistProperties(this, "lockSettings", lockSettingsSchema)
+    async load(): Promise<void> {
+        const settings = await this.account.storage.read(LOCK_SETTINGS_KEY, lockSettingsSchema)
+
+        runInAction(() => Object.assign(this, settings))
     }
 
     start(): void {
@@ -84,11 +88,12 @@ export class LockSettingsStore {
 
     dismissOptInOffer(): void {
         this.isOptInOfferDismissed = true
+        this.enqueue(() => this.saveSettings({})).catch(logError)
     }
 
     private async runChange(change: () => Promise<void>): Promise<void> {
         try {
-            await this.enqueue(() => change().then(() => this.removeUnneededKey()))
+            await this.enqueue(() => change().finally(() => this.removeUnneededKey()))
         } catch {
             this.account.root.services.toaster.show({ type: "error", title: translate("AppLock_ChangeFailed") })
         }
@@ -123,10 +128,11 @@ export class LockSettingsStore {
             )
     }
 
-    private saveSettings(settings: Partial<LockSettings>): Promise<void> {
-        Object.assign(this, settings)
+    /** Applies `changes` only once they are stored, because the next launch looks for the key where the stored settings say. */
+    private async saveSettings(changes: Partial<LockSettings>): Promise<void> {
+        await this.account.storage.write(LOCK_SETTINGS_KEY, { ...lockSettingsSchema.parse(this), ...changes })
 
-        return this.account.storage.flush()
+        runInAction(() => Object.assign(this, changes))
     }
 
     private async removeUnneededKey(): Promise<void> {

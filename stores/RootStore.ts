@@ -65,7 +65,6 @@ export class RootStore {
 
     /** Stops every reaction, timer and subscription. */
     dispose(): void {
-        this.authStore.accountStore?.dispose()
         this.abortController.abort()
     }
 

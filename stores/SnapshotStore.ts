@@ -1,5 +1,6 @@
 import { compareStructural, reaction } from "mobx"
 import { DisplaySnapshot } from "models/displaySnapshot"
+import { EpochMs } from "models/time"
 import pLimit from "p-limit"
 import { buildDisplaySnapshot, buildMessageSnapshot } from "services/snapshot/buildDisplaySnapshot"
 import type { RootStore } from "stores/RootStore"
@@ -8,17 +9,19 @@ import { logError } from "utils/logError"
 
 /** Publishes the selected car to widgets, watches and car displays whenever the displayed content changes. */
 export class SnapshotStore {
+    private publishedSnapshot: DisplaySnapshot | null = null
     private readonly enqueue = pLimit(1)
 
     constructor(private readonly root: RootStore) {}
 
     start(): void {
-        const { services, signal } = this.root
+        const { deviceStore, signal } = this.root
 
+        // This also runs on each clock tick, which retries a publication that failed.
         reaction(
-            () => this.buildSnapshot(),
-            (snapshot) => this.enqueue(() => services.snapshotPublisher.publish(snapshot)).catch(logError),
-            { equals: compareStructural, fireImmediately: true, signal }
+            () => this.buildSnapshot(deviceStore.now),
+            (snapshot) => this.enqueue(() => this.publishIfChanged(snapshot)).catch(logError),
+            { fireImmediately: true, signal }
         )
     }
 
@@ -26,8 +29,16 @@ export class SnapshotStore {
         return this.enqueue(() => undefined)
     }
 
-    private buildSnapshot(): DisplaySnapshot {
-        const { authStore, deviceStore, settingsStore, watchRelayStore } = this.root
+    private async publishIfChanged(snapshot: DisplaySnapshot): Promise<void> {
+        if (!compareStructural(snapshot, this.publishedSnapshot)) {
+            this.publishedSnapshot = null
+            await this.root.services.snapshotPublisher.publish(snapshot)
+            this.publishedSnapshot = snapshot
+        }
+    }
+
+    private buildSnapshot(now: EpochMs): DisplaySnapshot {
+        const { authStore, settingsStore, watchRelayStore } = this.root
 
         if (authStore.accountStore === null) {
             return buildMessageSnapshot(translate("Snapshot_SignedOut"))
@@ -48,6 +59,6 @@ export class SnapshotStore {
             watchCommand: watchRelayStore.latestCommand
         }
 
-        return buildDisplaySnapshot(source, deviceStore.now)
+        return buildDisplaySnapshot(source, now)
     }
 }

@@ -1,0 +1,133 @@
+import { CHARGING } from "__tests__/support/carState"
+import { advanceTime, createPhone, setOnline, signIn, startApp, startSignedIn } from "__tests__/support/phone"
+import { CAR_A, CAR_B, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
+
+/** Returns an app with a nickname, a reminder and an alert. */
+const startWithData = async () => {
+    const app = await startSignedIn()
+
+    app.account.carListStore.renameCar(CAR_A.vin, "Bear")
+    app.api.reportReadings(CAR_A.vin, CHARGING)
+    app.api.reportReadings(CAR_B.vin, { chargeState: "fault" })
+    await app.root.refreshInBackground()
+
+    return app
+}
+
+const startWithExpiredSession = async () => {
+    const app = await startWithData()
+
+    app.api.revokeTokens()
+    await app.account.syncStore.refresh()
+    await advanceTime()
+
+    return app
+}
+
+describe("sign-in", () => {
+    test.each([
+        ["invalidCredentials", "wrong", true],
+        ["noConnection", FAKE_CREDENTIALS.password, false]
+    ])("fails with %s", async (code, password, isOnline) => {
+        const phone = createPhone()
+        const { authStore } = await startApp(phone)
+        await setOnline(phone, isOnline)
+
+        await expect(authStore.signIn({ ...FAKE_CREDENTIALS, password })).rejects.toMatchObject({ code })
+        expect(authStore.accountStore).toBeNull()
+    })
+
+    test("puts no password or token in the app's storage", async () => {
+        const { phone } = await startWithData()
+
+        expect([...phone.storage.items.values()].join()).not.toMatch(new RegExp(`${FAKE_CREDENTIALS.password}|access-1|refresh-1`))
+    })
+
+    test("leaves no token when the account cannot be stored", async () => {
+        const phone = createPhone()
+        const root = await startApp(phone)
+        jest.spyOn(phone.storage, "setItem").mockRejectedValue(new Error("Disk full"))
+
+        await expect(signIn(root)).rejects.toThrow("Disk full")
+        expect([...phone.keychain.storage.items.keys()]).toEqual([])
+    })
+
+    test("submitted twice leaves one account running", async () => {
+        const phone = createPhone()
+        const root = await startApp(phone)
+        root.settingsStore.setLiveUpdates(true)
+
+        await Promise.all([signIn(root), signIn(root)])
+
+        expect(phone.api.streams.size).toBe(1)
+    })
+})
+
+describe("sign-out", () => {
+    test.each([true, false])("wipes tokens, data and notifications when isOnline is %s", async (isOnline) => {
+        const { phone, root } = await startWithData()
+        await setOnline(phone, isOnline)
+
+        await root.authStore.signOut()
+
+        expect([...phone.storage.items.keys()].sort()).toEqual(["notificationPermission", "settings"])
+        expect([...phone.keychain.storage.items, ...phone.reminderScheduler.pendingReminders, ...phone.recorded.alerts]).toEqual([])
+    })
+
+    test("revokes the refresh token without waiting for the server", async () => {
+        const { api, root } = await startSignedIn()
+        api.delayResponses("signOut", 10_000)
+
+        await root.authStore.signOut()
+
+        expect(api.calls).toMatchObject([{ method: "signOut", token: "refresh-1" }])
+    })
+
+    test("removes the tokens and says so when the data cannot be removed", async () => {
+        const { phone, root } = await startWithData()
+        jest.spyOn(phone.storage, "removeMany").mockRejectedValue(new Error("I/O error"))
+
+        await root.authStore.signOut()
+
+        expect(phone.keychain.storage.items.size).toBe(0)
+        expect(phone.recorded.toasts).toMatchObject([{ type: "error", title: expect.stringContaining("could not be removed") }])
+    })
+})
+
+describe("an expired session", () => {
+    test("returns to Sign-in, also after a restart", async () => {
+        const { phone, root } = await startWithExpiredSession()
+        expect(root.authStore.accountStore).toBeNull()
+
+        const { authStore } = await startApp(phone)
+
+        expect(authStore.accountStore).toBeNull()
+        expect(authStore.account).toMatchObject({ email: FAKE_CREDENTIALS.email, isSessionExpired: true })
+    })
+
+    test("keeps the data for the same account", async () => {
+        const { root } = await startWithExpiredSession()
+
+        expect((await signIn(root)).carListStore.selectedCar.nickname).toBe("Bear")
+    })
+
+    test("leaves nothing for another account", async () => {
+        const { phone, api, root } = await startWithExpiredSession()
+        api.accountId = "account-10"
+        api.cars = []
+
+        await signIn(root)
+
+        expect([...phone.storage.items].join()).not.toMatch(new RegExp(`Bear|${CAR_A.vin}`))
+        expect([...phone.reminderScheduler.pendingReminders, ...phone.recorded.alerts]).toEqual([])
+    })
+})
+
+test("a reinstall removes the keychain items that outlived the app", async () => {
+    const { phone } = await startSignedIn()
+    phone.storage.items.clear()
+
+    await startApp(phone)
+
+    expect(phone.keychain.storage.items.size).toBe(0)
+})

@@ -1,0 +1,91 @@
+import { advanceTime, createPhone, restartSignedIn, startSignedIn } from "__tests__/support/phone"
+import { CAR_A, CAR_B } from "dev/fakes/cannedData"
+
+const CAR_ON_ORDER = { ...CAR_A, vin: "TESTCARC000000003", registration: null, modelName: "Polestar 4" }
+
+const startWithCars = async (cars = [CAR_A, CAR_B]) => {
+    const phone = createPhone()
+
+    phone.api.cars = cars
+    const app = await startSignedIn(phone)
+
+    return { ...app, carList: app.account.carListStore }
+}
+
+test.each([CAR_ON_ORDER, CAR_B])("the selection stays when $modelName is added before it", async (addedCar) => {
+    const { api, carList } = await startWithCars([CAR_A])
+
+    api.cars = [addedCar, CAR_A]
+    await carList.refresh()
+
+    expect(carList.selectedVin).toBe(CAR_A.vin)
+})
+
+test("the first selection prefers a registered car", async () => {
+    expect((await startWithCars([CAR_ON_ORDER, CAR_A])).carList.selectedVin).toBe(CAR_A.vin)
+})
+
+test("a car on order is listed by model, with no state and no error", async () => {
+    const { account, carList } = await startWithCars([CAR_ON_ORDER, CAR_A])
+
+    carList.selectCar(CAR_ON_ORDER.vin)
+    await advanceTime()
+
+    expect([carList.selectedCar.nickname, account.carStateStore.state, account.syncStore.errorCode]).toEqual(["Polestar 4", null, null])
+})
+
+test("an account without cars has a loaded, empty list", async () => {
+    const { carList } = await startWithCars([])
+
+    expect([carList.fetchedCars, carList.selectedCar, carList.errorCode]).toEqual([[], null, null])
+})
+
+test("a failed refresh keeps the list and gives the reason", async () => {
+    const { api, carList } = await startWithCars()
+    api.refuseCalls("getCars", "makerUnavailable")
+
+    await carList.refresh()
+
+    expect([carList.cars.length, carList.errorCode, carList.isLoading]).toEqual([2, "makerUnavailable", false])
+})
+
+test("the nickname and the selection survive an empty response and a restart", async () => {
+    const { phone, api, carList } = await startWithCars()
+    carList.selectCar(CAR_B.vin)
+    carList.renameCar(CAR_B.vin, "Bear")
+
+    api.cars = []
+    await carList.refresh()
+    await advanceTime()
+    api.cars = [CAR_A, CAR_B]
+
+    expect((await restartSignedIn(phone)).account.carListStore.selectedCar).toMatchObject({ vin: CAR_B.vin, nickname: "Bear" })
+})
+
+test("hiding the selected car selects another, and unhiding does not switch back", async () => {
+    const { carList } = await startWithCars()
+
+    carList.setCarHidden(CAR_A.vin, true)
+    carList.setCarHidden(CAR_A.vin, false)
+
+    expect([carList.selectedVin, carList.visibleCars.length]).toEqual([CAR_B.vin, 2])
+})
+
+test("the last visible car cannot be hidden", async () => {
+    const { carList } = await startWithCars()
+
+    carList.setCarHidden(CAR_A.vin, true)
+    carList.setCarHidden(CAR_B.vin, true)
+
+    expect(carList.visibleCars).toMatchObject([{ vin: CAR_B.vin }])
+})
+
+test("a hidden car is shown when the last visible car leaves the account", async () => {
+    const { api, carList } = await startWithCars()
+    carList.setCarHidden(CAR_B.vin, true)
+
+    api.cars = [CAR_B]
+    await carList.refresh()
+
+    expect(carList.selectedVin).toBe(CAR_B.vin)
+})

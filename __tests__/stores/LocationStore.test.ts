@@ -1,0 +1,41 @@
+import { advanceTime, startSignedIn } from "__tests__/support/phone"
+
+test("a refresh does not ask for permission", async () => {
+    const { phone, account } = await startSignedIn()
+
+    await account.locationStore.refreshUserPosition()
+
+    expect([phone.location.isGranted, account.locationStore.userPosition]).toEqual([false, null])
+})
+
+test("the owner's position is neither sent nor stored", async () => {
+    const { phone, api, account } = await startSignedIn()
+
+    await account.locationStore.locateUser()
+    await advanceTime()
+
+    expect(account.locationStore.userPosition).toEqual(phone.location.position)
+    expect(JSON.stringify([api.calls, ...phone.storage.items])).not.toContain(String(phone.location.position.lat))
+})
+
+test.each([
+    ["a denied permission", "Location is off for Ursa in system settings.", { isGrantedOnRequest: false }],
+    ["a failed request", "Location is off for Ursa in system settings.", { requestPermission: () => Promise.reject(new Error("No activity")) }],
+    ["a missing fix", "Your phone could not find its position.", { getPosition: () => Promise.reject(new Error("Timeout")) }]
+])("%s is explained", async (_cause, title, locationChanges) => {
+    const { phone, account } = await startSignedIn()
+    Object.assign(phone.location, locationChanges)
+
+    await account.locationStore.locateUser()
+
+    expect(phone.recorded.toasts).toMatchObject([{ title }])
+})
+
+test("a maps app that cannot be opened is reported", async () => {
+    const { phone, account } = await startSignedIn()
+    jest.spyOn(phone.mapsApp, "openDirections").mockRejectedValue(new Error("No handler"))
+
+    await account.locationStore.openDirections({ lat: 51, lon: -2, name: "Harbour", travelMode: "driving" })
+
+    expect(phone.recorded.toasts).toMatchObject([{ title: "No maps app could be opened." }])
+})

@@ -1,0 +1,198 @@
+import { CHARGING } from "__tests__/support/carState"
+import {
+    advanceTime,
+    createPhone,
+    getTimeAfter,
+    restartSignedIn,
+    setForeground,
+    setOnline,
+    startSignedIn,
+    syncReadings
+} from "__tests__/support/phone"
+import { CAR_A, CAR_B } from "dev/fakes/cannedData"
+import { MINUTE_MS } from "models/time"
+import { formatTime } from "utils/formatTime"
+
+const startCharging = (readings = {}, phone = createPhone()) => {
+    phone.api.reportReadings(CAR_A.vin, { ...CHARGING, ...readings })
+
+    return startSignedIn(phone)
+}
+
+const startWithPermission = (permission) => {
+    const phone = createPhone()
+
+    Object.assign(phone.reminderScheduler, permission)
+
+    return startSignedIn(phone)
+}
+
+const describeTime = (time) => time && formatTime(time, Date.now(), { clock: "24h" })
+
+const listReminderTimes = (phone) => phone.reminderScheduler.pendingReminders.map(({ fireAt }) => describeTime(fireAt))
+
+const getTimes = ({ phone, account }) => ({ completeAt: describeTime(account.carStateStore.completeAt), reminders: listReminderTimes(phone) })
+
+test("the reminder is due 10 minutes before the end, and names the car and the time", async () => {
+    const { phone } = await startCharging()
+
+    expect(phone.reminderScheduler.pendingReminders).toMatchObject([
+        { fireAt: getTimeAfter(30), content: { title: "Polestar 2 is nearly charged", body: "Charging ends at about 10:40." } }
+    ])
+})
+
+test.each([
+    [{ minutesToTarget: 42 }, { completeAt: "10:40", reminders: ["10:30"] }],
+    [{ minutesToTarget: 45 }, { completeAt: "10:45", reminders: ["10:35"] }],
+    [{ minutesToTarget: 8 }, { completeAt: "10:08", reminders: [] }],
+    [{ chargeState: "done" }, { completeAt: null, reminders: [] }],
+    [
+        { chargeState: "disconnected", minutesToTarget: 640 },
+        { completeAt: null, reminders: [] }
+    ],
+    [
+        { chargeState: "connected", isChargeScheduled: true },
+        { completeAt: null, reminders: [] }
+    ]
+])("after an estimate of 40 minutes, %j gives %j", async (readings, expected) => {
+    const app = await startCharging()
+
+    await syncReadings(app, readings)
+
+    expect(getTimes(app)).toEqual(expected)
+    expect(app.account.reminderStore.hasSchedulingFailed).toBe(false)
+})
+
+test("an estimate that is fetched again 20 minutes later gives the same time", async () => {
+    const app = await startCharging()
+
+    await advanceTime(20 * MINUTE_MS)
+    await app.account.syncStore.refresh()
+
+    expect(getTimes(app)).toEqual({ completeAt: "10:40", reminders: ["10:30"] })
+})
+
+test("a transient estimate of 0 moves nothing", async () => {
+    const app = await startCharging({ batteryPct: 55, minutesToTarget: 60 })
+
+    for (const minutesToTarget of [0, 58]) {
+        await advanceTime(MINUTE_MS)
+        await syncReadings(app, { minutesToTarget })
+
+        expect(getTimes(app)).toEqual({ completeAt: "11:00", reminders: ["10:50"] })
+    }
+})
+
+test("a charge of 2,100 minutes from Friday 20:00 ends on Sunday", async () => {
+    const app = await startCharging({ minutesToTarget: 2100 }, createPhone({ now: Date.parse("2027-01-08T20:00") }))
+
+    expect(getTimes(app)).toEqual({ completeAt: "Sunday 07:00", reminders: ["Sunday 06:50"] })
+})
+
+test("a new charger while the app was closed leaves exactly one reminder", async () => {
+    const { phone, api } = await startCharging({ minutesToTarget: 700 }, createPhone({ now: Date.parse("2027-01-08T14:00") }))
+
+    jest.setSystemTime(Date.parse("2027-01-08T16:00"))
+    api.reportReadings(CAR_A.vin, { minutesToTarget: 90 })
+
+    expect(getTimes(await restartSignedIn(phone))).toEqual({ completeAt: "17:30", reminders: ["17:20"] })
+})
+
+test("the time stays steady across a restart", async () => {
+    const { phone, api } = await startCharging()
+
+    api.reportReadings(CAR_A.vin, { minutesToTarget: 42 })
+
+    expect(getTimes(await restartSignedIn(phone))).toEqual({ completeAt: "10:40", reminders: ["10:30"] })
+})
+
+test("each car's reminder survives a car switch and an offline restart", async () => {
+    const { phone, api, account } = await startCharging()
+    api.reportReadings(CAR_B.vin, { ...CHARGING, minutesToTarget: 120 })
+
+    account.carListStore.selectCar(CAR_B.vin)
+    await advanceTime()
+    await setOnline(phone, false)
+
+    expect(getTimes(await restartSignedIn(phone))).toEqual({ completeAt: "12:00", reminders: ["10:30", "11:50"] })
+})
+
+test.each([
+    ["the toggle", ({ root }, isOn) => root.settingsStore.setReminderOn(isOn)],
+    ["hiding the car", ({ account }, isOn) => account.carListStore.setCarHidden(CAR_A.vin, !isOn)]
+])("%s cancels and restores the reminder", async (_title, setEnabled) => {
+    const app = await startCharging()
+
+    for (const isOn of [false, true]) {
+        setEnabled(app, isOn)
+        await advanceTime()
+
+        expect(listReminderTimes(app.phone)).toEqual(isOn ? ["10:30"] : [])
+    }
+})
+
+test.each([
+    [22, false],
+    [23, true],
+    [null, false]
+])("at %s kW the reminder is time-sensitive: %s", async (chargeKw, isTimeSensitive) => {
+    const { phone } = await startCharging({ chargeKw })
+
+    expect(phone.reminderScheduler.pendingReminders).toMatchObject([{ content: { isTimeSensitive } }])
+})
+
+test("a scheduling failure is reported until the next foreground succeeds", async () => {
+    const app = await startSignedIn()
+    jest.spyOn(app.phone.reminderScheduler, "schedule").mockRejectedValueOnce(new Error("Alarm limit"))
+
+    await syncReadings(app, CHARGING)
+    expect(app.account.reminderStore.hasSchedulingFailed).toBe(true)
+
+    await setForeground(app.phone, false)
+    await setForeground(app.phone, true)
+    expect([app.account.reminderStore.hasSchedulingFailed, listReminderTimes(app.phone)]).toEqual([false, ["10:30"]])
+})
+
+test("permission is requested in the foreground when a reminder is first needed", async () => {
+    const { phone, api, root } = await startWithPermission({ isGranted: false, isGrantedOnRequest: true })
+    await setForeground(phone, false)
+    api.reportReadings(CAR_A.vin, CHARGING)
+    await root.refreshInBackground()
+    expect(phone.reminderScheduler.requestCount).toBe(0)
+
+    await setForeground(phone, true)
+
+    expect([phone.reminderScheduler.requestCount, listReminderTimes(phone)]).toEqual([1, ["10:30"]])
+})
+
+test("a denied permission is reported and not requested again", async () => {
+    const app = await startWithPermission({ isGranted: false })
+    await syncReadings(app, CHARGING)
+
+    const { phone, root } = await restartSignedIn(app.phone)
+
+    expect([root.notificationPermissionStore.isDenied, phone.reminderScheduler.requestCount, listReminderTimes(phone)]).toEqual([true, 1, []])
+})
+
+test("a permission that is granted in the system settings schedules the reminder on return", async () => {
+    const app = await startWithPermission({ isGranted: false })
+    await syncReadings(app, CHARGING)
+
+    await setForeground(app.phone, false)
+    app.phone.reminderScheduler.isGranted = true
+    await setForeground(app.phone, true)
+
+    expect(listReminderTimes(app.phone)).toEqual(["10:30"])
+})
+
+test("the exact-alarm permission is offered once, when a reminder is first needed", async () => {
+    const app = await startWithPermission({ isExactAlarmAllowed: false })
+    const { reminderStore } = app.account
+    expect(reminderStore.shouldOfferExactAlarm).toBe(false)
+
+    await syncReadings(app, CHARGING)
+    expect([reminderStore.shouldOfferExactAlarm, listReminderTimes(app.phone)]).toEqual([true, ["10:30"]])
+
+    await reminderStore.openExactAlarmSettings()
+    expect([reminderStore.shouldOfferExactAlarm, app.phone.reminderScheduler.openedSettings]).toEqual([false, ["exactAlarm"]])
+})

@@ -1,0 +1,119 @@
+import { getAccount, stopProcess } from "__tests__/support/appProcess"
+import { CHARGING } from "__tests__/support/carState"
+import { advanceTime, restartSignedIn, signIn, startApp } from "__tests__/support/phone"
+import { createPhoneWithStoredData, OWNER_DATA, readOwnerData } from "__tests__/support/storedDataVersion1"
+import { CAR_A, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
+
+/** Lets `writeCount` storage and keychain writes through, and ends the process instead of the next. Returns the spies. */
+const stopAfterWrites = (phone, writeCount) => {
+    let remainingCount = writeCount
+
+    return [phone.storage, phone.keychain.storage].flatMap((storage) =>
+        ["setItem", "removeMany"].map((method) => {
+            const write = storage[method].bind(storage)
+
+            return jest.spyOn(storage, method).mockImplementation((...args) => (remainingCount-- > 0 ? write(...args) : new Promise(stopProcess)))
+        })
+    )
+}
+
+/** Ends the process before each write of `runOperation` in turn, then after the last, and passes each next launch to `checkLaunch`. */
+const interruptEachWrite = async ({ prepareApp = async () => undefined, runOperation, checkLaunch }) => {
+    let writeCount = 0
+
+    for (let isInterrupted = true; isInterrupted; writeCount++) {
+        const phone = await createPhoneWithStoredData()
+        phone.api.reportReadings(CAR_A.vin, CHARGING)
+        const app = await restartSignedIn(phone)
+        await prepareApp(app)
+        await advanceTime(1000)
+
+        const spies = stopAfterWrites(phone, writeCount)
+        runOperation(app)
+        await advanceTime()
+        isInterrupted = app.root.signal.aborted
+        spies.forEach((spy) => spy.mockRestore())
+
+        await checkLaunch(await startApp(phone), phone)
+    }
+
+    expect(writeCount).toBeGreaterThan(1)
+}
+
+const listKeychainItems = (phone) => [...phone.keychain.storage.items.keys()].sort()
+
+const setLock = ({ account }, isOn) => account.lockSettingsStore.setBiometricLock(isOn)
+const setOptIn = ({ account }, isOn) => account.lockSettingsStore.setOptIn("backgroundRefresh", isOn)
+const expireSession = ({ root }) => root.authStore.expireSession()
+const submitSignIn = ({ root }) => root.authStore.signIn(FAKE_CREDENTIALS)
+
+test.each([
+    { title: "the end of a charge", runOperation: ({ api }) => api.reportReadings(CAR_A.vin, { chargeState: "done" }) },
+    { title: "turning the lock off", prepareApp: (app) => setOptIn(app, false), runOperation: (app) => setLock(app, false) },
+    {
+        title: "turning the lock on",
+        prepareApp: (app) => Promise.all([setOptIn(app, false), setLock(app, false)]),
+        runOperation: (app) => setLock(app, true)
+    },
+    { title: "turning an opt-in on", prepareApp: (app) => setOptIn(app, false), runOperation: (app) => setOptIn(app, true) },
+    { title: "turning an opt-in off", runOperation: (app) => setOptIn(app, false) }
+])("a kill during $title keeps the session and the owner's data, with only the keys that the settings need", (operation) =>
+    interruptEachWrite({
+        ...operation,
+        checkLaunch: async (root, phone) => {
+            const { biometricLock, needsUnprotectedKey } = getAccount(root).lockSettingsStore
+
+            expect(await readOwnerData(root)).toEqual(OWNER_DATA)
+            expect(listKeychainItems(phone)).toEqual(
+                [biometricLock && "protectedKey", "tokens", needsUnprotectedKey && "unprotectedKey"].filter(Boolean)
+            )
+        }
+    })
+)
+
+test.each([
+    { title: "session expiry", runOperation: expireSession },
+    { title: "the sign-in after session expiry", prepareApp: expireSession, runOperation: submitSignIn }
+])("a kill during $title keeps the owner's data, and no token while signed out", (operation) =>
+    interruptEachWrite({
+        ...operation,
+        checkLaunch: async (root, phone) => {
+            if (root.authStore.accountStore === null) {
+                expect(listKeychainItems(phone)).toEqual([])
+                await signIn(root)
+            }
+
+            expect(await readOwnerData(root)).toEqual(OWNER_DATA)
+        }
+    })
+)
+
+test("a kill during sign-out leaves the account either whole or wiped", () =>
+    interruptEachWrite({
+        runOperation: ({ root }) => root.authStore.signOut(),
+        checkLaunch: async (root, phone) => {
+            if (root.authStore.accountStore) {
+                expect(await readOwnerData(root)).toEqual(OWNER_DATA)
+            } else {
+                expect([...phone.storage.items.keys()]).toEqual(["settings", "notificationPermission"])
+                expect([listKeychainItems(phone), phone.reminderScheduler.pendingReminders, phone.recorded.snapshots.at(-1).car]).toEqual([
+                    [],
+                    [],
+                    null
+                ])
+            }
+        }
+    }))
+
+test("a kill during another account's sign-in never opens the previous account's data", () =>
+    interruptEachWrite({
+        prepareApp: (app) => expireSession(app).then(() => Object.assign(app.api, { accountId: "account-2", cars: [] })),
+        runOperation: submitSignIn,
+        checkLaunch: (root) => expect(root.authStore.accountStore?.carListStore.cars ?? []).toEqual([])
+    }))
+
+test("a kill during a charging fault never repeats its alert", () =>
+    interruptEachWrite({
+        runOperation: ({ api }) => api.reportReadings(CAR_A.vin, { chargeState: "fault" }),
+        checkLaunch: (_root, phone) => expect(phone.recorded.alerts.length).toBeLessThanOrEqual(1)
+    }))
