@@ -1,0 +1,74 @@
+import { openCar, runAction, waitForOutcome, waitUntil } from "__tests__/support/connectedApp"
+import { TEST_VINS } from "dev/testLogins"
+import { STATE_GROUPS } from "models/carState"
+import { getSeatRole, SEATS } from "models/climate"
+
+test("Lock is confirmed by a targeted refresh", async () => {
+    const app = await openCar(TEST_VINS.parked)
+    app.control.calls.length = 0
+
+    expect([(await runAction(app, { type: "lock" })).status, app.state.locked]).toEqual(["confirmed", true])
+    expect(app.control.calls.filter(({ target }) => STATE_GROUPS.includes(target))).toMatchObject([{ target: "exterior" }])
+})
+
+test("while live, Lock is confirmed without a sync", async () => {
+    const app = await openCar(TEST_VINS.parked, { isLive: true })
+    const getCarState = jest.spyOn(app.phone.api, "getCarState")
+
+    const { status } = await runAction(app, { type: "lock" })
+    await waitUntil(() => app.state.locked)
+
+    expect([status, getCarState.mock.calls]).toEqual(["confirmed", []])
+})
+
+test("Flash is confirmed although no reading changes", async () => {
+    const app = await openCar(TEST_VINS.parked, { isLive: true })
+
+    expect(await runAction(app, { type: "flash" })).toMatchObject({ status: "confirmed" })
+})
+
+test("a late rejection gives its reason in a toast", async () => {
+    const app = await openCar(TEST_VINS.parked, { isLive: true })
+    app.control.setCommandBehavior({ statuses: ["accepted", "carOffline"], delayMs: 50 })
+
+    await runAction(app, { type: "lock" })
+
+    expect(app.phone.recorded.toasts).toMatchObject([{ title: "Could not lock", detail: "The car is offline. It may have no signal." }])
+})
+
+test("Quick Heat, Quick Cool and Turn off each change the car's climate", async () => {
+    const app = await openCar(TEST_VINS.parked, { isLive: true })
+    const { readings } = app.control.getCar(app.vin)
+    const outcomes = []
+
+    for (const action of [app.account.climateStore.quickHeatAction, { type: "cool" }, { type: "stopClimate" }]) {
+        outcomes.push({ status: (await runAction(app, action)).status, tempC: readings.climateOn ? readings.requestedTempC : null })
+    }
+
+    expect(outcomes).toEqual([26, 18, null].map((tempC) => ({ status: "confirmed", tempC })))
+})
+
+test("in a right-hand-drive car, the driver's toggle heats the front right seat", async () => {
+    const app = await openCar(TEST_VINS.parked, { isLive: true })
+    const { carListStore, climateStore } = app.account
+    const driverSeat = SEATS.find((seat) => getSeatRole(seat, carListStore.selectedCar.steeringSide) === "driver")
+    app.control.updateCar(app.vin, { climateOn: true, requestedTempC: 21.5 })
+    await waitUntil(() => app.state.climateOn)
+
+    await climateStore.setSeatHeated(driverSeat, true)
+    await waitForOutcome(app)
+
+    expect(app.control.getCar(app.vin).readings).toMatchObject({ frontRightSeatHeated: true, frontLeftSeatHeated: false, requestedTempC: 21.5 })
+})
+
+test("a server restart during a command neither repeats it nor loses its confirmation", async () => {
+    const app = await openCar(TEST_VINS.parked)
+    // The simulator's gRPC library logs its reply to the closed connection.
+    jest.spyOn(console, "error").mockImplementationOnce(() => undefined)
+    app.control.setCommandBehavior({ delayMs: 2000 })
+    await app.account.commandStore.requestAction(app.vin, { type: "lock" })
+
+    await app.backend.restartServer()
+
+    expect([(await waitForOutcome(app)).status, app.control.commands.length]).toEqual(["confirmed", 1])
+})

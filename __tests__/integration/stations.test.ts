@@ -1,0 +1,21 @@
+import { openCar, startConnectedApp } from "__tests__/support/connectedApp"
+import { TEST_VINS } from "dev/testLogins"
+
+const loadStations = async (environment = {}) => {
+    const { account, vin } = await openCar(TEST_VINS.charging, { app: await startConnectedApp({ environment }) })
+
+    await account.stationStore.loadStations(vin, account.carStateStore.position)
+
+    return account.stationStore
+}
+
+test("the app and the server agree on the station nearest to the car", async () => {
+    const { stations, query } = await loadStations()
+    const [{ id, distanceM }] = query.result.stations
+
+    expect(stations[0]).toMatchObject({ id, distanceM: expect.closeTo(distanceM, -1) })
+})
+
+test("a server without a station file says so", async () => {
+    expect((await loadStations({ STATIONS_FILE: "" })).query.errorCode).toBe("stationsNotConfigured")
+})
