@@ -8,8 +8,8 @@ import { radii, spacing } from "utils/theme"
 const styles = StyleSheet.create({
     card: { padding: spacing.lg, gap: spacing.xs, borderRadius: radii.card, overflow: "hidden" },
     top: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", alignItems: "flex-start", columnGap: spacing.sm },
-    labelledFigure: { flexShrink: 1 },
-    figure: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs }
+    label: { paddingTop: spacing.xs },
+    figure: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs }
 })
 
 interface FigureCardProps {
@@ -20,25 +20,37 @@ interface FigureCardProps {
 }
 
 /** The gradient card with a screen's one large figure. */
-const FigureCard = ({ label, figure, badge, children }: FigureCardProps): ReactElement => (
-    <View style={styles.card}>
-        <BrandGradient />
-        <View style={styles.top}>
-            <View accessible aria-label={`${label ?? ""} ${figure.value}${figure.unit}`.trim()} style={styles.labelledFigure}>
-                {label !== undefined && <AppText color="textOnPrimary">{label}</AppText>}
-                <View style={styles.figure}>
-                    <AppText variant="figure" color="textOnPrimary">
-                        {figure.value}
-                    </AppText>
-                    <AppText variant="title" color="textOnPrimary">
-                        {figure.unit}
-                    </AppText>
-                </View>
-            </View>
-            {badge}
+const FigureCard = ({ label, figure, badge, children }: FigureCardProps): ReactElement => {
+    const figureView = (
+        <View accessible aria-label={figure.value + figure.unit} style={styles.figure}>
+            <AppText variant="figure" color="textOnPrimary">
+                {figure.value}
+            </AppText>
+            <AppText variant="title" color="textOnPrimary">
+                {figure.unit}
+            </AppText>
         </View>
-        {children}
-    </View>
-)
+    )
+
+    return (
+        <View style={styles.card}>
+            <BrandGradient />
+            <View>
+                <View style={styles.top}>
+                    {label === undefined ? (
+                        figureView
+                    ) : (
+                        <AppText color="textOnPrimary" style={styles.label}>
+                            {label}
+                        </AppText>
+                    )}
+                    {badge}
+                </View>
+                {label !== undefined && figureView}
+            </View>
+            {children}
+        </View>
+    )
+}
 
 export default FigureCard

@@ -1,22 +1,22 @@
 import AppText from "components/AppText"
+import PanelHeader from "components/PanelHeader"
 import { ReactElement, ReactNode } from "react"
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { translate } from "utils/i18n"
 import { colors, radii, sizes, spacing } from "utils/theme"
 
 const styles = StyleSheet.create({
     overlay: { flex: 1, alignItems: "center", justifyContent: "flex-end", backgroundColor: colors.scrim },
     sheet: {
-        flexGrow: 0,
         width: "100%",
         maxWidth: sizes.maxContentWidth,
         maxHeight: "85%",
+        paddingTop: spacing.md,
         borderTopLeftRadius: radii.panel,
         borderTopRightRadius: radii.panel,
         backgroundColor: colors.background
     },
-    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xl }
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs }
 })
 
 interface ModalSheetProps {
@@ -33,14 +33,14 @@ const ModalSheet = ({ title, text, onClose, children }: ModalSheetProps): ReactE
     return (
         <Modal transparent animationType="fade" supportedOrientations={["portrait", "landscape"]} onRequestClose={onClose}>
             <View style={styles.overlay} onAccessibilityEscape={onClose}>
-                <Pressable role="button" aria-label={translate("Button_Close")} style={StyleSheet.absoluteFill} onPress={onClose} />
-                <ScrollView style={styles.sheet} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-                    <AppText role="heading" variant="title">
-                        {title}
-                    </AppText>
-                    {text !== undefined && <AppText color="textSecondary">{text}</AppText>}
-                    {children}
-                </ScrollView>
+                <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
+                <View style={styles.sheet}>
+                    <PanelHeader title={title} onClose={onClose} />
+                    <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+                        {text !== undefined && <AppText color="textSecondary">{text}</AppText>}
+                        {children}
+                    </ScrollView>
+                </View>
             </View>
         </Modal>
     )

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         gap: spacing.md
     },
-    wrappingRow: { flexWrap: "wrap", justifyContent: "space-between", rowGap: 0 },
+    wrappingRow: { flexWrap: "wrap", alignContent: "center", justifyContent: "space-between", rowGap: 0 },
     texts: { flex: 1 },
     wrappingTexts: { flexShrink: 1 }
 })

@@ -9,7 +9,7 @@ const styles = StyleSheet.create({
     card: {
         width: "92%",
         maxWidth: sizes.maxContentWidth,
-        minHeight: sizes.buttonHeight,
+        minHeight: sizes.minRowHeight,
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.md,

@@ -6,7 +6,7 @@ import ToastCard from "components/ToastCard"
 import { ReactElement } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { ToastConfig } from "react-native-toast-message"
-import { ColorName, spacing } from "utils/theme"
+import { ColorName } from "utils/theme"
 
 /** The library keeps a hidden toast mounted off screen, where a screen reader would still find its text. */
 const createRenderer =
@@ -20,6 +20,6 @@ const TOAST_CONFIG: ToastConfig = {
     error: createRenderer(faTriangleExclamation, "warning")
 }
 
-const ToastHost = (): ReactElement => <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.xs} />
+const ToastHost = (): ReactElement => <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top} />
 
 export default ToastHost

@@ -9,7 +9,7 @@ import { StyleSheet } from "react-native"
 import { translate } from "utils/i18n"
 import { spacing } from "utils/theme"
 
-const styles = StyleSheet.create({ button: { alignItems: "center", gap: spacing.sm } })
+const styles = StyleSheet.create({ button: { alignItems: "center", gap: spacing.sm }, label: { paddingHorizontal: spacing.xs } })
 
 interface HoldButtonProps extends HoldControlProps {
     size: number
@@ -22,7 +22,7 @@ const HoldButton = ({ size, ...controlProps }: HoldButtonProps): ReactElement =>
     return (
         <HoldTarget hold={hold} gesture={gesture} style={styles.button}>
             <HoldDisc hold={hold} size={size} />
-            <AppText variant="captionBold" color={hold.isEnabled ? "text" : "textSecondary"}>
+            <AppText style={styles.label} variant="captionBold" color={hold.isEnabled ? "text" : "textSecondary"}>
                 {translate(`Action_${hold.type}`)}
             </AppText>
         </HoldTarget>

@@ -14,6 +14,7 @@ const styles = StyleSheet.create({
         minHeight: sizes.buttonHeight,
         flexDirection: "row",
         alignItems: "center",
+        justifyContent: "center",
         gap: spacing.sm,
         paddingLeft: spacing.sm,
         paddingRight: spacing.lg,

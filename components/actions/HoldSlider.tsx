@@ -21,7 +21,8 @@ const END_TOLERANCE = 8
 const styles = StyleSheet.create({
     track: {
         flexGrow: 1,
-        minWidth: "46%",
+        flexBasis: "46%",
+        minWidth: 160,
         minHeight: TRACK_HEIGHT,
         flexDirection: "row",
         alignItems: "center",

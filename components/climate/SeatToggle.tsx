@@ -14,7 +14,7 @@ import { colors, radii, spacing } from "utils/theme"
 const styles = StyleSheet.create({
     toggle: {
         flexGrow: 1,
-        minWidth: "46%",
+        flexBasis: "46%",
         gap: spacing.md,
         padding: spacing.md,
         borderRadius: radii.row,
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface
     },
     heated: { borderColor: colors.warning, backgroundColor: colors.warningSurface },
-    status: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: spacing.xs }
+    status: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: spacing.xs }
 })
 
 interface SeatToggleProps {
@@ -59,7 +59,7 @@ const SeatToggle = ({ car, seat, isClimateOn }: SeatToggleProps): ReactElement =
                     {isHeated ? heatedStatus : unheatedStatus}
                 </AppText>
             </View>
-            <AppText variant="label" color={isDisabled ? "textSecondary" : "text"}>
+            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit color={isDisabled ? "textSecondary" : "text"}>
                 {name}
             </AppText>
         </Touchable>

@@ -10,8 +10,8 @@ import { spacing } from "utils/theme"
 
 const styles = StyleSheet.create({
     actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, pointerEvents: "box-none" },
-    floatingNavigate: { flexShrink: 1 },
-    navigate: { flexShrink: 1, flexGrow: 1 }
+    toolbarItem: { flexShrink: 1 },
+    menuItem: { flexShrink: 1, flexGrow: 1 }
 })
 
 interface CarLocationActionsProps extends CarLocationProps {
@@ -22,11 +22,14 @@ interface CarLocationActionsProps extends CarLocationProps {
 /** Flash and Navigate to car. */
 const CarLocationActions = ({ car, carPosition, isFloating = false }: CarLocationActionsProps): ReactElement => {
     const { locationStore } = useAccountStore()
+    const itemStyle = isFloating ? styles.toolbarItem : styles.menuItem
 
     return (
         <View style={styles.actions}>
-            <HoldPill vin={car.vin} action={{ type: "flash" }} />
-            <View style={isFloating ? styles.floatingNavigate : styles.navigate}>
+            <View style={itemStyle}>
+                <HoldPill vin={car.vin} action={{ type: "flash" }} />
+            </View>
+            <View style={itemStyle}>
                 <PillButton
                     icon={faDiamondTurnRight}
                     title={translate("Location_NavigateToCar")}

@@ -1,13 +1,10 @@
-import { faXmark } from "@fortawesome/free-solid-svg-icons/faXmark"
-import AppText from "components/AppText"
-import SymbolButton from "components/SymbolButton"
+import PanelHeader from "components/PanelHeader"
 import { useBackHandler } from "hooks/useBackHandler"
 import { ReactElement, ReactNode } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler"
 import Animated, { SlideInDown, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
-import { translate } from "utils/i18n"
 import { colors, radii, sizes, spacing } from "utils/theme"
 
 const MIN_DISMISS_DISTANCE = 60
@@ -16,8 +13,6 @@ const styles = StyleSheet.create({
     frame: { flexShrink: 1, width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
     panel: { flexShrink: 1, borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel, backgroundColor: colors.surface },
     dragHandle: { width: 40, height: 4, marginTop: spacing.sm, alignSelf: "center", borderRadius: radii.round, backgroundColor: colors.outline },
-    header: { flexDirection: "row", alignItems: "center", paddingTop: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.sm },
-    title: { flex: 1 },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg }
 })
 
@@ -46,12 +41,7 @@ const MapPanel = ({ title, onClose, children }: MapPanelProps): ReactElement => 
                 <GestureDetector gesture={gesture}>
                     <View>
                         <View style={styles.dragHandle} />
-                        <View style={styles.header}>
-                            <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
-                                {title}
-                            </AppText>
-                            <SymbolButton icon={faXmark} label={translate("Button_Close")} onPress={onClose} />
-                        </View>
+                        <PanelHeader title={title} onClose={onClose} />
                     </View>
                 </GestureDetector>
                 <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>

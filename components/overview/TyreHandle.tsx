@@ -10,11 +10,13 @@ import { StyleSheet, View } from "react-native"
 import { translate } from "utils/i18n"
 import { colors, radii, spacing } from "utils/theme"
 
+/** A larger label would cover the car. */
+const MAX_LABEL_SCALE = 1.3
+
 const styles = StyleSheet.create({
+    target: { position: "absolute", top: 0, right: 0 },
     handle: {
-        position: "absolute",
-        top: 0,
-        right: 0,
+        minHeight: 32,
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.sm,
@@ -34,10 +36,14 @@ const TyreHandle = ({ state, onPress }: TyreHandleProps): ReactElement => {
     const hasWarning = getFlaggedWheels(state.tyres).length > 0
 
     return (
-        <Touchable aria-label={translate(hasWarning ? "Tyres_HandleWithWarning" : "Tyres_Handle")} style={styles.handle} onPress={onPress}>
-            <Icon icon={faChevronLeft} size={11} />
-            <AppText variant="captionBold">{translate("Tyres_Handle")}</AppText>
-            {hasWarning && <View style={styles.badge} />}
+        <Touchable aria-label={translate(hasWarning ? "Tyres_HandleWithWarning" : "Tyres_Handle")} style={styles.target} onPress={onPress}>
+            <View style={styles.handle}>
+                <Icon icon={faChevronLeft} size={11} />
+                <AppText variant="captionBold" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+                    {translate("Tyres_Handle")}
+                </AppText>
+                {hasWarning && <View style={styles.badge} />}
+            </View>
         </Touchable>
     )
 }

@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     titles: { flex: 1 },
     body: { flexGrow: 1, justifyContent: "center", gap: spacing.lg },
     readings: { flexDirection: "row", justifyContent: "center", gap: spacing.xs },
-    diagram: { width: "35%", maxWidth: 128, aspectRatio: 128 / 292 }
+    diagram: { width: "31%", maxWidth: 128, aspectRatio: 128 / 292 }
 })
 
 const describeWarnings = (tyres: Tyres): string[] =>
@@ -60,6 +60,11 @@ const TyrePanel = ({ state, onClose }: TyrePanelProps): ReactElement => {
                 <SymbolButton icon={faChevronRight} label={translate("Tyres_Close")} onPress={onClose} />
             </View>
             <View style={styles.body}>
+                {tyres === null && (
+                    <AppText color="textSecondary" isCentered>
+                        {translate("Tyres_NotReported")}
+                    </AppText>
+                )}
                 <View style={styles.readings}>
                     {tyres && <TyreColumn tyres={tyres} side="left" />}
                     <View aria-hidden style={styles.diagram}>
@@ -67,11 +72,6 @@ const TyrePanel = ({ state, onClose }: TyrePanelProps): ReactElement => {
                     </View>
                     {tyres && <TyreColumn tyres={tyres} side="right" />}
                 </View>
-                {tyres === null && (
-                    <AppText color="textSecondary" isCentered>
-                        {translate("Tyres_NotReported")}
-                    </AppText>
-                )}
             </View>
             {tyres && flaggedWheels.length > 0 && <Notice text={describeWarnings(tyres).join("\n")} />}
         </Animated.View>
