@@ -12,6 +12,7 @@ import { deviceWatchLink } from "services/watch/deviceWatchLink"
 jest.mock("@notifee/react-native", () => ({ onBackgroundEvent: jest.fn() }))
 jest.mock("@react-native-async-storage/async-storage", () => ({ getItem: async () => null }))
 jest.mock("react-native-background-fetch", () => ({ configure: jest.fn(async () => 2), finish: jest.fn(), registerHeadlessTask: jest.fn() }))
+jest.mock("react-native-bootsplash", () => ({}))
 
 const REQUEST_JSON = '{"type":"lock"}'
 const REPLY = { requestId: "1", status: "sent", message: "Locking…" }
@@ -32,6 +33,7 @@ const runHeadlessTask = (taskName, taskData = {}) => {
 beforeEach(() => {
     jest.clearAllMocks()
     DeviceEventEmitter.removeAllListeners()
+    platformBridge.isPhoneSceneForeground.mockReturnValue(true)
     registerBackgroundHandlers(handlers)
 })
 
@@ -45,7 +47,6 @@ describe("periodic refresh", () => {
 
         return { config, onEvent, onTimeout }
     }
-    const runHeadlessFetch = (event) => BackgroundFetch.registerHeadlessTask.mock.lastCall[0](event)
 
     test("continues after the app is closed and after a reboot", () => {
         expect(getFetchArguments().config).toMatchObject({ enableHeadless: true, startOnBoot: true, stopOnTerminate: false })
@@ -71,23 +72,25 @@ describe("periodic refresh", () => {
 
         expect(BackgroundFetch.finish).toHaveBeenCalledWith("task")
     })
+})
 
-    test("refreshes in the headless task", async () => {
+describeOnPlatform("android", () => {
+    const runHeadlessFetch = (event) => BackgroundFetch.registerHeadlessTask.mock.lastCall[0](event)
+
+    test("refreshes in the headless fetch task", async () => {
         await runHeadlessFetch({ taskId: "task", timeout: false })
 
         expect(handlers.refresh).toHaveBeenCalledTimes(1)
         expect(BackgroundFetch.finish).toHaveBeenCalledWith("task")
     })
 
-    test("finishes a timed-out headless task without a refresh", async () => {
+    test("finishes a timed-out headless fetch task without a refresh", async () => {
         await runHeadlessFetch({ taskId: "task", timeout: true })
 
         expect(handlers.refresh).not.toHaveBeenCalled()
         expect(BackgroundFetch.finish).toHaveBeenCalledWith("task")
     })
-})
 
-describeOnPlatform("android", () => {
     test("refreshes at Android Auto's request", async () => {
         await runHeadlessTask("UrsaRefresh")
 

@@ -1,5 +1,6 @@
 import { AppRegistry, Platform } from "react-native"
 import BackgroundFetch, { BackgroundFetchConfig } from "react-native-background-fetch"
+import { deviceAppLifecycle } from "services/lifecycle/deviceAppLifecycle"
 import { HEADLESS_TASK_NAMES, NATIVE_EVENT_NAMES } from "services/platformBridge/constants"
 import PlatformBridge from "services/platformBridge/NativePlatformBridge"
 
@@ -15,7 +16,7 @@ const FETCH_CONFIG: BackgroundFetchConfig = {
     stopOnTerminate: false
 }
 
-const registerPeriodicRefresh = (refresh: RefreshHandler): void => {
+const configureBackgroundFetch = (refresh: RefreshHandler): void => {
     const runTask = async (taskId: string): Promise<void> => {
         // Android delivers this event outside a headless task, where timers, and therefore fetch(), are paused.
         PlatformBridge.extendBackgroundTime()
@@ -24,9 +25,33 @@ const registerPeriodicRefresh = (refresh: RefreshHandler): void => {
     }
 
     BackgroundFetch.configure(FETCH_CONFIG, runTask, (taskId) => BackgroundFetch.finish(taskId)).catch((error: unknown) => {
-        // iOS rejects when Background App Refresh is off, and always in the simulator.
+        // iOS rejects when Background App Refresh is off.
         console.info("BackgroundFetch.configure failed, so periodic refresh is unavailable.", error)
     })
+}
+
+const runOnceInForeground = (callback: () => void): void => {
+    if (deviceAppLifecycle.isForeground()) {
+        callback()
+        return
+    }
+
+    const unsubscribe = deviceAppLifecycle.subscribe((isForeground) => {
+        if (isForeground) {
+            unsubscribe()
+            callback()
+        }
+    })
+}
+
+const registerPeriodicRefresh = (refresh: RefreshHandler): void => {
+    if (Platform.OS === "ios") {
+        configureBackgroundFetch(refresh)
+        return
+    }
+
+    // On Android, `configure` finishes the running job, so in a headless start the refresh would lose its wake lock and network access.
+    runOnceInForeground(() => configureBackgroundFetch(refresh))
 
     BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout: isTimedOut }) => {
         if (!isTimedOut) {

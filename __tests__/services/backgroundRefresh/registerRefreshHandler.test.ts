@@ -1,0 +1,39 @@
+import { describeOnPlatform } from "__tests__/support/device/platform"
+import { emitNativeEvent, platformBridge } from "__tests__/support/device/platformBridge"
+import BackgroundFetch from "react-native-background-fetch"
+import { registerRefreshHandler } from "services/backgroundRefresh/registerRefreshHandler"
+
+jest.mock("react-native-background-fetch", () => ({ configure: jest.fn(async () => 2), registerHeadlessTask: jest.fn() }))
+jest.mock("react-native-bootsplash", () => ({}))
+
+describe("a background launch", () => {
+    beforeEach(() => {
+        jest.clearAllMocks()
+        platformBridge.isPhoneSceneForeground.mockReturnValue(false)
+        registerRefreshHandler(jest.fn())
+    })
+
+    describeOnPlatform("ios", () => {
+        test("configures the listener that receives the fetch event", () => {
+            expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1)
+        })
+    })
+
+    describeOnPlatform("android", () => {
+        test("registers the headless task", () => {
+            expect(BackgroundFetch.registerHeadlessTask).toHaveBeenCalledTimes(1)
+        })
+
+        test("does not reconfigure the running job", () => {
+            expect(BackgroundFetch.configure).not.toHaveBeenCalled()
+        })
+
+        test("configures the job on the first foreground only", () => {
+            emitNativeEvent("phoneSceneActive")
+            emitNativeEvent("phoneSceneBackground")
+            emitNativeEvent("phoneSceneActive")
+
+            expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1)
+        })
+    })
+})
