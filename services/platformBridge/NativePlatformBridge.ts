@@ -1,16 +1,16 @@
 import { CodegenTypes, TurboModule, TurboModuleRegistry } from "react-native"
 
 export interface Spec extends TurboModule {
-    /** iOS: writes the App Group defaults and reloads the widgets. Android: writes SharedPreferences and the Wear data item. */
+    /** iOS: writes a file in the App Group container and reloads the widgets. Android: writes SharedPreferences and the Wear data item. */
     publishSnapshot(snapshotJson: string): void
     /** Android only: answers a Wear OS request. */
     sendWatchReply(nodeId: string, replyJson: string): void
-    /** iOS only: keeps the app running in the background for up to 25 s. */
+    /** Keeps JavaScript and its timers running for up to 25 s in the background: a background task on iOS, a headless task on Android. */
     extendBackgroundTime(): void
     setAppSwitcherPrivacy(isEnabled: boolean): void
-    /** iOS only: whether the phone's scene is in the foreground. `AppState` also counts the CarPlay scene. */
+    /** Whether the phone shows the app: its window scene on iOS, a started activity on Android. A car display does not count. */
     isPhoneSceneForeground(): boolean
-    /** iOS only: "refreshRequested", "phoneSceneActive" or "phoneSceneBackground". */
+    /** Emits the values of `NATIVE_EVENT_NAMES`. */
     readonly onNativeEvent: CodegenTypes.EventEmitter<string>
 }
 
