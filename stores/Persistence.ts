@@ -14,8 +14,6 @@ interface PersistedRecord {
 
 /** Connects store properties to stored records. */
 export class Persistence {
-    private readonly connectedKeys = new Set<string>()
-
     constructor(
         private readonly storage: RecordStorage,
         private readonly toaster: Toaster
@@ -40,14 +38,8 @@ export class Persistence {
     }
 
     private async connectStore(store: Record<string, unknown>, { key, schema, storedData, onSaveError }: PersistedRecord): Promise<void> {
-        const { connectedKeys, storage } = this
+        const { storage } = this
 
-        // A launch that is tried again loads its stores again.
-        if (connectedKeys.has(key) || storage.signal.aborted) {
-            return
-        }
-
-        connectedKeys.add(key)
         const persistedStore = await makePersistable(
             store,
             {

@@ -55,6 +55,17 @@ test("a rejected refresh token returns to Sign-in", async () => {
     expect(root.authStore.accountStore).toBeNull()
 })
 
+test("sign-out revokes the session at the maker", async () => {
+    const { control, phone, root } = await openCar(TEST_VINS.charging)
+    const signOut = jest.spyOn(phone.api, "signOut")
+
+    await root.authStore.signOut()
+    await signOut.mock.results[0].value
+
+    expect(control.countCalls("revoke")).toBeGreaterThan(0)
+    await expect(phone.api.refreshTokens(signOut.mock.calls[0][0])).rejects.toMatchObject({ code: "invalidToken" })
+})
+
 test("after a rate limit, ten pulls to refresh make no maker request", async () => {
     const { control, account } = await openCar(TEST_VINS.charging)
     control.addFault({ response: "rateLimit", retryAfterS: 120 })

@@ -98,6 +98,28 @@ test("a car switch while an action's prompt is open sends nothing", async () => 
     expect(api.getCalls("sendCommand")).toEqual([])
 })
 
+test("an action that is requested during another's prompt does not share its authorization", async () => {
+    const { phone, api, account } = await startWithLock()
+    delayNextPrompt(phone, 1000)
+
+    account.commandStore.requestAction(CAR_A.vin, { type: "flash" })
+    account.commandStore.requestAction(CAR_A.vin, { type: "unlock" })
+    await advanceTime(1000)
+
+    expect(api.getCalls("sendCommand")).toMatchObject([{ request: { type: "flash" } }])
+})
+
+test("leaving the app from an action's prompt closes the gate", async () => {
+    const { phone, account } = await startWithLock()
+    phone.keychain.isPromptAccepted = false
+
+    account.commandStore.requestAction(CAR_A.vin, { type: "unlock" })
+    await setForeground(phone, false)
+    await setForeground(phone, true)
+
+    expect(account.appLockStore.isLocked).toBe(true)
+})
+
 test("a prompt that is passed after sign-out stores no key", async () => {
     const { phone, root, account } = await startWithLock()
     delayNextPrompt(phone, 1000)

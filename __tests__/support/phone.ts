@@ -89,7 +89,11 @@ export const startHeadless = (phone: Phone) => {
     return startProcess(phone)
 }
 
-/** Keeps the failures that a test provokes out of its output. */
-export const silenceErrorLog = () => jest.spyOn(console, "warn").mockImplementation()
+let errorLogSpy: jest.SpyInstance | undefined
 
-afterEach(() => jest.mocked(console.warn).mockRestore?.())
+/** Keeps the failures that a test provokes out of its output. */
+export const silenceErrorLog = () => {
+    errorLogSpy = jest.spyOn(console, "warn").mockImplementation()
+}
+
+afterEach(() => errorLogSpy?.mockRestore())

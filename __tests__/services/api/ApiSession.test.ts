@@ -64,6 +64,13 @@ test("a token past its expiry time is refreshed before it is used", async () => 
     expect(listSentTokens(api)).toEqual(["refresh-1", "access-2"])
 })
 
+test.each(["timeout", "noConnection", "makerUnavailable"] as const)("a call that fails with %s is not retried", async (code) => {
+    const { api, callApi } = await createSession()
+    api.refuseCalls("getCars", code)
+
+    expect([await callApi(), api.calls.length]).toEqual([code, 1])
+})
+
 test("a rejected refresh token ends the session", async () => {
     const { api, callApi, onSessionExpired } = await createSession()
     api.revokeTokens()

@@ -56,7 +56,7 @@ const recordViews = (root, views) =>
         () => {
             const { carListStore, carStateStore, chargeHistoryStore, commandStore } = root.authStore.accountStore ?? {}
             const readings = [carStateStore?.state ?? [], chargeHistoryStore?.activeSession?.samples ?? []].flat()
-            const shownCars = [...readings.map(({ batteryPct }) => getCarByLevel(batteryPct)), commandStore?.activeCommand ?? []].flat()
+            const shownCars = [...readings.flatMap(({ batteryPct }) => batteryPct ?? []).map(getCarByLevel), commandStore?.activeCommand ?? []].flat()
 
             return { selectedVin: carListStore?.selectedVin, shownVins: shownCars.map(({ vin }) => vin) }
         },
@@ -101,7 +101,7 @@ const assertInvariant = (checkInvariant) =>
 
 test("another car's data is never visible", () =>
     assertInvariant(({ phone, account, views }) => {
-        const snapshotCars = phone.recorded.snapshots.flatMap(({ car }) => car ?? [])
+        const snapshotCars = phone.recorded.snapshots.flatMap(({ car }) => car ?? []).filter(({ batteryPct }) => batteryPct !== null)
 
         expect(views.filter(({ selectedVin, shownVins }) => shownVins.some((vin) => vin !== selectedVin))).toEqual([])
         expect(snapshotCars.filter(({ nickname, batteryPct }) => nickname !== getCarByLevel(batteryPct).modelName)).toEqual([])
