@@ -5,7 +5,6 @@ import { TokenIssuer, TokenKind } from "dev/simulator/TokenIssuer"
 import { Credentials } from "models/auth"
 import { CarReadings, StateGroup } from "models/carState"
 import { EpochMs } from "models/time"
-import { setTimeout as sleep } from "node:timers/promises"
 
 export interface AccountDefinition extends Credentials {
     cars: CarDefinition[]
@@ -110,18 +109,14 @@ export class SimulatorControl {
         return this.calls.filter((call) => target === undefined || call.target === target).length
     }
 
-    /** Records `call`, waits for the delay of the fault that applies to it, and returns that fault. */
-    async admitCall(call: RecordedCall): Promise<Fault | undefined> {
+    /** Records `call` and returns the fault that applies to it. */
+    admitCall(call: RecordedCall): Fault | undefined {
         const fault = this.faults.find(({ targets, count }) => count !== 0 && (targets?.includes(call.target) ?? true))
 
         this.calls.push(call)
 
         if (fault?.count !== undefined) {
             fault.count--
-        }
-
-        if (fault?.delayMs) {
-            await sleep(fault.delayMs, undefined, { ref: false })
         }
 
         return fault

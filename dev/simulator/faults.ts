@@ -1,4 +1,5 @@
 import { STATE_GROUPS } from "models/carState"
+import { setTimeout as sleep } from "node:timers/promises"
 import { z } from "zod"
 
 /** What a maker call is for. A group covers its read and its stream. */
@@ -18,6 +19,12 @@ export const faultSchema = z.strictObject({
 export type Fault = z.infer<typeof faultSchema>
 
 export const DEFAULT_RETRY_AFTER_S = 120
+
+export const waitForDelay = async (fault: Fault | undefined): Promise<void> => {
+    if (fault?.delayMs) {
+        await sleep(fault.delayMs, undefined, { ref: false })
+    }
+}
 
 const commandStatusSchema = z.enum([
     "accepted",

@@ -8,9 +8,8 @@ const MAX_RETRY_AFTER_MS = HOUR_MS
 const createRateLimitError = (retryAfterMs: number): ServerError =>
     new ServerError("makerRateLimited", "The maker is rate limiting requests", { retryAfterMs })
 
-/** Converts the headers of the maker's 429 response. `Retry-After` is a number of seconds or an HTTP date. */
-export const toRateLimitError = (headers: Headers): ServerError => {
-    const retryAfter = headers.get("retry-after") ?? ""
+/** `retryAfter` is the header of the maker's 429 response: a number of seconds, an HTTP date, or empty. */
+export const toRateLimitError = (retryAfter: string): ServerError => {
     const delayMs = /^[\d.]+$/.test(retryAfter) ? Number(retryAfter) * SECOND_MS : Date.parse(retryAfter) - Date.now()
 
     return createRateLimitError(Number.isNaN(delayMs) ? DEFAULT_RETRY_AFTER_MS : Math.min(Math.max(delayMs, SECOND_MS), MAX_RETRY_AFTER_MS))

@@ -22,8 +22,7 @@ export interface Polestar {
 
 export const createPolestar = (config: PolestarConfig, timings: Timings, log: FastifyBaseLogger): Polestar => {
     const rateLimits = new RateLimitTracker()
-    const connectionPool = new ConnectionPool(config.discoveryUrl)
-    const grpc = new GrpcClient(connectionPool, rateLimits, config.userAgent)
+    const grpc = new GrpcClient(new ConnectionPool(config.discoveryUrl, config.userAgent), rateLimits)
     const cars = new CarService(grpc, config.images, timings, log)
 
     return {
@@ -32,6 +31,6 @@ export const createPolestar = (config: PolestarConfig, timings: Timings, log: Fa
         stateReader: new StateReader(grpc, cars, timings),
         stateStreamer: new StateStreamer(grpc, timings),
         commands: new CommandSender(grpc, cars, timings),
-        close: () => connectionPool.close()
+        close: () => grpc.close()
     }
 }

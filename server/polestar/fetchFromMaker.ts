@@ -18,7 +18,7 @@ export const fetchFromMaker = async (url: string | URL, init: RequestInit): Prom
 
     await response.body?.cancel()
     throw response.status === 429
-        ? toRateLimitError(response.headers)
+        ? toRateLimitError(response.headers.get("retry-after") ?? "")
         : new ServerError("makerUnavailable", `${new URL(url).host} answered with HTTP ${response.status}`)
 }
 

@@ -7,7 +7,7 @@ export const authorizeAccount = (control: SimulatorControl, { requestHeader }: H
     const grant = control.tokens.findBearerGrant(requestHeader.get("authorization"))
     const account = grant && control.findAccount(grant.email)
 
-    if (requestHeader.get("user-agent") !== GRPC_USER_AGENT) {
+    if (!requestHeader.get("user-agent")?.startsWith(GRPC_USER_AGENT)) {
         throw new ConnectError("Unsupported user-agent", Code.Unimplemented)
     }
 

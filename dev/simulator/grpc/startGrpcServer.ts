@@ -1,13 +1,14 @@
-import { Code } from "@connectrpc/connect"
-import { connectNodeAdapter } from "@connectrpc/connect-node"
-import { CallTarget, DEFAULT_RETRY_AFTER_S } from "dev/simulator/faults"
+import { Code, createConnectRouter } from "@connectrpc/connect"
+import { universalRequestFromNodeRequest, universalResponseToNodeResponse } from "@connectrpc/connect-node"
+import { CallTarget, DEFAULT_RETRY_AFTER_S, Fault, waitForDelay } from "dev/simulator/faults"
 import { addCarListService } from "dev/simulator/grpc/carListService"
 import { addCommandServices } from "dev/simulator/grpc/commandServices"
 import { addStateServices } from "dev/simulator/grpc/stateServices"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { once } from "node:events"
-import { constants, createServer, Http2ServerRequest, Http2ServerResponse, Http2Session } from "node:http2"
+import { constants, createServer, Http2ServerRequest, Http2ServerResponse, Http2Session, OutgoingHttpHeaders, ServerHttp2Stream } from "node:http2"
 import { AddressInfo } from "node:net"
+import { setImmediate } from "node:timers/promises"
 
 /** Any other method is a command. */
 const TARGET_BY_METHOD: Record<string, CallTarget> = {
@@ -34,44 +35,70 @@ interface GrpcServer {
 }
 
 /** An immediate refusal carries its status in the headers of an HTTP 200. */
-const sendStatus = ({ stream }: Http2ServerResponse, code: Code): void =>
-    stream.respond({ ":status": 200, "content-type": "application/grpc", "grpc-status": code }, { endStream: true })
+const createStatusHeaders = (code: Code): OutgoingHttpHeaders => ({ ":status": 200, "content-type": "application/grpc", "grpc-status": code })
+
+const resetStream = (stream: ServerHttp2Stream): void => stream.close(constants.NGHTTP2_INTERNAL_ERROR)
+
+const sendFault = (stream: ServerHttp2Stream, { response, retryAfterS = DEFAULT_RETRY_AFTER_S }: Fault): void => {
+    switch (response) {
+        case "unavailable":
+            return stream.respond(createStatusHeaders(Code.Unavailable), { endStream: true })
+        case "refuse":
+            return stream.respond(createStatusHeaders(Code.PermissionDenied), { endStream: true })
+        case "rateLimit":
+            stream.respond({ ":status": 429, "retry-after": String(retryAfterS) })
+            stream.end("<html>Too Many Requests</html>")
+            return
+        case "reset":
+            return resetStream(stream)
+    }
+}
 
 export const startGrpcServer = async (host: string, control: SimulatorControl): Promise<GrpcServer> => {
     const sessions = new Set<Http2Session>()
-    const handleCall = connectNodeAdapter({
-        connect: false,
-        grpcWeb: false,
-        routes: (router) => [addCarListService, addStateServices, addCommandServices].forEach((addServices) => addServices(router, control))
-    })
+    const router = createConnectRouter({ connect: false, grpcWeb: false })
 
-    const handleRequest = async (request: Http2ServerRequest, response: Http2ServerResponse): Promise<unknown> => {
+    addCarListService(router, control)
+    addStateServices(router, control)
+    addCommandServices(router, control)
+
+    /** A delay applies to the response, as network latency does: the maker has already read the state or started the command. */
+    const handleCall = async (request: Http2ServerRequest, response: Http2ServerResponse): Promise<void> => {
         const { stream } = request
-        const method = request.url.slice(request.url.lastIndexOf("/") + 1)
-        const openStream = { target: TARGET_BY_METHOD[method] ?? "command", reset: () => stream.close(constants.NGHTTP2_INTERNAL_ERROR) }
+        const handler = router.handlers.find(({ requestPath }) => requestPath === request.url)
+
+        if (handler === undefined) {
+            return stream.respond(createStatusHeaders(Code.Unimplemented), { endStream: true })
+        }
+
+        const method = handler.method.name
+        const openStream = { target: TARGET_BY_METHOD[method] ?? "command", reset: () => resetStream(stream) }
+        const fault = control.admitCall({ target: openStream.target, method })
+        const delay = waitForDelay(fault)
 
         control.openStreams.add(openStream)
         stream.once("close", () => control.openStreams.delete(openStream))
 
-        const fault = await control.admitCall({ target: openStream.target, method })
+        if (fault?.response) {
+            request.resume()
+            await delay
 
-        switch (stream.closed ? "ignore" : fault?.response) {
-            case "unavailable":
-                return sendStatus(response, Code.Unavailable)
-            case "refuse":
-                return sendStatus(response, Code.PermissionDenied)
-            case "rateLimit":
-                return response.writeHead(429, { "retry-after": String(fault?.retryAfterS ?? DEFAULT_RETRY_AFTER_S) }).end()
-            case "reset":
-                return openStream.reset()
-            case "ignore":
-                return undefined
-            case undefined:
-                return handleCall(request, response)
+            return sendFault(stream, fault)
         }
+
+        // Calls that arrive together start their delays before any of them is processed.
+        await setImmediate()
+
+        const result = await handler(universalRequestFromNodeRequest(request, response, undefined, undefined))
+
+        await delay
+        await universalResponseToNodeResponse(result, response)
     }
 
-    const server = createServer({ settings: { maxConcurrentStreams: 100 } }, handleRequest)
+    const server = createServer({ settings: { maxConcurrentStreams: 100 } }, (request, response) => {
+        // Writing fails when the client has already cancelled the call.
+        handleCall(request, response).catch(() => resetStream(request.stream))
+    })
 
     server.on("session", (session) => {
         sessions.add(session)

@@ -1,4 +1,4 @@
-import { CallTarget, DEFAULT_RETRY_AFTER_S } from "dev/simulator/faults"
+import { CallTarget, DEFAULT_RETRY_AFTER_S, waitForDelay } from "dev/simulator/faults"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { FastifyReply, FastifyRequest, RouteGenericInterface } from "fastify"
 
@@ -6,7 +6,9 @@ import { FastifyReply, FastifyRequest, RouteGenericInterface } from "fastify"
 export const applyFaults =
     <Route extends RouteGenericInterface>(control: SimulatorControl, getTarget: (request: FastifyRequest<Route>) => CallTarget) =>
     async (request: FastifyRequest<Route>, reply: FastifyReply): Promise<unknown> => {
-        const fault = await control.admitCall({ target: getTarget(request), method: `${request.method} ${request.routeOptions.url}` })
+        const fault = control.admitCall({ target: getTarget(request), method: `${request.method} ${request.routeOptions.url}` })
+
+        await waitForDelay(fault)
 
         switch (fault?.response) {
             case "unavailable":

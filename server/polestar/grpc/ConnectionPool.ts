@@ -1,5 +1,4 @@
-import { Transport } from "@connectrpc/connect"
-import { compressionGzip, createGrpcTransport, Http2SessionManager } from "@connectrpc/connect-node"
+import { ChannelOptions, Client, credentials } from "@grpc/grpc-js"
 import { MINUTE_MS, SECOND_MS } from "models/time"
 import { cacheDiscovery, DISCOVERY_TIMEOUT_MS } from "server/polestar/cacheDiscovery"
 import { fetchJsonFromMaker } from "server/polestar/fetchFromMaker"
@@ -7,61 +6,74 @@ import { z } from "zod"
 
 /** The maker allows 100 concurrent streams per connection; a further call would wait behind live streams that never end. */
 const MAX_CALLS_PER_CONNECTION = 100
-const MAX_MESSAGE_BYTES = 1024 * 1024
-/** Streams of a sleeping car are silent, so only a PING detects a lost connection. */
-const KEEPALIVE_OPTIONS = { pingIntervalMs: 30 * SECOND_MS, pingTimeoutMs: 5 * SECOND_MS, idleConnectionTimeoutMs: 5 * MINUTE_MS }
+
+const CHANNEL_OPTIONS: ChannelOptions = {
+    // By default, clients with the same address share one connection.
+    "grpc.use_local_subchannel_pool": 1,
+    // A command must never be sent twice.
+    "grpc.enable_retries": 0,
+    // The streams of a sleeping car are silent, so only a PING detects a lost connection.
+    "grpc.keepalive_time_ms": 30 * SECOND_MS,
+    "grpc.max_reconnect_backoff_ms": 10 * SECOND_MS,
+    "grpc.client_idle_timeout_ms": 2 * MINUTE_MS,
+    // `fetch`, which makes the other maker calls, ignores the proxy variables too.
+    "grpc.enable_http_proxy": 0,
+    "grpc.enable_channelz": 0
+}
 
 const discoverySchema = z.object({ c3: z.object({ grpcHost: z.string().min(1), grpcPort: z.int() }) })
 
 interface Connection {
-    baseUrl: string
-    sessionManager: Http2SessionManager
-    transport: Transport
+    address: string
+    client: Client
     callCount: number
 }
 
-export interface Lease {
-    transport: Transport
+interface Lease {
+    client: Client
     release(): void
 }
 
-/** The gRPC host uses TLS exactly when the discovery service does. */
-const discoverBaseUrl = async (discoveryUrl: string): Promise<string> => {
+const discoverAddress = async (discoveryUrl: string): Promise<string> => {
     const init = { headers: { accept: "application/volvo.cloud.cnepmob.v1+json" }, signal: AbortSignal.timeout(DISCOVERY_TIMEOUT_MS) }
     const { c3 } = await fetchJsonFromMaker(discoveryUrl, init, discoverySchema)
 
-    return `${new URL(discoveryUrl).protocol}//${c3.grpcHost}:${c3.grpcPort}`
+    return `${c3.grpcHost}:${c3.grpcPort}`
 }
 
 /** HTTP/2 connections to the maker's gRPC host, shared by all accounts. An idle connection closes itself and reopens on demand. */
 export class ConnectionPool {
     private readonly connections: Connection[] = []
-    private readonly getBaseUrl: () => Promise<string>
+    private readonly getAddress: () => Promise<string>
 
-    constructor(discoveryUrl: string) {
-        this.getBaseUrl = cacheDiscovery(() => discoverBaseUrl(discoveryUrl))
+    constructor(
+        private readonly discoveryUrl: string,
+        private readonly userAgent: string
+    ) {
+        this.getAddress = cacheDiscovery(() => discoverAddress(discoveryUrl))
     }
 
     /** Reserves capacity for one call. */
     async acquireLease(): Promise<Lease> {
-        const baseUrl = await this.getBaseUrl()
+        const address = await this.getAddress()
         const connection =
-            this.connections.find((candidate) => candidate.baseUrl === baseUrl && candidate.callCount < MAX_CALLS_PER_CONNECTION) ??
-            this.addConnection(baseUrl)
+            this.connections.find((candidate) => candidate.address === address && candidate.callCount < MAX_CALLS_PER_CONNECTION) ??
+            this.addConnection(address)
 
         connection.callCount++
 
-        return { transport: connection.transport, release: () => connection.callCount-- }
+        return { client: connection.client, release: () => connection.callCount-- }
     }
 
     close(): void {
-        this.connections.forEach(({ sessionManager }) => sessionManager.abort())
+        this.connections.forEach(({ client }) => client.close())
     }
 
-    private addConnection(baseUrl: string): Connection {
-        const sessionManager = new Http2SessionManager(baseUrl, KEEPALIVE_OPTIONS)
-        const transport = createGrpcTransport({ baseUrl, sessionManager, acceptCompression: [compressionGzip], readMaxBytes: MAX_MESSAGE_BYTES })
-        const connection = { baseUrl, sessionManager, transport, callCount: 0 }
+    private addConnection(address: string): Connection {
+        // The gRPC host uses TLS unless discovery is plain http, which `parseConfig` accepts only on a loopback address.
+        const channelCredentials = new URL(this.discoveryUrl).protocol === "http:" ? credentials.createInsecure() : credentials.createSsl()
+        const client = new Client(address, channelCredentials, { ...CHANNEL_OPTIONS, "grpc.primary_user_agent": this.userAgent })
+        const connection = { address, client, callCount: 0 }
 
         this.connections.push(connection)
 

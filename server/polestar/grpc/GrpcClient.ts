@@ -1,4 +1,14 @@
-import { DescMessage, DescMethodServerStreaming, DescMethodUnary, MessageInitShape, MessageShape } from "@bufbuild/protobuf"
+import {
+    create,
+    DescMessage,
+    DescMethodServerStreaming,
+    DescMethodUnary,
+    fromBinary,
+    MessageInitShape,
+    MessageShape,
+    toBinary
+} from "@bufbuild/protobuf"
+import { ClientReadableStream, Metadata, ServiceError } from "@grpc/grpc-js"
 import { ConnectionPool } from "server/polestar/grpc/ConnectionPool"
 import { convertGrpcError, isTransientError } from "server/polestar/grpc/grpcErrors"
 import { RateLimitTracker } from "server/polestar/RateLimitTracker"
@@ -14,16 +24,13 @@ export interface CallContext {
     signal: AbortSignal
 }
 
-const yieldOnce = async function* <Value>(value: Value): AsyncGenerator<Value> {
-    yield value
-}
-
 /** Calls the maker's gRPC methods on behalf of an account. Calls fail with a `ServerError`. */
 export class GrpcClient {
+    private readonly activeCalls = new Set<ClientReadableStream<unknown>>()
+
     constructor(
         private readonly connectionPool: ConnectionPool,
-        private readonly rateLimits: RateLimitTracker,
-        private readonly userAgent: string
+        private readonly rateLimits: RateLimitTracker
     ) {}
 
     /** Makes exactly one call and yields its responses. Leaving the iteration, or aborting `signal`, cancels the call. */
@@ -34,31 +41,45 @@ export class GrpcClient {
     ): AsyncGenerator<MessageShape<Output>> {
         this.rateLimits.assertNotLimited(session.accountId)
 
-        const headers = { authorization: `Bearer ${session.makerAccessToken}`, "user-agent": this.userAgent, ...(vin && { vin }) }
-        const { transport, release } = await this.connectionPool.acquireLease()
-        // Connect does not cancel a stream when its iteration ends early.
-        const controller = new AbortController()
-        const cancelCall = (): void => controller.abort()
+        const { client, release } = await this.connectionPool.acquireLease()
 
+        if (signal.aborted) {
+            release()
+            throw new ServerError("makerTimeout", `${method.name} was cancelled before it started`)
+        }
+
+        // On the wire, a unary call is a stream with one response.
+        const call = client.makeServerStreamRequest(
+            `/${method.parent.typeName}/${method.name}`,
+            (message: MessageShape<Input>) => Buffer.from(toBinary(method.input, message)),
+            (bytes) => fromBinary(method.output, bytes),
+            create(method.input, request),
+            Metadata.fromHttp2Headers({ authorization: `Bearer ${session.makerAccessToken}`, vin })
+        )
+        const cancelCall = (): void => call.cancel()
+        let responseHeaders: Metadata | undefined
+
+        this.activeCalls.add(call)
         signal.addEventListener("abort", cancelCall)
+        call.on("metadata", (metadata) => {
+            responseHeaders = metadata
+        })
+        call.on("status", () => {
+            this.activeCalls.delete(call)
+            signal.removeEventListener("abort", cancelCall)
+            release()
+        })
 
         try {
-            signal.throwIfAborted()
-
-            if (method.methodKind === "unary") {
-                yield (await transport.unary(method, controller.signal, undefined, headers, request)).message
-            } else {
-                yield* (await transport.stream(method, controller.signal, undefined, headers, yieldOnce(request))).message
-            }
+            yield* call
         } catch (reason) {
-            const error = convertGrpcError(reason)
+            const error = convertGrpcError(reason as ServiceError, responseHeaders)
 
             this.rateLimits.recordFailure(session.accountId, error)
             throw error
         } finally {
-            signal.removeEventListener("abort", cancelCall)
-            cancelCall()
-            release()
+            // Deferred, so that the caller uses the response first and a unary call can end by itself.
+            setImmediate(cancelCall)
         }
     }
 
@@ -77,5 +98,11 @@ export class GrpcClient {
         }
 
         return attemptRead().catch((error: unknown) => (isTransientError(error) && !context.signal.aborted ? attemptRead() : Promise.reject(error)))
+    }
+
+    /** Closing a connection does not end its calls. */
+    close(): void {
+        this.activeCalls.forEach((call) => call.cancel())
+        this.connectionPool.close()
     }
 }

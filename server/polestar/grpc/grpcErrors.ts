@@ -1,42 +1,44 @@
-import { Code, ConnectError } from "@connectrpc/connect"
+import { Metadata, ServiceError, status } from "@grpc/grpc-js"
 import { toRateLimitError } from "server/polestar/RateLimitTracker"
-import { ServerError } from "server/ServerError"
+import { hasErrorCode, ServerError } from "server/ServerError"
 
-const REFUSAL_CODES = [Code.InvalidArgument, Code.NotFound, Code.PermissionDenied, Code.FailedPrecondition, Code.Unimplemented]
+const REFUSAL_STATUSES = [status.INVALID_ARGUMENT, status.NOT_FOUND, status.PERMISSION_DENIED, status.FAILED_PRECONDITION, status.UNIMPLEMENTED]
 /** With these texts, status 16 and status 14 mean that a service refuses the client, not that a token expired or that the service is down. */
 const CLIENT_REFUSAL_PATTERN = /access denied|is not a required client id|authorization failed/i
+/** grpc-js derives statuses of its own from transport failures, such as PERMISSION_DENIED from a CDN's HTTP 403. Only the text marks them. */
+const TRANSPORT_FAILURE_PATTERN = /^(Received |Bandwidth exhausted|Protocol not secure)/
 
 /** The maker answered, and refuses this method for this car or client. Repeating the call cannot succeed. */
 export class MakerRefusalError extends ServerError {
     readonly isUnsupported: boolean
 
-    constructor(cause: ConnectError) {
-        super("makerUnavailable", `The maker refused a call with gRPC status ${Code[cause.code]}`, { cause })
-        this.isUnsupported = cause.code === Code.Unimplemented || cause.code === Code.NotFound
+    constructor(code: status) {
+        super("makerUnavailable", `The maker refused a call with gRPC status ${status[code]}`)
+        this.isUnsupported = code === status.UNIMPLEMENTED || code === status.NOT_FOUND
     }
 }
 
-export const convertGrpcError = (reason: unknown): ServerError => {
-    const error = ConnectError.from(reason)
-    // Connect also derives codes from HTTP statuses and transport failures, such as PermissionDenied from a CDN's HTTP 403.
-    const isMakerStatus = error.metadata.has("grpc-status")
+/** `responseHeaders` is absent for a response without a body, whose headers are in `metadata`. */
+export const convertGrpcError = ({ code, details, metadata }: ServiceError, responseHeaders: Metadata = metadata): ServerError => {
+    const isMakerStatus = !TRANSPORT_FAILURE_PATTERN.test(details)
 
-    if (error.rawMessage === "HTTP 429" || (isMakerStatus && error.code === Code.ResourceExhausted)) {
-        return toRateLimitError(error.metadata)
+    if (details === "Received HTTP status code 429" || (isMakerStatus && code === status.RESOURCE_EXHAUSTED)) {
+        return toRateLimitError(responseHeaders.get("retry-after").join(", "))
     }
 
-    if (isMakerStatus && (REFUSAL_CODES.includes(error.code) || CLIENT_REFUSAL_PATTERN.test(error.rawMessage))) {
-        return new MakerRefusalError(error)
+    if (isMakerStatus && (REFUSAL_STATUSES.includes(code) || CLIENT_REFUSAL_PATTERN.test(details))) {
+        return new MakerRefusalError(code)
     }
 
-    if (error.code === Code.Unauthenticated) {
+    if (code === status.UNAUTHENTICATED) {
         return new ServerError("invalidToken", "The maker rejected the access token")
     }
 
-    const code = error.code === Code.DeadlineExceeded ? "makerTimeout" : "makerUnavailable"
-
-    return new ServerError(code, `A maker call failed with gRPC status ${Code[error.code]}`, { cause: error })
+    return new ServerError(
+        code === status.DEADLINE_EXCEEDED ? "makerTimeout" : "makerUnavailable",
+        `A maker call failed with gRPC status ${status[code]}`
+    )
 }
 
 export const isTransientError = (error: unknown): boolean =>
-    error instanceof ServerError && !(error instanceof MakerRefusalError) && (error.code === "makerUnavailable" || error.code === "makerTimeout")
+    hasErrorCode(error, "makerUnavailable", "makerTimeout") && !(error instanceof MakerRefusalError)
