@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod
 import { SECOND_MS } from "models/time"
 import { CommandRegistry } from "server/commands/CommandRegistry"
 import { Config } from "server/config"
+import { drainOnClose } from "server/drainOnClose"
 import { DEFAULT_TIMINGS, MAX_PAYLOAD_BYTES, Timings } from "server/limits"
 import { createLogOptions, logResponse, LogStream } from "server/logging"
 import { createPolestar } from "server/polestar/createPolestar"
@@ -50,16 +51,11 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
         throw new ServerError("routeNotFound", "No route matches this method and path")
     })
 
-    server.addHook("onSend", async (_request, reply) => {
-        reply.header("cache-control", "no-store")
-
-        // During a shutdown, a keep-alive connection would hold the process until its idle timeout.
-        if (!server.server.listening) {
-            reply.header("connection", "close")
-        }
-    })
+    // Fastify's hooks do not run for a malformed URL or during a shutdown.
+    server.server.prependListener("request", (_request, response) => response.setHeader("cache-control", "no-store"))
     server.addHook("onResponse", logResponse)
     server.addHook("onClose", async () => polestar.close())
+    drainOnClose(server)
 
     await server.register(rateLimit, { global: false })
     await server.register(websocket, WEBSOCKET_OPTIONS)

@@ -1,0 +1,51 @@
+import { parseConfig } from "server/config"
+
+const KEY = Buffer.alloc(32, 0xfb)
+const ENVIRONMENT = {
+    TOKEN_ENCRYPTION_KEY: KEY.toString("base64"),
+    POLESTAR_ISSUER_URL: "https://issuer.invalid",
+    POLESTAR_LOGIN_URL: "https://login.invalid",
+    POLESTAR_DISCOVERY_URL: "https://discovery.invalid/",
+    POLESTAR_CLIENT_ID: "client",
+    POLESTAR_REDIRECT_URI: "app://callback",
+    POLESTAR_USER_AGENT: "agent/1.0"
+}
+
+describe("parseConfig", () => {
+    it("listens on loopback, without images or a trusted proxy, by default", () => {
+        expect(parseConfig(ENVIRONMENT)).toMatchObject({ host: "127.0.0.1", port: 4000, trustedProxies: undefined, polestar: { images: undefined } })
+    })
+
+    it("names every missing variable at once", () => {
+        const expectedLines = Object.keys(ENVIRONMENT).map((name) => `  ${name} is required`)
+
+        expect(() => parseConfig({})).toThrow(expectedLines.join("\n"))
+    })
+
+    it("trims values and treats a blank one as unset", () => {
+        expect(parseConfig({ ...ENVIRONMENT, PORT: " 8080\r", STATIONS_FILE: " " })).toMatchObject({ port: 8080, stationsFile: undefined })
+    })
+
+    it("accepts a key in base64url", () => {
+        expect([...parseConfig({ ...ENVIRONMENT, TOKEN_ENCRYPTION_KEY: KEY.toString("base64url") }).tokenEncryptionKey]).toEqual([...KEY])
+    })
+
+    it("splits TRUST_PROXY at commas", () => {
+        expect(parseConfig({ ...ENVIRONMENT, TRUST_PROXY: "::1, 192.0.2.0/24" }).trustedProxies).toEqual(["::1", "192.0.2.0/24"])
+    })
+
+    it.each([
+        ["TOKEN_ENCRYPTION_KEY", KEY.toString("hex"), "must be 32 bytes"],
+        ["POLESTAR_ISSUER_URL", "issuer.invalid", "must be an absolute URL"],
+        ["POLESTAR_LOGIN_URL", "http://login.invalid", "must use https"],
+        ["POLESTAR_USER_AGENT", "agent\n1", "must be printable ASCII"],
+        ["PORT", "65536", "must be an integer"],
+        ["TRUST_PROXY", "true", "must be the proxies' IP addresses"]
+    ])("refuses %s=%j", (name, value, problem) => {
+        expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(`${name} ${problem}`)
+    })
+
+    it("names the missing image variables when only one is set", () => {
+        expect(() => parseConfig({ ...ENVIRONMENT, POLESTAR_IMAGE_API_KEY: "key" })).toThrow("POLESTAR_WEB_CLIENT_ID is required")
+    })
+})

@@ -1,0 +1,74 @@
+import { createCommand, openSocket, requestSignIn, signIn, startSignedIn } from "__tests__/support/backend"
+import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
+import { logFailure } from "server/logging"
+import { toServerError } from "server/ServerError"
+
+const VIN = TEST_VINS.charging
+
+const startWithLog = async () => {
+    const lines = []
+
+    return { ...(await startSignedIn({ logStream: { write: (line) => lines.push(line) } })), lines }
+}
+
+describe("log", () => {
+    it("names the route pattern and status of a request", async () => {
+        const { owner, lines } = await startWithLog()
+
+        await owner.getState(VIN)
+
+        expect(JSON.parse(lines.at(-1))).toMatchObject({ method: "GET", route: "/cars/:vin/state", status: 200 })
+    })
+
+    it("names the cause of a maker failure", async () => {
+        const { owner, control, lines } = await startWithLog()
+
+        control.addFault({ targets: ["cars"], response: "unavailable" })
+        await owner.getCars()
+
+        expect(lines.join("")).toContain("gRPC status UNAVAILABLE")
+    })
+
+    it("omits the message of an unexpected error", () => {
+        const log = { error: jest.fn() }
+
+        logFailure(log, toServerError(new TypeError(`Bad ${VIN}\n    at ${VIN}`, { cause: new Error(VIN) })), "Request failed")
+
+        expect(log.error.mock.calls[0][0].cause.name).toBe("TypeError")
+        expect(JSON.stringify(log.error.mock.calls)).not.toContain(VIN)
+    })
+
+    it("holds no email, password, token, VIN or position after a full run", async () => {
+        const { serverUrl, owner, control, lines, restartServer } = await startWithLog()
+        const { email, password } = TEST_LOGINS.owner
+        const callEveryCarRoute = async (client) => {
+            const command = createCommand("unlock")
+
+            await client.connectLive(VIN)
+            await client.getCars()
+            await client.getState(VIN)
+            await client.sendCommand(VIN, command)
+            await client.getResult(VIN, command.id)
+            await client.call("GET", `/cars/${VIN}/stations?lat=51.4545&lon=-2.5879`)
+        }
+
+        await callEveryCarRoute(owner)
+        await callEveryCarRoute(await signIn(serverUrl, TEST_LOGINS.secondOwner))
+        await owner.refresh()
+        await owner.call("GET", `/cars/${VIN}/unknown?lat=51.4545`)
+        await owner.call("GET", `/cars/${VIN}%zz/state`)
+        await requestSignIn(serverUrl, { email, password: `${password}!` })
+        await requestSignIn(serverUrl, `{"email": "${email}", "password": ${password}}`)
+        await openSocket(`${serverUrl}/cars/${VIN}/state`, { headers: { authorization: `Bearer ${owner.tokens.accessToken}` } })
+        control.addFault({ response: "reset" })
+        await callEveryCarRoute(owner)
+        await requestSignIn(serverUrl, TEST_LOGINS.owner)
+        await owner.signOut()
+        await restartServer()
+
+        const tokenPattern = "[\\w-]{60}"
+
+        expect(lines.length).toBeGreaterThan(20)
+        expect(lines.join("")).not.toMatch(new RegExp(["example\\.com", password, tokenPattern, "YSMTEST", "51\\.45", "2\\.587"].join("|")))
+    })
+})

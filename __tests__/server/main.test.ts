@@ -1,0 +1,70 @@
+import { cleanUpAfterTest, createCommand, sendRequest, signIn, waitUntil } from "__tests__/support/backend"
+import { spawnServer } from "dev/server/spawnServer"
+import { startSimulator } from "dev/simulator/startSimulator"
+import { TEST_VINS } from "dev/testLogins"
+import { once } from "node:events"
+import { connect } from "node:net"
+
+const startProcess = async (environment) => {
+    const { control, serverEnvironment, close } = await startSimulator()
+
+    cleanUpAfterTest(close)
+
+    const server = await spawnServer({ ...serverEnvironment, ...environment })
+
+    cleanUpAfterTest(server.stop)
+
+    return { server, control }
+}
+
+describe("production entry point", () => {
+    it("stops the start and names a bad variable", async () => {
+        await expect(startProcess({ TOKEN_ENCRYPTION_KEY: "short" })).rejects.toThrow(/code 1:.*TOKEN_ENCRYPTION_KEY/s)
+    })
+
+    it("stops the start and names an unusable stations file", async () => {
+        await expect(startProcess({ STATIONS_FILE: "missing.geojson" })).rejects.toThrow(/code 1:.*missing\.geojson/s)
+    })
+
+    it("allows no cross-origin request", async () => {
+        const { server } = await startProcess()
+        const { headers } = await sendRequest("GET", `${server.url}/health`, { headers: { origin: "http://127.0.0.1:8082" } })
+
+        expect(headers.has("access-control-allow-origin")).toBe(false)
+    })
+})
+
+describe("SIGTERM", () => {
+    it("closes a live stream and exits with code 0", async () => {
+        const { server } = await startProcess()
+        const live = await (await signIn(server.url)).openLive(TEST_VINS.parked)
+
+        expect(await server.stop()).toBe(0)
+        expect((await live.closure).code).toBe(1001)
+    })
+
+    it("answers a command that is in flight", async () => {
+        const { server, control } = await startProcess()
+        const owner = await signIn(server.url)
+
+        control.addFault({ targets: ["command"], delayMs: 500 })
+
+        const response = owner.sendCommand(TEST_VINS.parked, createCommand("lock"))
+
+        await waitUntil(() => control.countCalls("command") === 1)
+
+        expect(await server.stop()).toBe(0)
+        expect((await response).status).toBe(202)
+    })
+
+    it("does not wait for a connection that has sent no request", async () => {
+        const { server } = await startProcess()
+        const socket = connect(new URL(server.url).port, "127.0.0.1")
+
+        cleanUpAfterTest(() => socket.destroy())
+        await once(socket, "connect")
+        await sendRequest("GET", `${server.url}/health`)
+
+        expect(await server.stop()).toBe(0)
+    })
+})

@@ -1,0 +1,91 @@
+import { matchError, signIn, startSignedIn, startTestBackend } from "__tests__/support/backend"
+import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
+
+const getImageUrls = ({ body }) => body.cars.map(({ imageUrl }) => imageUrl)
+
+describe("GET /cars", () => {
+    it("lists the account's cars", async () => {
+        const { owner } = await startSignedIn()
+
+        expect((await owner.getCars()).body.cars).toMatchObject([
+            { vin: TEST_VINS.charging, registration: "KX24 URS", modelName: "Polestar 4", steeringSide: "right" },
+            { vin: TEST_VINS.parked, capabilities: { canFlash: true, canHeatFrontSeats: true } },
+            { vin: TEST_VINS.driving, capabilities: { canHeatFrontSeats: false } }
+        ])
+    })
+
+    it("returns an empty list for an account without cars", async () => {
+        const { serverUrl } = await startTestBackend()
+
+        expect((await (await signIn(serverUrl, TEST_LOGINS.noCars)).getCars()).body).toEqual({ cars: [] })
+    })
+
+    it("lists a car on order by its model, and keeps the other car's image", async () => {
+        const { owner, control } = await startSignedIn()
+        const [deliveredCar] = control.findAccount(TEST_LOGINS.owner.email).cars
+
+        control.setAccount({ ...TEST_LOGINS.owner, cars: [{ vin: "YSMTEST0000000009", modelName: "Polestar5" }, deliveredCar] })
+
+        expect((await owner.getCars()).body.cars).toMatchObject([
+            { modelName: "Polestar 5", registration: null, imageUrl: null },
+            { imageUrl: expect.any(String) }
+        ])
+    })
+
+    it("leaves out an entry without a valid VIN", async () => {
+        const { owner, control } = await startSignedIn()
+
+        control.setAccount({ ...TEST_LOGINS.owner, cars: ["", TEST_VINS.parked].map((vin) => ({ vin, modelName: "Polestar 3" })) })
+
+        expect((await owner.getCars()).body.cars).toMatchObject([{ vin: TEST_VINS.parked }])
+    })
+
+    it("gives each car the URL of its own image", async () => {
+        const { owner, simulatorUrl } = await startSignedIn()
+
+        expect(getImageUrls(await owner.getCars())).toEqual(["white", "blue", "gold"].map((paint) => `${simulatorUrl}/images/${paint}.png`))
+    })
+
+    it.each(["unavailable", "refuse", "rateLimit", "ignore"])("loses only the images when their queries get the fault %s", async (response) => {
+        const { owner, control } = await startSignedIn({ timings: { secondaryCallMs: 500 } })
+
+        control.addFault({ targets: ["images"], response })
+
+        expect(getImageUrls(await owner.getCars())).toEqual([null, null, null])
+    })
+
+    it("loses only the images when the second authorization fails", async () => {
+        const { serverUrl, control } = await startTestBackend()
+
+        control.addFault({ targets: ["images"], response: "unavailable", count: 1 })
+
+        expect(getImageUrls(await (await signIn(serverUrl)).getCars())).toEqual([null, null, null])
+    })
+})
+
+describe("GET /cars/:vin/stations", () => {
+    const getStations = (client, query) => client.call("GET", `/cars/${TEST_VINS.charging}/stations?${query}`)
+
+    it("returns the stations near a position", async () => {
+        const { owner } = await startSignedIn()
+
+        expect((await getStations(owner, "lat=51.4545&lon=-2.5879")).body.stations[0].distanceM).toBeLessThan(5000)
+    })
+
+    it.each([
+        ["lat=91&lon=0", "lat"],
+        ["lat=&lon=0", "lat"],
+        ["lat=51&lon=west", "lon"],
+        ["lat=51", "lon"]
+    ])("refuses %s and names %s", async (query, parameter) => {
+        const { owner } = await startSignedIn()
+
+        expect(await getStations(owner, query)).toMatchObject({ status: 400, body: { message: expect.stringMatching(`^${parameter}: `) } })
+    })
+
+    it("reports that no station data is set up", async () => {
+        const { owner } = await startSignedIn({ environment: { STATIONS_FILE: "" } })
+
+        expect(await getStations(owner, "lat=51&lon=-2")).toMatchObject(matchError(501, "stationsNotConfigured"))
+    })
+})

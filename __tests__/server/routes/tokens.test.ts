@@ -1,0 +1,154 @@
+import { createClient, matchError, sendRequest, signIn, startSignedIn, startTestBackend, waitUntil } from "__tests__/support/backend"
+
+const INVALID_TOKEN = matchError(401, "invalidToken")
+
+const alterToken = (token) => token.slice(0, 150) + (token[150] === "A" ? "B" : "A") + token.slice(151)
+
+describe("access token", () => {
+    it("is required", async () => {
+        const { serverUrl } = await startTestBackend()
+
+        expect(await sendRequest("GET", `${serverUrl}/cars`)).toMatchObject(INVALID_TOKEN)
+    })
+
+    it.each([
+        ["altered", ({ accessToken }) => alterToken(accessToken)],
+        ["a refresh token", ({ refreshToken }) => refreshToken],
+        ["malformed", () => "token"]
+    ])("is refused when it is %s", async (_description, getToken) => {
+        const { serverUrl, owner } = await startSignedIn()
+
+        expect(await createClient(serverUrl, { accessToken: getToken(owner.tokens) }).getCars()).toMatchObject(INVALID_TOKEN)
+    })
+
+    it("is refused without a maker call when it has expired", async () => {
+        const { serverUrl, control } = await startTestBackend()
+
+        control.tokens.accessTokenLifetimeS = 0
+
+        expect(await (await signIn(serverUrl)).getCars()).toMatchObject(INVALID_TOKEN)
+        expect(control.countCalls("cars")).toBe(0)
+    })
+
+    it("is refused when the maker rejects the token inside it", async () => {
+        const { owner, control } = await startSignedIn()
+
+        control.expireTokens("access")
+
+        expect(await owner.getCars()).toMatchObject(INVALID_TOKEN)
+    })
+
+    it("is refused by a server with another key", async () => {
+        const { owner } = await startSignedIn()
+        const { serverUrl } = await startTestBackend({ environment: { TOKEN_ENCRYPTION_KEY: Buffer.alloc(32, 7).toString("base64") } })
+
+        expect(await createClient(serverUrl, owner.tokens).getCars()).toMatchObject(INVALID_TOKEN)
+    })
+})
+
+describe("refresh", () => {
+    it("returns tokens that read the cars and their images", async () => {
+        const { serverUrl, owner, control } = await startSignedIn()
+
+        control.expireTokens("access")
+
+        const { body } = await createClient(serverUrl, (await owner.refresh()).body).getCars()
+
+        expect(body.cars[0].imageUrl).toMatch(/white\.png$/)
+    })
+
+    it("uses the rotated maker token for the next refresh", async () => {
+        const { serverUrl, owner } = await startSignedIn()
+        const response = await createClient(serverUrl, (await owner.refresh()).body).refresh()
+
+        expect(response).toMatchObject({ status: 200, body: { accountId: owner.tokens.accountId } })
+    })
+
+    it("makes one maker call for three concurrent requests", async () => {
+        const { owner, control } = await startSignedIn()
+        const responses = await Promise.all([owner.refresh(), owner.refresh(), owner.refresh()])
+
+        expect(responses.map(({ status }) => status)).toEqual([200, 200, 200])
+        expect(control.countCalls("refresh")).toBe(1)
+    })
+
+    it("repeats its result for an app that lost the response", async () => {
+        const { owner } = await startSignedIn()
+        const { body } = await owner.refresh()
+
+        expect(await owner.refresh()).toMatchObject({ status: 200, body })
+    })
+
+    it("succeeds after a maker outage", async () => {
+        const { owner, control } = await startSignedIn()
+
+        control.addFault({ targets: ["refresh"], response: "unavailable", count: 1 })
+
+        expect(await owner.refresh()).toMatchObject(matchError(502, "makerUnavailable"))
+        expect((await owner.refresh()).status).toBe(200)
+    })
+
+    it("keeps a maker response that arrives after the timeout", async () => {
+        const { owner } = await startSignedIn()
+        const { serverUrl, control } = await startTestBackend({ timings: { makerCallMs: 50, secondaryCallMs: 50 } })
+        const client = createClient(serverUrl, owner.tokens)
+
+        control.addFault({ targets: ["refresh"], delayMs: 300 })
+
+        expect(await client.refresh()).toMatchObject(matchError(504, "makerTimeout"))
+        await waitUntil(async () => (await client.refresh()).status === 200)
+        expect(control.countCalls("refresh")).toBe(1)
+    })
+
+    it("is refused when the maker rejects its token", async () => {
+        const { owner, control } = await startSignedIn()
+
+        control.expireTokens("refresh")
+
+        expect(await owner.refresh()).toMatchObject(INVALID_TOKEN)
+    })
+
+    it.each([
+        ["an altered token", ({ refreshToken }) => alterToken(refreshToken)],
+        ["an access token", ({ accessToken }) => accessToken]
+    ])("is refused for %s", async (_description, getToken) => {
+        const { serverUrl, owner } = await startSignedIn()
+
+        expect(await createClient(serverUrl, { refreshToken: getToken(owner.tokens) }).refresh()).toMatchObject(INVALID_TOKEN)
+    })
+})
+
+describe("sign-out", () => {
+    it("revokes the session at the maker", async () => {
+        const { owner } = await startSignedIn()
+
+        expect((await owner.signOut()).status).toBe(204)
+        expect(await owner.refresh()).toMatchObject(INVALID_TOKEN)
+    })
+
+    it("revokes the tokens of a refresh whose response the app lost", async () => {
+        const { serverUrl, owner } = await startSignedIn()
+        const lostTokens = (await owner.refresh()).body
+
+        await owner.signOut()
+
+        expect(await createClient(serverUrl, lostTokens).refresh()).toMatchObject(INVALID_TOKEN)
+    })
+
+    it("discards the retained result of an earlier refresh", async () => {
+        const { serverUrl, owner } = await startSignedIn()
+
+        await createClient(serverUrl, (await owner.refresh()).body).signOut()
+
+        expect(await owner.refresh()).toMatchObject(INVALID_TOKEN)
+    })
+
+    it("leaves the account signed in on another phone", async () => {
+        const { serverUrl, owner } = await startSignedIn()
+        const otherPhone = await signIn(serverUrl)
+
+        await owner.signOut()
+
+        expect((await otherPhone.refresh()).status).toBe(200)
+    })
+})

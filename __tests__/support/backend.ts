@@ -1,0 +1,123 @@
+import { startBackend } from "dev/server/startBackend"
+import { TEST_LOGINS } from "dev/testLogins"
+import { randomUUID } from "node:crypto"
+import { once } from "node:events"
+import { setTimeout as sleep } from "node:timers/promises"
+import { WebSocket } from "ws"
+
+const WAIT_TIMEOUT_MS = 20_000
+const POLL_INTERVAL_MS = 10
+
+const cleanUpTasks = []
+
+afterEach(() => Promise.all(cleanUpTasks.splice(0).map((cleanUp) => cleanUp())))
+
+export const cleanUpAfterTest = (cleanUp) => cleanUpTasks.push(cleanUp)
+
+/** Polls `getValue` and resolves with its first truthy result. */
+export const waitUntil = async (getValue) => {
+    const deadline = performance.now() + WAIT_TIMEOUT_MS
+
+    while (performance.now() < deadline) {
+        const value = await getValue()
+
+        if (value) {
+            return value
+        }
+
+        await sleep(POLL_INTERVAL_MS)
+    }
+
+    throw new Error(`No truthy result within ${WAIT_TIMEOUT_MS} ms from ${getValue}`)
+}
+
+export const createCommand = (type, params) => ({ id: randomUUID(), createdAt: new Date().toISOString(), type, params })
+
+/** Matches an error response in `toMatchObject`. */
+export const matchError = (status, code) => ({ status, body: { code } })
+
+/** A string `body` is sent unchanged. */
+export const sendRequest = async (method, url, { body, headers } = {}) => {
+    const response = await fetch(url, {
+        method,
+        headers: { ...(body !== undefined && { "content-type": "application/json" }), ...headers },
+        body: typeof body === "string" ? body : JSON.stringify(body)
+    })
+    const text = await response.text()
+
+    return { status: response.status, headers: response.headers, body: text ? JSON.parse(text) : undefined }
+}
+
+export const openSocket = async (url, options) => {
+    const socket = new WebSocket(url, options)
+    const messages = []
+    const closure = new Promise((resolve) => socket.on("close", (code, reason) => resolve({ code, reason: String(reason) })))
+    const getStates = () => messages.filter(({ type }) => type === "state").map(({ state }) => state)
+
+    socket.on("message", (data) => messages.push(JSON.parse(data)))
+    cleanUpAfterTest(() => socket.terminate())
+    await once(socket, "open")
+
+    return { socket, messages, closure, getStates }
+}
+
+/** Calls the API with `tokens`, as a phone would. */
+export const createClient = (serverUrl, tokens) => {
+    const call = (method, path, body) => sendRequest(method, serverUrl + path, { body, headers: { authorization: `Bearer ${tokens.accessToken}` } })
+    const getResult = (vin, id) => call("GET", `/cars/${vin}/commands/${id}`)
+
+    const connectLive = async (vin, options) => {
+        const live = await openSocket(`${serverUrl}/cars/${vin}/live`, options)
+
+        live.socket.send(JSON.stringify({ type: "auth", accessToken: tokens.accessToken }))
+
+        return live
+    }
+
+    return {
+        tokens,
+        call,
+        getResult,
+        connectLive,
+        refresh: () => call("POST", "/auth/refresh", { refreshToken: tokens.refreshToken }),
+        signOut: () => call("POST", "/auth/sign-out", { refreshToken: tokens.refreshToken }),
+        getCars: () => call("GET", "/cars"),
+        getState: (vin, query = "") => call("GET", `/cars/${vin}/state${query}`),
+        sendCommand: (vin, command) => call("POST", `/cars/${vin}/commands`, command),
+        waitForResult: (vin, id, isExpected) => waitUntil(async () => [(await getResult(vin, id)).body].find(isExpected)),
+        /** Resolves when the first report of all eight groups has arrived. */
+        openLive: async (vin) => {
+            const live = await connectLive(vin)
+
+            await waitUntil(() => live.getStates().length >= 8)
+
+            return live
+        }
+    }
+}
+
+export const requestSignIn = (serverUrl, body, headers) => sendRequest("POST", `${serverUrl}/auth/sign-in`, { body, headers })
+
+export const signIn = async (serverUrl, credentials = TEST_LOGINS.owner) => {
+    const { status, body } = await requestSignIn(serverUrl, credentials)
+
+    expect(status).toBe(200)
+
+    return createClient(serverUrl, body)
+}
+
+/** Starts the simulator and the server for one test. Commands take effect at once. */
+export const startTestBackend = async (options) => {
+    const backend = await startBackend(options)
+
+    cleanUpAfterTest(backend.close)
+    backend.control.setCommandBehavior({ delayMs: 0 })
+
+    return backend
+}
+
+export const startSignedIn = async (options) => {
+    const backend = await startTestBackend(options)
+
+    return { ...backend, owner: await signIn(backend.serverUrl) }
+}
