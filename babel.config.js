@@ -1,5 +1,8 @@
+const { version: runtimeVersion } = require("@babel/runtime/package.json")
+
 module.exports = {
-    presets: ["module:@react-native/babel-preset"],
+    // Without the runtime's version, Babel copies its newer helpers into every module instead of importing them.
+    presets: [["module:@react-native/babel-preset", { enableBabelRuntime: runtimeVersion }]],
     plugins: [
         // zod uses `export * as`, which the React Native preset does not transform.
         "@babel/plugin-transform-export-namespace-from",

@@ -5,7 +5,6 @@ const UNTRANSPILED_APP_PACKAGES = [
     "react-native[^/]*",
     "@react-native[^/]*",
     "@react-navigation",
-    "@fortawesome/react-native-fontawesome",
     "@notifee",
     "@rnmapbox",
     "mobx[^/]*"

@@ -1,4 +1,4 @@
-import { IconDefinition } from "@fortawesome/fontawesome-svg-core"
+import { IconDefinition } from "@fortawesome/fontawesome-common-types"
 import { faChevronRight } from "@fortawesome/free-solid-svg-icons/faChevronRight"
 import Icon from "components/Icon"
 import RowContent, { RowTextProps } from "components/RowContent"

@@ -1,4 +1,4 @@
-import { IconDefinition } from "@fortawesome/fontawesome-svg-core"
+import { IconDefinition } from "@fortawesome/fontawesome-common-types"
 import AppText from "components/AppText"
 import BrandGradient from "components/BrandGradient"
 import Icon from "components/Icon"

@@ -1,4 +1,4 @@
-import { IconDefinition } from "@fortawesome/fontawesome-svg-core"
+import { IconDefinition } from "@fortawesome/fontawesome-common-types"
 import { faCircleCheck } from "@fortawesome/free-solid-svg-icons/faCircleCheck"
 import { faCircleInfo } from "@fortawesome/free-solid-svg-icons/faCircleInfo"
 import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTriangleExclamation"

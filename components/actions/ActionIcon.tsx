@@ -1,4 +1,4 @@
-import { IconDefinition } from "@fortawesome/fontawesome-svg-core"
+import { IconDefinition } from "@fortawesome/fontawesome-common-types"
 import { faCarRear } from "@fortawesome/free-solid-svg-icons/faCarRear"
 import { faCheck } from "@fortawesome/free-solid-svg-icons/faCheck"
 import { faFire } from "@fortawesome/free-solid-svg-icons/faFire"

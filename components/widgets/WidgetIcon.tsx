@@ -1,4 +1,4 @@
-import type { IconDefinition } from "@fortawesome/fontawesome-svg-core"
+import type { IconDefinition } from "@fortawesome/fontawesome-common-types"
 import { ReactElement } from "react"
 import { SvgWidget } from "react-native-android-widget"
 import { colors } from "utils/theme"

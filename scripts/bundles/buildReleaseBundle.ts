@@ -47,6 +47,7 @@ export const buildReleaseBundle = (platform: Platform): ReleaseBundle => {
         "--entry-file=index.js",
         "--dev=false",
         "--minify=false",
+        "--reset-cache",
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${sourceMapPath}`,
         `--assets-dest=${outputDirectory}`

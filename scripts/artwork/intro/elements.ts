@@ -1,4 +1,4 @@
-import type { IconDefinition } from "@fortawesome/fontawesome-svg-core"
+import type { IconDefinition } from "@fortawesome/fontawesome-common-types"
 import { readFileSync } from "node:fs"
 import { applyTransform } from "scripts/artwork/intro/animation"
 import { FONT_FAMILY } from "scripts/artwork/programs"

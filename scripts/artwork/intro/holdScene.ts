@@ -1,4 +1,4 @@
-import type { IconDefinition } from "@fortawesome/fontawesome-svg-core"
+import type { IconDefinition } from "@fortawesome/fontawesome-common-types"
 import { faHandPointer } from "@fortawesome/free-solid-svg-icons/faHandPointer"
 import { faLock } from "@fortawesome/free-solid-svg-icons/faLock"
 import { faLockOpen } from "@fortawesome/free-solid-svg-icons/faLockOpen"

@@ -1,4 +1,4 @@
-import type { IconDefinition } from "@fortawesome/fontawesome-svg-core"
+import type { IconDefinition } from "@fortawesome/fontawesome-common-types"
 import { faBolt } from "@fortawesome/free-solid-svg-icons/faBolt"
 import { faCar } from "@fortawesome/free-solid-svg-icons/faCar"
 import { faDiamondTurnRight } from "@fortawesome/free-solid-svg-icons/faDiamondTurnRight"
