@@ -6,6 +6,7 @@ import { deviceAppLifecycle } from "services/lifecycle/deviceAppLifecycle"
 import { deviceLocationService } from "services/location/deviceLocationService"
 import { deviceMapsApp } from "services/map/deviceMapsApp"
 import { createNetInfoNetworkMonitor } from "services/network/netInfoNetworkMonitor"
+import { xhrFetch } from "services/network/xhrFetch"
 import { notifeeAlertNotifier } from "services/notifications/notifeeAlertNotifier"
 import { notifeeReminderScheduler } from "services/notifications/notifeeReminderScheduler"
 import { deviceRegion } from "services/region/deviceRegion"
@@ -17,7 +18,7 @@ import { WidgetRenderer } from "services/widgets/WidgetRenderer"
 
 export const createDeviceServices = (renderWidget: WidgetRenderer): Services => ({
     alertNotifier: notifeeAlertNotifier,
-    api: createHttpApi(getBackendUrl(), WebSocket),
+    api: createHttpApi(getBackendUrl(), WebSocket, xhrFetch),
     haptics: deviceHaptics,
     keychain: deviceKeychain,
     lifecycle: deviceAppLifecycle,

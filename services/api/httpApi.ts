@@ -4,35 +4,38 @@ import { carStateUpdateSchema } from "models/carState"
 import { commandResultSchema } from "models/command"
 import { stationListSchema } from "models/station"
 import { Api } from "services/api/Api"
-import { requestJson, requestText } from "services/api/httpClient"
+import { createHttpClient, FetchFunction } from "services/api/httpClient"
 import { readLiveStream } from "services/api/liveStream"
 
 /** `baseUrl` has no trailing slash. */
-export const createHttpApi = (baseUrl: string, WebSocketClass: typeof WebSocket): Api => ({
-    signIn: (credentials) => requestJson(`${baseUrl}/auth/sign-in`, tokensSchema, { body: credentials }),
+export const createHttpApi = (baseUrl: string, WebSocketClass: typeof WebSocket, fetchFunction: FetchFunction = fetch): Api => {
+    const { requestJson, requestText } = createHttpClient(baseUrl, fetchFunction)
 
-    refreshTokens: (refreshToken) => requestJson(`${baseUrl}/auth/refresh`, tokensSchema, { body: { refreshToken } }),
+    return {
+        signIn: (credentials) => requestJson("/auth/sign-in", tokensSchema, { body: credentials }),
 
-    signOut: async (refreshToken) => {
-        await requestText(`${baseUrl}/auth/sign-out`, { body: { refreshToken } })
-    },
+        refreshTokens: (refreshToken) => requestJson("/auth/refresh", tokensSchema, { body: { refreshToken } }),
 
-    getCars: async (accessToken) => (await requestJson(`${baseUrl}/cars`, carListSchema, { accessToken })).cars,
+        signOut: async (refreshToken) => {
+            await requestText("/auth/sign-out", { body: { refreshToken } })
+        },
 
-    getCarState: (accessToken, vin, groups) =>
-        requestJson(`${baseUrl}/cars/${vin}/state${groups ? `?groups=${groups.join(",")}` : ""}`, carStateUpdateSchema, { accessToken }),
+        getCars: async (accessToken) => (await requestJson("/cars", carListSchema, { accessToken })).cars,
 
-    sendCommand: (accessToken, vin, request) => requestJson(`${baseUrl}/cars/${vin}/commands`, commandResultSchema, { accessToken, body: request }),
+        getCarState: (accessToken, vin, groups) =>
+            requestJson(`/cars/${vin}/state${groups ? `?groups=${groups.join(",")}` : ""}`, carStateUpdateSchema, { accessToken }),
 
-    getCommandResult: (accessToken, vin, commandId) =>
-        requestJson(`${baseUrl}/cars/${vin}/commands/${commandId}`, commandResultSchema, { accessToken }),
+        sendCommand: (accessToken, vin, request) => requestJson(`/cars/${vin}/commands`, commandResultSchema, { accessToken, body: request }),
 
-    getStations: (accessToken, vin, { lat, lon }) =>
-        requestJson(`${baseUrl}/cars/${vin}/stations?lat=${lat}&lon=${lon}`, stationListSchema, { accessToken }),
+        getCommandResult: (accessToken, vin, commandId) => requestJson(`/cars/${vin}/commands/${commandId}`, commandResultSchema, { accessToken }),
 
-    openLiveStream: async (accessToken, vin, listener, signal) => {
-        if (!signal.aborted) {
-            await readLiveStream(new WebSocketClass(`${baseUrl.replace(/^http/, "ws")}/cars/${vin}/live`), accessToken, listener, signal)
+        getStations: (accessToken, vin, { lat, lon }) =>
+            requestJson(`/cars/${vin}/stations?lat=${lat}&lon=${lon}`, stationListSchema, { accessToken }),
+
+        openLiveStream: async (accessToken, vin, listener, signal) => {
+            if (!signal.aborted) {
+                await readLiveStream(new WebSocketClass(`${baseUrl.replace(/^http/, "ws")}/cars/${vin}/live`), accessToken, listener, signal)
+            }
         }
     }
-})
+}

@@ -6,51 +6,66 @@ import { z } from "zod"
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS
 
+/** The part of `fetch` that the client uses. */
+export type FetchFunction = (
+    url: string,
+    init: { method: string; headers: Record<string, string>; body?: string; signal: AbortSignal }
+) => Promise<Response>
+
 /** A request with a `body` is a POST; any other is a GET. */
 interface RequestOptions {
     accessToken?: string
     body?: object
 }
 
-const fetchWithTimeout = async (url: string, { accessToken, body }: RequestOptions): Promise<{ response: Response; text: string }> => {
-    const controller = new AbortController()
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
-
-    try {
-        const response = await fetch(url, {
-            method: body ? "POST" : "GET",
-            headers: { ...(body && { "Content-Type": "application/json" }), ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
-            body: body && JSON.stringify(body),
-            signal: controller.signal
-        })
-
-        return { response, text: await response.text() }
-    } catch {
-        throw new ApiError(controller.signal.aborted ? "timeout" : "noConnection")
-    } finally {
-        clearTimeout(timer)
-    }
+/** Each method resolves the body of a successful response, and rejects with an `ApiError` otherwise. */
+interface HttpClient {
+    requestText(path: string, options: RequestOptions): Promise<string>
+    requestJson<Body>(path: string, schema: z.ZodType<Body>, options: RequestOptions): Promise<Body>
 }
 
-/** Resolves the body of a successful response, and rejects with an `ApiError` otherwise. */
-export const requestText = async (url: string, options: RequestOptions): Promise<string> => {
-    const { response, text } = await fetchWithTimeout(url, options)
+export const createHttpClient = (baseUrl: string, fetchFunction: FetchFunction): HttpClient => {
+    const fetchWithTimeout = async (path: string, { accessToken, body }: RequestOptions): Promise<{ response: Response; text: string }> => {
+        const controller = new AbortController()
+        const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
 
-    if (!response.ok) {
-        const retryAfterMs = Number(response.headers.get("Retry-After")) * SECOND_MS
+        try {
+            const response = await fetchFunction(baseUrl + path, {
+                method: body ? "POST" : "GET",
+                headers: { ...(body && { "Content-Type": "application/json" }), ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
+                body: body && JSON.stringify(body),
+                signal: controller.signal
+            })
 
-        throw new ApiError(parseJson(text, errorResponseSchema)?.code ?? "invalidResponse", retryAfterMs || undefined)
+            return { response, text: await response.text() }
+        } catch {
+            throw new ApiError(controller.signal.aborted ? "timeout" : "noConnection")
+        } finally {
+            clearTimeout(timer)
+        }
     }
 
-    return text
-}
+    const requestText: HttpClient["requestText"] = async (path, options) => {
+        const { response, text } = await fetchWithTimeout(path, options)
 
-export const requestJson = async <Body>(url: string, schema: z.ZodType<Body>, options: RequestOptions): Promise<Body> => {
-    const body = parseJson(await requestText(url, options), schema)
+        if (!response.ok) {
+            const retryAfterMs = Number(response.headers.get("Retry-After")) * SECOND_MS
 
-    if (body === null) {
-        throw new ApiError("invalidResponse")
+            throw new ApiError(parseJson(text, errorResponseSchema)?.code ?? "invalidResponse", retryAfterMs || undefined)
+        }
+
+        return text
     }
 
-    return body
+    const requestJson: HttpClient["requestJson"] = async (path, schema, options) => {
+        const body = parseJson(await requestText(path, options), schema)
+
+        if (body === null) {
+            throw new ApiError("invalidResponse")
+        }
+
+        return body
+    }
+
+    return { requestText, requestJson }
 }

@@ -18,7 +18,7 @@ const FETCH_CONFIG: BackgroundFetchConfig = {
 
 const configureBackgroundFetch = (refresh: RefreshHandler): void => {
     const runTask = async (taskId: string): Promise<void> => {
-        // Android delivers this event outside a headless task, where timers, and therefore fetch(), are paused.
+        // Android delivers this event outside a headless task, where timers, and therefore request timeouts, are paused.
         PlatformBridge.extendBackgroundTime()
         await refresh()
         BackgroundFetch.finish(taskId)

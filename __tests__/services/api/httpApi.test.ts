@@ -2,8 +2,8 @@ import { createUpdate } from "__tests__/support/carState"
 import { CAR_A, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
 import { createHttpApi } from "services/api/httpApi"
 
-const api = createHttpApi("https://ursa.test", jest.fn())
-const fetchMock = jest.spyOn(globalThis, "fetch")
+const fetchMock = jest.fn()
+const api = createHttpApi("https://ursa.test", jest.fn(), fetchMock)
 
 const setResponse = (status, body, headers = {}) =>
     fetchMock.mockResolvedValue(new Response(typeof body === "string" ? body : JSON.stringify(body), { status, headers }))
