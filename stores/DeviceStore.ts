@@ -22,23 +22,23 @@ export class DeviceStore {
         this.regionUnits = services.region.getDefaultUnits()
         makeAutoObservable<this, "services">(this, { regionUnits: observableStruct, services: false })
 
+        const unsubscribeFromNetwork = services.network.subscribe((isOnline) => this.setOnline(isOnline))
+        const unsubscribeFromLifecycle = services.lifecycle.subscribe((isForeground) => this.setForeground(isForeground))
+        // Read after subscribing, so that a change between the two is not missed.
         this.setForeground(services.lifecycle.isForeground())
-        signal.addEventListener(
-            "abort",
-            services.lifecycle.subscribe((isForeground) => this.setForeground(isForeground))
-        )
-        signal.addEventListener(
-            "abort",
-            services.network.subscribe((isOnline) => this.setOnline(isOnline))
-        )
-        signal.addEventListener("abort", () => clearInterval(this.clockTimer))
+
+        signal.addEventListener("abort", () => {
+            unsubscribeFromNetwork()
+            unsubscribeFromLifecycle()
+            clearInterval(this.clockTimer)
+        })
     }
 
     get isSystemPromptOpen(): boolean {
         return this.openPromptCount > 0
     }
 
-    /** Android reports the app as in the background under a permission or passcode prompt; the app lock must tell the two apart. */
+    /** A full-screen prompt, such as Android's passcode, puts the app in the background. The app lock must not treat that as leaving. */
     async runSystemPrompt<Result>(showPrompt: () => Promise<Result>): Promise<Result> {
         this.changePromptCount(1)
 
