@@ -1,0 +1,165 @@
+import { screen } from "@testing-library/react-native"
+import { holdAction } from "__tests__/support/gestures"
+import { createPhone } from "__tests__/support/phone"
+import { advanceApp, launchSignedIn, openTab, pressButton, pullToRefresh, selectOption, toggleSwitch } from "__tests__/support/renderApp"
+import { CAR_A } from "dev/fakes/cannedData"
+import { MINUTE_MS } from "models/time"
+
+const CHARGING = { chargeState: "charging", chargeKw: 11, chargeAmps: 16, minutesToTarget: 70 }
+
+const openCharging = async (readings, phone = createPhone()) => {
+    phone.api.reportReadings(CAR_A.vin, readings)
+    const app = await launchSignedIn(phone)
+    await openTab("Charging")
+
+    return app
+}
+
+test.each(["Complete at", "64%", "16 A", "11 kW", "11:10", "1 h 10 min to 80%"])("a charge shows %j", async (expectedText) => {
+    await openCharging(CHARGING)
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+test.each([
+    [{ chargeState: "disconnected", minutesToTarget: 640 }, "Not plugged in."],
+    [{ chargeState: "connected", isChargeScheduled: true }, "Waiting for schedule"],
+    [{ chargeState: "connected" }, "Plugged in · not charging"]
+])("%j shows %j and no completion time", async (readings, expectedText) => {
+    await openCharging(readings)
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+    expect(screen.queryByText("Complete at")).toBeNull()
+})
+
+test("a completion time on another day names the day", async () => {
+    await openCharging({ ...CHARGING, minutesToTarget: 2100 }, createPhone({ now: Date.parse("2027-01-08T20:00:00Z") }))
+
+    expect(screen.getByText("Complete Sunday at")).toBeOnTheScreen()
+    expect(screen.getByText("07:00")).toBeOnTheScreen()
+})
+
+test.each([
+    [70, 1],
+    [null, 0]
+])("with minutesToTarget %s the chart has %i projection", async (minutesToTarget, expectedCount) => {
+    await openCharging({ ...CHARGING, minutesToTarget })
+
+    expect(screen.queryAllByTestId("charge-projection")).toHaveLength(expectedCount)
+})
+
+describe("reminder", () => {
+    const openWithPermission = (permission) => {
+        const phone = createPhone()
+        Object.assign(phone.reminderScheduler, permission)
+
+        return openCharging(CHARGING, phone)
+    }
+
+    test("turning it off cancels the notification", async () => {
+        const { phone } = await openCharging(CHARGING)
+
+        await toggleSwitch("Charging reminder")
+
+        expect(phone.reminderScheduler.pendingReminders).toEqual([])
+    })
+
+    test("a denied permission shows on the toggle", async () => {
+        await openWithPermission({ isGranted: false })
+
+        expect(screen.getByRole("switch", { name: "Notifications off in system settings." })).not.toBeChecked()
+    })
+
+    test("with a denied permission the toggle opens the system settings", async () => {
+        const { phone } = await openWithPermission({ isGranted: false })
+
+        await toggleSwitch("Charging reminder")
+
+        expect(phone.reminderScheduler.openedSettings).toEqual(["notifications"])
+    })
+
+    test("the offer of exact alarms opens their settings", async () => {
+        const { phone } = await openWithPermission({ isExactAlarmAllowed: false })
+
+        await pressButton("Open settings")
+
+        expect(phone.reminderScheduler.openedSettings).toEqual(["exactAlarm"])
+    })
+
+    test("without exact alarms the screen says that the reminder may be late", async () => {
+        await openWithPermission({ isExactAlarmAllowed: false })
+
+        await pressButton("Not now")
+
+        expect(screen.getByRole("alert")).toHaveTextContent(/up to an hour late/)
+    })
+})
+
+describe("charge limit", () => {
+    const chooseLimit = async () => {
+        const app = await openCharging(CHARGING)
+
+        await pressButton("Charge limit")
+        await selectOption("90%")
+
+        return app
+    }
+
+    test("choosing a level sends nothing", async () => {
+        const { api } = await chooseLimit()
+
+        expect(api.getCalls("sendCommand")).toEqual([])
+    })
+
+    test("a hold sets the chosen level", async () => {
+        await chooseLimit()
+
+        await holdAction("setChargeLimit")
+        await advanceApp(5000)
+
+        expect(screen.getByText("Current limit")).toBeOnTheScreen()
+        expect(screen.getByLabelText("90%")).toBeOnTheScreen()
+    })
+})
+
+describe("history", () => {
+    const openHistoryAfterCharge = async () => {
+        const { api } = await openCharging(CHARGING)
+
+        await advanceApp(10 * MINUTE_MS)
+        api.reportReadings(CAR_A.vin, { chargeState: "done", batteryPct: 80, chargeKw: 0 })
+        await pullToRefresh()
+        await pressButton("Charging history")
+    }
+
+    test("is empty before the first charge", async () => {
+        await openCharging({})
+
+        await pressButton("Charging history")
+
+        expect(screen.getByText("No charges yet")).toBeOnTheScreen()
+    })
+
+    test("lists a charge with its time, levels, peak power and missed start", async () => {
+        await openHistoryAfterCharge()
+
+        expect(screen.getByRole("button", { name: "10:00" })).toHaveTextContent("10:0064% to 80% · peak 11 kW Start not seen")
+    })
+
+    test("a row opens the charge's chart", async () => {
+        await openHistoryAfterCharge()
+
+        await pressButton("10:00")
+
+        expect(screen.getByText("80% · 10:10")).toBeOnTheScreen()
+    })
+
+    test("is cleared after a confirmation", async () => {
+        await openHistoryAfterCharge()
+
+        await pressButton("Clear history")
+        await pressButton("Clear history")
+
+        expect(screen.getByText("No charges yet")).toBeOnTheScreen()
+    })
+})

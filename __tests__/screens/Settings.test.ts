@@ -1,0 +1,112 @@
+import { fireEvent, screen } from "@testing-library/react-native"
+import { createPhone } from "__tests__/support/phone"
+import { applyChange, launchSignedIn, openTab, pressButton, relaunchApp, selectOption, toggleSwitch } from "__tests__/support/renderApp"
+import { CAR_A } from "dev/fakes/cannedData"
+
+const openSettings = async (rowTitles = [], phone = createPhone()) => {
+    const app = await launchSignedIn(phone)
+    await openTab("Settings")
+
+    for (const title of rowTitles) {
+        await pressButton(title)
+    }
+
+    return app
+}
+
+const typeNickname = (text) => applyChange(() => fireEvent.changeText(screen.getByLabelText("Name"), text))
+
+describe("cars", () => {
+    test("a typed name is saved without its extra spaces", async () => {
+        const { phone } = await openSettings(["Cars", "Polestar 2"])
+
+        await typeNickname("  Snow  bear ")
+        await relaunchApp(phone)
+
+        expect(screen.getByText("Snow bear", { normalizer: (text) => text })).toBeOnTheScreen()
+    })
+
+    test("a name over the limit is refused with the limit", async () => {
+        const { account } = await openSettings(["Cars", "Polestar 2"])
+
+        await typeNickname("x".repeat(25))
+
+        expect(screen.getByRole("alert")).toHaveTextContent("Use 24 characters or fewer.")
+        expect(account.carListStore.selectedCar.nickname).toBe("Polestar 2")
+    })
+
+    test("hiding the selected car selects the other one", async () => {
+        const { phone } = await openSettings(["Cars", "Polestar 2"])
+
+        await toggleSwitch("Show in Ursa")
+        await relaunchApp(phone)
+
+        expect(screen.getByText("XY73 ZZZ")).toBeOnTheScreen()
+    })
+
+    test("a hidden car can be shown again", async () => {
+        const { account } = await openSettings(["Cars", "Polestar 2"])
+        await applyChange(() => account.carListStore.setCarHidden(CAR_A.vin, true))
+
+        await toggleSwitch("Show in Ursa")
+
+        expect(account.carListStore.visibleCars).toHaveLength(2)
+    })
+
+    test("the last visible car cannot be hidden", async () => {
+        const phone = createPhone()
+        phone.api.cars = [CAR_A]
+
+        await openSettings(["Cars", "Polestar 2"], phone)
+
+        expect(screen.getByRole("switch", { name: "Your only visible car cannot be hidden" })).toBeDisabled()
+    })
+})
+
+test.each([
+    ["miles", "174 mi"],
+    ["°F", "48 °F"],
+    ["12-hour", "Last updated 10:00 am"]
+])("the unit %s shows %j on Overview", async (unit, expectedText) => {
+    const { phone } = await openSettings(["Units"])
+
+    await selectOption(unit)
+    await relaunchApp(phone)
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+test("each alert has its own toggle", async () => {
+    const { root } = await openSettings(["Alerts"])
+
+    await toggleSwitch("Low tyre")
+
+    expect(root.settingsStore.isAlertOnByType).toEqual({ chargeFault: true, unsecured: true, lowTyre: false })
+})
+
+test("the biometric lock stays on when its prompt is cancelled", async () => {
+    const { phone } = await openSettings([], createPhone({ hasPasscode: true }))
+    phone.keychain.isPromptAccepted = false
+
+    await toggleSwitch("Biometric lock")
+
+    expect(screen.getByRole("switch", { name: "Biometric lock" })).toBeChecked()
+})
+
+test("About states that Ursa is independent", async () => {
+    await openSettings(["About"])
+
+    expect(screen.getByText(/not affiliated with/)).toBeOnTheScreen()
+})
+
+test("Sign out first says that it removes the charging history", async () => {
+    await openSettings(["Sign out"])
+
+    expect(screen.getByText(/removes .* charging history/)).toBeOnTheScreen()
+})
+
+test("a confirmed sign-out leads to Sign-in", async () => {
+    await openSettings(["Sign out", "Sign out"])
+
+    expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen()
+})
