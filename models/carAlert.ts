@@ -24,7 +24,7 @@ export type AlertStatus = z.infer<typeof alertStatusSchema>
 
 export const INITIAL_ALERT_STATUS: AlertStatus = { isChargeFaultNotified: false, knownLowWheels: null, unsecured: null }
 
-export interface AlertEvaluation {
+interface AlertEvaluation {
     status: AlertStatus
     alerts: CarAlert[]
 }
@@ -77,7 +77,7 @@ export const evaluateAlerts = (previous: AlertStatus, state: CarState, receivedG
     }
 
     const unsecured = trackUnsecured(previous.unsecured, state)
-    if (unsecured && isUnsecuredAlertDue({ unsecured }, now) && isFresh("exterior")) {
+    if (unsecured && isUnsecuredAlertDue({ unsecured }, now) && isFresh("exterior") && receivedGroups.includes("availability")) {
         unsecured.isNotified = true
         alerts.push({ type: "unsecured" })
     }

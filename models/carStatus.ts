@@ -17,7 +17,7 @@ const OPENING_FIELDS = [
     "bonnetOpen",
     "bootOpen"
 ] as const
-export type OpeningField = (typeof OPENING_FIELDS)[number]
+type OpeningField = (typeof OPENING_FIELDS)[number]
 
 export type Motion = "driving" | "parked" | "charging"
 
@@ -28,6 +28,8 @@ export const getMotion = (readings: CarReadings): Motion => {
 
     return readings.isDriving ? "driving" : "parked"
 }
+
+export const isPluggedIn = ({ chargeState }: CarReadings): boolean => chargeState !== null && chargeState !== "disconnected"
 
 export const getOpenParts = (readings: CarReadings): OpeningField[] => OPENING_FIELDS.filter((field) => readings[field])
 

@@ -24,7 +24,7 @@ export const chargeSessionSchema = z.object({
 })
 export type ChargeSession = z.infer<typeof chargeSessionSchema>
 
-export interface ChargeSessionChange {
+interface ChargeSessionChange {
     activeSession: ChargeSession | null
     finishedSession: ChargeSession | null
 }
@@ -67,13 +67,16 @@ const addSample = (session: ChargeSession, state: CarState, sample: ChargeSample
 const isSameSession = (session: ChargeSession, state: CarState, sample: ChargeSample): boolean => {
     const lastSample = getLastSample(session)
     const gapMs = sample.time - lastSample.time
-    const hasMoved = state.odometerKm !== null && session.odometerKm !== null && state.odometerKm - session.odometerKm > MAX_ODOMETER_CHANGE_KM
+    const mayHaveMoved =
+        state.odometerKm === null || session.odometerKm === null
+            ? state.chargeState === "disconnected"
+            : state.odometerKm - session.odometerKm > MAX_ODOMETER_CHANGE_KM
 
     if (lastSample.batteryPct - sample.batteryPct > MAX_LEVEL_DROP_PCT) {
         return false
     }
 
-    return gapMs <= MAX_OBSERVATION_GAP_MS || (gapMs <= MAX_SESSION_GAP_MS && !hasMoved && state.chargeState !== "disconnected")
+    return gapMs <= MAX_OBSERVATION_GAP_MS || (gapMs <= MAX_SESSION_GAP_MS && !mayHaveMoved)
 }
 
 /** Applies the battery reading of `state` to the car's session in progress. */

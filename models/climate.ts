@@ -11,7 +11,7 @@ export type Seat = (typeof SEATS)[number]
 /** The seats to heat; every other seat is switched off. */
 export const heatedSeatsSchema = z.array(z.enum(SEATS)).max(SEATS.length)
 
-export type SeatRole = Seat | "driver" | "passenger"
+type SeatRole = Seat | "driver" | "passenger"
 
 /** Without a reported steering side, a front seat is named by its position. */
 export const getSeatRole = (seat: Seat, steeringSide: Car["steeringSide"]): SeatRole => {

@@ -2,7 +2,7 @@ import { compareStructural, makeAutoObservable, reaction } from "mobx"
 import { OwnedCar } from "models/car"
 import { AlertStatus, alertStatusSchema, CarAlert, evaluateAlerts, INITIAL_ALERT_STATUS, isUnsecuredAlertDue } from "models/carAlert"
 import { CarState, StateGroup } from "models/carState"
-import { getOpenParts } from "models/carStatus"
+import { getOpenParts, isPluggedIn } from "models/carStatus"
 import pLimit from "p-limit"
 import { AlertContent } from "services/notifications/AlertNotifier"
 import type { AccountStore } from "stores/AccountStore"
@@ -52,18 +52,28 @@ export class AlertStore {
         return carListStore.visibleCars.map(({ vin }) => vin).filter((vin) => isUnsecuredAlertDue(this.getStatus(vin), root.deviceStore.now))
     }
 
+    /** Whether the selected car is in a state that can lead to an alert while the app is closed. */
+    private get isAlertPossible(): boolean {
+        const { state } = this.account.carStateStore
+        const { chargeFault, unsecured } = this.account.root.settingsStore.isAlertOnByType
+
+        return state !== null && ((chargeFault && isPluggedIn(state)) || (unsecured && this.getStatus(state.vin).unsecured !== null))
+    }
+
     load(): Promise<void> {
         return this.account.persistence.persistProperties(this, "alerts", alertRecordSchema)
     }
 
     start(): void {
-        const { signal, syncStore } = this.account
+        const { root, signal, syncStore } = this.account
 
         reaction(
             () => this.vinsToRecheck,
             (vins) => vins.forEach((vin) => syncStore.refreshSilently(vin, ["exterior", "availability"])),
             { equals: compareStructural, signal }
         )
+
+        root.notificationPermissionStore.requestWhen(() => this.account.isVisible && this.isAlertPossible, signal)
     }
 
     checkState(state: CarState, receivedGroups: StateGroup[]): void {

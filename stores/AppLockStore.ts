@@ -26,6 +26,13 @@ export class AppLockStore {
             (isForeground) => (isForeground ? this.handleForeground() : this.handleBackground()),
             { fireImmediately: true, signal: this.account.signal }
         )
+
+        // A toast can name the car's state, and it is drawn above the lock screen.
+        reaction(
+            () => this.isLocked,
+            (isLocked) => isLocked && this.account.root.services.toaster.hide(),
+            { signal: this.account.signal }
+        )
     }
 
     /** Resolves whether the owner may proceed. It prompts only while the lock is on. */

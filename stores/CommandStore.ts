@@ -7,7 +7,7 @@ import { describeCommand } from "utils/describeCar"
 import { translate } from "utils/i18n"
 import { v4 as generateUuid } from "uuid"
 
-export type CommandRefusal = "wrongCar" | "unsupported" | "offline" | "busy"
+type CommandRefusal = "wrongCar" | "unsupported" | "offline" | "busy"
 
 /** The one path by which the phone and the watch send commands. Nothing is queued or stored, so nothing can be replayed. */
 export class CommandStore {
@@ -53,14 +53,12 @@ export class CommandStore {
     async requestAction(vin: string, action: CommandAction): Promise<void> {
         const { appLockStore, root, signal } = this.account
 
-        if (this.getRefusal(vin, action.type) === null && !(await appLockStore.authorize())) {
-            return
-        }
-
-        // The prompt can stay open for any length of time.
-        const refusal = this.getRefusal(vin, action.type)
+        const isAuthorized = this.getRefusal(vin, action.type) === null && (await appLockStore.authorize())
+        // Checked again, because the prompt can stay open for any length of time.
+        const refusal = this.getRefusal(vin, action.type) ?? (isAuthorized ? null : "notAuthorized")
 
         if (refusal) {
+            root.services.haptics.play("error")
             root.services.toaster.show({
                 type: "error",
                 title: translate(`CommandFailed_${action.type}`),
@@ -70,6 +68,8 @@ export class CommandStore {
             return
         }
 
+        // Owners often put the phone away as soon as the ring is full.
+        root.services.lifecycle.extendBackgroundTime()
         const tracker = await this.sendCommand(vin, { ...action, id: generateUuid(), createdAt: toIsoTime(Date.now()) })
 
         if (tracker.command.status === "pending" && this.account.isVisible) {

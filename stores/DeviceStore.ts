@@ -62,6 +62,7 @@ export class DeviceStore {
         clearInterval(this.clockTimer)
 
         if (isForeground) {
+            this.services.network.refresh()
             this.regionUnits = this.services.region.getDefaultUnits()
             this.updateClock()
             this.clockTimer = setInterval(() => this.updateClock(), CLOCK_INTERVAL_MS)

@@ -7,7 +7,7 @@ import type { AccountStore } from "stores/AccountStore"
 const RETRY_DELAYS_MS = [2, 4, 8, 16].map((seconds) => seconds * SECOND_MS)
 
 /** The badge shows while `connected`, and dimmed while `retrying`. */
-export type LiveStatus = "disconnected" | "connected" | "retrying"
+type LiveStatus = "disconnected" | "connected" | "retrying"
 
 /** Keeps the selected car's live stream open while the setting is on and the owner can see the app. */
 export class LiveStreamStore {

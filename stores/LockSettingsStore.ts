@@ -16,7 +16,7 @@ const lockSettingsSchema = z.object({
 type LockSettings = z.infer<typeof lockSettingsSchema>
 
 export const LOCK_OPT_INS = ["backgroundRefresh", "watchActions"] as const
-export type LockOptIn = (typeof LOCK_OPT_INS)[number]
+type LockOptIn = (typeof LOCK_OPT_INS)[number]
 
 /**
  * The biometric lock's settings, and the copies of the token key that they need.

@@ -1,6 +1,7 @@
-import { makeAutoObservable, observableStruct, runInAction } from "mobx"
+import { makeAutoObservable, observableStruct, runInAction, when } from "mobx"
 import { NotificationPermission } from "services/notifications/ReminderScheduler"
 import type { RootStore } from "stores/RootStore"
+import { logError } from "utils/logError"
 import { z } from "zod"
 
 const permissionRequestSchema = z.object({ hasRequested: z.boolean() })
@@ -48,6 +49,15 @@ export class NotificationPermissionStore {
         if (!this.hasRequested) {
             await (this.pendingRequest ??= this.request())
         }
+    }
+
+    /** Calls `requestOnce` when the observable `isNeeded` holds, until `signal` aborts. */
+    requestWhen(isNeeded: () => boolean, signal: AbortSignal): void {
+        when(
+            () => this.isMissing && isNeeded(),
+            () => this.requestOnce().catch(logError),
+            { signal }
+        )
     }
 
     /** The system prompts only once; after that, only its settings can grant the permission. */

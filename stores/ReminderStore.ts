@@ -7,7 +7,6 @@ import { ReminderContent } from "services/notifications/ReminderScheduler"
 import type { AccountStore } from "stores/AccountStore"
 import { formatClockTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
-import { logError } from "utils/logError"
 import { z } from "zod"
 
 const reminderSettingsSchema = z.object({ hasOfferedExactAlarm: z.boolean() })
@@ -63,11 +62,7 @@ export class ReminderStore {
             { equals: compareStructural, fireImmediately: true, signal: account.signal }
         )
 
-        reaction(
-            () => account.isVisible && notificationPermissionStore.isMissing && this.upcomingReminders.length > 0,
-            (isPermissionNeeded) => isPermissionNeeded && notificationPermissionStore.requestOnce().catch(logError),
-            { fireImmediately: true, signal: account.signal }
-        )
+        notificationPermissionStore.requestWhen(() => account.isVisible && this.upcomingReminders.length > 0, account.signal)
     }
 
     dismissExactAlarmOffer(): void {

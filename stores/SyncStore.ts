@@ -47,10 +47,24 @@ export class SyncStore {
             },
             { fireImmediately: true, signal: account.signal }
         )
+
+        reaction(
+            () => account.isVisibleAndOnline,
+            (canSync) => canSync && this.refreshOtherChargingCars(),
+            { fireImmediately: true, signal: account.signal }
+        )
+
+        // One dropped request must not leave the actions disabled, so each tick of the clock tries again.
+        reaction(
+            () => account.root.deviceStore.now,
+            () => account.isVisibleAndOnline && this.isOffline && !this.isSyncing && this.syncSelectedCar(),
+            { signal: account.signal }
+        )
     }
 
     /** Pull to refresh. */
     refresh(): Promise<void> {
+        this.account.root.services.network.refresh()
         this.account.liveStreamStore.reconnect()
 
         return this.syncSelectedCar()
@@ -68,6 +82,17 @@ export class SyncStore {
     /** A live event proves that the connection works again. */
     clearError(): void {
         this.syncErrorCode = null
+    }
+
+    /** Their reminders are pending too. */
+    private refreshOtherChargingCars(): void {
+        const { carListStore, carStateStore } = this.account
+
+        for (const { vin } of carListStore.visibleCars) {
+            if (vin !== carListStore.selectedVin && carStateStore.completeAtByVin[vin]) {
+                this.refreshSilently(vin, ["battery", "odometer"])
+            }
+        }
     }
 
     private async syncSelectedCar(): Promise<void> {

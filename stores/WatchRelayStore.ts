@@ -60,6 +60,7 @@ export class WatchRelayStore {
         }
 
         this.seenRequestIds.add(requestId)
+        this.root.services.network.refresh()
         await this.root.initialize()
         const { accountStore } = this.root.authStore
 

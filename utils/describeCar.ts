@@ -50,6 +50,6 @@ export const describeCommand = ({ type, status }: Pick<Command, "type" | "status
         case "failed":
             return translate(`CommandFailed_${type}`)
         case "timedOut":
-            return translate("Command_TimedOut")
+            return translate("Command_TimedOut", { action: translate(`Action_${type}`) })
     }
 }

@@ -41,7 +41,7 @@ export const typography = {
 
 export const radii = { row: 12, card: 16, panel: 30, round: 999 } as const
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const
 
 export const sizes = { minTarget: 44, buttonHeight: 52, minRowHeight: 60, maxContentWidth: 600 } as const
 

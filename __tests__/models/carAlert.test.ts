@@ -59,3 +59,7 @@ test.each([
 ])("%s", (_title, readingsByMinute, expectedMinutes) => {
     expect(listAlertMinutes(readingsByMinute)).toEqual(expectedMinutes)
 })
+
+test("an unlocked car raises no alert without a new reading that it is parked", () => {
+    expect(listAlertMinutes({ 0: UNLOCKED, 15: { locked: false } })).toEqual([])
+})

@@ -79,3 +79,9 @@ test.each([
 ])("%s does not change the session", (_title, row) => {
     expect(recordSessions([5, "charging", 40], row, [7, "charging", 42])).toMatchObject([{ levels: [40, 42] }])
 })
+
+test("the level of a car that was unplugged but has not moved ends the charge", () => {
+    const sessions = recordSessions([0, "charging", 12, { odometerKm: 1000 }], [30, "disconnected", 80, { odometerKm: 1000 }])
+
+    expect(sessions).toMatchObject([{ isEndMissed: true, levels: [12, 80] }])
+})

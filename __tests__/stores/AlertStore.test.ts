@@ -1,5 +1,5 @@
 import { createTyres } from "__tests__/support/carState"
-import { advanceTime, restartSignedIn, startSignedIn, syncReadings } from "__tests__/support/phone"
+import { advanceTime, createPhone, restartSignedIn, startSignedIn, syncReadings } from "__tests__/support/phone"
 import { CAR_A } from "dev/fakes/cannedData"
 import { MINUTE_MS } from "models/time"
 
@@ -56,4 +56,18 @@ test("a late response for a car that has been hidden raises no alert", async () 
     await advanceTime(1000)
 
     expect(phone.recorded.alerts).toEqual([])
+})
+
+test.each([
+    [{ locked: true, chargeState: "connected" }, 1],
+    [{ locked: false }, 1],
+    [{ locked: true }, 0]
+])("a car with %j leads to %i permission request before any alert", async (readings, expectedCount) => {
+    const phone = createPhone()
+    phone.reminderScheduler.isGranted = false
+    phone.api.reportReadings(CAR_A.vin, readings)
+
+    await startSignedIn(phone)
+
+    expect(phone.reminderScheduler.requestCount).toBe(expectedCount)
 })

@@ -157,3 +157,12 @@ test("editing the stored setting does not open the tokens", async () => {
     expect((await startApp(phone)).authStore.accountStore).toBeNull()
     expect(api.calls).toEqual([])
 })
+
+test("closing the gate hides the toast", async () => {
+    const { phone } = await startWithLock()
+    phone.toaster.show({ type: "success", title: "Car unlocked" })
+
+    await setForeground(phone, false)
+
+    expect(phone.recorded.toasts).toEqual([])
+})

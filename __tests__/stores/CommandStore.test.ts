@@ -113,3 +113,20 @@ test("sign-out ends a command's polling and shows no outcome", async () => {
     expect(api.calls.map(({ method }) => method)).toEqual(["sendCommand", "signOut"])
     expect(phone.recorded.toasts).toEqual([])
 })
+
+test("a failed prompt says that the action was not sent", async () => {
+    const { phone, account } = await startSignedIn(createPhone({ hasPasscode: true }))
+    phone.keychain.isPromptAccepted = false
+
+    await account.commandStore.requestAction(CAR_A.vin, LOCK)
+
+    expect(phone.recorded.toasts).toMatchObject([{ type: "error", title: "Could not lock" }])
+})
+
+test("an action keeps the app running if the owner leaves it", async () => {
+    const { phone, account } = await startSignedIn()
+
+    await account.commandStore.requestAction(CAR_A.vin, LOCK)
+
+    expect(phone.lifecycle.isBackgroundTimeExtended).toBe(true)
+})

@@ -21,6 +21,8 @@ const startCharging = (readings = {}, phone = createPhone()) => {
 
 const startWithPermission = (permission) => {
     const phone = createPhone()
+    // An unlocked car would request the permission for its alert.
+    phone.api.reportReadings(CAR_A.vin, { locked: true })
 
     Object.assign(phone.reminderScheduler, permission)
 

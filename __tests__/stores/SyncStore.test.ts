@@ -119,3 +119,38 @@ test("a rate limit stops requests for its Retry-After, keeps the state and gives
     await account.syncStore.refresh()
     expect(account.syncStore.errorCode).toBeNull()
 })
+
+test("a return to the foreground cancels the reminder of another car that was unplugged", async () => {
+    const { phone, api, account } = await startSignedIn()
+    api.reportReadings(CAR_A.vin, CHARGING)
+    await account.syncStore.refresh()
+    account.carListStore.selectCar(CAR_B.vin)
+    await setForeground(phone, false)
+
+    api.reportReadings(CAR_A.vin, { chargeState: "disconnected" })
+    await setForeground(phone, true)
+
+    expect(phone.reminderScheduler.pendingReminders).toEqual([])
+})
+
+test("the offline state after one dropped request ends without a pull", async () => {
+    const { api, account } = await startSignedIn()
+    api.refuseCalls("getCarState", "noConnection")
+    await account.syncStore.refresh()
+
+    api.acceptCalls("getCarState")
+    await advanceTime(20_000)
+
+    expect(account.syncStore.isOffline).toBe(false)
+})
+
+test("a network that returned unreported in the background counts on the next foreground", async () => {
+    const { phone, account } = await startSignedIn()
+    await setOnline(phone, false)
+    await setForeground(phone, false)
+
+    phone.network.isOnline = true
+    await setForeground(phone, true)
+
+    expect(account.syncStore.isOffline).toBe(false)
+})

@@ -4,6 +4,7 @@ import { Disposer } from "utils/types"
 export class FakeLifecycle implements AppLifecycle {
     isAppSwitcherPrivacyEnabled = false
     isSplashScreenVisible = true
+    isBackgroundTimeExtended = false
     private isInForeground = true
     private readonly listeners = new Set<(isForeground: boolean) => void>()
 
@@ -24,6 +25,10 @@ export class FakeLifecycle implements AppLifecycle {
 
     setAppSwitcherPrivacy(isEnabled: boolean): void {
         this.isAppSwitcherPrivacyEnabled = isEnabled
+    }
+
+    extendBackgroundTime(): void {
+        this.isBackgroundTimeExtended = true
     }
 
     hideSplashScreen(): void {

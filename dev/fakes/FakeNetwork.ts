@@ -7,7 +7,11 @@ export class FakeNetwork implements NetworkMonitor {
 
     setOnline(isOnline: boolean): void {
         this.isOnline = isOnline
-        this.listeners.forEach((listener) => listener(isOnline))
+        this.refresh()
+    }
+
+    refresh(): void {
+        this.listeners.forEach((listener) => listener(this.isOnline))
     }
 
     subscribe(listener: (isOnline: boolean) => void): Disposer {

@@ -6,5 +6,7 @@ export interface AppLifecycle {
     subscribe(listener: (isForeground: boolean) => void): Disposer
     /** Keeps the app's content out of the picture that the app switcher shows. */
     setAppSwitcherPrivacy(isEnabled: boolean): void
+    /** Keeps requests and timers running for about 25 s, even if the app enters the background. */
+    extendBackgroundTime(): void
     hideSplashScreen(): void
 }

@@ -27,5 +27,6 @@ export const deviceAppLifecycle: AppLifecycle = {
         return () => subscription.remove()
     },
     setAppSwitcherPrivacy: (isEnabled) => PlatformBridge.setAppSwitcherPrivacy(isEnabled),
+    extendBackgroundTime: () => PlatformBridge.extendBackgroundTime(),
     hideSplashScreen: () => void BootSplash.hide({ fade: true })
 }

@@ -65,7 +65,7 @@ const MapboxMapView = ({
 
     useEffect(() => {
         if (isFollowingCarRef.current) {
-            cameraRef.current?.setCamera({ centerCoordinate: toCoordinates({ lat, lon }), animationDuration: CAMERA_ANIMATION_MS })
+            cameraRef.current?.setCamera({ ...getCenteredStop({ lat, lon }), animationDuration: CAMERA_ANIMATION_MS })
         }
     }, [lat, lon])
 

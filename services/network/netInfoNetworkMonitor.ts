@@ -11,6 +11,7 @@ export const createNetInfoNetworkMonitor = (): NetworkMonitor => {
                 if (isConnected !== null) {
                     listener(isConnected)
                 }
-            })
+            }),
+        refresh: () => void NetInfo.refresh()
     }
 }

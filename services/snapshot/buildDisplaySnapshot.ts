@@ -12,7 +12,7 @@ import { formatDistance, formatPower, getPercentFigure, UNKNOWN_VALUE } from "ut
 import { formatTime, MAX_WEEKDAY_DISTANCE } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
-export interface SnapshotSource {
+interface SnapshotSource {
     car: OwnedCar
     state: CarState
     completeAt: EpochMs | null

@@ -1,10 +1,12 @@
 import { describeOnPlatform } from "__tests__/support/device/platform"
 import { emitNativeEvent, platformBridge } from "__tests__/support/device/platformBridge"
+import { AppRegistry } from "react-native"
 import BackgroundFetch from "react-native-background-fetch"
 import { registerRefreshHandler } from "services/backgroundRefresh/registerRefreshHandler"
 
 jest.mock("react-native-background-fetch", () => ({ configure: jest.fn(async () => 2), registerHeadlessTask: jest.fn() }))
 jest.mock("react-native-bootsplash", () => ({}))
+jest.spyOn(AppRegistry, "registerHeadlessTask").mockReturnValue(undefined)
 
 describe("a background launch", () => {
     beforeEach(() => {

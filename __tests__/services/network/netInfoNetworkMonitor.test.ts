@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo"
 import { createNetInfoNetworkMonitor } from "services/network/netInfoNetworkMonitor"
 
-jest.mock("@react-native-community/netinfo", () => ({ addEventListener: jest.fn(), configure: jest.fn() }))
+jest.mock("@react-native-community/netinfo", () => ({ addEventListener: jest.fn(), configure: jest.fn(), refresh: jest.fn() }))
 
 const collectStatuses = (state) => {
     const statuses = []
@@ -35,4 +35,10 @@ test("returns NetInfo's disposer", () => {
     NetInfo.addEventListener.mockReturnValueOnce(unsubscribe)
 
     expect(createNetInfoNetworkMonitor().subscribe(jest.fn())).toBe(unsubscribe)
+})
+
+test("asks NetInfo to read the status again", () => {
+    createNetInfoNetworkMonitor().refresh()
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1)
 })
