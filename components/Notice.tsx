@@ -26,9 +26,9 @@ interface NoticeProps {
 }
 
 const Notice = ({ text, action }: NoticeProps): ReactElement => (
-    <View style={styles.notice}>
+    <View aria-live="polite" style={styles.notice}>
         <Icon icon={faTriangleExclamation} size={16} color="warning" />
-        <AppText role="alert" aria-live="polite" color="warning" style={styles.text}>
+        <AppText role="alert" color="warning" style={styles.text}>
             {text}
         </AppText>
         {action && (

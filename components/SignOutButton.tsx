@@ -1,4 +1,4 @@
-import DestructiveButton from "components/DestructiveButton"
+import ConfirmButton from "components/ConfirmButton"
 import { useStore } from "hooks/useStore"
 import { ReactElement } from "react"
 import { translate } from "utils/i18n"
@@ -7,7 +7,7 @@ const SignOutButton = (): ReactElement => {
     const { authStore } = useStore()
 
     return (
-        <DestructiveButton
+        <ConfirmButton
             title={translate("SignOut_Button")}
             question={translate("SignOut_ConfirmTitle")}
             consequence={translate("SignOut_ConfirmText")}

@@ -1,4 +1,5 @@
 import AppText from "components/AppText"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import { ReactElement, ReactNode, Ref, useState } from "react"
 import { StyleSheet, TextInput, TextInputProps, View } from "react-native"
 import { colors, radii, sizes, spacing } from "utils/theme"
@@ -31,6 +32,8 @@ interface TextFieldProps extends TextInputProps {
 const TextField = ({ label, error, accessory, ...inputProps }: TextFieldProps): ReactElement => {
     const [isFocused, setIsFocused] = useState(false)
 
+    useAnnouncement(error)
+
     return (
         <View style={styles.field}>
             <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
@@ -51,7 +54,7 @@ const TextField = ({ label, error, accessory, ...inputProps }: TextFieldProps): 
                 {accessory}
             </View>
             {error !== undefined && (
-                <AppText role="alert" aria-live="polite" variant="caption" color="destructive">
+                <AppText role="alert" variant="caption" color="destructive">
                     {error}
                 </AppText>
             )}

@@ -4,13 +4,17 @@ import { LongPressGesture, useLongPressGesture } from "react-native-gesture-hand
 
 const MAX_FINGER_DRIFT = 30
 
-/** Holds for as long as the finger is down. The gesture stays undecided for the whole hold, so a scroll or a swipe can still cancel it. */
-export const useHoldGesture = ({ type, isEnabled, startHold, cancelHold }: Hold): LongPressGesture =>
+/** The system's recogniser completes the hold, and only while the finger is still down. Until then a scroll or a swipe can cancel it. */
+export const useHoldGesture = ({ type, isEnabled, startHold, completeHold, cancelHold }: Hold): LongPressGesture =>
     useLongPressGesture({
         testID: `hold-${type}`,
         enabled: isEnabled,
         minDuration: HOLD_DURATION_MS,
         maxDistance: MAX_FINGER_DRIFT,
-        onBegin: startHold,
+        onBegin: () => {
+            "worklet"
+            startHold()
+        },
+        onActivate: completeHold,
         onFinalize: cancelHold
     })

@@ -4,8 +4,8 @@ import { useEffect } from "react"
 import { Easing, ReduceMotion, SharedValue, useSharedValue, withTiming } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 
-// Under reduced motion an animation otherwise ends at once, which would confirm on a tap.
-const HOLD_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never }
+// Under reduced motion an animation otherwise ends at once, and the slider's hold ends with its ring.
+const RING_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never }
 
 export interface HoldControlProps {
     vin: string
@@ -14,27 +14,29 @@ export interface HoldControlProps {
     onHoldChange?: (heldType: CommandType | null) => void
 }
 
+/** `startHold`, `completeHold` and `cancelHold` are worklets. */
 export interface Hold {
     type: CommandType
-    /** From 0 to 1 over the hold. */
+    /** The ring's fill, from 0 to 1. */
     progress: SharedValue<number>
     isEnabled: boolean
     isCommandInProgress: boolean
-    /** A worklet. */
-    startHold: () => void
-    /** A worklet. */
+    startHold: (onRingFull?: () => void) => void
+    /** Sends the action, unless the hold was cancelled. */
+    completeHold: () => void
     cancelHold: () => void
     sendAction: () => void
 }
 
 /**
  * The hold shared by every action control; call it from an `observer`.
- * Its timer and its cancellation both run on the UI thread, so a busy JavaScript thread cannot turn a short press into a command.
+ * It starts, completes and cancels on the UI thread, so a busy JavaScript thread cannot turn a short press into a command.
  */
 export const useHoldToConfirm = ({ vin, action, onHoldChange }: HoldControlProps): Hold => {
     const { haptics } = useStore().services
     const { commandStore } = useAccountStore()
     const progress = useSharedValue(0)
+    const isHolding = useSharedValue(false)
     const isEnabled = commandStore.getRefusal(vin, action.type) === null
 
     const sendAction = (): void => {
@@ -46,31 +48,45 @@ export const useHoldToConfirm = ({ vin, action, onHoldChange }: HoldControlProps
         onHoldChange?.(action.type)
     }
 
-    const handleEnd = (isComplete: boolean): void => {
-        onHoldChange?.(null)
+    const handleEnd = (): void => onHoldChange?.(null)
 
-        if (isComplete) {
-            progress.set(0)
-            haptics.play("holdCompleted")
-            sendAction()
-        }
+    const handleComplete = (): void => {
+        haptics.play("holdCompleted")
+        sendAction()
     }
 
-    const startHold = (): void => {
+    const startHold = (onRingFull?: () => void): void => {
         "worklet"
+        isHolding.set(true)
         scheduleOnRN(handleStart)
         // An animation from 1 to 1 would finish at once.
         progress.set(0)
-        progress.set(withTiming(1, HOLD_TIMING, (isFinished) => scheduleOnRN(handleEnd, isFinished === true)))
+        progress.set(withTiming(1, RING_TIMING, (isFinished) => isFinished && onRingFull?.()))
     }
 
     const cancelHold = (): void => {
         "worklet"
+        isHolding.set(false)
         progress.set(0)
+        scheduleOnRN(handleEnd)
+    }
+
+    const completeHold = (): void => {
+        "worklet"
+        if (isHolding.get()) {
+            cancelHold()
+            scheduleOnRN(handleComplete)
+        }
     }
 
     // A car switch, a lost connection or a change of layout cancels the hold.
-    useEffect(() => () => progress.set(0), [progress, vin, isEnabled])
+    useEffect(
+        () => () => {
+            isHolding.set(false)
+            progress.set(0)
+        },
+        [isHolding, progress, vin, isEnabled]
+    )
 
     return {
         type: action.type,
@@ -78,6 +94,7 @@ export const useHoldToConfirm = ({ vin, action, onHoldChange }: HoldControlProps
         isEnabled,
         isCommandInProgress: commandStore.activeCommand?.type === action.type,
         startHold,
+        completeHold,
         cancelHold,
         sendAction
     }

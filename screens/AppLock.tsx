@@ -1,4 +1,5 @@
 import { faFingerprint } from "@fortawesome/free-solid-svg-icons/faFingerprint"
+import ConfirmButton from "components/ConfirmButton"
 import PillButton from "components/PillButton"
 import ScrollScreen from "components/ScrollScreen"
 import SignOutButton from "components/SignOutButton"
@@ -27,7 +28,13 @@ const AppLock = (): ReactElement => {
                 />
                 {hasAuthenticationFailed && (
                     <>
-                        <PillButton title={translate("AppLock_UsePassword")} variant="outlined" onPress={() => authStore.expireSession()} />
+                        <ConfirmButton
+                            title={translate("AppLock_UsePassword")}
+                            question={translate("AppLock_UsePasswordTitle")}
+                            consequence={translate("AppLock_UsePasswordText")}
+                            isDestructive={false}
+                            onConfirm={() => authStore.expireSession()}
+                        />
                         <SignOutButton />
                     </>
                 )}

@@ -1,7 +1,7 @@
 import { faClockRotateLeft } from "@fortawesome/free-solid-svg-icons/faClockRotateLeft"
 import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTriangleExclamation"
 import ChargeSessionRow from "components/charging/ChargeSessionRow"
-import DestructiveButton from "components/DestructiveButton"
+import ConfirmButton from "components/ConfirmButton"
 import Footnote from "components/Footnote"
 import LoadingMessage from "components/LoadingMessage"
 import PillButton from "components/PillButton"
@@ -46,7 +46,7 @@ const ChargeHistory = ({ navigation, route }: StackScreenProps<"ChargeHistory">)
     }
 
     const clearButton = (
-        <DestructiveButton
+        <ConfirmButton
             title={translate("History_Clear")}
             question={translate("History_ClearTitle")}
             consequence={translate("History_ClearText")}

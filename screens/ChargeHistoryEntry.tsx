@@ -17,16 +17,17 @@ import { translate } from "utils/i18n"
 const ChargeHistoryEntry = ({ route }: StackScreenProps<"ChargeHistoryEntry">): ReactElement => {
     const { deviceStore, settingsStore } = useStore()
     const { session } = route.params
+    const hasProgress = session.samples.length > 1
     const missedEnds = describeMissedEnds(session)
 
     return (
         <ScrollScreen placement="stack">
-            <FigureCard label={translate("ChargeSession_Added")} figure={getPercentFigure(getAddedPct(session))}>
+            <FigureCard label={translate("ChargeSession_Added")} figure={getPercentFigure(hasProgress ? getAddedPct(session) : null)}>
                 <AppText variant="heading" color="textOnPrimary">
                     {describeLevels(session)}
                 </AppText>
             </FigureCard>
-            {session.samples.length > 1 && <ChargeChart title={translate("ChargeSession_ChartTitle")} session={session} />}
+            {hasProgress && <ChargeChart title={translate("ChargeSession_ChartTitle")} session={session} />}
             <ValueRow
                 title={translate(session.isStartMissed ? "ChargeSession_FirstSeen" : "ChargeSession_Started")}
                 value={formatTime(getFirstSample(session).time, deviceStore.now, settingsStore.units)}

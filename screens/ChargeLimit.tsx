@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         backgroundColor: colors.surface
     },
-    option: { flexGrow: 1, minWidth: "30%" },
+    option: { flexGrow: 1, flexBasis: "30%", paddingHorizontal: 0 },
     confirmation: { marginTop: spacing.md }
 })
 

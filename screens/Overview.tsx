@@ -25,12 +25,12 @@ const Overview = (): ReactElement => {
                 <>
                     <BatteryCard state={state} />
                     <AttentionNotice state={state} />
-                    <OptInOffer />
                     {isTyrePanelOpen ? (
                         <TyrePanel state={state} onClose={() => setIsTyrePanelOpen(false)} />
                     ) : (
                         <Controls state={state} onOpenTyres={() => setIsTyrePanelOpen(true)} />
                     )}
+                    <OptInOffer />
                 </>
             )}
         </CarScreen>

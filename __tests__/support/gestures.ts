@@ -1,23 +1,30 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import { advanceApp, applyChange } from "__tests__/support/renderApp"
-import { createGestureController } from "react-native-gesture-handler/jest-utils"
+import { createGestureController, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 
 /** The hold of 1.5 s, plus the frame in which it completes. */
 export const FULL_HOLD_MS = 1550
 const TRACK_WIDTH = 200
 
+/** Does the native recogniser's job: it activates the gesture after the gesture's own minimum duration. Returns a function that lifts the finger. */
 export const beginHold = async (type: string) => {
-    const gesture = createGestureController(`hold-${type}`)
-    await applyChange(() => gesture.begin())
+    const gesture = getByGestureTestId(`hold-${type}`)
+    const controller = createGestureController(gesture)
+    const activationTimer = setTimeout(() => controller.activate(), gesture.config.minDurationMs)
 
-    return gesture
+    await applyChange(() => controller.begin())
+
+    return () => {
+        clearTimeout(activationTimer)
+        controller.cancel()
+    }
 }
 
 export const holdAction = async (type: string, durationMs = FULL_HOLD_MS) => {
-    const gesture = await beginHold(type)
+    const liftFinger = await beginHold(type)
 
     await advanceApp(durationMs)
-    await applyChange(() => gesture.fail())
+    await applyChange(liftFinger)
 }
 
 /** Moves a slider's thumb by `trackFraction` of its track, and keeps the finger down. */

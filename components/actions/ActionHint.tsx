@@ -33,7 +33,7 @@ const ActionHint = ({ vin, types, heldType, idleHint }: ActionHintProps): ReactE
 
     return (
         <View>
-            <AppText aria-live="polite" variant="caption" color={commandStore.activeCommand ? "accent" : "textSecondary"} isCentered>
+            <AppText variant="caption" color={commandStore.activeCommand ? "accent" : "textSecondary"} isCentered>
                 {getHint()}
             </AppText>
             {unsupportedTitles.length > 0 && (

@@ -3,6 +3,7 @@ import HoldTarget from "components/actions/HoldTarget"
 import AppText from "components/AppText"
 import { useHoldGesture } from "hooks/useHoldGesture"
 import { HoldControlProps, useHoldToConfirm } from "hooks/useHoldToConfirm"
+import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -27,6 +28,7 @@ const styles = StyleSheet.create({
 const HoldPill = (controlProps: HoldControlProps): ReactElement => {
     const hold = useHoldToConfirm(controlProps)
     const gesture = useHoldGesture(hold)
+    const refusal = useAccountStore().commandStore.getRefusal(controlProps.vin, hold.type)
 
     return (
         <HoldTarget hold={hold} gesture={gesture} style={styles.pill}>
@@ -36,7 +38,7 @@ const HoldPill = (controlProps: HoldControlProps): ReactElement => {
                     {translate(`Action_${hold.type}`)}
                 </AppText>
                 <AppText variant="caption" color="textSecondary">
-                    {translate("Hold_ShortHint")}
+                    {translate(refusal ? `RefusalLabel_${refusal}` : "Hold_ShortHint")}
                 </AppText>
             </View>
         </HoldTarget>

@@ -22,12 +22,13 @@ const styles = StyleSheet.create({
     track: {
         flexGrow: 1,
         flexBasis: "46%",
-        minWidth: 160,
+        minWidth: 140,
         minHeight: TRACK_HEIGHT,
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.sm,
         paddingLeft: TRACK_HEIGHT + spacing.xs,
+        paddingRight: spacing.sm,
         borderRadius: radii.round,
         backgroundColor: colors.surface
     },
@@ -37,7 +38,7 @@ const styles = StyleSheet.create({
 /** Holds while its thumb is at the end of the track. */
 const HoldSlider = (controlProps: HoldControlProps): ReactElement => {
     const hold = useHoldToConfirm(controlProps)
-    const { type, isEnabled, startHold, cancelHold } = hold
+    const { type, isEnabled, startHold, completeHold, cancelHold } = hold
     const [maxOffset, setMaxOffset] = useState(Infinity)
     const offset = useSharedValue(0)
     const wasAtEnd = useSharedValue(false)
@@ -50,7 +51,7 @@ const HoldSlider = (controlProps: HoldControlProps): ReactElement => {
             const isAtEnd = translationX >= maxOffset - END_TOLERANCE
 
             if (isAtEnd && !wasAtEnd.get()) {
-                startHold()
+                startHold(completeHold)
             } else if (!isAtEnd) {
                 cancelHold()
             }
@@ -69,7 +70,7 @@ const HoldSlider = (controlProps: HoldControlProps): ReactElement => {
 
     return (
         <HoldTarget hold={hold} style={styles.track} onLayout={({ nativeEvent }) => setMaxOffset(nativeEvent.layout.width - TRACK_HEIGHT)}>
-            <AppText variant="label" color={isEnabled ? "text" : "textSecondary"}>
+            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit color={isEnabled ? "text" : "textSecondary"}>
                 {translate(`Action_${type}`)}
             </AppText>
             <Icon icon={faAnglesRight} size={11} color="textSecondary" />

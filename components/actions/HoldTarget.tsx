@@ -1,4 +1,5 @@
 import ConfirmSheet from "components/ConfirmSheet"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import { Hold } from "hooks/useHoldToConfirm"
 import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
@@ -18,6 +19,8 @@ const HoldTarget = ({ hold, gesture, ...viewProps }: HoldTargetProps): ReactElem
     const { selectedCar } = useAccountStore().carListStore
     const [confirmingVin, setConfirmingVin] = useState<string | null>(null)
     const title = translate(`Action_${hold.type}`)
+
+    useAnnouncement(hold.isCommandInProgress ? translate(`CommandProgress_${hold.type}`) : null)
 
     const requestConfirmation = (): void => setConfirmingVin(hold.isEnabled && selectedCar ? selectedCar.vin : null)
 

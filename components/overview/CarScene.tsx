@@ -4,6 +4,7 @@ import RoadDrawing from "components/overview/RoadDrawing"
 import { useNativeViews } from "hooks/useNativeViews"
 import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
+import { isPluggedIn } from "models/carStatus"
 import { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import Svg, { Path } from "react-native-svg"
@@ -36,7 +37,7 @@ const CarScene = ({ children }: CarSceneProps): ReactElement => {
     const { GradientView } = useNativeViews()
     const { carListStore, carStateStore } = useAccountStore()
     const { motion, state } = carStateStore
-    const isAtCharger = motion !== "driving" && (state?.chargeState ?? "disconnected") !== "disconnected"
+    const isAtCharger = motion !== "driving" && state !== null && isPluggedIn(state)
 
     return (
         <View style={styles.scene}>

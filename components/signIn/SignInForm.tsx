@@ -4,10 +4,11 @@ import Notice from "components/Notice"
 import PillButton from "components/PillButton"
 import SymbolButton from "components/SymbolButton"
 import TextField from "components/TextField"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import { useStore } from "hooks/useStore"
 import { credentialsSchema } from "models/auth"
 import { ReactElement, useRef, useState } from "react"
-import { AccessibilityInfo, Keyboard, TextInput } from "react-native"
+import { Keyboard, TextInput } from "react-native"
 import { getErrorCode } from "services/api/ApiError"
 import { translate } from "utils/i18n"
 
@@ -20,6 +21,8 @@ const SignInForm = (): ReactElement => {
     const [hasSubmitted, setHasSubmitted] = useState(false)
     const [isSubmitting, setIsSubmitting] = useState(false)
     const [failureText, setFailureText] = useState(authStore.account?.isSessionExpired ? translate("Error_invalidToken") : null)
+
+    useAnnouncement(failureText)
 
     const validation = credentialsSchema.safeParse({ email, password })
     const hasError = (field: string): boolean => hasSubmitted && validation.error?.issues.some(({ path }) => path[0] === field) === true
@@ -39,10 +42,7 @@ const SignInForm = (): ReactElement => {
         try {
             await authStore.signIn(validation.data)
         } catch (error) {
-            const text = translate(`Error_${getErrorCode(error)}`)
-
-            AccessibilityInfo.announceForAccessibility(text)
-            setFailureText(text)
+            setFailureText(translate(`Error_${getErrorCode(error)}`))
             setIsSubmitting(false)
         }
     }

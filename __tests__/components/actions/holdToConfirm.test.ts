@@ -4,6 +4,7 @@ import { createPhone, silenceErrorLog } from "__tests__/support/phone"
 import { advanceApp, applyChange, launchSignedIn, pressButton, resizeWindow, switchCar, UNFOLDED_WINDOW } from "__tests__/support/renderApp"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 import { createElement } from "react"
+import { createGestureController } from "react-native-gesture-handler/jest-utils"
 import { ReducedMotionConfig, ReduceMotion } from "react-native-reanimated"
 
 const getSentTypes = (api) => api.getCalls("sendCommand").map(({ request }) => request.type)
@@ -26,13 +27,11 @@ describe("hold button", () => {
         expect(getSentTypes(api)).toEqual([])
     })
 
-    test("reduced motion does not shorten the hold", async () => {
-        // Reanimated warns that this mode overrides the system setting.
-        silenceErrorLog()
-        render(createElement(ReducedMotionConfig, { mode: ReduceMotion.Always }))
+    test("a press whose release event is lost sends nothing", async () => {
         const { api } = await launchSignedIn()
 
-        await holdAction("unlock", 300)
+        await applyChange(() => createGestureController("hold-unlock").begin())
+        await advanceApp(5000)
 
         expect(getSentTypes(api)).toEqual([])
     })
@@ -141,6 +140,18 @@ describe("slider", () => {
         await advanceApp(FULL_HOLD_MS)
 
         expect(getSentTypes(api)).toEqual(expectedTypes)
+    })
+
+    test("reduced motion does not shorten the hold", async () => {
+        // Reanimated warns that this mode overrides the system setting.
+        silenceErrorLog()
+        render(createElement(ReducedMotionConfig, { mode: ReduceMotion.Always }))
+        const { api } = await launchUnfolded()
+
+        await moveSlider("lock", "Lock", 1)
+        await advanceApp(300)
+
+        expect(getSentTypes(api)).toEqual([])
     })
 
     test("sliding back cancels the hold", async () => {

@@ -2,26 +2,27 @@ import ConfirmSheet from "components/ConfirmSheet"
 import PillButton from "components/PillButton"
 import { ReactElement, useState } from "react"
 
-interface DestructiveButtonProps {
+interface ConfirmButtonProps {
     title: string
     question: string
     consequence: string
+    isDestructive?: boolean
     onConfirm: () => void
 }
 
-/** A button that asks for confirmation before it removes data. */
-const DestructiveButton = ({ title, question, consequence, onConfirm }: DestructiveButtonProps): ReactElement => {
+/** A button that asks for confirmation first. */
+const ConfirmButton = ({ title, question, consequence, isDestructive = true, onConfirm }: ConfirmButtonProps): ReactElement => {
     const [isConfirming, setIsConfirming] = useState(false)
 
     return (
         <>
-            <PillButton title={title} variant="outlined" isDestructive onPress={() => setIsConfirming(true)} />
+            <PillButton title={title} variant="outlined" isDestructive={isDestructive} onPress={() => setIsConfirming(true)} />
             {isConfirming && (
                 <ConfirmSheet
                     title={question}
                     text={consequence}
                     confirmTitle={title}
-                    isDestructive
+                    isDestructive={isDestructive}
                     onConfirm={onConfirm}
                     onClose={() => setIsConfirming(false)}
                 />
@@ -30,4 +31,4 @@ const DestructiveButton = ({ title, question, consequence, onConfirm }: Destruct
     )
 }
 
-export default DestructiveButton
+export default ConfirmButton
