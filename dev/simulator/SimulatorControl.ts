@@ -18,7 +18,7 @@ export interface RecordedCall {
     method: string
 }
 
-export interface RecordedCommand {
+interface RecordedCommand {
     vin: string
     method: string
     requestHex: string

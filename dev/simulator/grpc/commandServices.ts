@@ -1,5 +1,6 @@
 import { Message, toBinary } from "@bufbuild/protobuf"
 import { ConnectRouter, HandlerContext } from "@connectrpc/connect"
+import { compressionGzip } from "@connectrpc/connect-node"
 import { SimulatedCommandStatus } from "dev/simulator/faults"
 import { authorizeCar } from "dev/simulator/grpc/authorization"
 import * as effects from "dev/simulator/grpc/commandEffects"
@@ -26,6 +27,9 @@ const WIRE_STATUSES: Record<SimulatedCommandStatus, { invocation: InvocationStat
     blockedByUsageMode: { invocation: InvocationStatus.BLOCKED_BY_USAGE_MODE, setter: SetterStatus.ERROR },
     conflict: { invocation: InvocationStatus.CONFLICT, setter: SetterStatus.ERROR }
 }
+
+/** The maker compresses its command responses. */
+const GZIP_OPTIONS = { acceptCompression: [compressionGzip], compressMinBytes: 0 }
 
 type CommandMessage = Message & { request?: { vin: string } }
 
@@ -83,12 +87,16 @@ export const addCommandServices = (router: ConnectRouter, control: SimulatorCont
             }
         }
 
-    router.service(InvocationService, {
-        lock: createHandler(effects.getLockEffect, encodeInvocation),
-        unlock: createHandler(effects.getUnlockEffect, encodeInvocation),
-        honkFlash: createHandler(effects.getFlashEffect, encodeInvocation),
-        climatizationStart: createHandler(effects.getClimateStartEffect, encodeInvocation),
-        climatizationStop: createHandler(effects.getClimateStopEffect, encodeInvocation)
-    })
+    router.service(
+        InvocationService,
+        {
+            lock: createHandler(effects.getLockEffect, encodeInvocation),
+            unlock: createHandler(effects.getUnlockEffect, encodeInvocation),
+            honkFlash: createHandler(effects.getFlashEffect, encodeInvocation),
+            climatizationStart: createHandler(effects.getClimateStartEffect, encodeInvocation),
+            climatizationStop: createHandler(effects.getClimateStopEffect, encodeInvocation)
+        },
+        GZIP_OPTIONS
+    )
     router.rpc(TargetSocService.method.setTargetSoc, createHandler(effects.getChargeLimitEffect, encodeSetterResponse))
 }

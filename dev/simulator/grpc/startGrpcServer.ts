@@ -110,7 +110,7 @@ export const startGrpcServer = async (host: string, control: SimulatorControl): 
         port: (server.address() as AddressInfo).port,
         close: async () => {
             sessions.forEach((session) => session.destroy())
-            await once(server.close(), "close")
+            await new Promise((resolve) => server.close(resolve))
         }
     }
 }

@@ -15,6 +15,9 @@ import { RateLimitTracker } from "server/polestar/RateLimitTracker"
 import { ServerError } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
 
+/** A cancellation costs as much CPU time as the call. After this delay, a sync has been answered and its unary calls have ended by themselves. */
+const CANCELLATION_DELAY_MS = 25
+
 export type GrpcMethod<Input extends DescMessage, Output extends DescMessage> =
     DescMethodUnary<Input, Output> | DescMethodServerStreaming<Input, Output>
 
@@ -78,8 +81,7 @@ export class GrpcClient {
             this.rateLimits.recordFailure(session.accountId, error)
             throw error
         } finally {
-            // Deferred, so that the caller uses the response first and a unary call can end by itself.
-            setImmediate(cancelCall)
+            setTimeout(cancelCall, CANCELLATION_DELAY_MS).unref()
         }
     }
 

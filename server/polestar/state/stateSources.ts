@@ -22,7 +22,7 @@ import { decodeOdometer } from "server/polestar/state/decoders/decodeOdometer"
 import { decodePosition, selectLastKnownPosition, selectParkedPosition } from "server/polestar/state/decoders/decodePosition"
 import { GroupReport, Readings, resolveReportedAt } from "server/polestar/state/GroupReport"
 
-export type ReportReader = (grpc: GrpcClient, context: Required<CallContext>) => Promise<GroupReport | undefined>
+type ReportReader = (grpc: GrpcClient, context: Required<CallContext>) => Promise<GroupReport | undefined>
 
 /** The maker's methods for one group. A report is undefined when its message carries no reading for the requested car. */
 interface StateSource {
