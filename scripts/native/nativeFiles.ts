@@ -7,7 +7,7 @@ export type NativeFiles = Map<string, string>
 /** The directories of the Kotlin packages. */
 export const PHONE_PACKAGE = "android/app/src/main/java/app/ursa/companion"
 export const WEAR_PACKAGE = "android/wear/src/main/java/app/ursa/companion/wear"
-export const SHARED_PACKAGE = "android/shared/kotlin/app/ursa/companion/shared"
+export const COMMON_PACKAGE = "android/common/kotlin/app/ursa/companion/common"
 
 const FILE_PATTERNS = [
     "android/**/*.{kt,xml}",

@@ -1,8 +1,8 @@
 import { watchRequestSchema } from "models/watchMessage"
-import { findCaptures, getSource, NativeFiles, SHARED_PACKAGE } from "scripts/native/nativeFiles"
+import { findCaptures, getSource, NativeFiles, COMMON_PACKAGE } from "scripts/native/nativeFiles"
 
-const SNAPSHOT_PATHS = ["ios/Shared/DisplaySnapshot.swift", `${SHARED_PACKAGE}/DisplaySnapshot.kt`]
-const WATCH_REQUEST_PATHS = ["ios/UrsaWatch/WatchRequest.swift", `${SHARED_PACKAGE}/WatchMessage.kt`]
+const SNAPSHOT_PATHS = ["ios/Shared/DisplaySnapshot.swift", `${COMMON_PACKAGE}/DisplaySnapshot.kt`]
+const WATCH_REQUEST_PATHS = ["ios/UrsaWatch/WatchRequest.swift", `${COMMON_PACKAGE}/WatchMessage.kt`]
 
 /** Reads an interface, struct or data class that declares one property per line. A nullable key ends with "?". */
 const findKeys = (source: string, typeName: string): string[] => {

@@ -1,6 +1,6 @@
 import { COMMAND_TIMEOUT_MS, commandResultSchema, CommandStatus, HOLD_DURATION_MS, QUICK_ACTION_TYPES } from "models/command"
 import { OVERVIEW_PATH, SNAPSHOT_VERSION, URL_PREFIX } from "models/displaySnapshot"
-import { findCaptures, getSource, NativeFiles, PHONE_PACKAGE, SHARED_PACKAGE, WEAR_PACKAGE } from "scripts/native/nativeFiles"
+import { findCaptures, getSource, NativeFiles, PHONE_PACKAGE, COMMON_PACKAGE, WEAR_PACKAGE } from "scripts/native/nativeFiles"
 import { HEADLESS_TASK_NAMES, NATIVE_EVENT_NAMES, WATCH_PAYLOAD_KEYS, WIDGET_NAMES } from "services/platformBridge/constants"
 
 const SWIFT_CONSTANTS_PATH = "ios/Shared/BridgeConstants.swift"
@@ -25,8 +25,8 @@ const getStringConstant = (files: NativeFiles, path: string, name: string): stri
 /** The source text that each file must contain. A line break ends a number, so that 1500 does not match 15000. */
 const buildExpectedSnippets = (files: NativeFiles): Record<string, string[]> => {
     const appGroupElement = `<string>${getStringConstant(files, SWIFT_CONSTANTS_PATH, "appGroup")}</string>`
-    const requestPath = getStringConstant(files, `${SHARED_PACKAGE}/WatchMessage.kt`, "REQUEST_PATH")
-    const phoneCapability = getStringConstant(files, `${SHARED_PACKAGE}/WatchMessage.kt`, "PHONE_CAPABILITY")
+    const requestPath = getStringConstant(files, `${COMMON_PACKAGE}/WatchMessage.kt`, "REQUEST_PATH")
+    const phoneCapability = getStringConstant(files, `${COMMON_PACKAGE}/WatchMessage.kt`, "PHONE_CAPABILITY")
 
     return {
         [SWIFT_CONSTANTS_PATH]: [
@@ -53,7 +53,7 @@ const buildExpectedSnippets = (files: NativeFiles): Record<string, string[]> => 
             quoteValue(NATIVE_EVENT_NAMES.phoneSceneActive),
             quoteValue(NATIVE_EVENT_NAMES.phoneSceneBackground)
         ],
-        [`${SHARED_PACKAGE}/DisplaySnapshot.kt`]: [
+        [`${COMMON_PACKAGE}/DisplaySnapshot.kt`]: [
             `SNAPSHOT_VERSION = ${SNAPSHOT_VERSION}\n`,
             ...[...QUICK_ACTION_TYPES, ...COMMAND_STATUSES].map((value) => `@SerialName("${value}")`)
         ],

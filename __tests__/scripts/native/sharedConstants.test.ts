@@ -9,7 +9,7 @@ test.each([
     ["Android URL scheme", "android/app/src/main/AndroidManifest.xml", 'scheme="ursa"', 'scheme="other"'],
     ["Wear message path", "android/app/src/main/AndroidManifest.xml", "/ursa/request", "/ursa/command"],
     ["headless task name", "android/app/src/main/java/app/ursa/companion/bridge/HeadlessTask.kt", "UrsaRefresh", "Refresh"],
-    ["snapshot version", "android/shared/kotlin/app/ursa/companion/shared/DisplaySnapshot.kt", "VERSION = ", "VERSION = 9"]
+    ["snapshot version", "android/common/kotlin/app/ursa/companion/common/DisplaySnapshot.kt", "VERSION = ", "VERSION = 9"]
 ])("reports a different %s", (_description, path, expectedText, replacement) => {
     expect(checkSharedConstants(editFile(path, expectedText, replacement))).toEqual([expect.stringMatching(`^${path}: expected .*${expectedText}`)])
 })
