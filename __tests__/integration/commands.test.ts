@@ -63,8 +63,6 @@ test("in a right-hand-drive car, the driver's toggle heats the front right seat"
 
 test("a server restart during a command neither repeats it nor loses its confirmation", async () => {
     const app = await openCar(TEST_VINS.parked)
-    // The simulator's gRPC library logs its reply to the closed connection.
-    jest.spyOn(console, "error").mockImplementationOnce(() => undefined)
     app.control.setCommandBehavior({ delayMs: 2000 })
     await app.account.commandStore.requestAction(app.vin, { type: "lock" })
 

@@ -1,33 +1,19 @@
-import { cleanUpAfterTest, createCommand, sendRequest, signIn, waitUntil } from "__tests__/support/backend"
-import { spawnServer } from "dev/server/spawnServer"
-import { startSimulator } from "dev/simulator/startSimulator"
+import { cleanUpAfterTest, createCommand, sendRequest, signIn, startServerProcess, waitUntil } from "__tests__/support/backend"
 import { TEST_VINS } from "dev/testLogins"
 import { once } from "node:events"
 import { connect } from "node:net"
 
-const startProcess = async (environment) => {
-    const { control, serverEnvironment, close } = await startSimulator()
-
-    cleanUpAfterTest(close)
-
-    const server = await spawnServer({ ...serverEnvironment, ...environment })
-
-    cleanUpAfterTest(server.stop)
-
-    return { server, control }
-}
-
 describe("production entry point", () => {
     it("stops the start and names a bad variable", async () => {
-        await expect(startProcess({ TOKEN_ENCRYPTION_KEY: "short" })).rejects.toThrow(/code 1:.*TOKEN_ENCRYPTION_KEY/s)
+        await expect(startServerProcess({ environment: { TOKEN_ENCRYPTION_KEY: "short" } })).rejects.toThrow(/code 1:.*TOKEN_ENCRYPTION_KEY/s)
     })
 
     it("stops the start and names an unusable stations file", async () => {
-        await expect(startProcess({ STATIONS_FILE: "missing.geojson" })).rejects.toThrow(/code 1:.*missing\.geojson/s)
+        await expect(startServerProcess({ environment: { STATIONS_FILE: "missing.geojson" } })).rejects.toThrow(/code 1:.*missing\.geojson/s)
     })
 
     it("allows no cross-origin request", async () => {
-        const { server } = await startProcess()
+        const { server } = await startServerProcess()
         const { headers } = await sendRequest("GET", `${server.url}/health`, { headers: { origin: "http://127.0.0.1:8082" } })
 
         expect(headers.has("access-control-allow-origin")).toBe(false)
@@ -36,7 +22,7 @@ describe("production entry point", () => {
 
 describe("SIGTERM", () => {
     it("closes a live stream and exits with code 0", async () => {
-        const { server } = await startProcess()
+        const { server } = await startServerProcess()
         const live = await (await signIn(server.url)).openLive(TEST_VINS.parked)
 
         expect(await server.stop()).toBe(0)
@@ -44,7 +30,7 @@ describe("SIGTERM", () => {
     })
 
     it("answers a command that is in flight", async () => {
-        const { server, control } = await startProcess()
+        const { server, control } = await startServerProcess()
         const owner = await signIn(server.url)
 
         control.addFault({ targets: ["command"], delayMs: 500 })
@@ -58,7 +44,7 @@ describe("SIGTERM", () => {
     })
 
     it("does not wait for a connection that has sent no request", async () => {
-        const { server } = await startProcess()
+        const { server } = await startServerProcess()
         const socket = connect(new URL(server.url).port, "127.0.0.1")
 
         cleanUpAfterTest(() => socket.destroy())

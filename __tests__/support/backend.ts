@@ -1,4 +1,6 @@
+import { spawnServer } from "dev/server/spawnServer"
 import { startBackend } from "dev/server/startBackend"
+import { startSimulator } from "dev/simulator/startSimulator"
 import { TEST_LOGINS } from "dev/testLogins"
 import { randomUUID } from "node:crypto"
 import { once } from "node:events"
@@ -120,4 +122,25 @@ export const startSignedIn = async (options) => {
     const backend = await startTestBackend(options)
 
     return { ...backend, owner: await signIn(backend.serverUrl) }
+}
+
+/** Signs in on a second backend, whose tokens are valid on both, so that a short timeout in `timings` cannot fail the sign-in. */
+export const startWithShortTimeouts = async (timings, options) => {
+    const { tokens } = (await startSignedIn()).owner
+    const backend = await startTestBackend({ ...options, timings })
+
+    return { ...backend, owner: createClient(backend.serverUrl, tokens) }
+}
+
+/** Starts the simulator, and the production entry point in a process of its own. */
+export const startServerProcess = async ({ environment, tls } = {}) => {
+    const { control, serverEnvironment, close } = await startSimulator({ tls })
+
+    cleanUpAfterTest(close)
+
+    const server = await spawnServer({ ...serverEnvironment, ...environment })
+
+    cleanUpAfterTest(server.stop)
+
+    return { server, control }
 }

@@ -34,7 +34,7 @@ export interface Backend {
 /** Starts the simulator and the real server in this process. The log is discarded by default, and cars change only through `control`. */
 export const startBackend = async (options: BackendOptions = {}): Promise<Backend> => {
     const { serverPort = 0, simulatorPort = 0, environment, timings, logStream = DISCARDING_LOG_STREAM } = options
-    const simulator = await startSimulator(simulatorPort)
+    const simulator = await startSimulator({ port: simulatorPort })
 
     const startServer = async (port: number): Promise<FastifyInstance> => {
         const config = parseConfig({ ...simulator.serverEnvironment, TOKEN_ENCRYPTION_KEY: DEV_ENCRYPTION_KEY, STATIONS_FILE, ...environment })

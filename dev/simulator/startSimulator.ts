@@ -8,10 +8,17 @@ import { addTokenRoutes } from "dev/simulator/http/tokenRoutes"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { TEST_ACCOUNTS } from "dev/simulator/testAccounts"
 import fastify from "fastify"
+import { SecureContextOptions } from "node:tls"
 
 const HOST = "127.0.0.1"
 
-export interface Simulator {
+interface SimulatorOptions {
+    port?: number
+    /** A key and a certificate, for 127.0.0.1 (HTTP) and localhost (gRPC). Without them, both interfaces are unencrypted. */
+    tls?: SecureContextOptions
+}
+
+interface Simulator {
     url: string
     control: SimulatorControl
     /** The environment variables that point the server at this simulator. */
@@ -20,11 +27,13 @@ export interface Simulator {
 }
 
 /** Serves the maker's HTTP interfaces on `port`, and its gRPC interface on a free port that discovery announces. Both are on loopback. */
-export const startSimulator = async (port = 0): Promise<Simulator> => {
+export const startSimulator = async ({ port = 0, tls }: SimulatorOptions = {}): Promise<Simulator> => {
     const control = new SimulatorControl()
     const authorizationCodes: AuthorizationCodes = new Map()
-    const grpcServer = await startGrpcServer(HOST, control)
-    const httpServer = fastify({ forceCloseConnections: true })
+    const grpcServer = await startGrpcServer(HOST, control, tls)
+    const httpServer = fastify({ forceCloseConnections: true, https: tls ?? null })
+    // grpc-js sends the host as the TLS server name, which cannot be an IP address.
+    const grpcHost = tls ? "localhost" : HOST
 
     TEST_ACCOUNTS.forEach((account) => control.setAccount(account))
 
@@ -34,7 +43,7 @@ export const startSimulator = async (port = 0): Promise<Simulator> => {
     )
     httpServer.get("/discovery", { preHandler: applyFaults(control, () => "discovery") }, async (request, reply) =>
         request.headers.accept === "application/volvo.cloud.cnepmob.v1+json"
-            ? { c3: { grpcHost: HOST, grpcPort: grpcServer.port } }
+            ? { c3: { grpcHost, grpcPort: grpcServer.port } }
             : reply.status(406).send()
     )
     addLoginRoutes(httpServer, control, authorizationCodes)

@@ -1,4 +1,4 @@
-import { createClient, createCommand, matchError, startSignedIn, waitUntil } from "__tests__/support/backend"
+import { createClient, createCommand, matchError, startSignedIn, startWithShortTimeouts, waitUntil } from "__tests__/support/backend"
 import { TEST_VINS } from "dev/testLogins"
 import { randomUUID } from "node:crypto"
 
@@ -34,6 +34,21 @@ describe("command result", () => {
         const { control } = await sendWithBehavior({})
 
         await waitUntil(() => control.openStreams.size === 0)
+    })
+
+    it("releases the maker's stream when no final status arrives in time", async () => {
+        const { owner, control } = await startSignedIn({ timings: { commandResultMs: 500 } })
+
+        control.setCommandBehavior({ statuses: ["accepted"] })
+        await owner.sendCommand(VIN, createCommand("lock"))
+
+        await waitUntil(() => control.openStreams.size === 0)
+    })
+
+    it("stays sent after a response timeout, because the car may have acted", async () => {
+        const { response } = await sendWithBehavior({ statuses: ["responseTimeout"] })
+
+        expect(response).toMatchObject({ status: 202, body: { status: "sent", error: null } })
     })
 
     it("stays sent and delivered when the car is already as requested", async () => {
@@ -136,10 +151,10 @@ describe("command with an unknown outcome", () => {
     })
 
     it("gets its result from an answer that arrives after the timeout", async () => {
-        const { owner, control } = await startSignedIn({ timings: { makerCallMs: 2000 } })
+        const { owner, control } = await startWithShortTimeouts({ makerCallMs: 100 })
         const command = createCommand("lock")
 
-        control.addFault({ targets: ["command"], delayMs: 2200 })
+        control.addFault({ targets: ["command"], delayMs: 300 })
 
         expect(await owner.sendCommand(VIN, command)).toMatchObject(matchError(504, "makerTimeout"))
         expect((await owner.waitForResult(VIN, command.id, isFinished)).status).toBe("confirmed")

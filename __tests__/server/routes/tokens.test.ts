@@ -1,4 +1,13 @@
-import { createClient, matchError, sendRequest, signIn, startSignedIn, startTestBackend, waitUntil } from "__tests__/support/backend"
+import {
+    createClient,
+    matchError,
+    sendRequest,
+    signIn,
+    startSignedIn,
+    startTestBackend,
+    startWithShortTimeouts,
+    waitUntil
+} from "__tests__/support/backend"
 
 const INVALID_TOKEN = matchError(401, "invalidToken")
 
@@ -89,14 +98,12 @@ describe("refresh", () => {
     })
 
     it("keeps a maker response that arrives after the timeout", async () => {
-        const { owner } = await startSignedIn()
-        const { serverUrl, control } = await startTestBackend({ timings: { makerCallMs: 50, secondaryCallMs: 50 } })
-        const client = createClient(serverUrl, owner.tokens)
+        const { owner, control } = await startWithShortTimeouts({ makerCallMs: 50, secondaryCallMs: 50 })
 
         control.addFault({ targets: ["refresh"], delayMs: 300 })
 
-        expect(await client.refresh()).toMatchObject(matchError(504, "makerTimeout"))
-        await waitUntil(async () => (await client.refresh()).status === 200)
+        expect(await owner.refresh()).toMatchObject(matchError(504, "makerTimeout"))
+        await waitUntil(async () => (await owner.refresh()).status === 200)
         expect(control.countCalls("refresh")).toBe(1)
     })
 

@@ -6,9 +6,19 @@ import { addCommandServices } from "dev/simulator/grpc/commandServices"
 import { addStateServices } from "dev/simulator/grpc/stateServices"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { once } from "node:events"
-import { constants, createServer, Http2ServerRequest, Http2ServerResponse, Http2Session, OutgoingHttpHeaders, ServerHttp2Stream } from "node:http2"
+import {
+    constants,
+    createSecureServer,
+    createServer,
+    Http2ServerRequest,
+    Http2ServerResponse,
+    Http2Session,
+    OutgoingHttpHeaders,
+    ServerHttp2Stream
+} from "node:http2"
 import { AddressInfo } from "node:net"
 import { setImmediate } from "node:timers/promises"
+import { SecureContextOptions } from "node:tls"
 
 /** Any other method is a command. */
 const TARGET_BY_METHOD: Record<string, CallTarget> = {
@@ -54,7 +64,7 @@ const sendFault = (stream: ServerHttp2Stream, { response, retryAfterS = DEFAULT_
     }
 }
 
-export const startGrpcServer = async (host: string, control: SimulatorControl): Promise<GrpcServer> => {
+export const startGrpcServer = async (host: string, control: SimulatorControl, tls?: SecureContextOptions): Promise<GrpcServer> => {
     const sessions = new Set<Http2Session>()
     const router = createConnectRouter({ connect: false, grpcWeb: false })
 
@@ -95,11 +105,13 @@ export const startGrpcServer = async (host: string, control: SimulatorControl): 
         await universalResponseToNodeResponse(result, response)
     }
 
-    const server = createServer({ settings: { maxConcurrentStreams: 100 } }, (request, response) => {
+    const settings = { maxConcurrentStreams: 100 }
+    const server = tls ? createSecureServer({ ...tls, settings }) : createServer({ settings })
+
+    server.on("request", (request, response) => {
         // Writing fails when the client has already cancelled the call.
         handleCall(request, response).catch(() => resetStream(request.stream))
     })
-
     server.on("session", (session) => {
         sessions.add(session)
         session.once("close", () => sessions.delete(session))
