@@ -51,6 +51,7 @@ const keySchema = textSchema
     )
     .transform((text) => Uint8Array.from(Buffer.from(text, "base64")))
 
+const hostSchema = z.union([z.ipv6(), z.hostname()], "must be an IP address or a host name, without a scheme or port")
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "must be the proxies' IP addresses or CIDR ranges, separated by commas")
 
 const imageVariablesSchema = z.object({
@@ -68,7 +69,7 @@ const variablesSchema = z.object({
     POLESTAR_CLIENT_ID: textSchema,
     POLESTAR_REDIRECT_URI: urlSchema,
     POLESTAR_USER_AGENT: textSchema.regex(/^[ -~]+$/, "must be printable ASCII"),
-    HOST: textSchema.default("127.0.0.1"),
+    HOST: hostSchema.default("127.0.0.1"),
     PORT: textSchema
         .refine((text) => /^\d+$/.test(text) && Number(text) <= 65535, "must be an integer from 0 to 65535")
         .transform(Number)

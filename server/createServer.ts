@@ -44,6 +44,7 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
     const sessions = new SessionService(polestar.identity, new TokenCipher(config.tokenEncryptionKey), timings)
     const dependencies: RouteDependencies = { polestar, sessions, commands: new CommandRegistry(polestar.commands), stationIndex, timings }
 
+    server.removeContentTypeParser("text/plain")
     server.setValidatorCompiler(validatorCompiler)
     server.setSerializerCompiler(serializerCompiler)
     server.setErrorHandler(sendError)

@@ -30,6 +30,10 @@ describe("parseConfig", () => {
         expect([...parseConfig({ ...ENVIRONMENT, TOKEN_ENCRYPTION_KEY: KEY.toString("base64url") }).tokenEncryptionKey]).toEqual([...KEY])
     })
 
+    it.each(["0.0.0.0", "::", "localhost"])("accepts HOST=%s", (host) => {
+        expect(parseConfig({ ...ENVIRONMENT, HOST: host }).host).toBe(host)
+    })
+
     it("splits TRUST_PROXY at commas", () => {
         expect(parseConfig({ ...ENVIRONMENT, TRUST_PROXY: "::1, 192.0.2.0/24" }).trustedProxies).toEqual(["::1", "192.0.2.0/24"])
     })
@@ -39,6 +43,7 @@ describe("parseConfig", () => {
         ["POLESTAR_ISSUER_URL", "issuer.invalid", "must be an absolute URL"],
         ["POLESTAR_LOGIN_URL", "http://login.invalid", "must use https"],
         ["POLESTAR_USER_AGENT", "agent\n1", "must be printable ASCII"],
+        ["HOST", "127.0.0.1:4000", "must be an IP address or a host name"],
         ["PORT", "65536", "must be an integer"],
         ["TRUST_PROXY", "true", "must be the proxies' IP addresses"]
     ])("refuses %s=%j", (name, value, problem) => {

@@ -30,6 +30,13 @@ describe("server", () => {
         expect(await requestSignIn(serverUrl, body)).toMatchObject(matchError(400, "invalidRequest"))
     })
 
+    it.each(["text/plain", "application/x-www-form-urlencoded"])("names the expected Content-Type for a body sent as %s", async (contentType) => {
+        const { serverUrl } = await startTestBackend()
+        const { body } = await requestSignIn(serverUrl, "{}", { "content-type": contentType })
+
+        expect(body).toEqual({ code: "invalidRequest", message: "Content-Type: Expected application/json" })
+    })
+
     it("refuses a body over 16 KiB", async () => {
         const { serverUrl } = await startTestBackend()
 

@@ -18,6 +18,10 @@ const convertError = (error: FastifyError): ServerError => {
         return new ServerError("payloadTooLarge", `The request body exceeds ${MAX_PAYLOAD_BYTES} bytes`)
     }
 
+    if (error.statusCode === 415) {
+        return new ServerError("invalidRequest", "Content-Type: Expected application/json")
+    }
+
     return error.statusCode !== undefined && error.statusCode < 500 ? new ServerError("invalidRequest", error.message) : toServerError(error)
 }
 
