@@ -1,4 +1,4 @@
-import { createCommand, openSocket, requestSignIn, signIn, startSignedIn } from "__tests__/support/backend"
+import { createCommand, openSocket, requestSignIn, signIn, startSignedIn, startWithShortTimeouts, waitUntil } from "__tests__/support/backend"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
 import { logFailure } from "server/logging"
 import { toServerError } from "server/ServerError"
@@ -10,6 +10,8 @@ const startWithLog = async () => {
 
     return { ...(await startSignedIn({ logStream: { write: (line) => lines.push(line) } })), lines }
 }
+
+const findCallFailures = (lines) => lines.map((line) => JSON.parse(line)).filter(({ makerMethod }) => makerMethod)
 
 describe("log", () => {
     it("names the route pattern and status of a request", async () => {
@@ -27,6 +29,46 @@ describe("log", () => {
         await owner.getCars()
 
         expect(lines.join("")).toContain("gRPC status UNAVAILABLE")
+    })
+
+    it("names a failed read of a sync that succeeds without it", async () => {
+        const { owner, control, lines } = await startWithLog()
+
+        control.addFault({ targets: ["chargeLimit"], response: "refuse" })
+        await owner.getState(VIN)
+
+        expect(findCallFailures(lines)).toMatchObject([{ makerMethod: "GetTargetSoc", msg: expect.stringContaining("PERMISSION_DENIED") }])
+    })
+
+    it("names a command call that the maker refuses", async () => {
+        const { owner, control, lines } = await startWithLog()
+
+        control.addFault({ targets: ["command"], response: "refuse" })
+        await owner.sendCommand(VIN, createCommand("lock"))
+
+        expect(findCallFailures(lines)).toMatchObject([{ makerMethod: "Lock" }])
+    })
+
+    it("names a read that times out", async () => {
+        const lines = []
+        const { owner, control } = await startWithShortTimeouts({ makerCallMs: 100 }, { logStream: { write: (line) => lines.push(line) } })
+
+        // A timeout during discovery precedes the call.
+        await waitUntil(async () => (await owner.getCars()).status === 200)
+        control.addFault({ targets: ["health"], response: "ignore" })
+        await owner.getState(VIN, "?groups=health")
+
+        await waitUntil(() => findCallFailures(lines).some(({ makerMethod, code }) => makerMethod === "GetHealth" && code === "makerTimeout"))
+    })
+
+    it("reports no failure for the streams of a phone that leaves", async () => {
+        const { owner, control, lines } = await startWithLog()
+        const live = await owner.openLive(VIN)
+
+        live.socket.close()
+        await waitUntil(() => control.openStreams.size === 0)
+
+        expect(findCallFailures(lines)).toEqual([])
     })
 
     it("omits the message of an unexpected error", () => {

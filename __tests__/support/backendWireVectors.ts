@@ -1,4 +1,4 @@
-import { fromBinary } from "@bufbuild/protobuf"
+import { decodeMessage } from "server/polestar/grpc/decodeMessage"
 
 /** Synthetic protobuf messages, encoded independently of our .proto files. All are for the VIN YSMTEST0000000001. */
 export const WIRE_VECTORS = {
@@ -65,4 +65,4 @@ export const WIRE_VECTORS = {
 /** The car's timestamp in the responses. */
 export const WIRE_VECTOR_TIME = Date.parse("2027-01-01T12:00:00.250Z")
 
-export const decodeHex = (schema, hex) => fromBinary(schema, Buffer.from(hex, "hex"))
+export const decodeHex = (schema, hex) => decodeMessage(schema, Buffer.from(hex, "hex"))

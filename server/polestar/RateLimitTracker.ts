@@ -19,14 +19,6 @@ export const toRateLimitError = (retryAfter: string): ServerError => {
 export class RateLimitTracker {
     private readonly limitedAccounts = new LRUCache<string, true>({ ttl: DEFAULT_RETRY_AFTER_MS, ttlAutopurge: true })
 
-    assertNotLimited(accountKey: string): void {
-        const remainingMs = this.limitedAccounts.getRemainingTTL(accountKey)
-
-        if (remainingMs > 0) {
-            throw createRateLimitError(remainingMs)
-        }
-    }
-
     recordFailure(accountKey: string, error: unknown): void {
         if (error instanceof ServerError && error.retryAfterMs !== undefined) {
             this.limitedAccounts.set(accountKey, true, { ttl: Math.ceil(error.retryAfterMs) })
@@ -34,7 +26,11 @@ export class RateLimitTracker {
     }
 
     async guardCall<Result>(accountKey: string, call: () => Promise<Result>): Promise<Result> {
-        this.assertNotLimited(accountKey)
+        const remainingMs = this.limitedAccounts.getRemainingTTL(accountKey)
+
+        if (remainingMs > 0) {
+            throw createRateLimitError(remainingMs)
+        }
 
         try {
             return await call()

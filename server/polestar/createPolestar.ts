@@ -22,7 +22,7 @@ export interface Polestar {
 
 export const createPolestar = (config: PolestarConfig, timings: Timings, log: FastifyBaseLogger): Polestar => {
     const rateLimits = new RateLimitTracker()
-    const grpc = new GrpcClient(new ConnectionPool(config.discoveryUrl, config.userAgent), rateLimits)
+    const grpc = new GrpcClient(new ConnectionPool(config.discoveryUrl, config.userAgent), rateLimits, log)
     const cars = new CarService(grpc, config.images, timings, log)
 
     return {

@@ -1,12 +1,17 @@
 import { ServerError } from "server/ServerError"
 
+export const createTimeoutError = (timeoutMs: number): ServerError =>
+    new ServerError("makerTimeout", `The maker did not answer within ${timeoutMs} ms`)
+
 /** Rejects with `makerTimeout` after `timeoutMs`, and aborts the signal that `task` receives. A task that ignores the signal continues. */
 export const withTimeout = <Result>(timeoutMs: number, task: (signal: AbortSignal) => Promise<Result>): Promise<Result> =>
     new Promise((resolve, reject) => {
         const controller = new AbortController()
         const timer = setTimeout(() => {
-            reject(new ServerError("makerTimeout", `The maker did not answer within ${timeoutMs} ms`))
-            controller.abort()
+            const error = createTimeoutError(timeoutMs)
+
+            reject(error)
+            controller.abort(error)
         }, timeoutMs)
 
         task(controller.signal)

@@ -227,6 +227,15 @@ describe("maker rate limit", () => {
         expect(control.countCalls()).toBe(callCount)
     })
 
+    it("also suspends the discovery of the gRPC host", async () => {
+        const { owner, control } = await startSignedIn()
+
+        control.addFault({ targets: ["discovery"], response: "rateLimit", count: 1 })
+        await owner.getState(VIN)
+
+        expect(await owner.getState(VIN)).toMatchObject(matchError(429, "makerRateLimited"))
+    })
+
     it("does not affect another account", async () => {
         const { serverUrl } = await startRateLimited(120)
         const secondOwner = await signIn(serverUrl, TEST_LOGINS.secondOwner)

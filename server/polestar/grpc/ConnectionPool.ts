@@ -4,7 +4,7 @@ import { cacheDiscovery, DISCOVERY_TIMEOUT_MS } from "server/polestar/cacheDisco
 import { fetchJsonFromMaker } from "server/polestar/fetchFromMaker"
 import { z } from "zod"
 
-/** The maker allows 100 concurrent streams per connection; a further call would wait behind live streams that never end. */
+/** HTTP/2 servers commonly allow 100 concurrent streams per connection; a further call would wait behind live streams that never end. */
 const MAX_CALLS_PER_CONNECTION = 100
 
 const CHANNEL_OPTIONS: ChannelOptions = {
@@ -12,6 +12,8 @@ const CHANNEL_OPTIONS: ChannelOptions = {
     "grpc.use_local_subchannel_pool": 1,
     // A command must never be sent twice.
     "grpc.enable_retries": 0,
+    // A DNS TXT record could otherwise change the timeouts of calls, or queue them during an outage.
+    "grpc.service_config_disable_resolution": 1,
     // The streams of a sleeping car are silent, so only a PING detects a lost connection.
     "grpc.keepalive_time_ms": 30 * SECOND_MS,
     "grpc.max_reconnect_backoff_ms": 10 * SECOND_MS,

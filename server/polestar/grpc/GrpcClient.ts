@@ -1,15 +1,8 @@
-import {
-    create,
-    DescMessage,
-    DescMethodServerStreaming,
-    DescMethodUnary,
-    fromBinary,
-    MessageInitShape,
-    MessageShape,
-    toBinary
-} from "@bufbuild/protobuf"
+import { create, DescMessage, DescMethodServerStreaming, DescMethodUnary, MessageInitShape, MessageShape, toBinary } from "@bufbuild/protobuf"
 import { ClientReadableStream, Metadata, ServiceError } from "@grpc/grpc-js"
+import { FastifyBaseLogger } from "fastify"
 import { ConnectionPool } from "server/polestar/grpc/ConnectionPool"
+import { decodeMessage } from "server/polestar/grpc/decodeMessage"
 import { convertGrpcError, isTransientError } from "server/polestar/grpc/grpcErrors"
 import { RateLimitTracker } from "server/polestar/RateLimitTracker"
 import { ServerError } from "server/ServerError"
@@ -33,7 +26,8 @@ export class GrpcClient {
 
     constructor(
         private readonly connectionPool: ConnectionPool,
-        private readonly rateLimits: RateLimitTracker
+        private readonly rateLimits: RateLimitTracker,
+        private readonly log: FastifyBaseLogger
     ) {}
 
     /** Makes exactly one call and yields its responses. Leaving the iteration, or aborting `signal`, cancels the call. */
@@ -42,9 +36,7 @@ export class GrpcClient {
         request: MessageInitShape<Input>,
         { session, vin, signal }: CallContext
     ): AsyncGenerator<MessageShape<Output>> {
-        this.rateLimits.assertNotLimited(session.accountId)
-
-        const { client, release } = await this.connectionPool.acquireLease()
+        const { client, release } = await this.rateLimits.guardCall(session.accountId, () => this.connectionPool.acquireLease())
 
         if (signal.aborted) {
             release()
@@ -55,7 +47,7 @@ export class GrpcClient {
         const call = client.makeServerStreamRequest(
             `/${method.parent.typeName}/${method.name}`,
             (message: MessageShape<Input>) => Buffer.from(toBinary(method.input, message)),
-            (bytes) => fromBinary(method.output, bytes),
+            (bytes) => decodeMessage(method.output, bytes),
             create(method.input, request),
             Metadata.fromHttp2Headers({ authorization: `Bearer ${session.makerAccessToken}`, vin })
         )
@@ -79,6 +71,7 @@ export class GrpcClient {
             const error = convertGrpcError(reason as ServiceError, responseHeaders)
 
             this.rateLimits.recordFailure(session.accountId, error)
+            this.logCallFailure(method.name, signal.aborted ? signal.reason : error)
             throw error
         } finally {
             setTimeout(cancelCall, CANCELLATION_DELAY_MS).unref()
@@ -106,5 +99,12 @@ export class GrpcClient {
     close(): void {
         this.activeCalls.forEach((call) => call.cancel())
         this.connectionPool.close()
+    }
+
+    /** A request can succeed without one of its calls, so this line may be the failure's only trace. A cancellation is no `ServerError`. */
+    private logCallFailure(makerMethod: string, reason: unknown): void {
+        if (reason instanceof ServerError) {
+            this.log.warn({ code: reason.code, makerMethod }, reason.message)
+        }
     }
 }

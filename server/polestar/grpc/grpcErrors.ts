@@ -7,6 +7,8 @@ const REFUSAL_STATUSES = [status.INVALID_ARGUMENT, status.NOT_FOUND, status.PERM
 const CLIENT_REFUSAL_PATTERN = /access denied|is not a required client id|authorization failed/i
 /** grpc-js derives statuses of its own from transport failures, such as PERMISSION_DENIED from a CDN's HTTP 403. Only the text marks them. */
 const TRANSPORT_FAILURE_PATTERN = /^(Received |Bandwidth exhausted|Protocol not secure)/
+/** These texts of grpc-js name a cause, such as a bad certificate. The maker's own texts are never quoted: they can hold an email or a VIN. */
+const QUOTABLE_DETAILS_PATTERN = /^(No connection established|Name resolution failed|Received HTTP status code|Response message parsing error)/
 
 /** The maker answered, and refuses this method for this car or client. Repeating the call cannot succeed. */
 export class MakerRefusalError extends ServerError {
@@ -36,7 +38,7 @@ export const convertGrpcError = ({ code, details, metadata }: ServiceError, resp
 
     return new ServerError(
         code === status.DEADLINE_EXCEEDED ? "makerTimeout" : "makerUnavailable",
-        `A maker call failed with gRPC status ${status[code]}`
+        `A maker call failed with gRPC status ${status[code]}${QUOTABLE_DETAILS_PATTERN.test(details) ? `: ${details}` : ""}`
     )
 }
 

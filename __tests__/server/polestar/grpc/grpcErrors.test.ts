@@ -28,4 +28,8 @@ describe("convertGrpcError", () => {
     ])("treats %s from the transport ('%s') as transient", (name, details) => {
         expect(isTransientError(convertStatus(name, details))).toBe(true)
     })
+
+    it("does not quote the maker's text", () => {
+        expect(convertStatus("INTERNAL", "No data for YSMTEST0000000001").message).toBe("A maker call failed with gRPC status INTERNAL")
+    })
 })
