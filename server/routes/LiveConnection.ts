@@ -70,6 +70,16 @@ export class LiveConnection {
         this.close(ERROR_CLOSE_CODE_OFFSET + serverError.httpStatus, serverError.code)
     }
 
+    /** Fails the connection after `delayMs`. Returns a function that cancels the timer. */
+    scheduleFailure(delayMs: number, error: ServerError): () => void {
+        const timer = setTimeout(() => this.fail(error), delayMs)
+        const cancelTimer = (): void => clearTimeout(timer)
+
+        this.onClose(cancelTimer)
+
+        return cancelTimer
+    }
+
     close(closeCode: number, reason: string): void {
         this.socket.close(closeCode, reason)
         this.closeController.abort()

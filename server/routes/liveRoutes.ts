@@ -1,7 +1,9 @@
 import { WebsocketPluginOptions } from "@fastify/websocket"
+import { FastifyRequest } from "fastify"
 import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
 import { CarStateUpdate } from "models/carState"
 import { MAX_LIVE_CONNECTIONS_PER_ACCOUNT, MAX_PAYLOAD_BYTES } from "server/limits"
+import { createTimeoutError } from "server/polestar/withTimeout"
 import { LiveConnection } from "server/routes/LiveConnection"
 import { carParamsSchema } from "server/routes/parameters"
 import { RouteDependencies } from "server/routes/RouteDependencies"
@@ -17,6 +19,13 @@ export const WEBSOCKET_OPTIONS: WebsocketPluginOptions = {
     errorHandler: (error, _socket, request) => request.log.info({ name: error.name }, "WebSocket protocol error"),
     // `liveRoutes` closes its connections itself, with a close code.
     preClose: async () => undefined
+}
+
+/** By default, a request that a proxy has stripped of its `Upgrade` header gets an empty 404. */
+const requireUpgrade = async (request: FastifyRequest): Promise<void> => {
+    if (!request.ws) {
+        throw new ServerError("invalidRequest", "Expected a WebSocket upgrade; a proxy must forward the Upgrade and Connection headers")
+    }
 }
 
 export const liveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, sessions, commands, timings }) => {
@@ -42,20 +51,22 @@ export const liveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (serve
     }
 
     const relayCar = async (connection: LiveConnection, session: Session, vin: string): Promise<void> => {
-        const expiryTimer = setTimeout(() => connection.fail(new ServerError("invalidToken", "The token expired")), session.expiresAt - Date.now())
+        connection.scheduleFailure(session.expiresAt - Date.now(), new ServerError("invalidToken", "The token expired"))
+        await polestar.cars.getCar(session, vin)
+
+        const cancelReadyTimeout = connection.scheduleFailure(timings.makerCallMs, createTimeoutError(timings.makerCallMs))
 
         const onConnect = (): void => {
+            cancelReadyTimeout()
             connection.send({ type: "ready" })
             connection.onClose(commands.subscribe(session.accountId, vin, (command) => connection.send({ type: "command", command })))
         }
         const onUpdate = (state: CarStateUpdate): void => connection.send({ type: "state", state })
 
-        connection.onClose(() => clearTimeout(expiryTimer))
-        await polestar.cars.getCar(session, vin)
         await polestar.stateStreamer.streamState(session, vin, { onConnect, onUpdate }, connection.signal)
     }
 
-    server.get("/cars/:vin/live", { websocket: true, schema: { params: carParamsSchema } }, async (socket, request) => {
+    server.get("/cars/:vin/live", { websocket: true, preHandler: requireUpgrade, schema: { params: carParamsSchema } }, async (socket, request) => {
         const connection = new LiveConnection(socket, timings, request.log)
 
         connections.add(connection)
