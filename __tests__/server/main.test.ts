@@ -1,11 +1,20 @@
-import { cleanUpAfterTest, createCommand, sendRequest, signIn, startServerProcess, waitUntil } from "__tests__/support/backend"
+import { cleanUpAfterTest, createCommand, sendRequest, signIn, startServerProcess, waitUntil, writeTemporaryFile } from "__tests__/support/backend"
 import { TEST_VINS } from "dev/testLogins"
+import { spawnSync } from "node:child_process"
 import { once } from "node:events"
 import { connect } from "node:net"
+import serverPackage from "server/package.json"
 
 describe("production entry point", () => {
     it("stops the start and names a bad variable", async () => {
         await expect(startServerProcess({ environment: { TOKEN_ENCRYPTION_KEY: "short" } })).rejects.toThrow(/code 1:.*TOKEN_ENCRYPTION_KEY/s)
+    })
+
+    it("reads a .env file with a byte order mark and CRLF line endings", async () => {
+        const env = { PATH: process.env.PATH, DOTENV_PATH: await writeTemporaryFile("\ufeff# Comment\r\nPORT=invalid\r\n") }
+        const { stderr } = spawnSync(serverPackage.scripts.start, { cwd: "server", env, shell: true, encoding: "utf8" })
+
+        expect(stderr).toContain("PORT must be an integer")
     })
 
     it("stops the start and names an unusable stations file", async () => {

@@ -1,8 +1,5 @@
-import { cleanUpAfterTest, createCommand, matchError, requestSignIn, signIn, startServerProcess, waitUntil } from "__tests__/support/backend"
+import { createCommand, matchError, requestSignIn, signIn, startServerProcess, waitUntil, writeTemporaryFile } from "__tests__/support/backend"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
-import { mkdtemp, rm, writeFile } from "node:fs/promises"
-import { tmpdir } from "node:os"
-import path from "node:path"
 import { generate } from "selfsigned"
 
 const VIN = TEST_VINS.parked
@@ -13,13 +10,8 @@ const GRPC_HOST_NAME = { type: 2, value: "localhost" }
 const startWithTls = async ({ altNames = [HTTP_HOST_NAME, GRPC_HOST_NAME], isTrusted = true } = {}) => {
     const options = { keyType: "ec", algorithm: "sha256", extensions: [{ name: "subjectAltName", altNames }] }
     const { cert, private: key } = await generate([{ name: "commonName", value: "Simulator" }], options)
-    const directory = await mkdtemp(path.join(tmpdir(), "ursa-tls-"))
-    const certificateFile = path.join(directory, "certificate.pem")
 
-    cleanUpAfterTest(() => rm(directory, { recursive: true }))
-    await writeFile(certificateFile, cert)
-
-    return startServerProcess({ tls: { cert, key }, environment: isTrusted ? { NODE_EXTRA_CA_CERTS: certificateFile } : {} })
+    return startServerProcess({ tls: { cert, key }, environment: isTrusted ? { NODE_EXTRA_CA_CERTS: await writeTemporaryFile(cert) } : {} })
 }
 
 describe("maker with TLS", () => {

@@ -4,6 +4,9 @@ import { startSimulator } from "dev/simulator/startSimulator"
 import { TEST_LOGINS } from "dev/testLogins"
 import { randomUUID } from "node:crypto"
 import { once } from "node:events"
+import { mkdtemp, rm, writeFile } from "node:fs/promises"
+import { tmpdir } from "node:os"
+import { join } from "node:path"
 import { setTimeout as sleep } from "node:timers/promises"
 import { WebSocket } from "ws"
 
@@ -31,6 +34,17 @@ export const waitUntil = async (getValue) => {
     }
 
     throw new Error(`No truthy result within ${WAIT_TIMEOUT_MS} ms from ${getValue}`)
+}
+
+/** Returns the path of a file that exists until the test ends. */
+export const writeTemporaryFile = async (content) => {
+    const directory = await mkdtemp(join(tmpdir(), "ursa-test-"))
+    const filePath = join(directory, "content")
+
+    cleanUpAfterTest(() => rm(directory, { recursive: true }))
+    await writeFile(filePath, content)
+
+    return filePath
 }
 
 export const createCommand = (type, params) => ({ id: randomUUID(), createdAt: new Date().toISOString(), type, params })
