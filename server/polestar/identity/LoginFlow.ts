@@ -8,10 +8,11 @@ const MAX_REDIRECT_COUNT = 10
 const BODY_PRESERVING_STATUSES = [307, 308]
 const REDIRECT_STATUSES = [301, 302, 303, ...BODY_PRESERVING_STATUSES]
 
-/** Where a chain of redirects ends: on a page, or at the OAuth client's redirect URI, which has no `html` because it is never requested. */
+/** Where a chain of redirects ends: on a page, or at the OAuth client's redirect URI, which is never requested and so has only a `url`. */
 interface Destination {
     url: URL
     html?: string
+    status?: number
 }
 
 const getEndpoint = ({ protocol, host, pathname }: URL): string => `${protocol}//${host}${pathname || "/"}`
@@ -34,7 +35,10 @@ export class LoginFlow {
         const loginAction = findLoginAction(form.html)
 
         if (loginAction === undefined || credentials === undefined) {
-            throw new ServerError("makerUnavailable", "The authorization request led to an unexpected page")
+            throw new ServerError(
+                "makerUnavailable",
+                `The authorization request for client_id ${authorizationUrl.searchParams.get("client_id")} led to an unexpected page (HTTP ${form.status})`
+            )
         }
 
         const body = new URLSearchParams({ username: credentials.email, password: credentials.password, credentialId: "" })
@@ -57,7 +61,7 @@ export class LoginFlow {
             const html = await response.text()
 
             if (location === null || !REDIRECT_STATUSES.includes(response.status)) {
-                return { url, html }
+                return { url, html, status: response.status }
             }
 
             url = new URL(location, url)

@@ -54,11 +54,14 @@ export class OAuthClient {
 
         this.redirectUri = redirectUri
         this.getConfiguration = cacheDiscovery(async () => {
-            const configuration = await openid.discovery(issuer, clientId, undefined, openid.None(), {
+            const options: openid.DiscoveryRequestOptions = {
                 [openid.customFetch]: fetchFromMaker,
                 timeout: DISCOVERY_TIMEOUT_MS / SECOND_MS,
                 // `parseConfig` accepts http only on a loopback address.
                 execute: issuer.protocol === "http:" ? [openid.allowInsecureRequests] : []
+            }
+            const configuration = await openid.discovery(issuer, clientId, undefined, openid.None(), options).catch((error: unknown) => {
+                throw convertError(error, "POLESTAR_ISSUER_URL served no valid OpenID configuration")
             })
 
             configuration.timeout = TOKEN_REQUEST_TIMEOUT_S

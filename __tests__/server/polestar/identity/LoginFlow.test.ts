@@ -20,6 +20,12 @@ describe("LoginFlow", () => {
         expect(otherServer.requestedPaths).toEqual([])
     })
 
+    it("names the HTTP status of a refused authorization request", async () => {
+        const issuer = await startStubServer(() => ({ status: 403, body: "Blocked" }))
+
+        await expect(authorizeAt(issuer)).rejects.toThrow("HTTP 403")
+    })
+
     it("stops a redirect loop", async () => {
         const issuer = await startStubServer(() => createRedirect("/authorize"))
 

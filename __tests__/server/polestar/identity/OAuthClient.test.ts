@@ -1,6 +1,7 @@
 import { startStubServer } from "__tests__/support/backendStubServer"
 import { OAuthClient } from "server/polestar/identity/OAuthClient"
 
+const CLIENT_CONFIG = { clientId: "client", redirectUri: "app://callback" }
 const TOKEN_BODY = { access_token: "access", token_type: "Bearer", expires_in: 300 }
 
 const createOAuthClient = async (tokenResponse) => {
@@ -8,7 +9,7 @@ const createOAuthClient = async (tokenResponse) => {
         pathname === "/token" ? tokenResponse : { body: { issuer, authorization_endpoint: `${issuer}/authorize`, token_endpoint: `${issuer}/token` } }
     )
 
-    return new OAuthClient(origin, { clientId: "client", redirectUri: "app://callback" })
+    return new OAuthClient(origin, CLIENT_CONFIG)
 }
 
 describe("OAuthClient.authorize", () => {
@@ -19,6 +20,12 @@ describe("OAuthClient.authorize", () => {
         const tokens = await client.authorize(async ({ searchParams }) => new URL(`app://callback?code=1&state=${searchParams.get("state")}`))
 
         expect(tokens).toMatchObject({ accessToken: "access", subject: undefined })
+    })
+
+    it("names the variable when the issuer has no OpenID configuration", async () => {
+        const { origin } = await startStubServer(() => ({ status: 404 }))
+
+        await expect(new OAuthClient(origin, CLIENT_CONFIG).authorize()).rejects.toThrow("POLESTAR_ISSUER_URL")
     })
 
     it("refuses a callback with another state", async () => {
