@@ -1,4 +1,4 @@
-import { computedStruct, makeAutoObservable } from "mobx"
+import { computedStruct, makeAutoObservable, observable, observableShallow, untracked } from "mobx"
 import { CarState, carStateSchema, CarStateUpdate } from "models/carState"
 import { getMotion, getOutdatedLockTime, getPosition, Motion } from "models/carStatus"
 import { calculateCompleteAt } from "models/chargeTiming"
@@ -19,13 +19,25 @@ export class CarStateStore {
     completeAtByVin: Record<string, EpochMs | null> = {}
 
     constructor(private readonly account: AccountStore) {
-        makeAutoObservable(this, { position: computedStruct })
+        makeAutoObservable(this, { stateByVin: observableShallow, position: computedStruct })
     }
 
-    get state(): CarState | null {
+    /** The selected car, once it has a state. */
+    private get displayedVin(): string | null {
         const { selectedVin } = this.account.carListStore
 
-        return selectedVin === null ? null : (this.stateByVin[selectedVin] ?? null)
+        return selectedVin !== null && selectedVin in this.stateByVin ? selectedVin : null
+    }
+
+    /**
+     * A copy of the selected car's state that is observable field by field, which `applyUpdate` keeps current.
+     * The stored states stay plain objects, because making each car's observable slows the launch and every save.
+     */
+    get state(): CarState | null {
+        const { displayedVin } = this
+        const storedState = displayedVin === null ? undefined : untracked(() => this.stateByVin[displayedVin])
+
+        return storedState ? observable(storedState, {}, { deep: false }) : null
     }
 
     get completeAt(): EpochMs | null {
@@ -68,8 +80,12 @@ export class CarStateStore {
         alertStore.checkState(state, currentGroups)
         commandStore.getTracker(vin)?.handleUpdate(update)
 
-        // Assigning into the stored object notifies only the observers of the fields that changed.
-        this.stateByVin[vin] = Object.assign(storedState ?? {}, state)
+        this.stateByVin[vin] = state
         this.completeAtByVin[vin] = calculateCompleteAt(this.completeAtByVin[vin] ?? null, state)
+
+        // Assigning into the copy notifies only the observers of the fields that changed.
+        if (this.state?.vin === vin) {
+            Object.assign(this.state, state)
+        }
     }
 }
