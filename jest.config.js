@@ -1,14 +1,7 @@
 // Tests assert local times of day, so they run in one time zone on every machine.
 process.env.TZ = "Europe/London"
 
-const UNTRANSPILED_APP_PACKAGES = [
-    "react-native[^/]*",
-    "@react-native[^/]*",
-    "@react-navigation",
-    "@notifee",
-    "@rnmapbox",
-    "mobx[^/]*"
-]
+const UNTRANSPILED_APP_PACKAGES = ["react-native[^/]*", "@react-native[^/]*", "@react-navigation", "@notifee", "@rnmapbox", "mobx[^/]*"]
 const ESM_PACKAGES = [
     "@noble",
     "geokdbush",
