@@ -1,0 +1,31 @@
+export default {
+    Chart_Title: "This charge",
+    Chart_Gain: "+{{gain}} since {{time}}",
+    Chart_FirstSeen: "First seen {{time}}",
+
+    History_Title: "Charging history",
+    History_Loading: "Opening the history…",
+    History_FailedTitle: "Could not open the history",
+    History_EmptyTitle: "No charges yet",
+    History_EmptyText: "A charge appears here once Ursa has seen it end.",
+    History_Scope: "Ursa records only what it sees, and keeps each car's latest {{sessionCount}} charges on this phone.",
+    History_SingleLevel: "Seen at {{level}}",
+    History_Levels: "{{from}} to {{to}}",
+    History_LevelsAndPeak: "{{levels}} · peak {{power}}",
+    History_StartMissed: "Start not seen",
+    History_EndMissed: "End not seen",
+    History_BothMissed: "Start and end not seen",
+    History_MissedText: "{{missedEnds}}. These are the first and last readings that Ursa got.",
+    History_Clear: "Clear history",
+    History_ClearTitle: "Clear the history?",
+    History_ClearText: "This removes every recorded charge of this car. It cannot be undone.",
+
+    ChargeSession_Title: "Charge",
+    ChargeSession_Added: "Added",
+    ChargeSession_ChartTitle: "Battery level",
+    ChargeSession_Started: "Started",
+    ChargeSession_FirstSeen: "First seen",
+    ChargeSession_Ended: "Ended",
+    ChargeSession_LastSeen: "Last seen",
+    ChargeSession_PeakPower: "Peak power seen"
+}
