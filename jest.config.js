@@ -10,6 +10,8 @@ const ESM_PACKAGES = [
     "oauth4webapi",
     "openid-client",
     "p-limit",
+    "p-queue",
+    "p-timeout",
     "tinyqueue",
     "flatqueue",
     "uuid",
