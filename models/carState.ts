@@ -4,50 +4,50 @@ import { isoTimeSchema } from "models/time"
 import { tyresSchema } from "models/tyres"
 import { z } from "zod"
 
-const flag = z.boolean().nullable()
-const percentage = z.int().min(0).max(100).nullable()
-const quantity = z.number().nonnegative().nullable()
-const temperature = z.number().nullable()
+const booleanReadingSchema = z.boolean().nullable()
+const percentageReadingSchema = z.int().min(0).max(100).nullable()
+const quantityReadingSchema = z.number().nonnegative().nullable()
+const temperatureReadingSchema = z.number().nullable()
 
 /** The car reports each group of readings separately. `null` means that the car has no plausible reading. */
 export const READING_SCHEMAS_BY_GROUP = {
     battery: {
-        batteryPct: percentage,
-        rangeKm: quantity,
+        batteryPct: percentageReadingSchema,
+        rangeKm: quantityReadingSchema,
         chargeState: z.enum(["disconnected", "connected", "charging", "done", "fault"]).nullable(),
-        chargeAmps: quantity,
-        chargeKw: quantity,
+        chargeAmps: quantityReadingSchema,
+        chargeKw: quantityReadingSchema,
         minutesToTarget: z.int().nonnegative().nullable(),
-        isChargeScheduled: flag
+        isChargeScheduled: booleanReadingSchema
     },
-    chargeLimit: { targetPct: percentage },
+    chargeLimit: { targetPct: percentageReadingSchema },
     exterior: {
-        locked: flag,
-        bootLocked: flag,
-        bootOpen: flag,
-        bonnetOpen: flag,
-        frontLeftDoorOpen: flag,
-        frontRightDoorOpen: flag,
-        rearLeftDoorOpen: flag,
-        rearRightDoorOpen: flag,
-        frontLeftWindowOpen: flag,
-        frontRightWindowOpen: flag,
-        rearLeftWindowOpen: flag,
-        rearRightWindowOpen: flag
+        locked: booleanReadingSchema,
+        bootLocked: booleanReadingSchema,
+        bootOpen: booleanReadingSchema,
+        bonnetOpen: booleanReadingSchema,
+        frontLeftDoorOpen: booleanReadingSchema,
+        frontRightDoorOpen: booleanReadingSchema,
+        rearLeftDoorOpen: booleanReadingSchema,
+        rearRightDoorOpen: booleanReadingSchema,
+        frontLeftWindowOpen: booleanReadingSchema,
+        frontRightWindowOpen: booleanReadingSchema,
+        rearLeftWindowOpen: booleanReadingSchema,
+        rearRightWindowOpen: booleanReadingSchema
     },
     climate: {
-        climateOn: flag,
-        cabinTempC: temperature,
-        requestedTempC: temperature,
-        frontLeftSeatHeated: flag,
-        frontRightSeatHeated: flag,
-        rearLeftSeatHeated: flag,
-        rearRightSeatHeated: flag
+        climateOn: booleanReadingSchema,
+        cabinTempC: temperatureReadingSchema,
+        requestedTempC: temperatureReadingSchema,
+        frontLeftSeatHeated: booleanReadingSchema,
+        frontRightSeatHeated: booleanReadingSchema,
+        rearLeftSeatHeated: booleanReadingSchema,
+        rearRightSeatHeated: booleanReadingSchema
     },
-    health: { tyres: tyresSchema.nullable(), isServiceDue: flag },
-    odometer: { odometerKm: quantity },
+    health: { tyres: tyresSchema.nullable(), isServiceDue: booleanReadingSchema },
+    odometer: { odometerKm: quantityReadingSchema },
     location: { lat: positionSchema.shape.lat.nullable(), lon: positionSchema.shape.lon.nullable() },
-    availability: { isDriving: flag }
+    availability: { isDriving: booleanReadingSchema }
 }
 
 export type StateGroup = keyof typeof READING_SCHEMAS_BY_GROUP

@@ -31,8 +31,7 @@ const ERROR_CODES = [
     ...COMMAND_REJECTION_CODES
 ] as const
 
-/** A code that a newer server adds is read as `internalError`, so an installed app keeps working. */
-export const errorCodeSchema = z.enum(ERROR_CODES).catch("internalError")
+export const errorCodeSchema = z.enum(ERROR_CODES)
 export type ErrorCode = z.infer<typeof errorCodeSchema>
 
 export const errorResponseSchema = z.object({ code: errorCodeSchema, message: z.string() })

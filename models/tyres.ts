@@ -3,7 +3,7 @@ import { z } from "zod"
 export const WHEELS = ["fl", "fr", "rl", "rr"] as const
 export type Wheel = (typeof WHEELS)[number]
 
-const tyreSchema = z.object({
+export const tyreSchema = z.object({
     kpa: z.number().positive().nullable(),
     warning: z.enum(["none", "low", "veryLow", "high", "unknown"])
 })

@@ -1,18 +1,21 @@
 import { tokensSchema } from "models/auth"
-import { carListSchema } from "models/car"
-import { carStateUpdateSchema } from "models/carState"
-import { commandResultSchema } from "models/command"
 import { stationListSchema } from "models/station"
 import { Api } from "services/api/Api"
+import { ApiError, getErrorCode } from "services/api/ApiError"
 import { createHttpClient, FetchFunction } from "services/api/httpClient"
 import { readLiveStream } from "services/api/liveStream"
+import { tolerantCarListSchema, tolerantCommandResultSchema, tolerantStateUpdateSchema } from "services/api/responseSchemas"
 
 /** `baseUrl` has no trailing slash. */
 export const createHttpApi = (baseUrl: string, WebSocketClass: typeof WebSocket, fetchFunction: FetchFunction = fetch): Api => {
     const { requestJson, requestText } = createHttpClient(baseUrl, fetchFunction)
 
     return {
-        signIn: (credentials) => requestJson("/auth/sign-in", tokensSchema, { body: credentials }),
+        signIn: (credentials) =>
+            requestJson("/auth/sign-in", tokensSchema, { body: credentials }).catch((error) => {
+                // A sign-in presents no token, so its 401 with an unknown code rejects the credentials.
+                throw getErrorCode(error) === "invalidToken" ? new ApiError("invalidCredentials") : error
+            }),
 
         refreshTokens: (refreshToken) => requestJson("/auth/refresh", tokensSchema, { body: { refreshToken } }),
 
@@ -20,14 +23,15 @@ export const createHttpApi = (baseUrl: string, WebSocketClass: typeof WebSocket,
             await requestText("/auth/sign-out", { body: { refreshToken } })
         },
 
-        getCars: async (accessToken) => (await requestJson("/cars", carListSchema, { accessToken })).cars,
+        getCars: async (accessToken) => (await requestJson("/cars", tolerantCarListSchema, { accessToken })).cars,
 
         getCarState: (accessToken, vin, groups) =>
-            requestJson(`/cars/${vin}/state${groups ? `?groups=${groups.join(",")}` : ""}`, carStateUpdateSchema, { accessToken }),
+            requestJson(`/cars/${vin}/state${groups ? `?groups=${groups.join(",")}` : ""}`, tolerantStateUpdateSchema, { accessToken }),
 
-        sendCommand: (accessToken, vin, request) => requestJson(`/cars/${vin}/commands`, commandResultSchema, { accessToken, body: request }),
+        sendCommand: (accessToken, vin, request) => requestJson(`/cars/${vin}/commands`, tolerantCommandResultSchema, { accessToken, body: request }),
 
-        getCommandResult: (accessToken, vin, commandId) => requestJson(`/cars/${vin}/commands/${commandId}`, commandResultSchema, { accessToken }),
+        getCommandResult: (accessToken, vin, commandId) =>
+            requestJson(`/cars/${vin}/commands/${commandId}`, tolerantCommandResultSchema, { accessToken }),
 
         getStations: (accessToken, vin, { lat, lon }) =>
             requestJson(`/cars/${vin}/stations?lat=${lat}&lon=${lon}`, stationListSchema, { accessToken }),

@@ -1,6 +1,6 @@
-import { errorResponseSchema } from "models/errorCode"
 import { SECOND_MS } from "models/time"
 import { ApiError } from "services/api/ApiError"
+import { readErrorCode } from "services/api/readErrorCode"
 import { parseJson } from "utils/parseJson"
 import { z } from "zod"
 
@@ -51,7 +51,7 @@ export const createHttpClient = (baseUrl: string, fetchFunction: FetchFunction):
         if (!response.ok) {
             const retryAfterMs = Number(response.headers.get("Retry-After")) * SECOND_MS
 
-            throw new ApiError(parseJson(text, errorResponseSchema)?.code ?? "invalidResponse", retryAfterMs || undefined)
+            throw new ApiError(readErrorCode(response.status, text), retryAfterMs || undefined)
         }
 
         return text

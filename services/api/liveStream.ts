@@ -1,7 +1,8 @@
-import { HEARTBEAT_INTERVAL_MS, INVALID_TOKEN_CLOSE_CODE, LiveAuthMessage, liveMessageSchema } from "models/liveMessage"
+import { HEARTBEAT_INTERVAL_MS, INVALID_TOKEN_CLOSE_CODE, LiveAuthMessage } from "models/liveMessage"
 import { LiveStreamListener } from "services/api/Api"
 import { ApiError, ApiErrorCode } from "services/api/ApiError"
 import { REQUEST_TIMEOUT_MS } from "services/api/httpClient"
+import { tolerantLiveMessageSchema } from "services/api/responseSchemas"
 import { parseJson } from "utils/parseJson"
 
 /** A mobile connection can end without a close frame; two missed heartbeats reveal it. */
@@ -43,7 +44,7 @@ export const readLiveStream = (socket: WebSocket, accessToken: string, listener:
         }
 
         socket.onmessage = ({ data }) => {
-            const message = parseJson(data, liveMessageSchema)
+            const message = parseJson(data, tolerantLiveMessageSchema)
 
             clearTimeout(idleTimer)
             idleTimer = setTimeout(() => closeStream("timeout"), IDLE_TIMEOUT_MS)

@@ -2,6 +2,8 @@ import { createUpdate } from "__tests__/support/carState"
 import { CAR_A, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
 import { createHttpApi } from "services/api/httpApi"
 
+const TOKENS = { accountId: "account-1", accessToken: "token-1", refreshToken: "refresh-1", expiresAt: "2027-01-08T11:00:00.000Z" }
+
 const fetchMock = jest.fn()
 const api = createHttpApi("https://ursa.test", jest.fn(), fetchMock)
 
@@ -18,22 +20,30 @@ test("a targeted refresh is a GET with its groups and the bearer token", async (
 
     await api.getCarState("token-1", CAR_A.vin, ["chargeLimit", "battery"])
 
-    expect(fetchMock.mock.calls).toMatchObject([
-        [`https://ursa.test/cars/${CAR_A.vin}/state?groups=chargeLimit,battery`, { method: "GET", headers: { Authorization: "Bearer token-1" } }]
-    ])
+    expect(fetchMock).toHaveBeenCalledWith(
+        `https://ursa.test/cars/${CAR_A.vin}/state?groups=chargeLimit,battery`,
+        expect.objectContaining({ method: "GET", headers: { Authorization: "Bearer token-1" } })
+    )
 })
 
 test("credentials travel only in the body of a POST", async () => {
-    await Promise.allSettled([api.signIn(FAKE_CREDENTIALS)])
+    setResponse(200, TOKENS)
 
-    expect(fetchMock.mock.calls).toMatchObject([["https://ursa.test/auth/sign-in", { method: "POST", body: JSON.stringify(FAKE_CREDENTIALS) }]])
+    await api.signIn(FAKE_CREDENTIALS)
+
+    expect(fetchMock).toHaveBeenCalledWith(
+        "https://ursa.test/auth/sign-in",
+        expect.objectContaining({ method: "POST", body: JSON.stringify(FAKE_CREDENTIALS) })
+    )
 })
 
 test.each([
     ["the server's error", 401, { code: "invalidToken", message: "" }, "invalidToken"],
-    ["a code from a newer server", 409, { code: "newCode", message: "" }, "internalError"],
     ["a proxy's error page", 503, "<html>Unavailable</html>", "invalidResponse"],
     ["a proxy's 401", 401, "<html>Log in to this network</html>", "invalidResponse"],
+    ["a gateway's JSON 401 without a code", 401, { message: "Unauthorized" }, "invalidResponse"],
+    ["a gateway's JSON 401 with a numeric code", 401, { code: 401, message: "Unauthorized" }, "invalidResponse"],
+    ["a gateway's JSON 401 with an upper-case code", 401, { code: "UNAUTHORIZED", message: "Unauthorized" }, "invalidResponse"],
     ["a captive portal's page", 200, "<html>Welcome</html>", "invalidResponse"],
     ["a body of the wrong shape", 200, { cars: [{ vin: "short" }] }, "invalidResponse"]
 ])("%s gives the matching error code", async (_title, status, body, code) => {
@@ -61,5 +71,5 @@ test("a slow call times out at 15 s", async () => {
     expect(handleError).not.toHaveBeenCalled()
 
     await jest.advanceTimersByTimeAsync(1)
-    expect(handleError.mock.calls[0][0].code).toBe("timeout")
+    expect(handleError).toHaveBeenCalledWith(expect.objectContaining({ code: "timeout" }))
 })

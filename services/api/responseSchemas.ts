@@ -1,0 +1,42 @@
+/**
+ * What the app accepts from a server that may be newer than it. The schemas in `models/` stay strict, because the server validates with them.
+ * `z.object` already drops an unknown field; each enum and record key needs a fallback here.
+ */
+import { carListSchema, carSchema } from "models/car"
+import { carReadingsSchema, carStateUpdateSchema, STATE_GROUPS } from "models/carState"
+import { commandResultSchema } from "models/command"
+import { isoTimeSchema } from "models/time"
+import { tyreSchema } from "models/tyres"
+import { z } from "zod"
+
+const tolerantCarSchema = carSchema.extend({ steeringSide: carSchema.shape.steeringSide.catch(null) })
+
+export const tolerantCarListSchema = carListSchema.extend({ cars: z.array(tolerantCarSchema) })
+
+/** A value that the app cannot interpret is an unknown reading, and does not affect the other readings. */
+const tolerantReadingsShape = Object.fromEntries(
+    Object.entries<z.ZodType>(carReadingsSchema.shape).map(([field, schema]) => [field, schema.optional().catch(null)])
+)
+
+const tolerantTyreSchema = tyreSchema.extend({ warning: tyreSchema.shape.warning.catch("unknown") })
+const tolerantTyresSchema = z.object({ fl: tolerantTyreSchema, fr: tolerantTyreSchema, rl: tolerantTyreSchema, rr: tolerantTyreSchema })
+
+export const tolerantStateUpdateSchema = carStateUpdateSchema.extend({
+    ...tolerantReadingsShape,
+    tyres: tolerantTyresSchema.nullish().catch(null),
+    source: carStateUpdateSchema.shape.source.catch("sync"),
+    reportedAtByGroup: z.object(Object.fromEntries(STATE_GROUPS.map((group) => [group, isoTimeSchema.optional()])))
+})
+
+/** An unknown `status` is no outcome, so the app keeps following the command. */
+export const tolerantCommandResultSchema = commandResultSchema.extend({
+    status: commandResultSchema.shape.status.catch("pending"),
+    error: commandResultSchema.shape.error.catch("internalError")
+})
+
+/** The messages that the app acts on. Any other message only proves that the connection is open. */
+export const tolerantLiveMessageSchema = z.discriminatedUnion("type", [
+    z.object({ type: z.literal("ready") }),
+    z.object({ type: z.literal("state"), state: tolerantStateUpdateSchema }),
+    z.object({ type: z.literal("command"), command: tolerantCommandResultSchema })
+])
