@@ -27,19 +27,28 @@ test("a point on the prime meridian is a position", () => {
     expect(getPosition({ lat: 51.48, lon: 0 })).toEqual({ lat: 51.48, lon: 0 })
 })
 
-test("a reading is stale from 30 minutes", () => {
-    expect([29, 30].map((minutes) => isStale(START_TIME, getTimeAfter(minutes)))).toEqual([false, true])
+test("a reading of 29 minutes is not stale", () => {
+    expect(isStale(START_TIME, getTimeAfter(29))).toBe(false)
 })
 
-test.each([
-    { lockAge: 180, batteryAge: 0, isAgeShown: true },
-    { lockAge: 10, batteryAge: 0, isAgeShown: false },
-    { lockAge: 180, batteryAge: 180, isAgeShown: false }
-])(
-    "a lock reading of $lockAge min beside a battery reading of $batteryAge min has its own age: $isAgeShown",
-    ({ lockAge, batteryAge, isAgeShown }) => {
-        const state = createState({ locked: true }, getTimeAfter(-lockAge), createState({ batteryPct: 64 }, getTimeAfter(-batteryAge)))
+test("a reading of 30 minutes is stale", () => {
+    expect(isStale(START_TIME, getTimeAfter(30))).toBe(true)
+})
 
-        expect(getOutdatedLockTime(state, START_TIME)).toBe(isAgeShown ? getTimeAfter(-lockAge) : null)
-    }
-)
+describe("a lock reading", () => {
+    const createAgedState = ({ lockAgeMinutes, batteryAgeMinutes }) =>
+        createState({ locked: true }, getTimeAfter(-lockAgeMinutes), createState({ batteryPct: 64 }, getTimeAfter(-batteryAgeMinutes)))
+
+    test("has its own time when it is stale and the battery reading is newer", () => {
+        const state = createAgedState({ lockAgeMinutes: 180, batteryAgeMinutes: 0 })
+
+        expect(getOutdatedLockTime(state, START_TIME)).toBe(getTimeAfter(-180))
+    })
+
+    test.each([
+        ["it is not stale", { lockAgeMinutes: 10, batteryAgeMinutes: 0 }],
+        ["the battery reading is as old", { lockAgeMinutes: 180, batteryAgeMinutes: 180 }]
+    ])("has no time of its own when %s", (_title, ages) => {
+        expect(getOutdatedLockTime(createAgedState(ages), START_TIME)).toBeNull()
+    })
+})

@@ -21,7 +21,7 @@ interface SnapshotSource {
     watchCommand: SnapshotCommand | null
 }
 
-const describeAt = ({ state, completeAt, units }: SnapshotSource, time: EpochMs): Omit<SnapshotEntry, "validFrom"> => {
+const buildEntryTexts = ({ state, completeAt, units }: SnapshotSource, time: EpochMs): Omit<SnapshotEntry, "validFrom"> => {
     const updatedAt = Date.parse(state.updatedAt)
 
     return {
@@ -47,8 +47,8 @@ const listChangeTimes = ({ state, completeAt }: SnapshotSource, now: EpochMs): E
 
 const buildTimeline = (source: SnapshotSource, now: EpochMs): SnapshotEntry[] => {
     const candidates = [
-        { validFrom: 0, texts: describeAt(source, now) },
-        ...listChangeTimes(source, now).map((validFrom) => ({ validFrom, texts: describeAt(source, validFrom) }))
+        { validFrom: 0, texts: buildEntryTexts(source, now) },
+        ...listChangeTimes(source, now).map((validFrom) => ({ validFrom, texts: buildEntryTexts(source, validFrom) }))
     ]
 
     return candidates

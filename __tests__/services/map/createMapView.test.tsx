@@ -72,7 +72,8 @@ test("creates no map view and leaves telemetry alone until the token is set", as
 test("turns telemetry off", async () => {
     await renderMap()
 
-    expect(setTelemetryEnabled.mock.calls).toEqual([[false]])
+    expect(setTelemetryEnabled).toHaveBeenCalledTimes(1)
+    expect(setTelemetryEnabled).toHaveBeenCalledWith(false)
 })
 
 test("uses the dark style", async () => {
@@ -114,7 +115,10 @@ test("draws the owner's position", async () => {
 test("marks only the selected station", async () => {
     await renderMap({ selectedStationId: "b" })
 
-    expect(getStationSource().props.shape.features.map(({ properties }) => properties.isSelected)).toEqual([false, true])
+    const [stationA, stationB] = getStationSource().props.shape.features
+
+    expect(stationA.properties.isSelected).toBe(false)
+    expect(stationB.properties.isSelected).toBe(true)
 })
 
 test("reports a press on a station", async () => {

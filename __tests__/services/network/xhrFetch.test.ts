@@ -31,7 +31,9 @@ test("resolves the response's status, headers and body", async () => {
     emitResponse(429, { "Content-Type": "text/plain", "Retry-After": "120" }, "Too many requests")
     const response = await request
 
-    expect([response.status, response.headers.get("Retry-After"), await response.text()]).toEqual([429, "120", "Too many requests"])
+    expect(response.status).toBe(429)
+    expect(response.headers.get("Retry-After")).toBe("120")
+    expect(await response.text()).toBe("Too many requests")
 })
 
 test("resolves a response without a body", async () => {

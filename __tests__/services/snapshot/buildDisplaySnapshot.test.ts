@@ -50,7 +50,8 @@ test("a car timestamp that is 3 days old shows its day at once", () => {
 test("an older lock reading gains its own time when it becomes stale", () => {
     const { timeline } = buildCar({ state: createState(CHARGING, START_TIME, createState({ locked: true }, getTimeAfter(-20))) })
 
-    expect([9, 10].map((minutes) => selectSnapshotEntry(timeline, getTimeAfter(minutes)).lockText)).toEqual(["Locked", "Locked as of 09:40"])
+    expect(selectSnapshotEntry(timeline, getTimeAfter(9)).lockText).toBe("Locked")
+    expect(selectSnapshotEntry(timeline, getTimeAfter(10)).lockText).toBe("Locked as of 09:40")
 })
 
 test("a car that waits for its schedule says so", () => {

@@ -29,14 +29,15 @@ describeOnPlatform("ios", () => {
 })
 
 describeOnPlatform("android", () => {
-    const getDrawnTexts = () => nativeAndroidWidget.drawWidgetById.mock.calls.map(([{ light }, widgetName]) => [widgetName, light.props.text])
+    const getDrawnWidgets = () =>
+        nativeAndroidWidget.drawWidgetById.mock.calls.map(([{ light }, widgetName]) => ({ widgetName, text: light.props.text }))
 
     test("redraws both widgets", async () => {
         await publisher.publish(SNAPSHOT)
 
-        expect(getDrawnTexts()).toEqual([
-            ["SmallWidget", SNAPSHOT.message],
-            ["MediumWidget", SNAPSHOT.message]
+        expect(getDrawnWidgets()).toEqual([
+            { widgetName: "SmallWidget", text: SNAPSHOT.message },
+            { widgetName: "MediumWidget", text: SNAPSHOT.message }
         ])
     })
 
@@ -45,6 +46,6 @@ describeOnPlatform("android", () => {
 
         await expect(publisher.publish(SNAPSHOT)).rejects.toThrow("disk full")
 
-        expect(getDrawnTexts()).toHaveLength(2)
+        expect(getDrawnWidgets()).toHaveLength(2)
     })
 })

@@ -4,18 +4,13 @@ import { NativeModules } from "react-native"
 export const nativeNotifee = {
     addListener: jest.fn(),
     removeListeners: jest.fn(),
-    cancelDisplayedNotifications: jest.fn(),
-    cancelAllNotificationsWithIds: jest.fn(),
-    cancelTriggerNotification: jest.fn(),
     createChannel: jest.fn(async () => undefined),
     createTriggerNotification: jest.fn(async () => undefined),
     displayNotification: jest.fn(async () => undefined),
     getNotificationSettings: jest.fn(),
     getTriggerNotifications: jest.fn(),
     isChannelBlocked: jest.fn(),
-    openAlarmPermissionSettings: jest.fn(),
-    openNotificationSettings: jest.fn(),
-    requestPermission: jest.fn(async () => ({}))
+    openNotificationSettings: jest.fn()
 }
 
 NativeModules.NotifeeApiModule = nativeNotifee
