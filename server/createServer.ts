@@ -5,15 +5,15 @@ import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod
 import { SECOND_MS } from "models/time"
 import { CommandRegistry } from "server/commands/CommandRegistry"
 import { Config } from "server/config"
-import { drainOnClose } from "server/drainOnClose"
+import { drainRequestsOnClose } from "server/drainRequestsOnClose"
 import { DEFAULT_TIMINGS, MAX_PAYLOAD_BYTES, Timings } from "server/limits"
 import { createLogOptions, logResponse, LogStream } from "server/logging"
 import { createPolestar } from "server/polestar/createPolestar"
-import { authRoutes } from "server/routes/authRoutes"
+import { addAuthRoutes } from "server/routes/authRoutes"
 import { requireSession } from "server/routes/authentication"
-import { carRoutes } from "server/routes/carRoutes"
-import { commandRoutes } from "server/routes/commandRoutes"
-import { liveRoutes, WEBSOCKET_OPTIONS } from "server/routes/liveRoutes"
+import { addCarRoutes } from "server/routes/carRoutes"
+import { addCommandRoutes } from "server/routes/commandRoutes"
+import { addLiveRoutes, WEBSOCKET_OPTIONS } from "server/routes/liveRoutes"
 import { RouteDependencies } from "server/routes/RouteDependencies"
 import { sendError } from "server/routes/sendError"
 import { ServerError } from "server/ServerError"
@@ -56,16 +56,16 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
     server.server.prependListener("request", (_request, response) => response.setHeader("cache-control", "no-store"))
     server.addHook("onResponse", logResponse)
     server.addHook("onClose", async () => polestar.close())
-    drainOnClose(server)
+    drainRequestsOnClose(server)
 
     await server.register(rateLimit, { global: false })
     await server.register(websocket, WEBSOCKET_OPTIONS)
-    await server.register(liveRoutes, dependencies)
-    await server.register(authRoutes, dependencies)
+    await server.register(addLiveRoutes, dependencies)
+    await server.register(addAuthRoutes, dependencies)
     await server.register(async (authenticatedScope) => {
         requireSession(authenticatedScope, sessions)
-        await authenticatedScope.register(carRoutes, dependencies)
-        await authenticatedScope.register(commandRoutes, dependencies)
+        await authenticatedScope.register(addCarRoutes, dependencies)
+        await authenticatedScope.register(addCommandRoutes, dependencies)
     })
     server.get("/health", async () => ({ status: "ok" }))
 

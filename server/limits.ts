@@ -16,13 +16,13 @@ export const FAILED_SIGN_INS_PER_ADDRESS: RateLimit = { maxCount: 20, windowMs: 
 export const FAILED_SIGN_INS_PER_ACCOUNT: RateLimit = { maxCount: 5, windowMs: 15 * MINUTE_MS }
 export const COMMANDS_PER_CAR: RateLimit = { maxCount: 20, windowMs: MINUTE_MS }
 
-/** A request waits for at most one `makerCallMs` and one `secondaryCallMs`, so it ends before the app's 15 s timeout. */
+/** A request waits for at most one `makerCallTimeoutMs` and one `secondaryCallTimeoutMs`, so it ends before the app's 15 s timeout. */
 export const DEFAULT_TIMINGS = {
-    makerCallMs: 9 * SECOND_MS,
+    makerCallTimeoutMs: 9 * SECOND_MS,
     /** An ownership check or a car image call. */
-    secondaryCallMs: 4 * SECOND_MS,
-    commandResultMs: COMMAND_TIMEOUT_MS,
-    liveAuthMs: 5 * SECOND_MS,
+    secondaryCallTimeoutMs: 4 * SECOND_MS,
+    commandResultTimeoutMs: COMMAND_TIMEOUT_MS,
+    liveAuthTimeoutMs: 5 * SECOND_MS,
     heartbeatIntervalMs: HEARTBEAT_INTERVAL_MS,
     resubscribeDelayMs: SECOND_MS
 }

@@ -51,7 +51,7 @@ describe("log", () => {
 
     it("names a read that times out", async () => {
         const lines = []
-        const { owner, control } = await startWithShortTimeouts({ makerCallMs: 100 }, { logStream: { write: (line) => lines.push(line) } })
+        const { owner, control } = await startWithShortTimeouts({ makerCallTimeoutMs: 100 }, { logStream: { write: (line) => lines.push(line) } })
 
         // A timeout during discovery precedes the call.
         await waitUntil(async () => (await owner.getCars()).status === 200)

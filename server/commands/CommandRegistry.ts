@@ -21,9 +21,9 @@ interface CommandRecord {
 
 const getRecordKey = (accountId: string, commandId: string): string => `${accountId}:${commandId.toLowerCase()}`
 const getEventName = (accountId: string, vin: string): string => `${accountId}:${vin}`
-const describeAction = (vin: string, { type, params = {} }: CommandRequest): string => JSON.stringify([vin, type, params])
+const serializeCommand = (vin: string, { type, params = {} }: CommandRequest): string => JSON.stringify([vin, type, params])
 
-const assertFresh = ({ createdAt }: CommandRequest): void => {
+const assertNotExpired = ({ createdAt }: CommandRequest): void => {
     const now = Date.now()
 
     if (Math.abs(now - Date.parse(createdAt)) > MAX_COMMAND_AGE_MS) {
@@ -46,7 +46,7 @@ export class CommandRegistry {
     async submitCommand(session: Session, vin: string, request: CommandRequest): Promise<CommandResult> {
         const record = this.records.get(getRecordKey(session.accountId, request.id)) ?? this.startCommand(session, vin, request)
 
-        if (describeAction(vin, request) !== describeAction(record.vin, record.request)) {
+        if (serializeCommand(vin, request) !== serializeCommand(record.vin, record.request)) {
             throw new ServerError("invalidRequest", "id: Already used for a different command")
         }
 
@@ -71,7 +71,7 @@ export class CommandRegistry {
     }
 
     private startCommand(session: Session, vin: string, request: CommandRequest): CommandRecord {
-        assertFresh(request)
+        assertNotExpired(request)
 
         const result: CommandResult = { id: request.id, status: "pending", sentAt: toIsoTime(Date.now()), isDelivered: false, error: null }
         const record: CommandRecord = { accountId: session.accountId, vin, request, result }
@@ -91,7 +91,7 @@ export class CommandRegistry {
         }
 
         try {
-            await this.sender.checkCommand(session, vin, request.type)
+            await this.sender.validateCommand(session, vin, request.type)
             record.result = { ...record.result, sentAt: toIsoTime(Date.now()) }
             await this.sender.sendCommand(session, vin, request, (progress) => this.updateResult(record, progress))
         } catch (error) {

@@ -25,7 +25,7 @@ export class RateLimitTracker {
         }
     }
 
-    async guardCall<Result>(accountKey: string, call: () => Promise<Result>): Promise<Result> {
+    async runUnlessRateLimited<Result>(accountKey: string, callMaker: () => Promise<Result>): Promise<Result> {
         const remainingMs = this.limitedAccounts.getRemainingTTL(accountKey)
 
         if (remainingMs > 0) {
@@ -33,7 +33,7 @@ export class RateLimitTracker {
         }
 
         try {
-            return await call()
+            return await callMaker()
         } catch (error) {
             this.recordFailure(accountKey, error)
             throw error

@@ -51,28 +51,28 @@ export class LiveConnection {
 
     async receiveAccessToken(): Promise<string> {
         try {
-            const [data] = await once(this.socket, "message", { signal: AbortSignal.timeout(this.timings.liveAuthMs) })
+            const [data] = await once(this.socket, "message", { signal: AbortSignal.timeout(this.timings.liveAuthTimeoutMs) })
 
             return liveAuthMessageSchema.parse(JSON.parse(String(data))).accessToken
         } catch (error) {
-            throw new ServerError("invalidRequest", `Expected an auth message within ${this.timings.liveAuthMs} ms`, { cause: error })
+            throw new ServerError("invalidRequest", `Expected an auth message within ${this.timings.liveAuthTimeoutMs} ms`, { cause: error })
         }
     }
 
-    send(message: LiveMessage): void {
+    sendMessage(message: LiveMessage): void {
         this.socket.send(JSON.stringify(message))
     }
 
-    fail(error: unknown): void {
+    closeWithError(error: unknown): void {
         const serverError = toServerError(error)
 
         logFailure(this.log, serverError, "Live connection failed")
         this.close(ERROR_CLOSE_CODE_OFFSET + serverError.httpStatus, serverError.code)
     }
 
-    /** Fails the connection after `delayMs`. Returns a function that cancels the timer. */
-    scheduleFailure(delayMs: number, error: ServerError): () => void {
-        const timer = setTimeout(() => this.fail(error), delayMs)
+    /** Closes the connection with `error` after `delayMs`. Returns a function that cancels the timer. */
+    scheduleCloseWithError(delayMs: number, error: ServerError): () => void {
+        const timer = setTimeout(() => this.closeWithError(error), delayMs)
         const cancelTimer = (): void => clearTimeout(timer)
 
         this.onClose(cancelTimer)
@@ -87,7 +87,7 @@ export class LiveConnection {
         setTimeout(() => this.socket.terminate(), CLOSE_HANDSHAKE_TIMEOUT_MS).unref()
     }
 
-    /** The ping detects a dead phone. JavaScript on the phone cannot see pings, so it also gets a message. */
+    /** The ping detects a lost connection. JavaScript on the phone cannot see pings, so it also gets a message. */
     private sendHeartbeat(): void {
         if (this.isAwaitingPong) {
             this.socket.terminate()
@@ -96,6 +96,6 @@ export class LiveConnection {
 
         this.isAwaitingPong = true
         this.socket.ping()
-        this.send({ type: "heartbeat" })
+        this.sendMessage({ type: "heartbeat" })
     }
 }

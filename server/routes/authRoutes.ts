@@ -8,10 +8,10 @@ import { RouteDependencies } from "server/routes/RouteDependencies"
 import { hasErrorCode } from "server/ServerError"
 
 /** Counts the attempt first, so that concurrent attempts cannot exceed the limit. Only a rejected password stays counted. */
-const limitFailures = async (limiter: RateLimiter, request: FastifyRequest, signIn: () => Promise<Tokens>): Promise<Tokens> => {
+const limitFailedSignIns = async (limiter: RateLimiter, request: FastifyRequest, signIn: () => Promise<Tokens>): Promise<Tokens> => {
     let isPasswordRejected = false
 
-    await limiter.consume(request)
+    await limiter.incrementCount(request)
 
     try {
         return await signIn()
@@ -20,27 +20,27 @@ const limitFailures = async (limiter: RateLimiter, request: FastifyRequest, sign
         throw error
     } finally {
         if (!isPasswordRejected) {
-            await limiter.refund(request)
+            await limiter.decrementCount(request)
         }
     }
 }
 
-export const authRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { sessions }) => {
+export const addAuthRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { sessions }) => {
     const addressLimiter = createRateLimiter(server, {
         limit: FAILED_SIGN_INS_PER_ADDRESS,
         errorCode: "tooManySignInAttempts",
-        subject: "failed sign-ins per address",
+        counterName: "failed sign-ins per address",
         getKey: (request) => normalizeIP(request.ip)
     })
     const accountLimiter = createRateLimiter(server, {
         limit: FAILED_SIGN_INS_PER_ACCOUNT,
         errorCode: "tooManySignInAttempts",
-        subject: "failed sign-ins per account",
+        counterName: "failed sign-ins per account",
         getKey: (request) => credentialsSchema.parse(request.body).email
     })
 
     server.post("/auth/sign-in", { schema: { body: credentialsSchema, response: { 200: tokensSchema } } }, (request) =>
-        limitFailures(addressLimiter, request, () => limitFailures(accountLimiter, request, () => sessions.signIn(request.body)))
+        limitFailedSignIns(addressLimiter, request, () => limitFailedSignIns(accountLimiter, request, () => sessions.signIn(request.body)))
     )
 
     server.post("/auth/refresh", { schema: { body: refreshRequestSchema, response: { 200: tokensSchema } } }, (request) =>

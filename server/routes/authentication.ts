@@ -20,6 +20,6 @@ export const requireSession = (scope: FastifyInstance, sessions: SessionService)
             throw new ServerError("invalidToken", "The Authorization header holds no bearer token")
         }
 
-        request.session = await sessions.authenticate(accessToken)
+        request.session = await sessions.verifyAccessToken(accessToken)
     })
 }

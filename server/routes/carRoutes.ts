@@ -6,7 +6,7 @@ import { carParamsSchema, positionQuerySchema, stateQuerySchema } from "server/r
 import { RouteDependencies } from "server/routes/RouteDependencies"
 import { ServerError } from "server/ServerError"
 
-export const carRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, stationIndex }) => {
+export const addCarRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, stationIndex }) => {
     server.get("/cars", { schema: { response: { 200: carListSchema } } }, async ({ session }) => ({ cars: await polestar.cars.listCars(session) }))
 
     server.get(
@@ -24,7 +24,7 @@ export const carRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server
                 throw new ServerError("stationsNotConfigured", "STATIONS_FILE is not set")
             }
 
-            return stationIndex.findNearest(query)
+            return stationIndex.findNearestStations(query)
         }
     )
 }

@@ -6,11 +6,11 @@ import { carParamsSchema, commandParamsSchema } from "server/routes/parameters"
 import { RouteDependencies } from "server/routes/RouteDependencies"
 import { ServerError } from "server/ServerError"
 
-export const commandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { commands }) => {
+export const addCommandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { commands }) => {
     const commandLimiter = createRateLimiter(server, {
         limit: COMMANDS_PER_CAR,
         errorCode: "tooManyCommands",
-        subject: "commands per car",
+        counterName: "commands per car",
         // The key includes the account, so another account cannot use up a car's limit.
         getKey: (request) => `${request.session.accountId}:${carParamsSchema.parse(request.params).vin}`
     })
@@ -23,7 +23,7 @@ export const commandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (se
 
             // A 429 for a repeated id would tell the app that the command was not sent.
             if (commands.findResult(session.accountId, params.vin, body.id) === undefined) {
-                await commandLimiter.consume(request)
+                await commandLimiter.incrementCount(request)
             }
 
             const result = await commands.submitCommand(session, params.vin, body)

@@ -8,32 +8,33 @@ interface RateLimiterOptions {
     limit: RateLimit
     errorCode: ErrorCode
     /** What is counted, for the error message. */
-    subject: string
+    counterName: string
     getKey(request: FastifyRequest): string
 }
 
 export interface RateLimiter {
     /** Counts `request`, and rejects when it exceeds the limit. */
-    consume(request: FastifyRequest): Promise<void>
-    refund(request: FastifyRequest): Promise<void>
+    incrementCount(request: FastifyRequest): Promise<void>
+    /** Reverts one `incrementCount` for the key of `request`. */
+    decrementCount(request: FastifyRequest): Promise<void>
 }
 
-export const createRateLimiter = (server: FastifyInstance, { limit, errorCode, subject, getKey }: RateLimiterOptions): RateLimiter => {
-    const countRequest = server.createRateLimit({ max: limit.maxCount, timeWindow: limit.windowMs, keyGenerator: getKey })
-    const message = `The limit is ${limit.maxCount} ${subject} in ${limit.windowMs / SECOND_MS} s`
+export const createRateLimiter = (server: FastifyInstance, { limit, errorCode, counterName, getKey }: RateLimiterOptions): RateLimiter => {
+    const updateCount = server.createRateLimit({ max: limit.maxCount, timeWindow: limit.windowMs, keyGenerator: getKey })
+    const message = `The limit is ${limit.maxCount} ${counterName} in ${limit.windowMs / SECOND_MS} s`
 
-    const refund = async (request: FastifyRequest): Promise<void> => {
-        await countRequest(request, { refund: true })
+    const decrementCount = async (request: FastifyRequest): Promise<void> => {
+        await updateCount(request, { refund: true })
     }
 
-    const consume = async (request: FastifyRequest): Promise<void> => {
-        const usage = await countRequest(request)
+    const incrementCount = async (request: FastifyRequest): Promise<void> => {
+        const usage = await updateCount(request)
 
         if (!usage.isAllowed && usage.isExceeded) {
-            await refund(request)
+            await decrementCount(request)
             throw new ServerError(errorCode, message, { retryAfterMs: usage.ttl })
         }
     }
 
-    return { consume, refund }
+    return { incrementCount, decrementCount }
 }

@@ -3,7 +3,7 @@ import { FastifyRequest } from "fastify"
 import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
 import { CarStateUpdate } from "models/carState"
 import { MAX_LIVE_CONNECTIONS_PER_ACCOUNT, MAX_PAYLOAD_BYTES } from "server/limits"
-import { createTimeoutError } from "server/polestar/withTimeout"
+import { createTimeoutError } from "server/polestar/runWithTimeout"
 import { LiveConnection } from "server/routes/LiveConnection"
 import { carParamsSchema } from "server/routes/parameters"
 import { RouteDependencies } from "server/routes/RouteDependencies"
@@ -17,7 +17,7 @@ export const WEBSOCKET_OPTIONS: WebsocketPluginOptions = {
     options: { maxPayload: MAX_PAYLOAD_BYTES },
     // The default handler terminates the socket, which discards the close code that `ws` sends for a protocol error.
     errorHandler: (error, _socket, request) => request.log.info({ name: error.name }, "WebSocket protocol error"),
-    // `liveRoutes` closes its connections itself, with a close code.
+    // `addLiveRoutes` closes its connections itself, with a close code.
     preClose: async () => undefined
 }
 
@@ -28,7 +28,7 @@ const requireUpgrade = async (request: FastifyRequest): Promise<void> => {
     }
 }
 
-export const liveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, sessions, commands, timings }) => {
+export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, sessions, commands, timings }) => {
     const connections = new Set<LiveConnection>()
     const connectionsByAccount = new Map<string, Set<LiveConnection>>()
 
@@ -50,18 +50,18 @@ export const liveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (serve
         })
     }
 
-    const relayCar = async (connection: LiveConnection, session: Session, vin: string): Promise<void> => {
-        connection.scheduleFailure(session.expiresAt - Date.now(), new ServerError("invalidToken", "The token expired"))
+    const relayCarUpdates = async (connection: LiveConnection, session: Session, vin: string): Promise<void> => {
+        connection.scheduleCloseWithError(session.expiresAt - Date.now(), new ServerError("invalidToken", "The token expired"))
         await polestar.cars.getCar(session, vin)
 
-        const cancelReadyTimeout = connection.scheduleFailure(timings.makerCallMs, createTimeoutError(timings.makerCallMs))
+        const cancelReadyTimeout = connection.scheduleCloseWithError(timings.makerCallTimeoutMs, createTimeoutError(timings.makerCallTimeoutMs))
 
         const onConnect = (): void => {
             cancelReadyTimeout()
-            connection.send({ type: "ready" })
-            connection.onClose(commands.subscribe(session.accountId, vin, (command) => connection.send({ type: "command", command })))
+            connection.sendMessage({ type: "ready" })
+            connection.onClose(commands.subscribe(session.accountId, vin, (command) => connection.sendMessage({ type: "command", command })))
         }
-        const onUpdate = (state: CarStateUpdate): void => connection.send({ type: "state", state })
+        const onUpdate = (state: CarStateUpdate): void => connection.sendMessage({ type: "state", state })
 
         await polestar.stateStreamer.streamState(session, vin, { onConnect, onUpdate }, connection.signal)
     }
@@ -73,15 +73,15 @@ export const liveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (serve
         connection.onClose(() => connections.delete(connection))
 
         try {
-            const session = await sessions.authenticate(await connection.receiveAccessToken())
+            const session = await sessions.verifyAccessToken(await connection.receiveAccessToken())
 
             enforceConnectionLimit(connection, session.accountId)
 
             if (!connection.signal.aborted) {
-                await relayCar(connection, session, request.params.vin)
+                await relayCarUpdates(connection, session, request.params.vin)
             }
         } catch (error) {
-            connection.fail(error)
+            connection.closeWithError(error)
         }
     })
 

@@ -7,11 +7,11 @@ import { ServerError, toServerError } from "server/ServerError"
 
 const convertError = (error: FastifyError): ServerError => {
     if (error.validation) {
-        const problems = error.validation.map(
+        const validationMessages = error.validation.map(
             ({ instancePath, message }) => `${instancePath.slice(1).replaceAll("/", ".") || error.validationContext}: ${message}`
         )
 
-        return new ServerError("invalidRequest", problems.join("; "))
+        return new ServerError("invalidRequest", validationMessages.join("; "))
     }
 
     if (error.statusCode === 413) {

@@ -3,7 +3,7 @@ import { SECOND_MS, toIsoTime } from "models/time"
 import { createHash, randomUUID } from "node:crypto"
 import { Timings } from "server/limits"
 import { Authorization, IdentityService } from "server/polestar/identity/IdentityService"
-import { withTimeout } from "server/polestar/withTimeout"
+import { runWithTimeout } from "server/polestar/runWithTimeout"
 import { RefreshClaims, Session, TokenCipher } from "server/session/TokenCipher"
 
 const REFRESH_RETENTION_MS = 60 * SECOND_MS
@@ -23,7 +23,7 @@ export class SessionService {
         private readonly timings: Timings
     ) {}
 
-    authenticate(accessToken: string): Promise<Session> {
+    verifyAccessToken(accessToken: string): Promise<Session> {
         return this.cipher.decryptAccessToken(accessToken)
     }
 
@@ -41,24 +41,24 @@ export class SessionService {
         const { result } = this.refreshesByTokenId.get(claims.tokenId) ?? this.startRefresh(claims)
 
         // The maker call continues after this timeout, so the app's next attempt receives its result.
-        return withTimeout(this.timings.makerCallMs + this.timings.secondaryCallMs, () => result)
+        return runWithTimeout(this.timings.makerCallTimeoutMs + this.timings.secondaryCallTimeoutMs, () => result)
     }
 
     async signOut(refreshToken: string): Promise<void> {
         const claims = await this.cipher.decryptRefreshToken(refreshToken)
 
-        await withTimeout(this.timings.makerCallMs, async () => {
+        await runWithTimeout(this.timings.makerCallTimeoutMs, async () => {
             // The app may have missed a refresh, whose tokens are then the ones that the maker still accepts.
             const results = await Promise.allSettled(this.removeRefreshes(claims.sessionId))
             const latestTokens = results.findLast((result) => result.status === "fulfilled")?.value
 
-            await this.identity.revoke(latestTokens ? await this.cipher.decryptRefreshToken(latestTokens.refreshToken) : claims)
+            await this.identity.revokeAuthorization(latestTokens ? await this.cipher.decryptRefreshToken(latestTokens.refreshToken) : claims)
         })
     }
 
     private startRefresh(claims: RefreshClaims): Refresh {
         const { accountId, sessionId, tokenId } = claims
-        const result = this.identity.refresh(claims).then((authorization) => this.issueTokens(accountId, sessionId, authorization))
+        const result = this.identity.refreshAuthorization(claims).then((authorization) => this.issueTokens(accountId, sessionId, authorization))
         const refresh = { sessionId, result }
         const removeRefresh = (): boolean => this.refreshesByTokenId.delete(tokenId)
 

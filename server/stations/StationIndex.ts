@@ -22,7 +22,7 @@ export class StationIndex {
     }
 
     /** Returns the stations in range of `position`, nearest first. */
-    findNearest(position: Position): StationList {
+    findNearestStations(position: Position): StationList {
         const stations = around(this.tree, position.lon, position.lat, MAX_STATION_COUNT, MAX_DISTANCE_KM)
             .flatMap((siteIndex) => this.sites[siteIndex] ?? [])
             .map((site) => ({ ...site, distanceM: calculateDistanceM(position, site) }))

@@ -1,4 +1,4 @@
-import { CAR_SOCKET_KEY, hasSocket, LOW_POWER_SOCKET_KEY } from "server/stations/sockets"
+import { CAR_SOCKET_KEY_PATTERN, hasSocket, LOW_POWER_SOCKET_KEY_PATTERN } from "server/stations/sockets"
 import { hasTagValue, type Tags } from "server/stations/tags"
 
 const RESTRICTED_ACCESS_VALUES = ["no", "private", "permit", "employees", "staff", "residents", "delivery"]
@@ -18,11 +18,11 @@ const isForCars = (tags: Tags): boolean => {
     if (HEAVY_VEHICLE_KEYS.some((key) => hasTagValue(tags, key, ["designated", "only"]))) {
         return false
     }
-    if (hasSocket(tags, CAR_SOCKET_KEY)) {
+    if (hasSocket(tags, CAR_SOCKET_KEY_PATTERN)) {
         return true
     }
     const isForOtherVehicles = OTHER_VEHICLE_KEYS.some((key) => hasTagValue(tags, key, ["yes", "designated", "only"]))
-    return !isForOtherVehicles && !hasSocket(tags, LOW_POWER_SOCKET_KEY)
+    return !isForOtherVehicles && !hasSocket(tags, LOW_POWER_SOCKET_KEY_PATTERN)
 }
 
 /** Returns why a feature with these tags is left out, or `null` for a public charging station for cars. */

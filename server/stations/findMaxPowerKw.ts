@@ -1,14 +1,14 @@
-import { CAR_SOCKET_KEY, LOW_POWER_SOCKET_KEY } from "server/stations/sockets"
+import { CAR_SOCKET_KEY_PATTERN, LOW_POWER_SOCKET_KEY_PATTERN } from "server/stations/sockets"
 import type { Tags } from "server/stations/tags"
 
 const MIN_PLAUSIBLE_KW = 1.4
 const MAX_PLAUSIBLE_KW = 1500
 
-const POWER_KEY = /^(socket:(.+:)?|charging_station:)?(output|power|max_?power)$/
-const NUMBER = /\d+(?:[.,]\d+)?/g
+const POWER_KEY_PATTERN = /^(socket:(.+:)?|charging_station:)?(output|power|max_?power)$/
+const NUMBER_PATTERN = /\d+(?:[.,]\d+)?/g
 // A multiplication sign counts as a unit, which discards the count in "24 × 7 kW".
-const UNIT = /\p{L}+|[×*]/u
-const THOUSANDS_SEPARATOR_IN_WATTS = /(?<=\d)[\s.,](?=\d{3}\s*w)/g
+const UNIT_PATTERN = /\p{L}+|[×*]/u
+const WATT_THOUSANDS_SEPARATOR_PATTERN = /(?<=\d)[\s.,](?=\d{3}\s*w)/g
 
 const WATTS_PER_UNIT = new Map([
     ["w", 1],
@@ -23,12 +23,12 @@ const WATTS_PER_UNIT = new Map([
 const inferUnit = (amount: number): string => (amount > MAX_PLAUSIBLE_KW ? "w" : "kw")
 
 const parsePowersKw = (value: string): number[] => {
-    const text = value.toLowerCase().replace(THOUSANDS_SEPARATOR_IN_WATTS, "")
+    const text = value.toLowerCase().replace(WATT_THOUSANDS_SEPARATOR_PATTERN, "")
     const powersKw: number[] = []
-    for (const match of text.matchAll(NUMBER)) {
+    for (const match of text.matchAll(NUMBER_PATTERN)) {
         const amount = Number(match[0].replace(",", "."))
         // A number takes the next unit in the text, so both numbers of "11/22 kW" are powers and neither of "200-920 V" is.
-        const unit = UNIT.test(text) ? UNIT.exec(text.slice(match.index))?.[0] : inferUnit(amount)
+        const unit = UNIT_PATTERN.test(text) ? UNIT_PATTERN.exec(text.slice(match.index))?.[0] : inferUnit(amount)
         const wattsPerUnit = unit && WATTS_PER_UNIT.get(unit)
         if (wattsPerUnit) {
             powersKw.push(Math.round(amount * wattsPerUnit) / 1000)
@@ -38,12 +38,12 @@ const parsePowersKw = (value: string): number[] => {
 }
 
 const isCarPowerTag = (key: string, value: string): boolean => {
-    if (POWER_KEY.test(key)) {
+    if (POWER_KEY_PATTERN.test(key)) {
         // A household socket's power would understate a site whose car sockets give none.
-        return !LOW_POWER_SOCKET_KEY.test(key)
+        return !LOW_POWER_SOCKET_KEY_PATTERN.test(key)
     }
     // Some mappers write the power where the socket count belongs: socket:type2_combo=60 kW.
-    return CAR_SOCKET_KEY.test(key) && UNIT.test(value)
+    return CAR_SOCKET_KEY_PATTERN.test(key) && UNIT_PATTERN.test(value)
 }
 
 export const findMaxPowerKw = (tags: Tags): number | null => {

@@ -3,13 +3,13 @@ export type Tags = ReadonlyMap<string, string>
 
 // ogr2ogr gives a few tags a property of their own and packs the rest into one of these, as hstore text or as an object.
 const PACKED_TAG_PROPERTIES = new Set(["other_tags", "all_tags"])
-const HSTORE_PAIR = /"((?:[^"\\]|\\.)*)"=>"((?:[^"\\]|\\.)*)"/g
+const HSTORE_PAIR_PATTERN = /"((?:[^"\\]|\\.)*)"=>"((?:[^"\\]|\\.)*)"/g
 
 const unescapeHstore = (text: string): string => text.replace(/\\(.)/g, "$1")
 
 const unpackTags = (packedTags: unknown): [string, unknown][] =>
     typeof packedTags === "string"
-        ? Array.from(packedTags.matchAll(HSTORE_PAIR), ([, key = "", value = ""]) => [key, unescapeHstore(value)])
+        ? Array.from(packedTags.matchAll(HSTORE_PAIR_PATTERN), ([, key = "", value = ""]) => [key, unescapeHstore(value)])
         : Object.entries(packedTags ?? {})
 
 const addTag = (tags: Map<string, string>, key: string, value: unknown): void => {

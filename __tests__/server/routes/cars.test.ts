@@ -47,7 +47,7 @@ describe("GET /cars", () => {
     })
 
     it.each(["unavailable", "refuse", "rateLimit", "ignore"])("loses only the images when their queries get the fault %s", async (response) => {
-        const { owner, control } = await startSignedIn({ timings: { secondaryCallMs: 500 } })
+        const { owner, control } = await startSignedIn({ timings: { secondaryCallTimeoutMs: 500 } })
 
         control.addFault({ targets: ["images"], response })
 

@@ -37,7 +37,7 @@ describe("command result", () => {
     })
 
     it("releases the maker's stream when no final status arrives in time", async () => {
-        const { owner, control } = await startSignedIn({ timings: { commandResultMs: 500 } })
+        const { owner, control } = await startSignedIn({ timings: { commandResultTimeoutMs: 500 } })
 
         control.setCommandBehavior({ statuses: ["accepted"] })
         await owner.sendCommand(VIN, createCommand("lock"))
@@ -125,7 +125,7 @@ describe("command that certainly had no effect", () => {
     })
 
     it.each(["unavailable", "ignore"])("reports the fault %s of the ownership check as makerUnavailable", async (response) => {
-        const { owner, control } = await startSignedIn({ timings: { secondaryCallMs: 300 } })
+        const { owner, control } = await startSignedIn({ timings: { secondaryCallTimeoutMs: 300 } })
 
         control.addFault({ targets: ["cars"], response })
 
@@ -151,7 +151,7 @@ describe("command with an unknown outcome", () => {
     })
 
     it("gets its result from an answer that arrives after the timeout", async () => {
-        const { owner, control } = await startWithShortTimeouts({ makerCallMs: 100 })
+        const { owner, control } = await startWithShortTimeouts({ makerCallTimeoutMs: 100 })
         const command = createCommand("lock")
 
         control.addFault({ targets: ["command"], delayMs: 300 })

@@ -159,7 +159,7 @@ describe("close codes", () => {
     })
 
     it("is 4400 when no auth message arrives in time", async () => {
-        const { serverUrl } = await startTestBackend({ timings: { liveAuthMs: 50 } })
+        const { serverUrl } = await startTestBackend({ timings: { liveAuthTimeoutMs: 50 } })
 
         expect((await (await openSocket(`${serverUrl}/cars/${VIN}/live`)).closure).code).toBe(4400)
     })
@@ -186,7 +186,7 @@ describe("close codes", () => {
     })
 
     it("is 4504 when no maker stream sends a first message", async () => {
-        const { owner, control } = await startWithShortTimeouts({ makerCallMs: 100 })
+        const { owner, control } = await startWithShortTimeouts({ makerCallTimeoutMs: 100 })
 
         control.addFault({ targets: STATE_GROUPS, response: "ignore" })
 

@@ -84,7 +84,7 @@ describe("sign-in", () => {
     })
 
     it("times out when the maker does not answer", async () => {
-        const { serverUrl, control } = await startTestBackend({ timings: { makerCallMs: 100 } })
+        const { serverUrl, control } = await startTestBackend({ timings: { makerCallTimeoutMs: 100 } })
 
         control.addFault({ response: "ignore" })
 

@@ -125,7 +125,7 @@ describe("partial failure", () => {
     })
 
     it("leaves out a group that never answers, and cancels its call", async () => {
-        const { owner, control } = await startSignedIn({ timings: { makerCallMs: 2000 } })
+        const { owner, control } = await startSignedIn({ timings: { makerCallTimeoutMs: 2000 } })
 
         control.addFault({ targets: ["health"], response: "ignore" })
 

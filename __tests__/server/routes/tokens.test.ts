@@ -98,7 +98,7 @@ describe("refresh", () => {
     })
 
     it("keeps a maker response that arrives after the timeout", async () => {
-        const { owner, control } = await startWithShortTimeouts({ makerCallMs: 50, secondaryCallMs: 50 })
+        const { owner, control } = await startWithShortTimeouts({ makerCallTimeoutMs: 50, secondaryCallTimeoutMs: 50 })
 
         control.addFault({ targets: ["refresh"], delayMs: 300 })
 

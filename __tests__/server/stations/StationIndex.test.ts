@@ -6,14 +6,14 @@ const KM_PER_DEGREE = 111.195
 
 const createSite = (id, position) => ({ id, name: null, maxPowerKw: null, ...position })
 const createSiteAtDistance = (distanceKm) => createSite(`${distanceKm} km`, { ...ORIGIN, lat: ORIGIN.lat + distanceKm / KM_PER_DEGREE })
-const findIds = (sites, position = ORIGIN) => new StationIndex(sites).findNearest(position).stations.map(({ id }) => id)
+const findIds = (sites, position = ORIGIN) => new StationIndex(sites).findNearestStations(position).stations.map(({ id }) => id)
 
 test("lists stations nearest first", () => {
     expect(findIds([3, 1, 2].map(createSiteAtDistance))).toEqual(["1 km", "2 km", "3 km"])
 })
 
 test("gives the distance in whole metres", () => {
-    const { stations } = new StationIndex([createSiteAtDistance(0.4503)]).findNearest(ORIGIN)
+    const { stations } = new StationIndex([createSiteAtDistance(0.4503)]).findNearestStations(ORIGIN)
 
     expect(stations[0].distanceM).toBe(450)
 })
@@ -33,13 +33,13 @@ test("finds a station across the antimeridian", () => {
 })
 
 test("credits OpenStreetMap, also when no station is in range", () => {
-    const stationList = new StationIndex([createSiteAtDistance(100)]).findNearest(ORIGIN)
+    const stationList = new StationIndex([createSiteAtDistance(100)]).findNearestStations(ORIGIN)
 
     expect(stationList).toEqual({ stations: [], attribution: "© OpenStreetMap contributors" })
 })
 
 test("returns a list that satisfies the app's schema", () => {
-    const stationList = new StationIndex([createSiteAtDistance(0)]).findNearest(ORIGIN)
+    const stationList = new StationIndex([createSiteAtDistance(0)]).findNearestStations(ORIGIN)
 
     expect(stationListSchema.parse(stationList)).toEqual(stationList)
 })

@@ -19,7 +19,7 @@ const serializeFeatures = (...features) => JSON.stringify({ type: "FeatureCollec
 const loadStations = async (content) => {
     await writeFile(filePath, content)
     const index = await loadStationIndex(filePath)
-    return index.findNearest(RING_CENTER).stations
+    return index.findNearestStations(RING_CENTER).stations
 }
 
 test("loads an overpass-turbo export", async () => {
@@ -76,5 +76,5 @@ test("counts each cause when every feature is left out", async () => {
 test("loads the development stations", async () => {
     const index = await loadStationIndex("dev/stations.geojson")
 
-    expect(index.findNearest({ lat: 51.4545, lon: -2.5879 }).stations[0]).toMatchObject({ name: "Castle Street car park", distanceM: 450 })
+    expect(index.findNearestStations({ lat: 51.4545, lon: -2.5879 }).stations[0]).toMatchObject({ name: "Castle Street car park", distanceM: 450 })
 })

@@ -7,7 +7,7 @@ import { decodeCar } from "server/polestar/cars/decodeCar"
 import { fetchImageUrls } from "server/polestar/cars/fetchImageUrls"
 import { CarInformation } from "server/polestar/generated/car_information_pb"
 import { GrpcClient } from "server/polestar/grpc/GrpcClient"
-import { withTimeout } from "server/polestar/withTimeout"
+import { runWithTimeout } from "server/polestar/runWithTimeout"
 import { ServerError, toServerError } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
 
@@ -21,7 +21,7 @@ export class CarService {
 
     async listCars(session: Session): Promise<Car[]> {
         // In sequence, so that a rate limit or a rejected token also prevents the image calls.
-        const cars = await this.readCars(session, this.timings.makerCallMs)
+        const cars = await this.readCars(session, this.timings.makerCallTimeoutMs)
         const imageUrlsByVin = await this.findImageUrls(session)
 
         return cars.map((car) => ({ ...car, imageUrl: imageUrlsByVin?.get(car.vin) ?? null }))
@@ -29,7 +29,7 @@ export class CarService {
 
     /** Rejects with `carNotFound` unless the maker lists `vin` for the account. The result has no image. */
     async getCar(session: Session, vin: string): Promise<Car> {
-        const cars = await this.readCars(session, this.timings.secondaryCallMs)
+        const cars = await this.readCars(session, this.timings.secondaryCallTimeoutMs)
         const car = cars.find((candidate) => candidate.vin === vin)
 
         if (car === undefined) {
@@ -40,7 +40,7 @@ export class CarService {
     }
 
     private async readCars(session: Session, timeoutMs: number): Promise<Car[]> {
-        const { cars } = await withTimeout(timeoutMs, (signal) => this.grpc.readResponse(CarInformation.method.getMyCars, {}, { session, signal }))
+        const { cars } = await runWithTimeout(timeoutMs, (signal) => this.grpc.readResponse(CarInformation.method.getMyCars, {}, { session, signal }))
 
         // No call can address a car without a valid VIN, such as an order that is not built yet.
         return cars.flatMap(({ details, registrationPlate }) =>
@@ -53,7 +53,7 @@ export class CarService {
             return undefined
         }
 
-        return fetchImageUrls(this.imageConfig, imageAccessToken, AbortSignal.timeout(this.timings.secondaryCallMs), (error) =>
+        return fetchImageUrls(this.imageConfig, imageAccessToken, AbortSignal.timeout(this.timings.secondaryCallTimeoutMs), (error) =>
             logFailure(this.log, toServerError(error), "Car image lookup failed")
         )
     }

@@ -5,7 +5,7 @@ import { callCommand } from "server/polestar/commands/callCommand"
 import { CommandProgress, CONFIRMED, decodeProgress, DELIVERED } from "server/polestar/commands/commandProgress"
 import { GrpcClient } from "server/polestar/grpc/GrpcClient"
 import { MakerRefusalError } from "server/polestar/grpc/grpcErrors"
-import { withTimeout } from "server/polestar/withTimeout"
+import { runWithTimeout } from "server/polestar/runWithTimeout"
 import { hasErrorCode, ServerError } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
 
@@ -32,7 +32,7 @@ export class CommandSender {
     ) {}
 
     /** Checks that the maker is reachable, that the car is the account's and that it supports `type`. */
-    async checkCommand(session: Session, vin: string, type: CommandType): Promise<void> {
+    async validateCommand(session: Session, vin: string, type: CommandType): Promise<void> {
         const car = await this.cars.getCar(session, vin).catch((error: unknown) => {
             throw hasErrorCode(error, "makerTimeout")
                 ? new ServerError("makerUnavailable", "The car list timed out, so the command was not sent", { cause: error })
@@ -64,12 +64,12 @@ export class CommandSender {
             )
         })
 
-        return withTimeout(this.timings.makerCallMs, () => acceptance)
+        return runWithTimeout(this.timings.makerCallTimeoutMs, () => acceptance)
     }
 
     /** The maker has no lookup by id, so a command's result exists only on the stream of its own call. */
     private async readProgress(session: Session, vin: string, command: CommandRequest, onProgress: ProgressListener): Promise<void> {
-        const signal = AbortSignal.timeout(this.timings.commandResultMs)
+        const signal = AbortSignal.timeout(this.timings.commandResultTimeoutMs)
         let progress: CommandProgress | undefined
 
         for await (const response of callCommand(this.grpc, command, { session, vin, signal })) {

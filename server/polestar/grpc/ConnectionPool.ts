@@ -33,7 +33,7 @@ interface Connection {
 
 interface Lease {
     client: Client
-    release(): void
+    releaseLease(): void
 }
 
 const discoverAddress = async (discoveryUrl: string): Promise<string> => {
@@ -64,7 +64,7 @@ export class ConnectionPool {
 
         connection.callCount++
 
-        return { client: connection.client, release: () => connection.callCount-- }
+        return { client: connection.client, releaseLease: () => connection.callCount-- }
     }
 
     close(): void {

@@ -36,10 +36,10 @@ export class GrpcClient {
         request: MessageInitShape<Input>,
         { session, vin, signal }: CallContext
     ): AsyncGenerator<MessageShape<Output>> {
-        const { client, release } = await this.rateLimits.guardCall(session.accountId, () => this.connectionPool.acquireLease())
+        const { client, releaseLease } = await this.rateLimits.runUnlessRateLimited(session.accountId, () => this.connectionPool.acquireLease())
 
         if (signal.aborted) {
-            release()
+            releaseLease()
             throw new ServerError("makerTimeout", `${method.name} was cancelled before it started`)
         }
 
@@ -62,7 +62,7 @@ export class GrpcClient {
         call.on("status", () => {
             this.activeCalls.delete(call)
             signal.removeEventListener("abort", cancelCall)
-            release()
+            releaseLease()
         })
 
         try {

@@ -6,7 +6,7 @@ import { logFailure } from "server/logging"
 import { LoginFlow } from "server/polestar/identity/LoginFlow"
 import { MakerTokens, OAuthClient } from "server/polestar/identity/OAuthClient"
 import { RateLimitTracker } from "server/polestar/RateLimitTracker"
-import { withTimeout } from "server/polestar/withTimeout"
+import { runWithTimeout } from "server/polestar/runWithTimeout"
 import { toServerError } from "server/ServerError"
 import { RefreshClaims } from "server/session/TokenCipher"
 
@@ -34,36 +34,38 @@ export class IdentityService {
 
     async signIn(credentials: Credentials): Promise<Authorization> {
         const flow = new LoginFlow(this.trustedOrigins)
-        const app = await this.rateLimits.guardCall(credentials.email, () =>
-            withTimeout(this.timings.makerCallMs, (signal) => this.appClient.authorize((url) => flow.authorize(url, signal, credentials)))
+        const app = await this.rateLimits.runUnlessRateLimited(credentials.email, () =>
+            runWithTimeout(this.timings.makerCallTimeoutMs, (signal) =>
+                this.appClient.requestTokens((url) => flow.fetchCallbackUrl(url, signal, credentials))
+            )
         )
-        const image = await this.tryWebClient((client, signal) => client.authorize((url) => flow.authorize(url, signal)))
+        const image = await this.callWebClient((client, signal) => client.requestTokens((url) => flow.fetchCallbackUrl(url, signal)))
 
         return { app, image: image ?? {} }
     }
 
-    async refresh({ accountId, makerRefreshToken, imageRefreshToken }: RefreshClaims): Promise<Authorization> {
+    async refreshAuthorization({ accountId, makerRefreshToken, imageRefreshToken }: RefreshClaims): Promise<Authorization> {
         // In sequence: if the first refresh fails, the app keeps a token in which the second is still unused.
-        const app = await this.rateLimits.guardCall(accountId, () => this.appClient.refresh(makerRefreshToken))
-        const image = imageRefreshToken ? await this.tryWebClient((client) => client.refresh(imageRefreshToken)) : undefined
+        const app = await this.rateLimits.runUnlessRateLimited(accountId, () => this.appClient.refreshTokens(makerRefreshToken))
+        const image = imageRefreshToken ? await this.callWebClient((client) => client.refreshTokens(imageRefreshToken)) : undefined
 
         return { app, image: image ?? { refreshToken: imageRefreshToken } }
     }
 
     /** A rate limit does not suspend this call, because the app discards its tokens and cannot repeat it. */
-    async revoke({ makerRefreshToken, imageRefreshToken }: RefreshClaims): Promise<void> {
+    async revokeAuthorization({ makerRefreshToken, imageRefreshToken }: RefreshClaims): Promise<void> {
         await Promise.all([
-            this.appClient.revoke(makerRefreshToken),
-            imageRefreshToken && this.tryWebClient((client) => client.revoke(imageRefreshToken))
+            this.appClient.revokeRefreshToken(makerRefreshToken),
+            imageRefreshToken && this.callWebClient((client) => client.revokeRefreshToken(imageRefreshToken))
         ])
     }
 
     /** A failure of the web client costs only the car images. */
-    private async tryWebClient<Result>(call: (client: OAuthClient, signal: AbortSignal) => Promise<Result>): Promise<Result | undefined> {
+    private async callWebClient<Result>(call: (client: OAuthClient, signal: AbortSignal) => Promise<Result>): Promise<Result | undefined> {
         const { webClient } = this
 
         try {
-            return webClient && (await withTimeout(this.timings.secondaryCallMs, (signal) => call(webClient, signal)))
+            return webClient && (await runWithTimeout(this.timings.secondaryCallTimeoutMs, (signal) => call(webClient, signal)))
         } catch (error) {
             logFailure(this.log, toServerError(error), "Car image authorization failed")
 

@@ -9,7 +9,7 @@ const BODY_PRESERVING_STATUSES = [307, 308]
 const REDIRECT_STATUSES = [301, 302, 303, ...BODY_PRESERVING_STATUSES]
 
 /** Where a chain of redirects ends: on a page, or at the OAuth client's redirect URI, which is never requested and so has only a `url`. */
-interface Destination {
+interface RedirectResult {
     url: URL
     html?: string
     status?: number
@@ -24,7 +24,7 @@ export class LoginFlow {
     constructor(private readonly trustedOrigins: string[]) {}
 
     /** Returns the callback URL. Without `credentials`, it relies on the cookies of an earlier authorization. */
-    async authorize(authorizationUrl: URL, signal: AbortSignal, credentials?: Credentials): Promise<URL> {
+    async fetchCallbackUrl(authorizationUrl: URL, signal: AbortSignal, credentials?: Credentials): Promise<URL> {
         const callbackEndpoint = getEndpoint(new URL(String(authorizationUrl.searchParams.get("redirect_uri"))))
         const form = await this.followRedirects(authorizationUrl, callbackEndpoint, signal)
 
@@ -51,7 +51,12 @@ export class LoginFlow {
         return outcome.url
     }
 
-    private async followRedirects(startUrl: URL, callbackEndpoint: string, signal: AbortSignal, startBody?: URLSearchParams): Promise<Destination> {
+    private async followRedirects(
+        startUrl: URL,
+        callbackEndpoint: string,
+        signal: AbortSignal,
+        startBody?: URLSearchParams
+    ): Promise<RedirectResult> {
         let url = startUrl
         let body = startBody
 

@@ -70,7 +70,7 @@ export class OAuthClient {
         })
     }
 
-    async authorize(getCallbackUrl: (authorizationUrl: URL) => Promise<URL>): Promise<MakerTokens> {
+    async requestTokens(fetchCallbackUrl: (authorizationUrl: URL) => Promise<URL>): Promise<MakerTokens> {
         try {
             const configuration = await this.getConfiguration()
             const pkceCodeVerifier = openid.randomPKCECodeVerifier()
@@ -86,7 +86,7 @@ export class OAuthClient {
             // openid-client derives `redirect_uri` from this URL, and the maker's `Location` may add a slash to it.
             const callbackUrl = new URL(this.redirectUri)
 
-            callbackUrl.search = (await getCallbackUrl(authorizationUrl)).search
+            callbackUrl.search = (await fetchCallbackUrl(authorizationUrl)).search
 
             return toMakerTokens(await openid.authorizationCodeGrant(configuration, callbackUrl, { pkceCodeVerifier, expectedState }))
         } catch (error) {
@@ -94,7 +94,7 @@ export class OAuthClient {
         }
     }
 
-    async refresh(refreshToken: string): Promise<MakerTokens> {
+    async refreshTokens(refreshToken: string): Promise<MakerTokens> {
         try {
             return toMakerTokens(await openid.refreshTokenGrant(await this.getConfiguration(), refreshToken), refreshToken)
         } catch (error) {
@@ -104,7 +104,7 @@ export class OAuthClient {
         }
     }
 
-    async revoke(refreshToken: string): Promise<void> {
+    async revokeRefreshToken(refreshToken: string): Promise<void> {
         try {
             await openid.tokenRevocation(await this.getConfiguration(), refreshToken, { token_type_hint: "refresh_token" })
         } catch (error) {

@@ -5,7 +5,7 @@ import { GrpcClient } from "server/polestar/grpc/GrpcClient"
 import { isTransientError, MakerRefusalError } from "server/polestar/grpc/grpcErrors"
 import { buildStateUpdate } from "server/polestar/state/GroupReport"
 import { readParkedPosition, STATE_SOURCES } from "server/polestar/state/stateSources"
-import { withTimeout } from "server/polestar/withTimeout"
+import { runWithTimeout } from "server/polestar/runWithTimeout"
 import { Session } from "server/session/TokenCipher"
 
 const FULL_SYNC_READERS = [...STATE_GROUPS.map((group) => STATE_SOURCES[group].readReport), readParkedPosition]
@@ -24,7 +24,7 @@ export class StateReader {
     async readState(session: Session, vin: string, groups?: StateGroup[]): Promise<CarStateUpdate> {
         const readers = groups?.map((group) => STATE_SOURCES[group].readReport) ?? FULL_SYNC_READERS
         const results = await Promise.allSettled(
-            readers.map((readReport) => withTimeout(this.timings.makerCallMs, (signal) => readReport(this.grpc, { session, vin, signal })))
+            readers.map((readReport) => runWithTimeout(this.timings.makerCallTimeoutMs, (signal) => readReport(this.grpc, { session, vin, signal })))
         )
         const reports = results.flatMap((result) => (result.status === "fulfilled" && result.value ? [result.value] : []))
         const errors = results.flatMap((result): unknown[] => (result.status === "rejected" ? [result.reason] : []))

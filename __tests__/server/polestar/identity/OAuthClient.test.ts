@@ -12,12 +12,12 @@ const createOAuthClient = async (tokenResponse) => {
     return new OAuthClient(origin, CLIENT_CONFIG)
 }
 
-describe("OAuthClient.authorize", () => {
+describe("OAuthClient.requestTokens", () => {
     const tokenResponse = { body: { ...TOKEN_BODY, refresh_token: "refresh" } }
 
     it("accepts a token response without an ID token", async () => {
         const client = await createOAuthClient(tokenResponse)
-        const tokens = await client.authorize(async ({ searchParams }) => new URL(`app://callback?code=1&state=${searchParams.get("state")}`))
+        const tokens = await client.requestTokens(async ({ searchParams }) => new URL(`app://callback?code=1&state=${searchParams.get("state")}`))
 
         expect(tokens).toMatchObject({ accessToken: "access", subject: undefined })
     })
@@ -25,21 +25,23 @@ describe("OAuthClient.authorize", () => {
     it("names the variable when the issuer has no OpenID configuration", async () => {
         const { origin } = await startStubServer(() => ({ status: 404 }))
 
-        await expect(new OAuthClient(origin, CLIENT_CONFIG).authorize()).rejects.toThrow("POLESTAR_ISSUER_URL")
+        await expect(new OAuthClient(origin, CLIENT_CONFIG).requestTokens()).rejects.toThrow("POLESTAR_ISSUER_URL")
     })
 
     it("refuses a callback with another state", async () => {
         const client = await createOAuthClient(tokenResponse)
 
-        await expect(client.authorize(async () => new URL("app://callback?code=1&state=other"))).rejects.toMatchObject({ code: "makerUnavailable" })
+        await expect(client.requestTokens(async () => new URL("app://callback?code=1&state=other"))).rejects.toMatchObject({
+            code: "makerUnavailable"
+        })
     })
 })
 
-describe("OAuthClient.refresh", () => {
+describe("OAuthClient.refreshTokens", () => {
     it("keeps the refresh token when the response has none", async () => {
         const client = await createOAuthClient({ body: TOKEN_BODY })
 
-        expect((await client.refresh("previous")).refreshToken).toBe("previous")
+        expect((await client.refreshTokens("previous")).refreshToken).toBe("previous")
     })
 
     it.each([
@@ -52,6 +54,6 @@ describe("OAuthClient.refresh", () => {
     ])("rejects with %s for %j", async (code, tokenResponse) => {
         const client = await createOAuthClient(tokenResponse)
 
-        await expect(client.refresh("previous")).rejects.toMatchObject({ code })
+        await expect(client.refreshTokens("previous")).rejects.toMatchObject({ code })
     })
 })

@@ -2,7 +2,7 @@ import { Availability, UnavailableReason, UsageMode } from "server/polestar/gene
 import { mapEnum } from "server/polestar/state/decoders/fields"
 import { Readings } from "server/polestar/state/GroupReport"
 
-const IS_DRIVING = {
+const IS_DRIVING_BY_USAGE_MODE = {
     [UsageMode.ABANDONED]: false,
     [UsageMode.INACTIVE]: false,
     [UsageMode.CONVENIENCE]: false,
@@ -13,5 +13,5 @@ const IS_DRIVING = {
 }
 
 export const decodeAvailability = ({ unavailableReason, usageMode }: Availability): Readings => ({
-    isDriving: unavailableReason === UnavailableReason.CAR_IN_USE || mapEnum(usageMode, IS_DRIVING)
+    isDriving: unavailableReason === UnavailableReason.CAR_IN_USE || mapEnum(usageMode, IS_DRIVING_BY_USAGE_MODE)
 })

@@ -1,7 +1,7 @@
 import { isFieldSet } from "@bufbuild/protobuf"
 import { ChargeState } from "models/carState"
 import { Battery, BatterySchema, ChargingStatus, ChargingStatusV2, ConnectionStatus } from "server/polestar/generated/battery_pb"
-import { checkRange, EnumMapping } from "server/polestar/state/decoders/fields"
+import { sanitizeNumber, EnumMapping } from "server/polestar/state/decoders/fields"
 import { Readings } from "server/polestar/state/GroupReport"
 
 const MAX_RANGE_KM = 2000
@@ -74,13 +74,13 @@ export const decodeBattery = (battery: Battery): Readings => {
     const readNumber = (field: "levelPercent" | "rangeKm" | "currentAmps" | "powerWatts" | "minutesToFull"): number | undefined =>
         isComplete || isFieldSet(battery, BatterySchema.field[field]) ? battery[field] : undefined
 
-    const powerWatts = checkRange(readNumber("powerWatts"), 0, MAX_POWER_WATTS)
+    const powerWatts = sanitizeNumber(readNumber("powerWatts"), 0, MAX_POWER_WATTS)
     const measurements: Readings = {
-        batteryPct: checkRange(readNumber("levelPercent"), 0, 100),
-        rangeKm: checkRange(readNumber("rangeKm"), 0, MAX_RANGE_KM),
-        chargeAmps: checkRange(readNumber("currentAmps"), 0, MAX_CURRENT_AMPS),
+        batteryPct: sanitizeNumber(readNumber("levelPercent"), 0, 100),
+        rangeKm: sanitizeNumber(readNumber("rangeKm"), 0, MAX_RANGE_KM),
+        chargeAmps: sanitizeNumber(readNumber("currentAmps"), 0, MAX_CURRENT_AMPS),
         chargeKw: powerWatts && powerWatts / 1000,
-        minutesToTarget: checkRange(readNumber("minutesToFull"), 1, MAX_CHARGE_MINUTES)
+        minutesToTarget: sanitizeNumber(readNumber("minutesToFull"), 1, MAX_CHARGE_MINUTES)
     }
 
     if (!isComplete) {

@@ -2,20 +2,20 @@ import { Exterior, LockStatus, OpeningStatus } from "server/polestar/generated/e
 import { mapEnum } from "server/polestar/state/decoders/fields"
 import { Readings } from "server/polestar/state/GroupReport"
 
-const IS_LOCKED = { [LockStatus.UNLOCKED]: false, [LockStatus.LOCKED]: true }
-const IS_OPEN = { [OpeningStatus.OPEN]: true, [OpeningStatus.AJAR]: true, [OpeningStatus.CLOSED]: false }
+const IS_LOCKED_BY_STATUS = { [LockStatus.UNLOCKED]: false, [LockStatus.LOCKED]: true }
+const IS_OPEN_BY_STATUS = { [OpeningStatus.OPEN]: true, [OpeningStatus.AJAR]: true, [OpeningStatus.CLOSED]: false }
 
 export const decodeExterior = (exterior: Exterior): Readings => ({
-    locked: mapEnum(exterior.centralLock, IS_LOCKED),
-    bootLocked: mapEnum(exterior.tailgateLock, IS_LOCKED),
-    bootOpen: mapEnum(exterior.tailgate, IS_OPEN),
-    bonnetOpen: mapEnum(exterior.hood, IS_OPEN),
-    frontLeftDoorOpen: mapEnum(exterior.frontLeftDoor, IS_OPEN),
-    frontRightDoorOpen: mapEnum(exterior.frontRightDoor, IS_OPEN),
-    rearLeftDoorOpen: mapEnum(exterior.rearLeftDoor, IS_OPEN),
-    rearRightDoorOpen: mapEnum(exterior.rearRightDoor, IS_OPEN),
-    frontLeftWindowOpen: mapEnum(exterior.frontLeftWindow, IS_OPEN),
-    frontRightWindowOpen: mapEnum(exterior.frontRightWindow, IS_OPEN),
-    rearLeftWindowOpen: mapEnum(exterior.rearLeftWindow, IS_OPEN),
-    rearRightWindowOpen: mapEnum(exterior.rearRightWindow, IS_OPEN)
+    locked: mapEnum(exterior.centralLock, IS_LOCKED_BY_STATUS),
+    bootLocked: mapEnum(exterior.tailgateLock, IS_LOCKED_BY_STATUS),
+    bootOpen: mapEnum(exterior.tailgate, IS_OPEN_BY_STATUS),
+    bonnetOpen: mapEnum(exterior.hood, IS_OPEN_BY_STATUS),
+    frontLeftDoorOpen: mapEnum(exterior.frontLeftDoor, IS_OPEN_BY_STATUS),
+    frontRightDoorOpen: mapEnum(exterior.frontRightDoor, IS_OPEN_BY_STATUS),
+    rearLeftDoorOpen: mapEnum(exterior.rearLeftDoor, IS_OPEN_BY_STATUS),
+    rearRightDoorOpen: mapEnum(exterior.rearRightDoor, IS_OPEN_BY_STATUS),
+    frontLeftWindowOpen: mapEnum(exterior.frontLeftWindow, IS_OPEN_BY_STATUS),
+    frontRightWindowOpen: mapEnum(exterior.frontRightWindow, IS_OPEN_BY_STATUS),
+    rearLeftWindowOpen: mapEnum(exterior.rearLeftWindow, IS_OPEN_BY_STATUS),
+    rearRightWindowOpen: mapEnum(exterior.rearRightWindow, IS_OPEN_BY_STATUS)
 })

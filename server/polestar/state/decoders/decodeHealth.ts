@@ -9,7 +9,7 @@ import {
     ServiceWarning,
     TyreWarning
 } from "server/polestar/generated/health_pb"
-import { checkRange, EnumMapping, readMeasurement } from "server/polestar/state/decoders/fields"
+import { sanitizeNumber, EnumMapping, readMeasurement } from "server/polestar/state/decoders/fields"
 import { Readings } from "server/polestar/state/GroupReport"
 
 const PRESSURE_RANGE_KPA = [1, 700] as const
@@ -23,7 +23,7 @@ const TYRE_WARNINGS: EnumMapping<Tyre["warning"]> = {
 
 export const decodeHealth = (health: Health): Readings => {
     const decodeTyre = (warning: TyreWarning, pressureField: DescExtension): Tyre => ({
-        kpa: checkRange(readMeasurement(health, pressureField), ...PRESSURE_RANGE_KPA, 1) ?? null,
+        kpa: sanitizeNumber(readMeasurement(health, pressureField), ...PRESSURE_RANGE_KPA, 1) ?? null,
         warning: TYRE_WARNINGS[warning] ?? "unknown"
     })
     const tyres: Tyres = {

@@ -1,11 +1,11 @@
 import { Odometer, odometer_meters } from "server/polestar/generated/odometer_pb"
-import { checkRange, readMeasurement } from "server/polestar/state/decoders/fields"
+import { sanitizeNumber, readMeasurement } from "server/polestar/state/decoders/fields"
 import { Readings } from "server/polestar/state/GroupReport"
 
 const ODOMETER_RANGE_M = [1, 2_000_000_000] as const
 
 export const decodeOdometer = (odometer: Odometer): Readings => {
-    const distanceM = checkRange(readMeasurement(odometer, odometer_meters), ...ODOMETER_RANGE_M)
+    const distanceM = sanitizeNumber(readMeasurement(odometer, odometer_meters), ...ODOMETER_RANGE_M)
 
     return { odometerKm: distanceM && distanceM / 1000 }
 }

@@ -8,7 +8,7 @@ export const mapEnum = <Value>(value: number, mapping: EnumMapping<Value>): Valu
     value === 0 ? undefined : (mapping[value] ?? null)
 
 /** Rounds `value` to `fractionDigits`. Returns `null` when it is not a number from `min` to `max`. */
-export const checkRange = (value: number | undefined, min: number, max: number, fractionDigits = 0): number | null | undefined => {
+export const sanitizeNumber = (value: number | undefined, min: number, max: number, fractionDigits = 0): number | null | undefined => {
     if (value === undefined) {
         return undefined
     }

@@ -11,7 +11,7 @@ const DRAIN_TIMEOUT_MS = 15 * SECOND_MS
  * Makes `server.close()` end every HTTP connection once the requests in flight are answered.
  * By itself, Node.js keeps waiting for a connection that has sent no request, or that becomes idle during the shutdown.
  */
-export const drainOnClose = (server: FastifyInstance): void => {
+export const drainRequestsOnClose = (server: FastifyInstance): void => {
     const pendingResponses = new Set<ServerResponse>()
 
     server.server.on("request", (_request, response) => {
