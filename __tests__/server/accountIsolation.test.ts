@@ -28,11 +28,11 @@ describe("another account", () => {
     it("cannot open the car's live stream", async () => {
         const { owner, secondOwner } = await startWithTwoAccounts()
 
-        await owner.openLive(VIN)
+        await owner.openLiveStream(VIN)
 
-        const live = await secondOwner.connectLive(VIN)
+        const live = await secondOwner.connectLiveSocket(VIN)
 
-        expect((await live.closure).code).toBe(4404)
+        expect((await live.closeEvent).code).toBe(4404)
         expect(live.messages).toEqual([])
     })
 
@@ -42,7 +42,7 @@ describe("another account", () => {
 
         await owner.sendCommand(VIN, command)
 
-        expect(await secondOwner.getResult(VIN, command.id)).toMatchObject(matchError(404, "commandNotFound"))
+        expect(await secondOwner.getCommandResult(VIN, command.id)).toMatchObject(matchError(404, "commandNotFound"))
     })
 
     it("cannot obtain a command's result by repeating its id", async () => {
@@ -67,7 +67,7 @@ describe("another account", () => {
 
         control.setAccount({ ...TEST_LOGINS.secondOwner, cars: control.findAccount(TEST_LOGINS.owner.email).cars })
 
-        const live = await secondOwner.openLive(VIN)
+        const live = await secondOwner.openLiveStream(VIN)
 
         await owner.sendCommand(VIN, createCommand("unlock"))
         await waitUntil(() => live.getStates().some(({ locked }) => locked === false))

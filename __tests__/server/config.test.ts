@@ -12,8 +12,16 @@ const ENVIRONMENT = {
 }
 
 describe("parseConfig", () => {
-    it("listens on loopback, without images or a trusted proxy, by default", () => {
-        expect(parseConfig(ENVIRONMENT)).toMatchObject({ host: "127.0.0.1", port: 4000, trustedProxies: undefined, polestar: { images: undefined } })
+    it("listens on loopback port 4000 by default", () => {
+        expect(parseConfig(ENVIRONMENT)).toMatchObject({ host: "127.0.0.1", port: 4000 })
+    })
+
+    it("trusts no proxy by default", () => {
+        expect(parseConfig(ENVIRONMENT).trustedProxies).toBeUndefined()
+    })
+
+    it("has no image configuration by default", () => {
+        expect(parseConfig(ENVIRONMENT).polestar.images).toBeUndefined()
     })
 
     it("names every missing variable at once", () => {
@@ -22,8 +30,12 @@ describe("parseConfig", () => {
         expect(() => parseConfig({})).toThrow(expectedLines.join("\n"))
     })
 
-    it("trims values and treats a blank one as unset", () => {
-        expect(parseConfig({ ...ENVIRONMENT, PORT: " 8080\r", STATIONS_FILE: " " })).toMatchObject({ port: 8080, stationsFile: undefined })
+    it("trims a value", () => {
+        expect(parseConfig({ ...ENVIRONMENT, PORT: " 8080\r" }).port).toBe(8080)
+    })
+
+    it("treats a blank value as unset", () => {
+        expect(parseConfig({ ...ENVIRONMENT, STATIONS_FILE: " " }).stationsFile).toBeUndefined()
     })
 
     it("accepts a key in base64url", () => {
@@ -46,8 +58,8 @@ describe("parseConfig", () => {
         ["HOST", "127.0.0.1:4000", "must be an IP address or a host name"],
         ["PORT", "65536", "must be an integer"],
         ["TRUST_PROXY", "true", "must be the proxies' IP addresses"]
-    ])("refuses %s=%j", (name, value, problem) => {
-        expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(`${name} ${problem}`)
+    ])("refuses %s=%j", (name, value, expectedMessage) => {
+        expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(`${name} ${expectedMessage}`)
     })
 
     it("names the missing image variables when only one is set", () => {

@@ -11,7 +11,7 @@ describe("server", () => {
     it.each(["/cars", "/cars/short/state", "/cars/%zz/state", "/unknown"])("forbids caching of the response to %s", async (path) => {
         const { owner } = await startSignedIn()
 
-        expect((await owner.call("GET", path)).headers.get("cache-control")).toBe("no-store")
+        expect((await owner.callApi("GET", path)).headers.get("cache-control")).toBe("no-store")
     })
 
     it.each([
@@ -21,7 +21,7 @@ describe("server", () => {
     ])("answers %s with %i %s", async (path, status, code) => {
         const { owner } = await startSignedIn()
 
-        expect(await owner.call("GET", path)).toMatchObject(matchError(status, code))
+        expect(await owner.callApi("GET", path)).toMatchObject(matchError(status, code))
     })
 
     it.each(["{", "", "null", '{"email": "owner", "password": "x"}'])("refuses the sign-in body '%s'", async (body) => {

@@ -1,4 +1,13 @@
-import { createCommand, openSocket, requestSignIn, signIn, startSignedIn, startWithShortTimeouts, waitUntil } from "__tests__/support/backend"
+import {
+    createCommand,
+    openSocket,
+    requestSignIn,
+    signIn,
+    startSignedIn,
+    startWithShortTimeouts,
+    waitForAssertion,
+    waitUntil
+} from "__tests__/support/backend"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
 import { logFailure } from "server/logging"
 import { toServerError } from "server/ServerError"
@@ -12,6 +21,14 @@ const startWithLog = async () => {
 }
 
 const findCallFailures = (lines) => lines.map((line) => JSON.parse(line)).filter(({ makerMethod }) => makerMethod)
+
+const captureLogEntries = (error) => {
+    const entries = []
+
+    logFailure({ error: (fields, message) => entries.push({ ...fields, message }) }, toServerError(error), "Request failed")
+
+    return entries
+}
 
 describe("log", () => {
     it("names the route pattern and status of a request", async () => {
@@ -58,12 +75,14 @@ describe("log", () => {
         control.addFault({ targets: ["health"], response: "ignore" })
         await owner.getState(VIN, "?groups=health")
 
-        await waitUntil(() => findCallFailures(lines).some(({ makerMethod, code }) => makerMethod === "GetHealth" && code === "makerTimeout"))
+        await waitForAssertion(() =>
+            expect(findCallFailures(lines)).toContainEqual(expect.objectContaining({ makerMethod: "GetHealth", code: "makerTimeout" }))
+        )
     })
 
-    it("reports no failure for the streams of a phone that leaves", async () => {
+    it("reports no failure for the streams of a phone that disconnects", async () => {
         const { owner, control, lines } = await startWithLog()
-        const live = await owner.openLive(VIN)
+        const live = await owner.openLiveStream(VIN)
 
         live.socket.close()
         await waitUntil(() => control.openStreams.size === 0)
@@ -71,13 +90,14 @@ describe("log", () => {
         expect(findCallFailures(lines)).toEqual([])
     })
 
+    it("names the type of an unexpected error", () => {
+        expect(captureLogEntries(new TypeError("Invalid value"))).toMatchObject([{ cause: { name: "TypeError" } }])
+    })
+
     it("omits the message of an unexpected error", () => {
-        const log = { error: jest.fn() }
+        const [entry] = captureLogEntries(new TypeError(`Bad ${VIN}\n    at ${VIN}`, { cause: new Error(VIN) }))
 
-        logFailure(log, toServerError(new TypeError(`Bad ${VIN}\n    at ${VIN}`, { cause: new Error(VIN) })), "Request failed")
-
-        expect(log.error.mock.calls[0][0].cause.name).toBe("TypeError")
-        expect(JSON.stringify(log.error.mock.calls)).not.toContain(VIN)
+        expect(JSON.stringify(entry)).not.toContain(VIN)
     })
 
     it("holds no email, password, token, VIN or position after a full run", async () => {
@@ -86,19 +106,19 @@ describe("log", () => {
         const callEveryCarRoute = async (client) => {
             const command = createCommand("unlock")
 
-            await client.connectLive(VIN)
+            await client.connectLiveSocket(VIN)
             await client.getCars()
             await client.getState(VIN)
             await client.sendCommand(VIN, command)
-            await client.getResult(VIN, command.id)
-            await client.call("GET", `/cars/${VIN}/stations?lat=51.4545&lon=-2.5879`)
+            await client.getCommandResult(VIN, command.id)
+            await client.callApi("GET", `/cars/${VIN}/stations?lat=51.4545&lon=-2.5879`)
         }
 
         await callEveryCarRoute(owner)
         await callEveryCarRoute(await signIn(serverUrl, TEST_LOGINS.secondOwner))
-        await owner.refresh()
-        await owner.call("GET", `/cars/${VIN}/unknown?lat=51.4545`)
-        await owner.call("GET", `/cars/${VIN}%zz/state`)
+        await owner.refreshTokens()
+        await owner.callApi("GET", `/cars/${VIN}/unknown?lat=51.4545`)
+        await owner.callApi("GET", `/cars/${VIN}%zz/state`)
         await requestSignIn(serverUrl, { email, password: `${password}!` })
         await requestSignIn(serverUrl, `{"email": "${email}", "password": ${password}}`)
         await openSocket(`${serverUrl}/cars/${VIN}/state`, { headers: { authorization: `Bearer ${owner.tokens.accessToken}` } })

@@ -30,12 +30,23 @@ describe("production entry point", () => {
 })
 
 describe("SIGTERM", () => {
-    it("closes a live stream and exits with code 0", async () => {
+    it("closes a live stream with code 1001", async () => {
         const { server } = await startServerProcess()
-        const live = await (await signIn(server.url)).openLive(TEST_VINS.parked)
+        const owner = await signIn(server.url)
+        const live = await owner.openLiveStream(TEST_VINS.parked)
+
+        await server.stop()
+
+        expect((await live.closeEvent).code).toBe(1001)
+    })
+
+    it("exits with code 0 although a live stream is open", async () => {
+        const { server } = await startServerProcess()
+        const owner = await signIn(server.url)
+
+        await owner.openLiveStream(TEST_VINS.parked)
 
         expect(await server.stop()).toBe(0)
-        expect((await live.closure).code).toBe(1001)
     })
 
     it("answers a command that is in flight", async () => {

@@ -1,37 +1,64 @@
-import { createCommand, matchError, startSignedIn, waitUntil } from "__tests__/support/backend"
+import { createCommand, matchError, startSignedIn, waitForAssertion } from "__tests__/support/backend"
 import { TEST_VINS } from "dev/testLogins"
 
 const VIN = TEST_VINS.parked
 
 describe("server restart", () => {
-    it("signs nobody out", async () => {
+    it("keeps an access token valid", async () => {
         const { owner, restartServer } = await startSignedIn()
 
         await restartServer()
 
         expect((await owner.getCars()).status).toBe(200)
-        expect((await owner.refresh()).status).toBe(200)
     })
 
-    it("ends a live stream, which the same token reopens", async () => {
+    it("keeps a refresh token valid", async () => {
         const { owner, restartServer } = await startSignedIn()
-        const live = await owner.openLive(VIN)
 
         await restartServer()
 
-        expect((await live.closure).code).toBe(1001)
-        expect((await owner.openLive(VIN)).messages[0]).toEqual({ type: "ready" })
+        expect((await owner.refreshTokens()).status).toBe(200)
     })
 
-    it("releases the maker streams of live connections and unfinished commands", async () => {
+    it("closes a live stream with code 1001", async () => {
+        const { owner, restartServer } = await startSignedIn()
+        const live = await owner.openLiveStream(VIN)
+
+        await restartServer()
+
+        expect((await live.closeEvent).code).toBe(1001)
+    })
+
+    it("lets the same token reopen a live stream", async () => {
+        const { owner, restartServer } = await startSignedIn()
+
+        await owner.openLiveStream(VIN)
+        await restartServer()
+
+        expect((await owner.openLiveStream(VIN)).messages[0]).toEqual({ type: "ready" })
+    })
+
+    it("releases the maker streams of a live connection", async () => {
+        const { owner, control, restartServer } = await startSignedIn()
+
+        await owner.openLiveStream(VIN)
+        expect(control.openStreams.size).toBeGreaterThan(0)
+
+        await restartServer()
+
+        await waitForAssertion(() => expect(control.openStreams.size).toBe(0))
+    })
+
+    it("releases the maker stream of an unfinished command", async () => {
         const { owner, control, restartServer } = await startSignedIn()
 
         control.setCommandBehavior({ statuses: ["accepted"] })
-        await owner.openLive(VIN)
         await owner.sendCommand(VIN, createCommand("lock"))
+        expect(control.openStreams.size).toBeGreaterThan(0)
+
         await restartServer()
 
-        await waitUntil(() => control.openStreams.size === 0)
+        await waitForAssertion(() => expect(control.openStreams.size).toBe(0))
     })
 
     it("does not send a command again when its POST is repeated afterwards", async () => {

@@ -1,4 +1,4 @@
-import { createCommand, matchError, requestSignIn, signIn, startServerProcess, waitUntil, writeTemporaryFile } from "__tests__/support/backend"
+import { createCommand, matchError, requestSignIn, signIn, startServerProcess, waitForAssertion, writeTemporaryFile } from "__tests__/support/backend"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
 import { generate } from "selfsigned"
 
@@ -25,11 +25,11 @@ describe("maker with TLS", () => {
     it("streams the effect of a command", async () => {
         const { server } = await startWithTls()
         const owner = await signIn(server.url)
-        const live = await owner.openLive(VIN)
+        const live = await owner.openLiveStream(VIN)
 
         await owner.sendCommand(VIN, createCommand("lock"))
 
-        await waitUntil(() => live.getStates().some(({ locked }) => locked))
+        await waitForAssertion(() => expect(live.getStates()).toContainEqual(expect.objectContaining({ locked: true })))
     })
 
     it("receives no sign-in when its certificate is not trusted", async () => {
@@ -39,11 +39,19 @@ describe("maker with TLS", () => {
         expect(control.calls).toEqual([])
     })
 
-    it("receives no gRPC call when its certificate is for another host, and the error names that cause", async () => {
+    it("receives no gRPC call when its certificate is for another host", async () => {
         const { server, control } = await startWithTls({ altNames: [HTTP_HOST_NAME] })
         const owner = await signIn(server.url)
 
-        expect((await owner.getCars()).body).toEqual({ code: "makerUnavailable", message: expect.stringContaining("does not match certificate") })
+        await owner.getCars()
+
         expect(control.countCalls("cars")).toBe(0)
+    })
+
+    it("is reported as unavailable, with the cause, when its certificate is for another host", async () => {
+        const { server } = await startWithTls({ altNames: [HTTP_HOST_NAME] })
+        const owner = await signIn(server.url)
+
+        expect((await owner.getCars()).body).toEqual({ code: "makerUnavailable", message: expect.stringContaining("does not match certificate") })
     })
 })

@@ -2,6 +2,7 @@ import { spawnServer } from "dev/server/spawnServer"
 import { startBackend } from "dev/server/startBackend"
 import { startSimulator } from "dev/simulator/startSimulator"
 import { TEST_LOGINS } from "dev/testLogins"
+import { STATE_GROUPS } from "models/carState"
 import { randomUUID } from "node:crypto"
 import { once } from "node:events"
 import { mkdtemp, rm, writeFile } from "node:fs/promises"
@@ -36,6 +37,23 @@ export const waitUntil = async (getValue) => {
     throw new Error(`No truthy result within ${WAIT_TIMEOUT_MS} ms from ${getValue}`)
 }
 
+/** Repeats `runAssertion` until it passes. At the timeout, rejects with its last error. */
+export const waitForAssertion = async (runAssertion) => {
+    const deadline = performance.now() + WAIT_TIMEOUT_MS
+
+    while (true) {
+        try {
+            return await runAssertion()
+        } catch (error) {
+            if (performance.now() >= deadline) {
+                throw error
+            }
+        }
+
+        await sleep(POLL_INTERVAL_MS)
+    }
+}
+
 /** Returns the path of a file that exists until the test ends. */
 export const writeTemporaryFile = async (content) => {
     const directory = await mkdtemp(join(tmpdir(), "ursa-test-"))
@@ -67,22 +85,23 @@ export const sendRequest = async (method, url, { body, headers } = {}) => {
 export const openSocket = async (url, options) => {
     const socket = new WebSocket(url, options)
     const messages = []
-    const closure = new Promise((resolve) => socket.on("close", (code, reason) => resolve({ code, reason: String(reason) })))
+    const closeEvent = new Promise((resolve) => socket.on("close", (code, reason) => resolve({ code, reason: String(reason) })))
     const getStates = () => messages.filter(({ type }) => type === "state").map(({ state }) => state)
 
     socket.on("message", (data) => messages.push(JSON.parse(data)))
     cleanUpAfterTest(() => socket.terminate())
     await once(socket, "open")
 
-    return { socket, messages, closure, getStates }
+    return { socket, messages, closeEvent, getStates }
 }
 
 /** Calls the API with `tokens`, as a phone would. */
 export const createClient = (serverUrl, tokens) => {
-    const call = (method, path, body) => sendRequest(method, serverUrl + path, { body, headers: { authorization: `Bearer ${tokens.accessToken}` } })
-    const getResult = (vin, id) => call("GET", `/cars/${vin}/commands/${id}`)
+    const callApi = (method, path, body) =>
+        sendRequest(method, serverUrl + path, { body, headers: { authorization: `Bearer ${tokens.accessToken}` } })
+    const getCommandResult = (vin, id) => callApi("GET", `/cars/${vin}/commands/${id}`)
 
-    const connectLive = async (vin, options) => {
+    const connectLiveSocket = async (vin, options) => {
         const live = await openSocket(`${serverUrl}/cars/${vin}/live`, options)
 
         live.socket.send(JSON.stringify({ type: "auth", accessToken: tokens.accessToken }))
@@ -92,20 +111,25 @@ export const createClient = (serverUrl, tokens) => {
 
     return {
         tokens,
-        call,
-        getResult,
-        connectLive,
-        refresh: () => call("POST", "/auth/refresh", { refreshToken: tokens.refreshToken }),
-        signOut: () => call("POST", "/auth/sign-out", { refreshToken: tokens.refreshToken }),
-        getCars: () => call("GET", "/cars"),
-        getState: (vin, query = "") => call("GET", `/cars/${vin}/state${query}`),
-        sendCommand: (vin, command) => call("POST", `/cars/${vin}/commands`, command),
-        waitForResult: (vin, id, isExpected) => waitUntil(async () => [(await getResult(vin, id)).body].find(isExpected)),
-        /** Resolves when the first report of all eight groups has arrived. */
-        openLive: async (vin) => {
-            const live = await connectLive(vin)
+        callApi,
+        getCommandResult,
+        connectLiveSocket,
+        refreshTokens: () => callApi("POST", "/auth/refresh", { refreshToken: tokens.refreshToken }),
+        signOut: () => callApi("POST", "/auth/sign-out", { refreshToken: tokens.refreshToken }),
+        getCars: () => callApi("GET", "/cars"),
+        getState: (vin, query = "") => callApi("GET", `/cars/${vin}/state${query}`),
+        sendCommand: (vin, command) => callApi("POST", `/cars/${vin}/commands`, command),
+        waitForCommandResult: (vin, id, isExpected) =>
+            waitUntil(async () => {
+                const { body } = await getCommandResult(vin, id)
 
-            await waitUntil(() => live.getStates().length >= 8)
+                return isExpected(body) ? body : undefined
+            }),
+        /** Resolves when the first report of every state group has arrived. */
+        openLiveStream: async (vin) => {
+            const live = await connectLiveSocket(vin)
+
+            await waitUntil(() => live.getStates().length >= STATE_GROUPS.length)
 
             return live
         }

@@ -20,10 +20,10 @@ describe("simulator", () => {
     it("accepts a refresh token once", async () => {
         const { owner, restartServer } = await startSignedIn()
 
-        await owner.refresh()
+        await owner.refreshTokens()
         await restartServer()
 
-        expect(await owner.refresh()).toMatchObject(matchError(401, "invalidToken"))
+        expect(await owner.refreshTokens()).toMatchObject(matchError(401, "invalidToken"))
     })
 
     it("rejects a command while the car executes another", async () => {
@@ -46,7 +46,7 @@ describe("simulator", () => {
         const command = createCommand(type, params)
 
         await owner.sendCommand(VIN, command)
-        await owner.waitForResult(VIN, command.id, ({ isDelivered }) => isDelivered)
+        await owner.waitForCommandResult(VIN, command.id, ({ isDelivered }) => isDelivered)
 
         expect((await owner.getState(VIN)).body).toMatchObject(expected)
     })
@@ -87,7 +87,7 @@ describe("control endpoint", () => {
     it("drops the streams", async () => {
         const { owner, control, callControl } = await startWithControl()
 
-        await owner.openLive(VIN)
+        await owner.openLiveStream(VIN)
         await callControl("DELETE", "/streams")
 
         await waitUntil(() => control.countCalls("battery") === 2)

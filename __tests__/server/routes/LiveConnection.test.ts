@@ -7,11 +7,16 @@ afterEach(() => jest.useRealTimers())
 
 describe("LiveConnection", () => {
     it("sends a heartbeat per interval to a phone that answers each ping", () => {
-        const socket = Object.assign(new EventEmitter(), { send: jest.fn(), terminate: jest.fn(), ping: () => socket.emit("pong") })
+        const sentMessages = []
+        const socket = Object.assign(new EventEmitter(), {
+            send: (text) => sentMessages.push(JSON.parse(text)),
+            terminate: jest.fn(),
+            ping: () => socket.emit("pong")
+        })
 
         new LiveConnection(socket, DEFAULT_TIMINGS)
         jest.advanceTimersByTime(3 * DEFAULT_TIMINGS.heartbeatIntervalMs)
 
-        expect(socket.send.mock.calls).toEqual(Array(3).fill(['{"type":"heartbeat"}']))
+        expect(sentMessages).toEqual([{ type: "heartbeat" }, { type: "heartbeat" }, { type: "heartbeat" }])
     })
 })

@@ -1,7 +1,20 @@
 import { matchError, signIn, startSignedIn, startTestBackend } from "__tests__/support/backend"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
 
+const CARS_WITHOUT_IMAGES = [TEST_VINS.charging, TEST_VINS.parked, TEST_VINS.driving].map((vin) => ({ vin, imageUrl: null }))
+
 const getImageUrls = ({ body }) => body.cars.map(({ imageUrl }) => imageUrl)
+
+const listCarsWithOneOnOrder = async () => {
+    const { owner, control } = await startSignedIn()
+    const [deliveredCar] = control.findAccount(TEST_LOGINS.owner.email).cars
+
+    control.setAccount({ ...TEST_LOGINS.owner, cars: [{ vin: "YSMTEST0000000009", modelName: "Polestar5" }, deliveredCar] })
+
+    const { cars } = (await owner.getCars()).body
+
+    return { orderedCar: cars[0], deliveredCar: cars[1] }
+}
 
 describe("GET /cars", () => {
     it("lists the account's cars", async () => {
@@ -20,16 +33,16 @@ describe("GET /cars", () => {
         expect((await (await signIn(serverUrl, TEST_LOGINS.noCars)).getCars()).body).toEqual({ cars: [] })
     })
 
-    it("lists a car on order by its model, and keeps the other car's image", async () => {
-        const { owner, control } = await startSignedIn()
-        const [deliveredCar] = control.findAccount(TEST_LOGINS.owner.email).cars
+    it("lists a car on order by its model", async () => {
+        const { orderedCar } = await listCarsWithOneOnOrder()
 
-        control.setAccount({ ...TEST_LOGINS.owner, cars: [{ vin: "YSMTEST0000000009", modelName: "Polestar5" }, deliveredCar] })
+        expect(orderedCar).toMatchObject({ modelName: "Polestar 5", registration: null, imageUrl: null })
+    })
 
-        expect((await owner.getCars()).body.cars).toMatchObject([
-            { modelName: "Polestar 5", registration: null, imageUrl: null },
-            { imageUrl: expect.any(String) }
-        ])
+    it("keeps a delivered car's image when another car is on order", async () => {
+        const { deliveredCar } = await listCarsWithOneOnOrder()
+
+        expect(deliveredCar.imageUrl).toMatch(/white\.png$/)
     })
 
     it("leaves out an entry without a valid VIN", async () => {
@@ -51,7 +64,7 @@ describe("GET /cars", () => {
 
         control.addFault({ targets: ["images"], response })
 
-        expect(getImageUrls(await owner.getCars())).toEqual([null, null, null])
+        expect((await owner.getCars()).body.cars).toMatchObject(CARS_WITHOUT_IMAGES)
     })
 
     it("loses only the images when the second authorization fails", async () => {
@@ -59,12 +72,14 @@ describe("GET /cars", () => {
 
         control.addFault({ targets: ["images"], response: "unavailable", count: 1 })
 
-        expect(getImageUrls(await (await signIn(serverUrl)).getCars())).toEqual([null, null, null])
+        const owner = await signIn(serverUrl)
+
+        expect((await owner.getCars()).body.cars).toMatchObject(CARS_WITHOUT_IMAGES)
     })
 })
 
 describe("GET /cars/:vin/stations", () => {
-    const getStations = (client, query) => client.call("GET", `/cars/${TEST_VINS.charging}/stations?${query}`)
+    const getStations = (client, query) => client.callApi("GET", `/cars/${TEST_VINS.charging}/stations?${query}`)
 
     it("returns the stations near a position", async () => {
         const { owner } = await startSignedIn()

@@ -99,7 +99,7 @@ describe("refusal before the maker", () => {
 })
 
 describe("command limit", () => {
-    const startAtLimit = async () => {
+    const startAtCommandLimit = async () => {
         const { owner, control } = await startSignedIn()
         const commands = Array.from({ length: 20 }, () => createCommand("flash"))
 
@@ -113,19 +113,19 @@ describe("command limit", () => {
     }
 
     it("refuses a car's 21st command in a minute", async () => {
-        const { owner } = await startAtLimit()
+        const { owner } = await startAtCommandLimit()
 
         expect(await owner.sendCommand(VIN, createCommand("flash"))).toMatchObject(matchError(429, "tooManyCommands"))
     })
 
     it("does not affect the account's other cars", async () => {
-        const { owner } = await startAtLimit()
+        const { owner } = await startAtCommandLimit()
 
         expect((await owner.sendCommand(TEST_VINS.parked, createCommand("flash"))).status).toBe(202)
     })
 
     it("still answers a repeated id", async () => {
-        const { owner, commands } = await startAtLimit()
+        const { owner, commands } = await startAtCommandLimit()
 
         expect((await owner.sendCommand(VIN, commands[0])).status).toBe(202)
     })

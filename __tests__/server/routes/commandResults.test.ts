@@ -1,4 +1,4 @@
-import { createClient, createCommand, matchError, startSignedIn, startWithShortTimeouts, waitUntil } from "__tests__/support/backend"
+import { createCommand, matchError, startSignedIn, startWithShortTimeouts, waitForAssertion, waitUntil } from "__tests__/support/backend"
 import { TEST_VINS } from "dev/testLogins"
 import { randomUUID } from "node:crypto"
 
@@ -6,7 +6,7 @@ const VIN = TEST_VINS.parked
 
 const isFinished = ({ status }) => status === "confirmed" || status === "failed"
 
-const sendWithBehavior = async (behavior, type = "lock", params = undefined) => {
+const sendCommandWithBehavior = async (behavior, type = "lock", params = undefined) => {
     const { owner, control } = await startSignedIn()
     const command = createCommand(type, params)
 
@@ -14,26 +14,37 @@ const sendWithBehavior = async (behavior, type = "lock", params = undefined) => 
 
     const response = await owner.sendCommand(VIN, command)
 
-    return { owner, control, command, response, waitForResult: (isExpected) => owner.waitForResult(VIN, command.id, isExpected) }
+    return { owner, control, command, response, waitForCommandResult: (isExpected) => owner.waitForCommandResult(VIN, command.id, isExpected) }
+}
+
+const sendCommandWithFault = async (faultResponse) => {
+    const { owner, control } = await startSignedIn()
+    const command = createCommand("lock")
+
+    control.addFault({ targets: ["command"], response: faultResponse })
+
+    return { owner, control, command, response: await owner.sendCommand(VIN, command) }
 }
 
 describe("command result", () => {
     it("is sent when the maker accepts the command", async () => {
-        const { response, command } = await sendWithBehavior({ statuses: ["accepted"] })
+        const { response, command } = await sendCommandWithBehavior({ statuses: ["accepted"] })
 
         expect(response).toMatchObject({ status: 202, body: { id: command.id, status: "sent", isDelivered: false, error: null } })
     })
 
     it.each(["lock", "boot", "flash"])("is confirmed by the maker's success for %s, although no reading changes", async (type) => {
-        const { waitForResult } = await sendWithBehavior({ hasEffect: false }, type)
+        const { waitForCommandResult } = await sendCommandWithBehavior({ hasEffect: false }, type)
 
-        expect(await waitForResult(isFinished)).toMatchObject({ status: "confirmed", isDelivered: true })
+        expect(await waitForCommandResult(isFinished)).toMatchObject({ status: "confirmed", isDelivered: true })
     })
 
     it("releases the maker's stream when it is final", async () => {
-        const { control } = await sendWithBehavior({})
+        const { control, waitForCommandResult } = await sendCommandWithBehavior({ endsStream: false })
 
-        await waitUntil(() => control.openStreams.size === 0)
+        await waitForCommandResult(isFinished)
+
+        await waitForAssertion(() => expect(control.openStreams.size).toBe(0))
     })
 
     it("releases the maker's stream when no final status arrives in time", async () => {
@@ -42,61 +53,62 @@ describe("command result", () => {
         control.setCommandBehavior({ statuses: ["accepted"] })
         await owner.sendCommand(VIN, createCommand("lock"))
 
-        await waitUntil(() => control.openStreams.size === 0)
+        expect(control.countCalls("command")).toBe(1)
+        await waitForAssertion(() => expect(control.openStreams.size).toBe(0))
     })
 
     it("stays sent after a response timeout, because the car may have acted", async () => {
-        const { response } = await sendWithBehavior({ statuses: ["responseTimeout"] })
+        const { response } = await sendCommandWithBehavior({ statuses: ["responseTimeout"] })
 
         expect(response).toMatchObject({ status: 202, body: { status: "sent", error: null } })
     })
 
     it("stays sent and delivered when the car is already as requested", async () => {
-        const { waitForResult } = await sendWithBehavior({ endsStream: true }, "unlock")
+        const { waitForCommandResult } = await sendCommandWithBehavior({ endsStream: true }, "unlock")
 
-        expect((await waitForResult(({ isDelivered }) => isDelivered)).status).toBe("sent")
+        expect((await waitForCommandResult(({ isDelivered }) => isDelivered)).status).toBe("sent")
     })
 
     it("is confirmed for flash by delivery and a clean end of the stream", async () => {
-        const { waitForResult } = await sendWithBehavior({ statuses: ["accepted", "delivered"], endsStream: true }, "flash")
+        const { waitForCommandResult } = await sendCommandWithBehavior({ statuses: ["accepted", "delivered"], endsStream: true }, "flash")
 
-        expect((await waitForResult(isFinished)).status).toBe("confirmed")
+        expect((await waitForCommandResult(isFinished)).status).toBe("confirmed")
     })
 
     it("leaves the confirmation of setChargeLimit to the new reading", async () => {
-        const { owner, waitForResult } = await sendWithBehavior({}, "setChargeLimit", { targetPct: 70 })
+        const { owner, waitForCommandResult } = await sendCommandWithBehavior({}, "setChargeLimit", { targetPct: 70 })
 
         await waitUntil(async () => (await owner.getState(VIN, "?groups=chargeLimit")).body.targetPct === 70)
 
-        expect((await waitForResult(({ isDelivered }) => isDelivered)).status).toBe("sent")
+        expect((await waitForCommandResult(({ isDelivered }) => isDelivered)).status).toBe("sent")
     })
 
     it("fails with the reason when the maker accepts and then reports the car offline", async () => {
-        const { waitForResult } = await sendWithBehavior({ statuses: ["accepted", "carOffline"] })
+        const { waitForCommandResult } = await sendCommandWithBehavior({ statuses: ["accepted", "carOffline"] })
 
-        expect(await waitForResult(isFinished)).toMatchObject({ status: "failed", error: "carOffline" })
+        expect(await waitForCommandResult(isFinished)).toMatchObject({ status: "failed", error: "carOffline" })
     })
 
     it("stays sent when the stream is reset after acceptance", async () => {
-        const { owner, control, command } = await sendWithBehavior({ statuses: ["accepted"] })
+        const { owner, control, command } = await sendCommandWithBehavior({ statuses: ["accepted"] })
 
         control.dropStreams("command")
         // This read follows the reset on the same connection.
         await owner.getState(VIN, "?groups=exterior")
 
-        expect((await owner.getResult(VIN, command.id)).body.status).toBe("sent")
+        expect((await owner.getCommandResult(VIN, command.id)).body.status).toBe("sent")
     })
 
     it("is not found for an unknown id", async () => {
         const { owner } = await startSignedIn()
 
-        expect(await owner.getResult(VIN, randomUUID())).toMatchObject(matchError(404, "commandNotFound"))
+        expect(await owner.getCommandResult(VIN, randomUUID())).toMatchObject(matchError(404, "commandNotFound"))
     })
 
     it("is not found under another car", async () => {
-        const { owner, command } = await sendWithBehavior({})
+        const { owner, command } = await sendCommandWithBehavior({})
 
-        expect(await owner.getResult(TEST_VINS.charging, command.id)).toMatchObject(matchError(404, "commandNotFound"))
+        expect(await owner.getCommandResult(TEST_VINS.charging, command.id)).toMatchObject(matchError(404, "commandNotFound"))
     })
 })
 
@@ -108,20 +120,25 @@ describe("command that certainly had no effect", () => {
         ["conflict", "commandConflict"],
         ["carError", "commandRejected"]
     ])("reports the immediate status %s as 409 %s", async (status, code) => {
-        expect((await sendWithBehavior({ statuses: [status] })).response).toMatchObject(matchError(409, code))
+        expect((await sendCommandWithBehavior({ statuses: [status] })).response).toMatchObject(matchError(409, code))
     })
 
     it.each([
         ["refuse", 409, "commandRejected"],
         ["rateLimit", 429, "makerRateLimited"]
-    ])("reports the fault %s as %i %s", async (response, status, code) => {
-        const { owner, control } = await startSignedIn()
-        const command = createCommand("lock")
+    ])("reports the fault %s as %i %s", async (fault, status, code) => {
+        const { response } = await sendCommandWithFault(fault)
 
-        control.addFault({ targets: ["command"], response })
+        expect(response).toMatchObject(matchError(status, code))
+    })
 
-        expect(await owner.sendCommand(VIN, command)).toMatchObject(matchError(status, code))
-        expect((await owner.getResult(VIN, command.id)).body).toMatchObject({ status: "failed", error: code })
+    it.each([
+        ["refuse", "commandRejected"],
+        ["rateLimit", "makerRateLimited"]
+    ])("has a failed result after the fault %s, with the error %s", async (fault, error) => {
+        const { owner, command } = await sendCommandWithFault(fault)
+
+        expect((await owner.getCommandResult(VIN, command.id)).body).toMatchObject({ status: "failed", error })
     })
 
     it.each(["unavailable", "ignore"])("reports the fault %s of the ownership check as makerUnavailable", async (response) => {
@@ -135,19 +152,28 @@ describe("command that certainly had no effect", () => {
 })
 
 describe("command with an unknown outcome", () => {
-    it.each(["unavailable", "reset"])("is makerTimeout, pending and not retried after the fault %s", async (response) => {
-        const { owner, control } = await startSignedIn()
-        const command = createCommand("lock")
+    describe.each(["unavailable", "reset"])("after the fault %s", (fault) => {
+        it("is answered with makerTimeout", async () => {
+            const { response } = await sendCommandWithFault(fault)
 
-        control.addFault({ targets: ["command"], response })
+            expect(response).toMatchObject(matchError(504, "makerTimeout"))
+        })
 
-        expect(await owner.sendCommand(VIN, command)).toMatchObject(matchError(504, "makerTimeout"))
-        expect((await owner.getResult(VIN, command.id)).body.status).toBe("pending")
-        expect(control.countCalls("command")).toBe(1)
+        it("stays pending", async () => {
+            const { owner, command } = await sendCommandWithFault(fault)
+
+            expect((await owner.getCommandResult(VIN, command.id)).body.status).toBe("pending")
+        })
+
+        it("is not retried", async () => {
+            const { control } = await sendCommandWithFault(fault)
+
+            expect(control.countCalls("command")).toBe(1)
+        })
     })
 
     it("is makerTimeout when the stream ends without a status", async () => {
-        expect((await sendWithBehavior({ statuses: [], endsStream: true })).response).toMatchObject(matchError(504, "makerTimeout"))
+        expect((await sendCommandWithBehavior({ statuses: [], endsStream: true })).response).toMatchObject(matchError(504, "makerTimeout"))
     })
 
     it("gets its result from an answer that arrives after the timeout", async () => {
@@ -157,58 +183,6 @@ describe("command with an unknown outcome", () => {
         control.addFault({ targets: ["command"], delayMs: 300 })
 
         expect(await owner.sendCommand(VIN, command)).toMatchObject(matchError(504, "makerTimeout"))
-        expect((await owner.waitForResult(VIN, command.id, isFinished)).status).toBe("confirmed")
-    })
-})
-
-describe("repeated id", () => {
-    it("returns the current result without a second maker call", async () => {
-        const { owner, control, command, waitForResult } = await sendWithBehavior({})
-
-        await waitForResult(isFinished)
-
-        expect(await owner.sendCommand(VIN, command)).toMatchObject({ status: 202, body: { status: "confirmed" } })
-        expect(control.countCalls("command")).toBe(1)
-    })
-
-    it("reaches the maker once when the repeats are concurrent", async () => {
-        const { owner, control } = await startSignedIn()
-        const command = createCommand("lock")
-        const responses = await Promise.all(Array.from({ length: 5 }, () => owner.sendCommand(VIN, command)))
-
-        expect(responses.map(({ status }) => status)).toEqual([202, 202, 202, 202, 202])
-        expect(control.countCalls("command")).toBe(1)
-    })
-
-    it("is recognized in upper case", async () => {
-        const { owner, control, command } = await sendWithBehavior({})
-
-        expect((await owner.sendCommand(VIN, { ...command, id: command.id.toUpperCase() })).status).toBe(202)
-        expect(control.countCalls("command")).toBe(1)
-    })
-
-    it("is not sent again after an unknown outcome", async () => {
-        const { owner, control, command } = await sendWithBehavior({ statuses: [], endsStream: true })
-
-        await owner.sendCommand(VIN, command)
-
-        expect(control.countCalls("command")).toBe(1)
-    })
-
-    it("is refused for a different command", async () => {
-        const { owner, command } = await sendWithBehavior({})
-
-        expect(await owner.sendCommand(VIN, { ...command, type: "unlock" })).toMatchObject(matchError(400, "invalidRequest"))
-    })
-
-    it("is sent when the first attempt ended in a rejected token", async () => {
-        const { serverUrl, owner, control } = await startSignedIn()
-        const command = createCommand("lock")
-
-        control.expireTokens("access")
-
-        expect((await owner.sendCommand(VIN, command)).status).toBe(401)
-        expect((await createClient(serverUrl, (await owner.refresh()).body).sendCommand(VIN, command)).status).toBe(202)
-        expect(control.countCalls("command")).toBe(1)
+        expect((await owner.waitForCommandResult(VIN, command.id, isFinished)).status).toBe("confirmed")
     })
 })

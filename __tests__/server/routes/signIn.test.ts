@@ -4,7 +4,7 @@ import { tokensSchema } from "models/auth"
 
 const WRONG_CREDENTIALS = { ...TEST_LOGINS.owner, password: "wrong" }
 
-const failSignIns = async (serverUrl, attemptCount, getEmail = () => TEST_LOGINS.owner.email, headers = {}) => {
+const sendWrongPasswords = async (serverUrl, attemptCount, getEmail = () => TEST_LOGINS.owner.email, headers = {}) => {
     for (let index = 0; index < attemptCount; index++) {
         expect((await requestSignIn(serverUrl, { email: getEmail(index), password: "wrong" }, headers)).status).toBe(401)
     }
@@ -104,16 +104,35 @@ describe("sign-in", () => {
 describe("sign-in limits", () => {
     const getUnknownEmail = (index) => `unknown${index}@example.com`
 
-    it("refuses an account after 5 failures, without a maker call", async () => {
-        const { serverUrl, control } = await startTestBackend()
+    it("refuses an account after 5 failures, whatever the case of its email", async () => {
+        const { serverUrl } = await startTestBackend()
 
-        await failSignIns(serverUrl, 5)
+        await sendWrongPasswords(serverUrl, 5)
 
-        const callCount = control.countCalls()
         const response = await requestSignIn(serverUrl, { ...TEST_LOGINS.owner, email: "OWNER@example.com" })
 
         expect(response).toMatchObject(matchError(429, "tooManySignInAttempts"))
-        expect(Number(response.headers.get("retry-after"))).toBeGreaterThan(0)
+    })
+
+    it("sends Retry-After to an account over the limit", async () => {
+        const { serverUrl } = await startTestBackend()
+
+        await sendWrongPasswords(serverUrl, 5)
+
+        const { headers } = await requestSignIn(serverUrl, TEST_LOGINS.owner)
+
+        expect(Number(headers.get("retry-after"))).toBeGreaterThan(0)
+    })
+
+    it("makes no maker call for an account over the limit", async () => {
+        const { serverUrl, control } = await startTestBackend()
+
+        await sendWrongPasswords(serverUrl, 5)
+
+        const callCount = control.countCalls()
+
+        await requestSignIn(serverUrl, TEST_LOGINS.owner)
+
         expect(control.countCalls()).toBe(callCount)
     })
 
@@ -127,7 +146,7 @@ describe("sign-in limits", () => {
     it("does not count successful sign-ins", async () => {
         const { serverUrl } = await startSignedIn()
 
-        await failSignIns(serverUrl, 4)
+        await sendWrongPasswords(serverUrl, 4)
 
         expect((await requestSignIn(serverUrl, TEST_LOGINS.owner)).status).toBe(200)
     })
@@ -135,7 +154,7 @@ describe("sign-in limits", () => {
     it("refuses an address after 20 failures, whatever X-Forwarded-For says", async () => {
         const { serverUrl } = await startTestBackend()
 
-        await failSignIns(serverUrl, 20, getUnknownEmail)
+        await sendWrongPasswords(serverUrl, 20, getUnknownEmail)
 
         expect(await requestSignIn(serverUrl, TEST_LOGINS.owner, { "x-forwarded-for": "192.0.2.2" })).toMatchObject(
             matchError(429, "tooManySignInAttempts")
@@ -145,7 +164,7 @@ describe("sign-in limits", () => {
     it("counts each client address separately behind a trusted proxy", async () => {
         const { serverUrl } = await startTestBackend({ environment: { TRUST_PROXY: "127.0.0.1" } })
 
-        await failSignIns(serverUrl, 20, getUnknownEmail, { "x-forwarded-for": "192.0.2.1" })
+        await sendWrongPasswords(serverUrl, 20, getUnknownEmail, { "x-forwarded-for": "192.0.2.1" })
 
         expect((await requestSignIn(serverUrl, TEST_LOGINS.owner, { "x-forwarded-for": "192.0.2.2" })).status).toBe(200)
     })

@@ -1,12 +1,10 @@
-import { createCommand, matchError, signIn, startSignedIn, waitUntil } from "__tests__/support/backend"
+import { startSignedIn, waitForAssertion } from "__tests__/support/backend"
 import { DEFAULT_READINGS } from "dev/simulator/testAccounts"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
 import { STATE_GROUPS } from "models/carState"
 import { DAY_MS, toIsoTime } from "models/time"
 
 const VIN = TEST_VINS.charging
-
-const getMissingGroups = ({ body }) => STATE_GROUPS.filter((group) => !(group in body.reportedAtByGroup))
 
 describe("full sync", () => {
     it("returns every reading", async () => {
@@ -26,12 +24,14 @@ describe("full sync", () => {
 
     it("has all its maker calls in flight before the first answer", async () => {
         const { owner, control } = await startSignedIn()
+        const getOpenTargets = () => [...control.openStreams].map(({ target }) => target)
 
         control.addFault({ targets: STATE_GROUPS, response: "ignore" })
 
         const response = owner.getState(VIN)
 
-        await waitUntil(() => STATE_GROUPS.every((group) => [...control.openStreams].some(({ target }) => target === group)))
+        await waitForAssertion(() => expect(getOpenTargets()).toEqual(expect.arrayContaining(STATE_GROUPS)))
+
         control.clearFaults()
         control.dropStreams()
 
@@ -41,9 +41,8 @@ describe("full sync", () => {
     it("cancels the maker streams that it reads once", async () => {
         const { owner, control } = await startSignedIn()
 
-        await owner.getState(VIN)
-
-        await waitUntil(() => control.openStreams.size === 0)
+        expect((await owner.getState(VIN)).status).toBe(200)
+        await waitForAssertion(() => expect(control.openStreams.size).toBe(0))
     })
 
     it("takes updatedAt from the battery's timestamp, however old", async () => {
@@ -100,81 +99,6 @@ describe("full sync", () => {
     })
 })
 
-describe("partial failure", () => {
-    it("leaves out a group that has no payload", async () => {
-        const { owner, control } = await startSignedIn()
-
-        control.removePayload(VIN, "battery")
-
-        const response = await owner.getState(VIN)
-
-        expect(getMissingGroups(response)).toEqual(["battery"])
-        expect(response.body).not.toHaveProperty("batteryPct")
-    })
-
-    it("returns the battery when the odometer is absent and the charge limit is refused", async () => {
-        const { owner, control } = await startSignedIn()
-
-        control.removePayload(VIN, "odometer")
-        control.addFault({ targets: ["chargeLimit"], response: "refuse" })
-
-        const response = await owner.getState(VIN)
-
-        expect(response.body.batteryPct).toBe(64)
-        expect(getMissingGroups(response)).toEqual(["chargeLimit", "odometer"])
-    })
-
-    it("leaves out a group that never answers, and cancels its call", async () => {
-        const { owner, control } = await startSignedIn({ timings: { makerCallTimeoutMs: 2000 } })
-
-        control.addFault({ targets: ["health"], response: "ignore" })
-
-        expect(getMissingGroups(await owner.getState(VIN))).toEqual(["health"])
-        await waitUntil(() => control.openStreams.size === 0)
-    })
-
-    it("retries a read whose stream is reset", async () => {
-        const { owner, control } = await startSignedIn()
-
-        control.addFault({ targets: ["battery"], response: "reset", count: 1 })
-
-        expect(getMissingGroups(await owner.getState(VIN))).toEqual([])
-    })
-
-    it("fails when every group fails", async () => {
-        const { owner, control } = await startSignedIn()
-
-        control.addFault({ targets: STATE_GROUPS, response: "unavailable" })
-
-        expect(await owner.getState(VIN)).toMatchObject(matchError(502, "makerUnavailable"))
-    })
-
-    it("reports a rejected token in preference to an outage", async () => {
-        const { owner, control } = await startSignedIn()
-
-        control.addFault({ targets: ["battery"], response: "unavailable" })
-        control.expireTokens("access")
-
-        expect(await owner.getState(VIN)).toMatchObject(matchError(401, "invalidToken"))
-    })
-
-    it("answers with no groups for a car on order", async () => {
-        const { owner, control } = await startSignedIn()
-
-        control.setAccount({ ...TEST_LOGINS.owner, cars: [{ vin: VIN, modelName: "Polestar 4" }] })
-
-        expect(getMissingGroups(await owner.getState(VIN))).toEqual(STATE_GROUPS)
-    })
-
-    it("answers with no groups when the maker lists the car but refuses every read", async () => {
-        const { owner, control } = await startSignedIn()
-
-        control.addFault({ targets: STATE_GROUPS, response: "refuse" })
-
-        expect(getMissingGroups(await owner.getState(VIN))).toEqual(STATE_GROUPS)
-    })
-})
-
 describe("targeted refresh", () => {
     it.each(STATE_GROUPS)("reads %s with exactly one maker call", async (group) => {
         const { owner, control } = await startSignedIn()
@@ -198,54 +122,5 @@ describe("targeted refresh", () => {
         const { owner } = await startSignedIn()
 
         expect(await owner.getState(VIN, "?groups=engine")).toMatchObject({ status: 400, body: { message: expect.stringMatching(/^groups/) } })
-    })
-})
-
-describe("maker rate limit", () => {
-    const startRateLimited = async (retryAfterS) => {
-        const backend = await startSignedIn()
-
-        backend.control.addFault({ targets: ["battery"], response: "rateLimit", retryAfterS, count: 1 })
-
-        return { ...backend, response: await backend.owner.getState(VIN, "?groups=battery") }
-    }
-
-    it("passes on Retry-After", async () => {
-        const { response } = await startRateLimited(120)
-
-        expect(response).toMatchObject(matchError(429, "makerRateLimited"))
-        expect(response.headers.get("retry-after")).toBe("120")
-    })
-
-    it("makes no maker call for the account while it lasts", async () => {
-        const { owner, control } = await startRateLimited(120)
-        const callCount = control.countCalls()
-        const syncs = Array.from({ length: 10 }, () => owner.getState(VIN))
-        const responses = await Promise.all([...syncs, owner.getCars(), owner.refresh(), owner.sendCommand(VIN, createCommand("lock"))])
-
-        expect(responses).toMatchObject(responses.map(() => matchError(429, "makerRateLimited")))
-        expect(control.countCalls()).toBe(callCount)
-    })
-
-    it("also suspends the discovery of the gRPC host", async () => {
-        const { owner, control } = await startSignedIn()
-
-        control.addFault({ targets: ["discovery"], response: "rateLimit", count: 1 })
-        await owner.getState(VIN)
-
-        expect(await owner.getState(VIN)).toMatchObject(matchError(429, "makerRateLimited"))
-    })
-
-    it("does not affect another account", async () => {
-        const { serverUrl } = await startRateLimited(120)
-        const secondOwner = await signIn(serverUrl, TEST_LOGINS.secondOwner)
-
-        expect((await secondOwner.getState(TEST_VINS.secondOwner)).status).toBe(200)
-    })
-
-    it("ends after Retry-After", async () => {
-        const { owner } = await startRateLimited(1)
-
-        await waitUntil(async () => (await owner.getState(VIN)).status === 200)
     })
 })

@@ -6,7 +6,7 @@ import {
     startSignedIn,
     startTestBackend,
     startWithShortTimeouts,
-    waitUntil
+    waitForAssertion
 } from "__tests__/support/backend"
 
 const INVALID_TOKEN = matchError(401, "invalidToken")
@@ -61,31 +61,40 @@ describe("refresh", () => {
 
         control.expireTokens("access")
 
-        const { body } = await createClient(serverUrl, (await owner.refresh()).body).getCars()
+        const { body } = await createClient(serverUrl, (await owner.refreshTokens()).body).getCars()
 
         expect(body.cars[0].imageUrl).toMatch(/white\.png$/)
     })
 
     it("uses the rotated maker token for the next refresh", async () => {
         const { serverUrl, owner } = await startSignedIn()
-        const response = await createClient(serverUrl, (await owner.refresh()).body).refresh()
+        const response = await createClient(serverUrl, (await owner.refreshTokens()).body).refreshTokens()
 
         expect(response).toMatchObject({ status: 200, body: { accountId: owner.tokens.accountId } })
     })
 
     it("makes one maker call for three concurrent requests", async () => {
         const { owner, control } = await startSignedIn()
-        const responses = await Promise.all([owner.refresh(), owner.refresh(), owner.refresh()])
 
-        expect(responses.map(({ status }) => status)).toEqual([200, 200, 200])
+        await Promise.all([owner.refreshTokens(), owner.refreshTokens(), owner.refreshTokens()])
+
         expect(control.countCalls("refresh")).toBe(1)
+    })
+
+    it("succeeds for each of three concurrent requests", async () => {
+        const { owner } = await startSignedIn()
+        const responses = await Promise.all([owner.refreshTokens(), owner.refreshTokens(), owner.refreshTokens()])
+
+        for (const response of responses) {
+            expect(response.status).toBe(200)
+        }
     })
 
     it("repeats its result for an app that lost the response", async () => {
         const { owner } = await startSignedIn()
-        const { body } = await owner.refresh()
+        const { body } = await owner.refreshTokens()
 
-        expect(await owner.refresh()).toMatchObject({ status: 200, body })
+        expect(await owner.refreshTokens()).toMatchObject({ status: 200, body })
     })
 
     it("succeeds after a maker outage", async () => {
@@ -93,8 +102,8 @@ describe("refresh", () => {
 
         control.addFault({ targets: ["refresh"], response: "unavailable", count: 1 })
 
-        expect(await owner.refresh()).toMatchObject(matchError(502, "makerUnavailable"))
-        expect((await owner.refresh()).status).toBe(200)
+        expect(await owner.refreshTokens()).toMatchObject(matchError(502, "makerUnavailable"))
+        expect((await owner.refreshTokens()).status).toBe(200)
     })
 
     it("keeps a maker response that arrives after the timeout", async () => {
@@ -102,8 +111,8 @@ describe("refresh", () => {
 
         control.addFault({ targets: ["refresh"], delayMs: 300 })
 
-        expect(await owner.refresh()).toMatchObject(matchError(504, "makerTimeout"))
-        await waitUntil(async () => (await owner.refresh()).status === 200)
+        expect(await owner.refreshTokens()).toMatchObject(matchError(504, "makerTimeout"))
+        await waitForAssertion(async () => expect((await owner.refreshTokens()).status).toBe(200))
         expect(control.countCalls("refresh")).toBe(1)
     })
 
@@ -112,7 +121,7 @@ describe("refresh", () => {
 
         control.expireTokens("refresh")
 
-        expect(await owner.refresh()).toMatchObject(INVALID_TOKEN)
+        expect(await owner.refreshTokens()).toMatchObject(INVALID_TOKEN)
     })
 
     it.each([
@@ -121,7 +130,7 @@ describe("refresh", () => {
     ])("is refused for %s", async (_description, getToken) => {
         const { serverUrl, owner } = await startSignedIn()
 
-        expect(await createClient(serverUrl, { refreshToken: getToken(owner.tokens) }).refresh()).toMatchObject(INVALID_TOKEN)
+        expect(await createClient(serverUrl, { refreshToken: getToken(owner.tokens) }).refreshTokens()).toMatchObject(INVALID_TOKEN)
     })
 })
 
@@ -130,24 +139,24 @@ describe("sign-out", () => {
         const { owner } = await startSignedIn()
 
         expect((await owner.signOut()).status).toBe(204)
-        expect(await owner.refresh()).toMatchObject(INVALID_TOKEN)
+        expect(await owner.refreshTokens()).toMatchObject(INVALID_TOKEN)
     })
 
     it("revokes the tokens of a refresh whose response the app lost", async () => {
         const { serverUrl, owner } = await startSignedIn()
-        const lostTokens = (await owner.refresh()).body
+        const lostTokens = (await owner.refreshTokens()).body
 
         await owner.signOut()
 
-        expect(await createClient(serverUrl, lostTokens).refresh()).toMatchObject(INVALID_TOKEN)
+        expect(await createClient(serverUrl, lostTokens).refreshTokens()).toMatchObject(INVALID_TOKEN)
     })
 
     it("discards the retained result of an earlier refresh", async () => {
         const { serverUrl, owner } = await startSignedIn()
 
-        await createClient(serverUrl, (await owner.refresh()).body).signOut()
+        await createClient(serverUrl, (await owner.refreshTokens()).body).signOut()
 
-        expect(await owner.refresh()).toMatchObject(INVALID_TOKEN)
+        expect(await owner.refreshTokens()).toMatchObject(INVALID_TOKEN)
     })
 
     it("leaves the account signed in on another phone", async () => {
@@ -156,6 +165,6 @@ describe("sign-out", () => {
 
         await owner.signOut()
 
-        expect((await otherPhone.refresh()).status).toBe(200)
+        expect((await otherPhone.refreshTokens()).status).toBe(200)
     })
 })

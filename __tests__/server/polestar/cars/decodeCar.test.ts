@@ -9,15 +9,28 @@ const decodeVectorCars = () =>
     )
 
 describe("decodeCar", () => {
-    it("decodes cars with and without a registration", () => {
-        expect(decodeVectorCars()).toMatchObject([
-            { vin: "YSMTEST0000000001", modelName: "Polestar 4", registration: "TEST 001" },
-            { vin: "YSMTEST0000000002", modelName: "Polestar 3", registration: null }
-        ])
+    it("decodes a car with a registration", () => {
+        expect(decodeVectorCars()[0]).toMatchObject({ vin: "YSMTEST0000000001", modelName: "Polestar 4", registration: "TEST 001" })
     })
 
-    it("rules nothing out for a car that reports no capabilities", () => {
-        expect(new Set(Object.values(decodeVectorCars()[0].capabilities))).toEqual(new Set([null]))
+    it("decodes a car without a registration", () => {
+        expect(decodeVectorCars()[1]).toMatchObject({ vin: "YSMTEST0000000002", modelName: "Polestar 3", registration: null })
+    })
+
+    it("reads each capability as unknown for a car that reports none", () => {
+        const [car] = decodeVectorCars()
+
+        expect(car.capabilities).toEqual({
+            canLock: null,
+            canUnlock: null,
+            canUnlockBoot: null,
+            canFlash: null,
+            canHeat: null,
+            canCool: null,
+            canSetTemperature: null,
+            canHeatFrontSeats: null,
+            canHeatRearSeats: null
+        })
     })
 
     it.each([

@@ -14,14 +14,14 @@ import { selectLastKnownPosition } from "server/polestar/state/decoders/decodePo
 const CABIN_TEMPERATURE_FIELD_NUMBER = 7
 
 describe("decodeBattery", () => {
-    const decodeConnected = (fields) => decodeBattery(create(BatterySchema, { connectionStatus: ConnectionStatus.CONNECTED, ...fields }))
+    const decodeConnectedBattery = (fields) => decodeBattery(create(BatterySchema, { connectionStatus: ConnectionStatus.CONNECTED, ...fields }))
 
     it.each([
         ["scheduled", ChargingStatusV2.SCHEDULED, true],
         ["paused", ChargingStatusV2.SMART_CHARGING_PAUSED, false],
         ["unknown", 42, false]
     ])("reads a connected car whose status is %s as plugged in and not charging", (_description, chargingStatusV2, isChargeScheduled) => {
-        expect(decodeConnected({ chargingStatusV2, minutesToFull: 90 })).toMatchObject({
+        expect(decodeConnectedBattery({ chargingStatusV2, minutesToFull: 90 })).toMatchObject({
             chargeState: "connected",
             isChargeScheduled,
             minutesToTarget: null
@@ -40,18 +40,18 @@ describe("decodeBattery", () => {
     })
 
     it("reads an estimate of 0 during a charge as no estimate", () => {
-        expect(decodeConnected({ chargingStatusV2: ChargingStatusV2.CHARGING, minutesToFull: 0 }).minutesToTarget).toBeNull()
+        expect(decodeConnectedBattery({ chargingStatusV2: ChargingStatusV2.CHARGING, minutesToFull: 0 }).minutesToTarget).toBeNull()
     })
 
     it("reads absent power and current during a charge as unknown", () => {
-        expect(decodeConnected({ chargingStatusV2: ChargingStatusV2.CHARGING })).toMatchObject({ chargeKw: null, chargeAmps: null })
+        expect(decodeConnectedBattery({ chargingStatusV2: ChargingStatusV2.CHARGING })).toMatchObject({ chargeKw: null, chargeAmps: null })
     })
 
     it.each([
         [0, "done"],
         [7000, "charging"]
     ])("reads a sufficient level with %i W as %s", (powerWatts, chargeState) => {
-        expect(decodeConnected({ chargingStatusV2: ChargingStatusV2.LEVEL_SUFFICIENT, powerWatts }).chargeState).toBe(chargeState)
+        expect(decodeConnectedBattery({ chargingStatusV2: ChargingStatusV2.LEVEL_SUFFICIENT, powerWatts }).chargeState).toBe(chargeState)
     })
 
     it("invents no zeros for a message without a status", () => {
