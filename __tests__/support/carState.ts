@@ -1,6 +1,7 @@
 import { START_TIME } from "__tests__/support/phone"
+import { SimulatedCar } from "dev/car/SimulatedCar"
 import { CAR_A, NORMAL_TYRES } from "dev/fakes/cannedData"
-import { FakeCar } from "dev/fakes/FakeCar"
+import { createStateUpdate } from "dev/fakes/createStateUpdate"
 import { CarReadings, CarState } from "models/carState"
 import { ChargeSession } from "models/chargeSession"
 import { mergeCarState } from "models/mergeCarState"
@@ -10,9 +11,9 @@ export const CHARGING: Partial<CarReadings> = { chargeState: "charging", chargeA
 
 /** Returns a sync of car A that carries only `readings`. */
 export const createUpdate = (readings: Partial<CarReadings>, reportedAt = START_TIME) => {
-    const car = new FakeCar(CAR_A.vin)
+    const car = new SimulatedCar({ vin: CAR_A.vin, modelName: CAR_A.modelName })
 
-    return car.createUpdate(car.reportReadings(readings, reportedAt), "sync")
+    return createStateUpdate(car, car.reportReadings(readings, reportedAt), "sync")
 }
 
 export const createState = (readings: Partial<CarReadings>, reportedAt = START_TIME, storedState?: CarState) =>

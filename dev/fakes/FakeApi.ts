@@ -1,10 +1,14 @@
-import { CAR_A, CAR_A_READINGS, CAR_B, CAR_B_READINGS, FAKE_CREDENTIALS, STATION_LIST } from "dev/fakes/cannedData"
-import { FakeCar, getCommandEffect } from "dev/fakes/FakeCar"
+import { AccountDefinition, CarDefinition } from "dev/car/definitions"
+import { TWO_CAR_ACCOUNT } from "dev/car/fixtures"
+import { SimulatedCar } from "dev/car/SimulatedCar"
+import { STATION_LIST } from "dev/fakes/cannedData"
+import { createCarListEntry } from "dev/fakes/createCarListEntry"
+import { createStateUpdate } from "dev/fakes/createStateUpdate"
 import { ApiCall, FakeTransport } from "dev/fakes/FakeTransport"
 import { Credentials, Tokens } from "models/auth"
 import { Car } from "models/car"
 import { CarReadings, CarStateUpdate, STATE_GROUPS, StateGroup } from "models/carState"
-import { CommandRequest, CommandResult } from "models/command"
+import { CommandRequest, CommandResult, isCommandSupported } from "models/command"
 import { CommandRejectionCode } from "models/errorCode"
 import { Position } from "models/position"
 import { StationList } from "models/station"
@@ -14,16 +18,30 @@ import { ApiError, ApiErrorCode } from "services/api/ApiError"
 
 /**
  * What follows an accepted command after `commandDelayMs`:
- * - `applied`: the car reports its new readings, and the maker reports success.
+ * - `applied`: the car model applies the command and decides whether it is confirmed or only delivered.
  * - `confirmed`, `delivered`: the maker reports that, and no reading changes.
  * - `ignored`: nothing.
  */
 type CommandOutcome = "applied" | "confirmed" | "delivered" | "ignored" | CommandRejectionCode
 
-/** An in-memory backend for one account with two cars. */
+const getResultChanges = (outcome: Exclude<CommandOutcome, "applied">): Partial<CommandResult> => {
+    switch (outcome) {
+        case "confirmed":
+            return { status: "confirmed", isDelivered: true }
+        case "delivered":
+            return { isDelivered: true }
+        case "ignored":
+            return {}
+        default:
+            return { status: "failed", error: outcome }
+    }
+}
+
+/** An in-memory backend for one account. */
 export class FakeApi extends FakeTransport implements Api {
     accountId = "account-1"
-    cars: Car[] = [CAR_A, CAR_B]
+    /** A car that a test adds here has no readings until `reportReadings` gives it some. */
+    cars: Car[]
     stationList = STATION_LIST
     /** The groups that are left out of every state response. */
     failingGroups: StateGroup[] = []
@@ -31,23 +49,24 @@ export class FakeApi extends FakeTransport implements Api {
     commandDelayMs = 2 * SECOND_MS
     readonly streams = new Set<{ vin: string; listener: LiveStreamListener }>()
 
-    private readonly carByVin: Record<string, FakeCar> = {}
+    private readonly carsByVin = new Map<string, SimulatedCar>()
     private readonly resultById = new Map<string, CommandResult>()
     private readonly accessTokens = new Set<string>()
     private readonly unusedRefreshTokens = new Set<string>()
     private tokenCount = 0
 
-    constructor(network: { isOnline: boolean }) {
+    constructor(
+        network: { isOnline: boolean },
+        private readonly accountDefinition: AccountDefinition = TWO_CAR_ACCOUNT
+    ) {
         super(network)
-        this.reportReadings(CAR_A.vin, CAR_A_READINGS)
-        this.reportReadings(CAR_B.vin, CAR_B_READINGS)
+        this.cars = accountDefinition.cars.map(createCarListEntry)
+        accountDefinition.cars.forEach((definition) => this.addCar(definition))
     }
 
     /** Changes a car's readings and sends their groups to its open streams. */
     reportReadings(vin: string, readings: Partial<CarReadings>, reportedAt: EpochMs = Date.now()): void {
-        const groups = this.getCar(vin).reportReadings(readings, reportedAt)
-
-        groups.forEach((group) => this.notifyStreams(vin, (listener) => listener.onState(this.getCar(vin).createUpdate([group], "live"))))
+        this.getCar(vin).reportReadings(readings, reportedAt)
     }
 
     expireAccessTokens(): void {
@@ -69,13 +88,19 @@ export class FakeApi extends FakeTransport implements Api {
     }
 
     signIn({ email, password }: Credentials): Promise<Tokens> {
-        return this.handleCall({ method: "signIn" }, () =>
-            this.issueTokens(email === FAKE_CREDENTIALS.email && password === FAKE_CREDENTIALS.password, "invalidCredentials")
-        )
+        return this.handleCall({ method: "signIn" }, () => {
+            if (email !== this.accountDefinition.email || password !== this.accountDefinition.password) {
+                return new ApiError("invalidCredentials")
+            }
+
+            return this.accountDefinition.requiredStep ? new ApiError("accountActionRequired") : this.issueTokens()
+        })
     }
 
     refreshTokens(token: string): Promise<Tokens> {
-        return this.handleCall({ method: "refreshTokens", token }, () => this.issueTokens(this.unusedRefreshTokens.delete(token), "invalidToken"))
+        return this.handleCall({ method: "refreshTokens", token }, () =>
+            this.unusedRefreshTokens.delete(token) ? this.issueTokens() : new ApiError("invalidToken")
+        )
     }
 
     async signOut(token: string): Promise<void> {
@@ -89,18 +114,14 @@ export class FakeApi extends FakeTransport implements Api {
     getCarState(token: string, vin: string, groups?: StateGroup[]): Promise<CarStateUpdate> {
         const readGroups = (groups ?? STATE_GROUPS).filter((group) => !this.failingGroups.includes(group))
 
-        return this.handleAuthorizedCall({ method: "getCarState", token, vin, groups }, () => this.getCar(vin).createUpdate(readGroups, "sync"))
+        return this.handleCarCall({ method: "getCarState", token, vin, groups }, () => createStateUpdate(this.getCar(vin), readGroups, "sync"))
     }
 
     sendCommand(token: string, vin: string, request: CommandRequest): Promise<CommandResult> {
-        return this.handleAuthorizedCall({ method: "sendCommand", token, vin, request }, () => {
-            const result: CommandResult = { id: request.id, status: "sent", sentAt: toIsoTime(Date.now()), isDelivered: false, error: null }
-
-            this.resultById.set(result.id, result)
-            setTimeout(() => this.finishCommand(vin, request, result), this.commandDelayMs)
-
-            return result
-        })
+        return this.handleCarCall(
+            { method: "sendCommand", token, vin, request },
+            (listedCar) => this.resultById.get(request.id) ?? this.startCommand(listedCar, request)
+        )
     }
 
     getCommandResult(token: string, vin: string, commandId: string): Promise<CommandResult> {
@@ -118,6 +139,11 @@ export class FakeApi extends FakeTransport implements Api {
         const stream = { vin, listener }
 
         return this.handleAuthorizedCall({ method: "openLiveStream", token, vin }, () => {
+            // The client reports every close code except that of a rejected token as `noConnection`.
+            if (!this.cars.some((car) => car.vin === vin)) {
+                return new ApiError("noConnection")
+            }
+
             if (!signal.aborted) {
                 this.streams.add(stream)
                 signal.addEventListener("abort", () => this.streams.delete(stream))
@@ -129,11 +155,13 @@ export class FakeApi extends FakeTransport implements Api {
         return this.handleCall(call, () => (this.accessTokens.has(call.token) ? respond() : new ApiError("invalidToken")))
     }
 
-    private issueTokens(isAllowed: boolean, refusalCode: ApiErrorCode): Tokens | ApiError {
-        if (!isAllowed) {
-            return new ApiError(refusalCode)
-        }
+    private handleCarCall<Result>(call: ApiCall & { token: string; vin: string }, respond: (listedCar: Car) => Result | ApiError): Promise<Result> {
+        const listedCar = this.cars.find(({ vin }) => vin === call.vin)
 
+        return this.handleAuthorizedCall(call, () => (listedCar ? respond(listedCar) : new ApiError("carNotFound")))
+    }
+
+    private issueTokens(): Tokens {
         this.tokenCount += 1
         const [accessToken, refreshToken] = [`access-${this.tokenCount}`, `refresh-${this.tokenCount}`]
 
@@ -143,29 +171,55 @@ export class FakeApi extends FakeTransport implements Api {
         return { accountId: this.accountId, accessToken, refreshToken, expiresAt: toIsoTime(Date.now() + HOUR_MS) }
     }
 
-    private finishCommand(vin: string, request: CommandRequest, sentResult: CommandResult): void {
-        const outcome = this.commandOutcome
-        const result = { ...sentResult, isDelivered: outcome !== "ignored" }
+    private startCommand({ vin, capabilities }: Car, request: CommandRequest): CommandResult | ApiError {
+        const car = this.getCar(vin)
+
+        if (!isCommandSupported(request.type, capabilities)) {
+            return new ApiError("commandUnsupported")
+        }
+
+        if (car.isExecutingCommand) {
+            return new ApiError("commandConflict")
+        }
+
+        const result: CommandResult = { id: request.id, status: "sent", sentAt: toIsoTime(Date.now()), isDelivered: false, error: null }
+
+        car.isExecutingCommand = true
+        this.resultById.set(result.id, result)
+        setTimeout(() => this.finishCommand(car, request, result), this.commandDelayMs)
+
+        return result
+    }
+
+    private finishCommand(car: SimulatedCar, request: CommandRequest, sentResult: CommandResult): void {
+        let outcome = this.commandOutcome
+
+        car.isExecutingCommand = false
 
         if (outcome === "applied") {
-            this.reportReadings(vin, getCommandEffect(request))
+            outcome = car.applyCommand(request) === "success" ? "confirmed" : "delivered"
         }
 
-        if (outcome === "applied" || outcome === "confirmed") {
-            result.status = "confirmed"
-        } else if (outcome !== "delivered" && outcome !== "ignored") {
-            Object.assign(result, { status: "failed", error: outcome })
-        }
+        const result = { ...sentResult, ...getResultChanges(outcome) }
 
         this.resultById.set(result.id, result)
-        this.notifyStreams(vin, (listener) => listener.onCommandResult(result))
+        this.getListeners(car.definition.vin).forEach((listener) => listener.onCommandResult(result))
     }
 
-    private getCar(vin: string): FakeCar {
-        return (this.carByVin[vin] ??= new FakeCar(vin))
+    private addCar(definition: CarDefinition): SimulatedCar {
+        const car = new SimulatedCar(definition)
+
+        car.subscribe((group) => this.getListeners(definition.vin).forEach((listener) => listener.onState(createStateUpdate(car, [group], "live"))))
+        this.carsByVin.set(definition.vin, car)
+
+        return car
     }
 
-    private notifyStreams(vin: string, notify: (listener: LiveStreamListener) => void): void {
-        this.streams.forEach((stream) => stream.vin === vin && notify(stream.listener))
+    private getCar(vin: string): SimulatedCar {
+        return this.carsByVin.get(vin) ?? this.addCar({ vin, modelName: "Polestar" })
+    }
+
+    private getListeners(vin: string): LiveStreamListener[] {
+        return [...this.streams].filter((stream) => stream.vin === vin).map(({ listener }) => listener)
     }
 }

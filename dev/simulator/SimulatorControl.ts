@@ -1,16 +1,10 @@
+import { AccountDefinition } from "dev/car/definitions"
+import { advanceReadings } from "dev/car/physics"
+import { SimulatedCar } from "dev/car/SimulatedCar"
 import { CallTarget, CommandBehavior, DEFAULT_COMMAND_BEHAVIOR, Fault } from "dev/simulator/faults"
-import { advanceReadings } from "dev/simulator/physics"
-import { CarDefinition, SimulatedCar } from "dev/simulator/SimulatedCar"
 import { TokenIssuer, TokenKind } from "dev/simulator/TokenIssuer"
-import { Credentials } from "models/auth"
 import { CarReadings, StateGroup } from "models/carState"
 import { EpochMs } from "models/time"
-
-export interface AccountDefinition extends Credentials {
-    cars: CarDefinition[]
-    /** The page that follows a correct password, or `issuerTerms` for the issuer's own terms redirect. */
-    requiredStep?: "login-otp" | "terms" | "issuerTerms"
-}
 
 export interface RecordedCall {
     target: CallTarget
@@ -110,7 +104,7 @@ export class SimulatorControl {
     }
 
     /** Records `call` and returns the fault that applies to it. */
-    admitCall(call: RecordedCall): Fault | undefined {
+    recordCall(call: RecordedCall): Fault | undefined {
         const fault = this.faults.find(({ targets, count }) => count !== 0 && (targets?.includes(call.target) ?? true))
 
         this.calls.push(call)

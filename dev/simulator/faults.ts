@@ -45,7 +45,7 @@ export const commandBehaviorSchema = z.strictObject({
     delayMs: z.number().nonnegative(),
     /** Whether the car acts after `delayMs`. It never does when `statuses` holds a rejection. */
     hasEffect: z.boolean(),
-    /** Whether the stream ends after the last status. The maker's can stay open. */
+    /** Whether an invocation's stream ends after the last status; the maker's can stay open. A setter's always ends. */
     endsStream: z.boolean()
 })
 export type CommandBehavior = z.infer<typeof commandBehaviorSchema>

@@ -1,3 +1,4 @@
+import { TEST_ACCOUNTS } from "dev/car/fixtures"
 import { APP_CLIENT, GRPC_USER_AGENT, IMAGE_API_KEY, WEB_CLIENT } from "dev/simulator/clients"
 import { startGrpcServer } from "dev/simulator/grpc/startGrpcServer"
 import { applyFaults } from "dev/simulator/http/applyFaults"
@@ -6,7 +7,6 @@ import { addImageRoutes } from "dev/simulator/http/imageRoutes"
 import { addLoginRoutes, AuthorizationCodes } from "dev/simulator/http/loginRoutes"
 import { addTokenRoutes } from "dev/simulator/http/tokenRoutes"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
-import { TEST_ACCOUNTS } from "dev/simulator/testAccounts"
 import fastify from "fastify"
 import { SecureContextOptions } from "node:tls"
 

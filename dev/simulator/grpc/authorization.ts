@@ -1,7 +1,8 @@
 import { Code, ConnectError, HandlerContext } from "@connectrpc/connect"
+import { AccountDefinition } from "dev/car/definitions"
+import { SimulatedCar } from "dev/car/SimulatedCar"
 import { APP_CLIENT, GRPC_USER_AGENT } from "dev/simulator/clients"
-import { SimulatedCar } from "dev/simulator/SimulatedCar"
-import { AccountDefinition, SimulatorControl } from "dev/simulator/SimulatorControl"
+import { SimulatorControl } from "dev/simulator/SimulatorControl"
 
 export const authorizeAccount = (control: SimulatorControl, { requestHeader }: HandlerContext): AccountDefinition => {
     const grant = control.tokens.findBearerGrant(requestHeader.get("authorization"))

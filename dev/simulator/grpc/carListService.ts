@@ -12,21 +12,23 @@ import {
 
 export const addCarListService = (router: ConnectRouter, control: SimulatorControl): void => {
     router.rpc(CarInformation.method.getMyCars, (_request, context) => ({
-        cars: authorizeAccount(control, context).cars.map(({ vin, modelName, registration, hasSeatHeating = true, canFlashWithoutHorn = true }) => ({
-            registrationPlate: registration,
-            details: {
-                vin,
-                modelName,
-                driverSide: DriverSide.RIGHT,
-                honkFlashSupport: canFlashWithoutHorn ? HonkFlashSupport.INDEPENDENT : HonkFlashSupport.ONLY_TOGETHER,
-                locks: { lockSupport: LockSupport.NORMAL, unlockSupport: UnlockSupport.WHOLE_CAR, supportsBootUnlock: true },
-                climate: {
-                    climateSupport: ClimateSupport.HEATING_AND_COOLING,
-                    temperature: { selectable: true },
-                    frontSeatsSelectable: hasSeatHeating,
-                    rearSeatsSelectable: hasSeatHeating
+        cars: authorizeAccount(control, context).cars.map(
+            ({ vin, modelName, registration, isLeftHandDrive, hasSeatHeating = true, canFlashWithoutHorn = true }) => ({
+                registrationPlate: registration,
+                details: {
+                    vin,
+                    modelName,
+                    driverSide: isLeftHandDrive ? DriverSide.LEFT : DriverSide.RIGHT,
+                    honkFlashSupport: canFlashWithoutHorn ? HonkFlashSupport.INDEPENDENT : HonkFlashSupport.ONLY_TOGETHER,
+                    locks: { lockSupport: LockSupport.NORMAL, unlockSupport: UnlockSupport.WHOLE_CAR, supportsBootUnlock: true },
+                    climate: {
+                        climateSupport: ClimateSupport.HEATING_AND_COOLING,
+                        temperature: { selectable: true },
+                        frontSeatsSelectable: hasSeatHeating,
+                        rearSeatsSelectable: hasSeatHeating
+                    }
                 }
-            }
-        }))
+            })
+        )
     }))
 }

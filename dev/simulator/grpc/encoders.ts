@@ -1,6 +1,6 @@
 import { create, setExtension } from "@bufbuild/protobuf"
 import { timestampFromMs } from "@bufbuild/protobuf/wkt"
-import { CarReport } from "dev/simulator/SimulatedCar"
+import { CarReport } from "dev/car/SimulatedCar"
 import { Availability, AvailabilitySchema, UsageMode } from "server/polestar/generated/availability_pb"
 import { Battery, BatterySchema, ChargingStatusV2, ConnectionStatus } from "server/polestar/generated/battery_pb"
 import { cabin_celsius, Climate, ClimateSchema, RunningStatus } from "server/polestar/generated/climate_pb"
@@ -34,22 +34,22 @@ const TYRE_FIELDS = [
     ["rr", "rearRightWarning", health.rear_right_kpa]
 ] as const
 
-const createFlagEncoder =
+const createBooleanEncoder =
     <Value extends number>(trueValue: Value, falseValue: Value) =>
-    (flag: boolean | null | undefined): Value | undefined => {
-        if (flag == null) {
+    (reading: boolean | null | undefined): Value | undefined => {
+        if (reading == null) {
             return undefined
         }
 
-        return flag ? trueValue : falseValue
+        return reading ? trueValue : falseValue
     }
 
-const encodeLock = createFlagEncoder(LockStatus.LOCKED, LockStatus.UNLOCKED)
-const encodeOpening = createFlagEncoder(OpeningStatus.OPEN, OpeningStatus.CLOSED)
-const encodeSeat = createFlagEncoder(HeatingLevel.HIGH, HeatingLevel.OFF)
-const encodeRunningStatus = createFlagEncoder(RunningStatus.ON, RunningStatus.OFF)
-const encodeServiceWarning = createFlagEncoder(health.ServiceWarning.REQUIRED, health.ServiceWarning.NONE)
-const encodeUsageMode = createFlagEncoder(UsageMode.DRIVING, UsageMode.INACTIVE)
+const encodeLock = createBooleanEncoder(LockStatus.LOCKED, LockStatus.UNLOCKED)
+const encodeOpening = createBooleanEncoder(OpeningStatus.OPEN, OpeningStatus.CLOSED)
+const encodeSeat = createBooleanEncoder(HeatingLevel.HIGH, HeatingLevel.OFF)
+const encodeRunningStatus = createBooleanEncoder(RunningStatus.ON, RunningStatus.OFF)
+const encodeServiceWarning = createBooleanEncoder(health.ServiceWarning.REQUIRED, health.ServiceWarning.NONE)
+const encodeUsageMode = createBooleanEncoder(UsageMode.DRIVING, UsageMode.INACTIVE)
 
 /** Like the maker's, the battery message omits zeros and keeps the figures of the last charge. */
 export const encodeBattery = ({ readings, reportedAt }: CarReport): Battery =>

@@ -1,10 +1,11 @@
-import { Code, createConnectRouter } from "@connectrpc/connect"
+import { Code, ConnectRouter, createConnectRouter } from "@connectrpc/connect"
 import { universalRequestFromNodeRequest, universalResponseToNodeResponse } from "@connectrpc/connect-node"
 import { CallTarget, DEFAULT_RETRY_AFTER_S, Fault, waitForDelay } from "dev/simulator/faults"
 import { addCarListService } from "dev/simulator/grpc/carListService"
 import { addCommandServices } from "dev/simulator/grpc/commandServices"
-import { addStateServices } from "dev/simulator/grpc/stateServices"
+import { addStateService } from "dev/simulator/grpc/stateServices"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
+import { STATE_GROUPS } from "models/carState"
 import { once } from "node:events"
 import {
     constants,
@@ -19,25 +20,6 @@ import {
 import { AddressInfo } from "node:net"
 import { setImmediate } from "node:timers/promises"
 import { SecureContextOptions } from "node:tls"
-
-/** Any other method is a command. */
-const TARGET_BY_METHOD: Record<string, CallTarget> = {
-    GetMyCars: "cars",
-    GetLatestBattery: "battery",
-    GetBattery: "battery",
-    GetTargetSoc: "chargeLimit",
-    GetLatestExterior: "exterior",
-    GetExterior: "exterior",
-    GetLatestParkingClimatization: "climate",
-    GetParkingClimatization: "climate",
-    GetHealth: "health",
-    GetOdometer: "odometer",
-    GetLastKnownLocation: "location",
-    GetLastParkedLocation: "location",
-    StreamLastKnownLocations: "location",
-    GetLatestAvailability: "availability",
-    GetAvailability: "availability"
-}
 
 interface GrpcServer {
     port: number
@@ -64,26 +46,35 @@ const sendFault = (stream: ServerHttp2Stream, { response, retryAfterS = DEFAULT_
     }
 }
 
-export const startGrpcServer = async (host: string, control: SimulatorControl, tls?: SecureContextOptions): Promise<GrpcServer> => {
-    const sessions = new Set<Http2Session>()
+/** Pairs each method that `addMethods` adds with the `target` that faults select it by. */
+const createRoutes = (target: CallTarget, addMethods: (router: ConnectRouter) => void) => {
     const router = createConnectRouter({ connect: false, grpcWeb: false })
 
-    addCarListService(router, control)
-    addStateServices(router, control)
-    addCommandServices(router, control)
+    addMethods(router)
+
+    return router.handlers.map((handler) => ({ target, handler }))
+}
+
+export const startGrpcServer = async (host: string, control: SimulatorControl, tls?: SecureContextOptions): Promise<GrpcServer> => {
+    const sessions = new Set<Http2Session>()
+    const routes = [
+        ...createRoutes("cars", (router) => addCarListService(router, control)),
+        ...createRoutes("command", (router) => addCommandServices(router, control)),
+        ...STATE_GROUPS.flatMap((group) => createRoutes(group, (router) => addStateService(router, control, group)))
+    ]
 
     /** A delay applies to the response, as network latency does: the maker has already read the state or started the command. */
     const handleCall = async (request: Http2ServerRequest, response: Http2ServerResponse): Promise<void> => {
         const { stream } = request
-        const handler = router.handlers.find(({ requestPath }) => requestPath === request.url)
+        const route = routes.find(({ handler }) => handler.requestPath === request.url)
 
-        if (handler === undefined) {
+        if (route === undefined) {
             return stream.respond(createStatusHeaders(Code.Unimplemented), { endStream: true })
         }
 
-        const method = handler.method.name
-        const openStream = { target: TARGET_BY_METHOD[method] ?? "command", reset: () => resetStream(stream) }
-        const fault = control.admitCall({ target: openStream.target, method })
+        const { target, handler } = route
+        const openStream = { target, reset: () => resetStream(stream) }
+        const fault = control.recordCall({ target, method: handler.method.name })
         const delay = waitForDelay(fault)
 
         control.openStreams.add(openStream)

@@ -1,10 +1,10 @@
 import { ConnectRouter, HandlerContext } from "@connectrpc/connect"
+import { CarReport } from "dev/car/SimulatedCar"
 import { authorizeCar } from "dev/simulator/grpc/authorization"
 import * as encoders from "dev/simulator/grpc/encoders"
-import { CarReport } from "dev/simulator/SimulatedCar"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { StateGroup } from "models/carState"
-import { on } from "node:events"
+import { EventEmitter, on } from "node:events"
 import { AvailabilityService } from "server/polestar/generated/availability_pb"
 import { BatteryService } from "server/polestar/generated/battery_pb"
 import { ParkingClimatizationService } from "server/polestar/generated/climate_pb"
@@ -15,9 +15,9 @@ import { OdometerService } from "server/polestar/generated/odometer_pb"
 import { TargetSocService } from "server/polestar/generated/target_soc_pb"
 
 interface GroupHandlers<Response> {
-    read(request: { vin?: string }, context: HandlerContext): Response
+    readReport(request: { vin?: string }, context: HandlerContext): Response
     /** Sends the current state, then each new report, and never ends. */
-    stream(request: { vin?: string }, context: HandlerContext): AsyncGenerator<Response>
+    streamReports(request: { vin?: string }, context: HandlerContext): AsyncGenerator<Response>
 }
 
 type ResponseEncoder<Response> = (report: CarReport | undefined, vin: string) => Response
@@ -26,48 +26,84 @@ const wrapInEnvelope =
     <Payload>(encodePayload: (report: CarReport) => Payload): ResponseEncoder<{ vin: string; payload?: Payload }> =>
     (report, vin) => ({ vin, payload: report && encodePayload(report) })
 
-export const addStateServices = (router: ConnectRouter, control: SimulatorControl): void => {
-    const createHandlers = <Response>(group: StateGroup, encodeResponse: ResponseEncoder<Response>): GroupHandlers<Response> => ({
-        read: ({ vin }, context) => {
-            const car = authorizeCar(control, vin, context)
-
-            return encodeResponse(car.getReport(group), car.definition.vin)
-        },
-        async *stream({ vin }, context) {
-            const car = authorizeCar(control, vin, context)
-            const laterReports = on(car.reports, group, { signal: context.signal })
-
-            yield encodeResponse(car.getReport(group), car.definition.vin)
-
-            for await (const [report] of laterReports) {
-                yield encodeResponse(report, car.definition.vin)
-            }
-        }
-    })
-
-    const battery = createHandlers("battery", wrapInEnvelope(encoders.encodeBattery))
-    const chargeLimit = createHandlers("chargeLimit", wrapInEnvelope(encoders.encodeChargeLimit))
-    const exterior = createHandlers("exterior", wrapInEnvelope(encoders.encodeExterior))
-    const climate = createHandlers("climate", wrapInEnvelope(encoders.encodeClimate))
-    const health = createHandlers("health", wrapInEnvelope(encoders.encodeHealth))
-    const odometer = createHandlers("odometer", wrapInEnvelope(encoders.encodeOdometer))
-    const availability = createHandlers("availability", wrapInEnvelope(encoders.encodeAvailability))
-    const location = createHandlers("location", (report) => ({ position: report && encoders.encodePosition(report) }))
-
-    router.service(BatteryService, { getLatestBattery: battery.read, getBattery: battery.stream })
-    router.rpc(TargetSocService.method.getTargetSoc, ({ request }, context) => chargeLimit.stream({ vin: request?.vin }, context))
-    router.service(ExteriorService, { getLatestExterior: exterior.read, getExterior: exterior.stream })
-    router.service(ParkingClimatizationService, { getLatestParkingClimatization: climate.read, getParkingClimatization: climate.stream })
-    router.service(HealthService, { getHealth: health.stream })
-    router.service(OdometerService, { getOdometer: odometer.stream })
-    router.service(AvailabilityService, { getLatestAvailability: availability.read, getAvailability: availability.stream })
-    router.service(DtlInternetService, {
-        getLastKnownLocation: location.read,
-        streamLastKnownLocations: location.stream,
-        getLastParkedLocation: ({ vin }, context) => {
-            const { parkedPosition } = authorizeCar(control, vin, context).definition
-
-            return { position: parkedPosition && encoders.encodePosition({ readings: parkedPosition, reportedAt: parkedPosition.reportedAt }) }
-        }
-    })
+interface GroupContext {
+    control: SimulatorControl
+    group: StateGroup
 }
+
+const createHandlers = <Response>({ control, group }: GroupContext, encodeResponse: ResponseEncoder<Response>): GroupHandlers<Response> => ({
+    readReport: ({ vin }, context) => {
+        const car = authorizeCar(control, vin, context)
+
+        return encodeResponse(car.getReport(group), car.definition.vin)
+    },
+    async *streamReports({ vin }, context) {
+        const car = authorizeCar(control, vin, context)
+        const reports = new EventEmitter()
+        const laterReports = on(reports, group, { signal: context.signal })
+        const unsubscribe = car.subscribe((reportedGroup) => reportedGroup === group && reports.emit(group, car.getReport(group)))
+
+        context.signal.addEventListener("abort", unsubscribe)
+
+        yield encodeResponse(car.getReport(group), car.definition.vin)
+
+        for await (const [report] of laterReports) {
+            yield encodeResponse(report, car.definition.vin)
+        }
+    }
+})
+
+/** Adds the maker's methods for each group. `router.service` claims every method of a service, so one that also has a setter uses `router.rpc`. */
+const ROUTES_BY_GROUP: Record<StateGroup, (router: ConnectRouter, groupContext: GroupContext) => void> = {
+    battery: (router, groupContext) => {
+        const { readReport, streamReports } = createHandlers(groupContext, wrapInEnvelope(encoders.encodeBattery))
+
+        router.service(BatteryService, { getLatestBattery: readReport, getBattery: streamReports })
+    },
+    chargeLimit: (router, groupContext) => {
+        const { streamReports } = createHandlers(groupContext, wrapInEnvelope(encoders.encodeChargeLimit))
+
+        router.rpc(TargetSocService.method.getTargetSoc, ({ request }, context) => streamReports({ vin: request?.vin }, context))
+    },
+    exterior: (router, groupContext) => {
+        const { readReport, streamReports } = createHandlers(groupContext, wrapInEnvelope(encoders.encodeExterior))
+
+        router.service(ExteriorService, { getLatestExterior: readReport, getExterior: streamReports })
+    },
+    climate: (router, groupContext) => {
+        const { readReport, streamReports } = createHandlers(groupContext, wrapInEnvelope(encoders.encodeClimate))
+
+        router.service(ParkingClimatizationService, { getLatestParkingClimatization: readReport, getParkingClimatization: streamReports })
+    },
+    health: (router, groupContext) => {
+        const { streamReports } = createHandlers(groupContext, wrapInEnvelope(encoders.encodeHealth))
+
+        router.service(HealthService, { getHealth: streamReports })
+    },
+    odometer: (router, groupContext) => {
+        const { streamReports } = createHandlers(groupContext, wrapInEnvelope(encoders.encodeOdometer))
+
+        router.service(OdometerService, { getOdometer: streamReports })
+    },
+    availability: (router, groupContext) => {
+        const { readReport, streamReports } = createHandlers(groupContext, wrapInEnvelope(encoders.encodeAvailability))
+
+        router.service(AvailabilityService, { getLatestAvailability: readReport, getAvailability: streamReports })
+    },
+    location: (router, groupContext) => {
+        const { readReport, streamReports } = createHandlers(groupContext, (report) => ({ position: report && encoders.encodePosition(report) }))
+
+        router.service(DtlInternetService, {
+            getLastKnownLocation: readReport,
+            streamLastKnownLocations: streamReports,
+            getLastParkedLocation: ({ vin }, context) => {
+                const { parkedPosition } = authorizeCar(groupContext.control, vin, context).definition
+
+                return { position: parkedPosition && encoders.encodePosition({ readings: parkedPosition, reportedAt: parkedPosition.reportedAt }) }
+            }
+        })
+    }
+}
+
+export const addStateService = (router: ConnectRouter, control: SimulatorControl, group: StateGroup): void =>
+    ROUTES_BY_GROUP[group](router, { control, group })

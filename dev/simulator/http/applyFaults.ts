@@ -6,7 +6,7 @@ import { FastifyReply, FastifyRequest, RouteGenericInterface } from "fastify"
 export const applyFaults =
     <Route extends RouteGenericInterface>(control: SimulatorControl, getTarget: (request: FastifyRequest<Route>) => CallTarget) =>
     async (request: FastifyRequest<Route>, reply: FastifyReply): Promise<unknown> => {
-        const fault = control.admitCall({ target: getTarget(request), method: `${request.method} ${request.routeOptions.url}` })
+        const fault = control.recordCall({ target: getTarget(request), method: `${request.method} ${request.routeOptions.url}` })
 
         await waitForDelay(fault)
 

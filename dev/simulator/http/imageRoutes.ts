@@ -1,6 +1,6 @@
+import { PAINTS } from "dev/car/definitions"
 import { IMAGE_API_KEY, WEB_CLIENT } from "dev/simulator/clients"
 import { applyFaults } from "dev/simulator/http/applyFaults"
-import { PAINTS } from "dev/simulator/SimulatedCar"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { FastifyInstance } from "fastify"
 import { readFile } from "node:fs/promises"

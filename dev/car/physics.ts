@@ -18,15 +18,13 @@ type Readings = Partial<CarReadings>
 
 export const calculateLevelReadings = (batteryPct: number): Readings => ({ batteryPct, rangeKm: Math.round((batteryPct / 100) * FULL_RANGE_KM) })
 
-/** Returns the battery readings of a plugged-in car: charging below `targetPct`, and done from there on. */
-export const calculateChargeReadings = (batteryPct: number, targetPct: number, chargeKw: number): Readings => {
+/** Returns the charge state and estimate of a plugged-in car: charging below `targetPct`, and done from there on. */
+export const calculateChargeProgress = (batteryPct: number, targetPct: number, chargeKw: number): Readings => {
     const remainingKwh = (Math.max(0, targetPct - batteryPct) / 100) * BATTERY_CAPACITY_KWH
 
-    return {
-        ...calculateLevelReadings(batteryPct),
-        chargeState: remainingKwh > 0 ? "charging" : "done",
-        minutesToTarget: Math.ceil((remainingKwh / chargeKw) * 60)
-    }
+    return remainingKwh > 0
+        ? { chargeState: "charging", minutesToTarget: Math.ceil((remainingKwh / chargeKw) * 60) }
+        : { chargeState: "done", minutesToTarget: null }
 }
 
 const advanceCharge = ({ chargeState, batteryPct, targetPct, chargeKw }: Readings, elapsedMs: number): Readings => {
@@ -35,8 +33,9 @@ const advanceCharge = ({ chargeState, batteryPct, targetPct, chargeKw }: Reading
     }
 
     const gainPct = ((chargeKw * elapsedMs) / HOUR_MS / BATTERY_CAPACITY_KWH) * 100
+    const newBatteryPct = Math.max(batteryPct, Math.min(batteryPct + gainPct, targetPct))
 
-    return calculateChargeReadings(Math.max(batteryPct, Math.min(batteryPct + gainPct, targetPct)), targetPct, chargeKw)
+    return { ...calculateLevelReadings(newBatteryPct), ...calculateChargeProgress(newBatteryPct, targetPct, chargeKw) }
 }
 
 const advanceDrive = ({ isDriving, lat, lon, odometerKm, batteryPct }: Readings, elapsedMs: number): Readings => {

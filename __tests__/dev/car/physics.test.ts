@@ -1,5 +1,5 @@
-import { advanceReadings, LOOP_START } from "dev/simulator/physics"
-import { DEFAULT_READINGS } from "dev/simulator/testAccounts"
+import { DEFAULT_READINGS } from "dev/car/fixtures"
+import { advanceReadings, LOOP_START } from "dev/car/physics"
 import { HOUR_MS, MINUTE_MS } from "models/time"
 
 const CHARGING_READINGS = { ...DEFAULT_READINGS, chargeState: "charging", batteryPct: 64, targetPct: 80, minutesToTarget: 69 }

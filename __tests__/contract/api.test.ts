@@ -1,0 +1,120 @@
+import { BACKENDS, startSession, UNKNOWN_VIN, VIN } from "__tests__/contract/backends"
+import { waitUntil } from "__tests__/support/backend"
+import { DEFAULT_READINGS, TWO_CAR_ACCOUNT } from "dev/car/fixtures"
+import { CAR_A, CAR_B, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
+import { STATE_GROUPS } from "models/carState"
+
+describe.each(BACKENDS)("%s", (_name, startBackend) => {
+    describe("session", () => {
+        it("rejects a wrong password", async () => {
+            const { api } = await startBackend(TWO_CAR_ACCOUNT)
+
+            await expect(api.signIn({ ...FAKE_CREDENTIALS, password: "wrong" })).rejects.toMatchObject({ code: "invalidCredentials" })
+        })
+
+        it("rejects an account that needs a one-time code", async () => {
+            const { api } = await startBackend({ ...TWO_CAR_ACCOUNT, requiredStep: "login-otp" })
+
+            await expect(api.signIn(FAKE_CREDENTIALS)).rejects.toMatchObject({ code: "accountActionRequired" })
+        })
+
+        it("rejects an expired access token", async () => {
+            const { getState, expireAccessTokens } = await startSession(startBackend)
+
+            expireAccessTokens()
+
+            await expect(getState()).rejects.toMatchObject({ code: "invalidToken" })
+        })
+
+        it("exchanges the refresh token for a valid access token", async () => {
+            const { api, refreshToken, expireAccessTokens } = await startSession(startBackend)
+
+            expireAccessTokens()
+            const { accessToken } = await api.refreshTokens(refreshToken)
+
+            expect(await api.getCars(accessToken)).toMatchObject([{ vin: VIN }])
+        })
+
+        it("rejects the refresh token after sign-out", async () => {
+            const { api, refreshToken } = await startSession(startBackend)
+
+            await api.signOut(refreshToken)
+
+            await expect(api.refreshTokens(refreshToken)).rejects.toMatchObject({ code: "invalidToken" })
+        })
+    })
+
+    describe("car list", () => {
+        it("holds the account's cars", async () => {
+            const { api } = await startBackend(TWO_CAR_ACCOUNT)
+            const { accessToken } = await api.signIn(FAKE_CREDENTIALS)
+
+            expect(await api.getCars(accessToken)).toEqual([CAR_A, CAR_B])
+        })
+
+        it("reports missing equipment in the capabilities", async () => {
+            const { api, accessToken } = await startSession(startBackend, { hasSeatHeating: false, canFlashWithoutHorn: false })
+            const [car] = await api.getCars(accessToken)
+
+            expect(car.capabilities).toMatchObject({ canFlash: false, canHeatFrontSeats: false, canHeatRearSeats: false })
+        })
+    })
+
+    describe("state", () => {
+        it("carries every reading in a full sync", async () => {
+            const readings = { ...DEFAULT_READINGS, chargeState: "charging", minutesToTarget: 40 }
+            const { getState } = await startSession(startBackend, { readings })
+
+            expect(await getState()).toMatchObject({ ...readings, vin: VIN, source: "sync" })
+        })
+
+        it("carries only the requested group, with the time of the car's report", async () => {
+            const reportedAt = "2026-03-01T08:00:00.000Z"
+            const { getState, reportReadings } = await startSession(startBackend)
+
+            reportReadings({ odometerKm: 20_000 }, Date.parse(reportedAt))
+
+            expect(await getState(["odometer"])).toEqual({
+                vin: VIN,
+                source: "sync",
+                odometerKm: 20_000,
+                updatedAt: reportedAt,
+                reportedAtByGroup: { odometer: reportedAt }
+            })
+        })
+
+        it("omits only the group whose read fails", async () => {
+            const { getState, failGroup } = await startSession(startBackend)
+
+            failGroup("health")
+            const { reportedAtByGroup } = await getState()
+
+            expect(STATE_GROUPS.filter((group) => !(group in reportedAtByGroup))).toEqual(["health"])
+        })
+
+        it("is not found for a car outside the account", async () => {
+            const { api, accessToken } = await startSession(startBackend)
+
+            await expect(api.getCarState(accessToken, UNKNOWN_VIN)).rejects.toMatchObject({ code: "carNotFound" })
+        })
+    })
+
+    describe("live stream", () => {
+        it("sends a new report as an update of its group", async () => {
+            const { openStream, reportReadings } = await startSession(startBackend)
+            const { updates } = await openStream()
+
+            reportReadings({ bootOpen: true })
+            const update = await waitUntil(() => updates.find(({ bootOpen }) => bootOpen))
+
+            expect(update.source).toBe("live")
+            expect(Object.keys(update.reportedAtByGroup)).toEqual(["exterior"])
+        })
+
+        it("does not open for a car outside the account", async () => {
+            const { openStream } = await startSession(startBackend)
+
+            await expect(openStream(UNKNOWN_VIN)).rejects.toMatchObject({ code: "noConnection" })
+        })
+    })
+})

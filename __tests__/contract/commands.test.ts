@@ -1,0 +1,158 @@
+import { BACKENDS, startSession, UNKNOWN_VIN } from "__tests__/contract/backends"
+import { createCommand, waitUntil } from "__tests__/support/backend"
+import { commandRequestSchema } from "models/command"
+
+const UNLOCKED = { locked: false, bootLocked: false }
+const HEATING = { climateOn: true, requestedTempC: 26, frontLeftSeatHeated: true }
+const CHARGING_TO_80 = { chargeState: "charging", batteryPct: 64, targetPct: 80, minutesToTarget: 69 }
+
+/** The commands that the maker's result confirms. */
+const INVOCATION_CASES = [
+    { type: "lock", readings: UNLOCKED, expected: { locked: true, bootLocked: true } },
+    { type: "unlock", expected: UNLOCKED },
+    { type: "boot", expected: { locked: true, bootLocked: false, bootOpen: false } },
+    { type: "flash", expected: { locked: true, climateOn: false } },
+    { type: "heat", params: { heatedSeats: ["frontLeft"] }, expected: { ...HEATING, frontRightSeatHeated: false } },
+    { type: "cool", readings: HEATING, expected: { climateOn: true, requestedTempC: 18, frontLeftSeatHeated: false } },
+    {
+        type: "seatToggle",
+        params: { heatedSeats: ["rearRight"], tempC: 21.5 },
+        readings: HEATING,
+        expected: { requestedTempC: 21.5, frontLeftSeatHeated: false, rearRightSeatHeated: true }
+    },
+    { type: "stopClimate", readings: HEATING, expected: { climateOn: false, requestedTempC: null, frontLeftSeatHeated: false } }
+]
+
+/** The commands that only a new reading confirms. */
+const SETTER_CASES = [
+    { type: "setChargeLimit", params: { targetPct: 70 }, expected: { targetPct: 70, chargeState: "disconnected" } },
+    { type: "setChargeLimit", params: { targetPct: 100 }, readings: CHARGING_TO_80, expected: { targetPct: 100, minutesToTarget: 156 } },
+    {
+        type: "setChargeLimit",
+        params: { targetPct: 60 },
+        readings: CHARGING_TO_80,
+        expected: { chargeState: "done", batteryPct: 64, minutesToTarget: null }
+    }
+]
+
+const isDelivered = (result) => result.isDelivered
+const isFinished = ({ status }) => status === "confirmed" || status === "failed"
+
+test("every command type has a contract case", () => {
+    const commandTypes = commandRequestSchema.options.flatMap(({ shape }) => shape.type.options ?? shape.type.value)
+    const coveredTypes = [...INVOCATION_CASES, ...SETTER_CASES].map(({ type }) => type)
+
+    expect(new Set(coveredTypes)).toEqual(new Set(commandTypes))
+})
+
+describe.each(BACKENDS)("%s", (_name, startBackend) => {
+    it.each(INVOCATION_CASES)("confirms $type, and the car reports $expected", async ({ type, params, readings, expected }) => {
+        const { sendCommand, waitForResult, getState } = await startSession(startBackend, { readings })
+        const command = createCommand(type, params)
+
+        await sendCommand(command)
+
+        expect(await waitForResult(command, isFinished)).toMatchObject({ status: "confirmed", isDelivered: true, error: null })
+        expect(await getState()).toMatchObject(expected)
+    })
+
+    it.each(SETTER_CASES)("only delivers $type, and the car reports $expected", async ({ type, params, readings, expected }) => {
+        const { sendCommand, waitForResult, getResult, getState } = await startSession(startBackend, { readings })
+        const command = createCommand(type, params)
+
+        await sendCommand(command)
+        await waitForResult(command, isDelivered)
+
+        expect(await getState()).toMatchObject(expected)
+        expect(await getResult(command)).toMatchObject({ status: "sent", error: null })
+    })
+
+    it("only delivers lock to a locked car, which reports nothing", async () => {
+        const { sendCommand, waitForResult, getResult, getState } = await startSession(startBackend)
+        const initialState = await getState(["exterior"])
+        const command = createCommand("lock")
+
+        await sendCommand(command)
+        await waitForResult(command, isDelivered)
+
+        expect(await getState(["exterior"])).toEqual(initialState)
+        expect(await getResult(command)).toMatchObject({ status: "sent", error: null })
+    })
+
+    it("heats no seat in a car without seat heating", async () => {
+        const { sendCommand, waitForResult, getState } = await startSession(startBackend, { hasSeatHeating: false })
+        const command = createCommand("heat", { heatedSeats: ["frontLeft"] })
+
+        await sendCommand(command)
+        await waitForResult(command, isFinished)
+
+        expect(await getState(["climate"])).toMatchObject({ climateOn: true, frontLeftSeatHeated: false })
+    })
+
+    it("answers a command before the car has acted", async () => {
+        const { sendCommand, suspendCommands } = await startSession(startBackend)
+        const command = createCommand("unlock")
+
+        suspendCommands()
+
+        expect(await sendCommand(command)).toMatchObject({ id: command.id, status: "sent", isDelivered: false, error: null })
+    })
+
+    it("sends the result on the live stream", async () => {
+        const { sendCommand, openStream } = await startSession(startBackend)
+        const { results } = await openStream()
+        const command = createCommand("flash")
+
+        await sendCommand(command)
+
+        expect(await waitUntil(() => results.find(isFinished))).toMatchObject({ id: command.id, status: "confirmed" })
+    })
+
+    it("answers a repeated id with the current result", async () => {
+        const { sendCommand, waitForResult } = await startSession(startBackend)
+        const command = createCommand("unlock")
+
+        await sendCommand(command)
+        const result = await waitForResult(command, isFinished)
+
+        expect(await sendCommand(command)).toEqual(result)
+    })
+
+    it("fails an accepted command, without effect, when the car is offline", async () => {
+        const { sendCommand, waitForResult, getState, setCarOffline } = await startSession(startBackend)
+        const command = createCommand("unlock")
+
+        setCarOffline()
+        await sendCommand(command)
+
+        expect(await waitForResult(command, isFinished)).toMatchObject({ status: "failed", isDelivered: false, error: "carOffline" })
+        expect(await getState(["exterior"])).toMatchObject({ locked: true })
+    })
+
+    it("rejects a command while the car executes another", async () => {
+        const { sendCommand, suspendCommands } = await startSession(startBackend)
+
+        suspendCommands()
+        await sendCommand(createCommand("unlock"))
+
+        await expect(sendCommand(createCommand("lock"))).rejects.toMatchObject({ code: "commandConflict" })
+    })
+
+    it("rejects a command that the car's capabilities rule out", async () => {
+        const { sendCommand } = await startSession(startBackend, { canFlashWithoutHorn: false })
+
+        await expect(sendCommand(createCommand("flash"))).rejects.toMatchObject({ code: "commandUnsupported" })
+    })
+
+    it("rejects a command for a car outside the account", async () => {
+        const { api, accessToken } = await startSession(startBackend)
+
+        await expect(api.sendCommand(accessToken, UNKNOWN_VIN, createCommand("lock"))).rejects.toMatchObject({ code: "carNotFound" })
+    })
+
+    it("has no result for a command that was never sent", async () => {
+        const { getResult } = await startSession(startBackend)
+
+        await expect(getResult(createCommand("lock"))).rejects.toMatchObject({ code: "commandNotFound" })
+    })
+})

@@ -1,0 +1,145 @@
+import { AccountDefinition, CarDefinition } from "dev/car/definitions"
+import { calculateChargeProgress, calculateLevelReadings, LOOP_START } from "dev/car/physics"
+import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
+import { CarReadings } from "models/carState"
+import { Tyres } from "models/tyres"
+
+export const NORMAL_TYRES: Tyres = {
+    fl: { kpa: 280, warning: "none" },
+    fr: { kpa: 280, warning: "none" },
+    rl: { kpa: 290, warning: "none" },
+    rr: { kpa: 290, warning: "none" }
+}
+
+/** A parked, locked and unplugged car with nothing that needs attention. */
+export const DEFAULT_READINGS: CarReadings = {
+    batteryPct: 90,
+    rangeKm: 441,
+    chargeState: "disconnected",
+    chargeAmps: 16,
+    chargeKw: 11,
+    minutesToTarget: null,
+    isChargeScheduled: false,
+    targetPct: 90,
+    locked: true,
+    bootLocked: true,
+    bootOpen: false,
+    bonnetOpen: false,
+    frontLeftDoorOpen: false,
+    frontRightDoorOpen: false,
+    rearLeftDoorOpen: false,
+    rearRightDoorOpen: false,
+    frontLeftWindowOpen: false,
+    frontRightWindowOpen: false,
+    rearLeftWindowOpen: false,
+    rearRightWindowOpen: false,
+    climateOn: false,
+    cabinTempC: 12,
+    requestedTempC: null,
+    frontLeftSeatHeated: false,
+    frontRightSeatHeated: false,
+    rearLeftSeatHeated: false,
+    rearRightSeatHeated: false,
+    tyres: NORMAL_TYRES,
+    isServiceDue: false,
+    odometerKm: 18420,
+    lat: 51.4584,
+    lon: -2.603,
+    isDriving: false
+}
+
+/** Parked, unplugged and unlocked. */
+export const CAR_A_DEFINITION = {
+    vin: "TESTCARA000000001",
+    modelName: "Polestar 2",
+    registration: "AB24 CDE",
+    readings: {
+        ...DEFAULT_READINGS,
+        batteryPct: 64,
+        rangeKm: 280,
+        chargeAmps: null,
+        chargeKw: null,
+        targetPct: 80,
+        locked: false,
+        cabinTempC: 9,
+        lat: 51.4545,
+        lon: -2.5879
+    }
+} satisfies CarDefinition
+
+/** Parked, unplugged and locked. */
+export const CAR_B_DEFINITION = {
+    vin: "TESTCARB000000002",
+    modelName: "Polestar 3",
+    registration: "XY73 ZZZ",
+    isLeftHandDrive: true,
+    readings: { ...CAR_A_DEFINITION.readings, batteryPct: 37, rangeKm: 195, locked: true, odometerKm: 5310, lat: 51.46, lon: -2.6 }
+} satisfies CarDefinition
+
+/** The account that `FakeApi` starts with. */
+export const TWO_CAR_ACCOUNT: AccountDefinition = {
+    email: TEST_LOGINS.owner.email,
+    password: "correct horse",
+    cars: [CAR_A_DEFINITION, CAR_B_DEFINITION]
+}
+
+/** The accounts that the simulator starts with. */
+export const TEST_ACCOUNTS: AccountDefinition[] = [
+    {
+        ...TEST_LOGINS.owner,
+        cars: [
+            {
+                vin: TEST_VINS.charging,
+                modelName: "Polestar 4",
+                registration: "KX24 URS",
+                paint: "white",
+                readings: {
+                    ...DEFAULT_READINGS,
+                    ...calculateLevelReadings(64),
+                    ...calculateChargeProgress(64, 80, 11),
+                    targetPct: 80,
+                    lat: 51.4545,
+                    lon: -2.5879
+                }
+            },
+            {
+                vin: TEST_VINS.parked,
+                modelName: "Polestar 3",
+                registration: "LR73 EVC",
+                paint: "blue",
+                readings: {
+                    ...DEFAULT_READINGS,
+                    ...calculateLevelReadings(41),
+                    locked: false,
+                    bootLocked: false,
+                    tyres: { ...NORMAL_TYRES, rl: { kpa: 210, warning: "low" } },
+                    odometerKm: 32175,
+                    lat: 51.3811,
+                    lon: -2.359
+                }
+            },
+            {
+                vin: TEST_VINS.driving,
+                modelName: "Polestar 2",
+                registration: "WP22 ZEV",
+                paint: "gold",
+                hasSeatHeating: false,
+                readings: {
+                    ...DEFAULT_READINGS,
+                    ...calculateLevelReadings(77),
+                    ...LOOP_START,
+                    isDriving: true,
+                    tyres: null,
+                    cabinTempC: null,
+                    odometerKm: 61048
+                }
+            }
+        ]
+    },
+    {
+        ...TEST_LOGINS.secondOwner,
+        cars: [{ vin: TEST_VINS.secondOwner, modelName: "Polestar 4", registration: "BD25 TWO", paint: "blue", readings: DEFAULT_READINGS }]
+    },
+    { ...TEST_LOGINS.noCars, cars: [] },
+    { ...TEST_LOGINS.oneTimeCode, cars: [], requiredStep: "login-otp" }
+]
