@@ -147,7 +147,9 @@ test("after a suspension of 10 minutes the command has timed out, actions are en
 
 test("the reminder follows the estimate that comes 12 s after a new charge limit", async () => {
     await syncEarlierReadings(CHARGING)
+    api.commandOutcome = "delivered"
     await requestAction("setChargeLimit", { targetPct: 100 })
+    api.reportReadings(CAR_A.vin, { targetPct: 100 })
     await advanceTime(12_000)
 
     api.reportReadings(CAR_A.vin, { minutesToTarget: 100 })

@@ -1,5 +1,5 @@
 import { startSignedIn, waitForAssertion } from "__tests__/support/backend"
-import { DEFAULT_READINGS } from "dev/simulator/testAccounts"
+import { DEFAULT_READINGS } from "dev/car/fixtures"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
 import { STATE_GROUPS } from "models/carState"
 import { DAY_MS, toIsoTime } from "models/time"

@@ -1,1 +1,0 @@
-export { DEFAULT_READINGS } from "dev/car/fixtures"
