@@ -1,5 +1,5 @@
 import { BACKENDS, startSession, UNKNOWN_VIN, VIN } from "__tests__/contract/backends"
-import { waitUntil } from "__tests__/support/backend"
+import { waitForAssertion, waitUntil } from "__tests__/support/backend"
 import { DEFAULT_READINGS, TWO_CAR_ACCOUNT } from "dev/car/fixtures"
 import { CAR_A, CAR_B, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
 import { STATE_GROUPS } from "models/carState"
@@ -100,6 +100,14 @@ describe.each(BACKENDS)("%s", (_name, startBackend) => {
     })
 
     describe("live stream", () => {
+        it("starts with the last report of each group", async () => {
+            const { openStream } = await startSession(startBackend)
+            const { updates } = await openStream()
+            const getReceivedGroups = () => new Set(updates.flatMap((update) => Object.keys(update.reportedAtByGroup)))
+
+            await waitForAssertion(() => expect(getReceivedGroups()).toEqual(new Set(STATE_GROUPS)))
+        })
+
         it("sends a new report as an update of its group", async () => {
             const { openStream, reportReadings } = await startSession(startBackend)
             const { updates } = await openStream()

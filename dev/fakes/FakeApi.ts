@@ -135,10 +135,10 @@ export class FakeApi extends FakeTransport implements Api {
         return this.handleAuthorizedCall({ method: "getStations", token, vin, position }, () => this.stationList)
     }
 
-    openLiveStream(token: string, vin: string, listener: LiveStreamListener, signal: AbortSignal): Promise<void> {
+    async openLiveStream(token: string, vin: string, listener: LiveStreamListener, signal: AbortSignal): Promise<void> {
         const stream = { vin, listener }
 
-        return this.handleAuthorizedCall({ method: "openLiveStream", token, vin }, () => {
+        await this.handleAuthorizedCall({ method: "openLiveStream", token, vin }, () => {
             // The client reports every close code except that of a rejected token as `noConnection`.
             if (!this.cars.some((car) => car.vin === vin)) {
                 return new ApiError("noConnection")
@@ -149,6 +149,13 @@ export class FakeApi extends FakeTransport implements Api {
                 signal.addEventListener("abort", () => this.streams.delete(stream))
             }
         })
+
+        // A stream starts with the last report of each group.
+        if (this.streams.has(stream)) {
+            const car = this.getCar(vin)
+
+            STATE_GROUPS.filter((group) => car.getReport(group)).forEach((group) => listener.onState(createStateUpdate(car, [group], "live")))
+        }
     }
 
     private handleAuthorizedCall<Result>(call: ApiCall & { token: string }, respond: () => Result | ApiError): Promise<Result> {
