@@ -9,13 +9,11 @@ const ESM_PACKAGES = [
     "kdbush",
     "oauth4webapi",
     "openid-client",
-    "p-limit",
     "p-queue",
     "p-timeout",
     "tinyqueue",
     "flatqueue",
-    "uuid",
-    "yocto-queue"
+    "uuid"
 ]
 const REACT_NATIVE_TEST_DIRECTORIES = "acceptance|components|hooks|screens|services"
 

@@ -1,4 +1,4 @@
-import { useAccountStore, useStore } from "hooks/useStore"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { CommandAction, CommandType, HOLD_DURATION_MS } from "models/command"
 import { useEffect } from "react"
 import { Easing, ReduceMotion, SharedValue, useSharedValue, withTiming } from "react-native-reanimated"
@@ -8,7 +8,6 @@ import { scheduleOnRN } from "react-native-worklets"
 const RING_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never }
 
 export interface HoldControlProps {
-    vin: string
     action: CommandAction
     /** Receives the action's type when a hold starts, and `null` when it ends. */
     onHoldChange?: (heldType: CommandType | null) => void
@@ -32,15 +31,15 @@ export interface Hold {
  * The hold shared by every action control; call it from an `observer`.
  * It starts, completes and cancels on the UI thread, so a busy JavaScript thread cannot turn a short press into a command.
  */
-export const useHoldToConfirm = ({ vin, action, onHoldChange }: HoldControlProps): Hold => {
+export const useHoldToConfirm = ({ action, onHoldChange }: HoldControlProps): Hold => {
     const { haptics } = useStore().services
-    const { commandStore } = useAccountStore()
+    const { actionStore, commandStore, vin } = useSelectedCar()
     const progress = useSharedValue(0)
     const isHolding = useSharedValue(false)
-    const isEnabled = commandStore.getRefusal(vin, action.type) === null
+    const isEnabled = commandStore.getRefusal(action.type) === null
 
     const sendAction = (): void => {
-        commandStore.requestAction(vin, action)
+        actionStore.requestAction(action)
     }
 
     const handleStart = (): void => {

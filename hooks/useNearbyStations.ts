@@ -1,16 +1,17 @@
 import { useIsFocused } from "@react-navigation/native"
-import { useAccountStore } from "hooks/useStore"
+import { useAccountStore, useSelectedCar } from "hooks/useStore"
 import { Position } from "models/position"
 import { useEffect } from "react"
 
 /** Keeps the stations around the car loaded while the screen shows; call it from an `observer`. */
-export const useNearbyStations = (vin: string, carPosition: Position): void => {
-    const { isVisibleAndOnline, stationStore } = useAccountStore()
+export const useNearbyStations = (carPosition: Position): void => {
+    const { isVisibleAndOnline } = useAccountStore().visibilityStore
+    const { stationStore } = useSelectedCar()
     const shouldLoad = useIsFocused() && isVisibleAndOnline
 
     useEffect(() => {
         if (shouldLoad) {
-            stationStore.loadStations(vin, carPosition)
+            stationStore.loadStations(carPosition)
         }
-    }, [shouldLoad, stationStore, vin, carPosition])
+    }, [shouldLoad, stationStore, carPosition])
 }

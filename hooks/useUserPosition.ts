@@ -8,8 +8,8 @@ const REFRESH_INTERVAL_MS = 15 * SECOND_MS
 
 /** Follows the owner's position while the screen shows, if they have given permission; call it from an `observer`. */
 export const useUserPosition = (): Position | null => {
-    const { isVisible, locationStore } = useAccountStore()
-    const shouldFollow = useIsFocused() && isVisible
+    const { locationStore, visibilityStore } = useAccountStore()
+    const shouldFollow = useIsFocused() && visibilityStore.isVisible
 
     useEffect(() => {
         if (!shouldFollow) {

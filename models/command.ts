@@ -1,4 +1,3 @@
-import { Capabilities } from "models/car"
 import { CarReadings } from "models/carState"
 import { heatedSeatsSchema } from "models/climate"
 import { errorCodeSchema } from "models/errorCode"
@@ -58,19 +57,3 @@ export type Command = CommandRequest & {
 }
 
 export const isCommandUnfinished = ({ status }: Pick<Command, "status">): boolean => status === "pending" || status === "sent"
-
-const REQUIRED_CAPABILITY_BY_TYPE: Partial<Record<CommandType, keyof Capabilities>> = {
-    lock: "canLock",
-    unlock: "canUnlock",
-    boot: "canUnlockBoot",
-    flash: "canFlash",
-    heat: "canHeat",
-    cool: "canCool",
-    stopClimate: "canHeat"
-}
-
-export const isCommandSupported = (type: CommandType, capabilities: Capabilities): boolean => {
-    const requiredCapability = REQUIRED_CAPABILITY_BY_TYPE[type]
-
-    return requiredCapability === undefined || capabilities[requiredCapability] !== false
-}

@@ -3,6 +3,7 @@ import ExactAlarmOffer from "components/charging/ExactAlarmOffer"
 import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { OVERVIEW_PATH, URL_PREFIX } from "models/displaySnapshot"
+import { SelectedCarContext } from "providers/StoreContext"
 import { ReactElement, useEffect, useRef } from "react"
 import { Linking } from "react-native"
 import AppLock from "screens/AppLock"
@@ -37,20 +38,22 @@ const AccountNavigator = (): ReactElement => {
         return <AppLock />
     }
 
-    if (carListStore.selectedVin === null) {
+    if (carListStore.selectedCar === null) {
         return <NoCars />
     }
 
     return (
-        <NavigationContainer
-            ref={navigationRef}
-            theme={NAVIGATION_THEME}
-            initialState={savedStateRef.current}
-            onStateChange={(state) => (savedStateRef.current = state)}
-        >
-            <StackNavigator />
-            <ExactAlarmOffer />
-        </NavigationContainer>
+        <SelectedCarContext value={carListStore.selectedCar}>
+            <NavigationContainer
+                ref={navigationRef}
+                theme={NAVIGATION_THEME}
+                initialState={savedStateRef.current}
+                onStateChange={(state) => (savedStateRef.current = state)}
+            >
+                <StackNavigator />
+                <ExactAlarmOffer />
+            </NavigationContainer>
+        </SelectedCarContext>
     )
 }
 

@@ -24,7 +24,7 @@ const AppLock = (): ReactElement => {
                 <PillButton
                     title={translate(hasAuthenticationFailed ? "Button_Retry" : "AppLock_Unlock")}
                     isBusy={isAuthenticating}
-                    onPress={() => appLockStore.authenticate()}
+                    onPress={() => appLockStore.authenticateOwner()}
                 />
                 {hasAuthenticationFailed && (
                     <>

@@ -7,7 +7,7 @@ import LoadingMessage from "components/LoadingMessage"
 import PillButton from "components/PillButton"
 import { screenStyles } from "components/ScrollScreen"
 import StatusMessage from "components/StatusMessage"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { getFirstSample } from "models/chargeSession"
 import { ReactElement, useEffect } from "react"
@@ -19,21 +19,20 @@ import { translate } from "utils/i18n"
 
 const styles = StyleSheet.create({ footer: { flexGrow: 0 } })
 
-const ChargeHistory = ({ navigation, route }: StackScreenProps<"ChargeHistory">): ReactElement => {
-    const { chargeHistoryStore } = useAccountStore()
+const ChargeHistory = ({ navigation }: StackScreenProps<"ChargeHistory">): ReactElement => {
+    const { chargeHistoryStore } = useSelectedCar()
     const { sessions, hasLoadFailed } = chargeHistoryStore
-    const { vin } = route.params
     const hasSessions = sessions !== null && sessions.length > 0
 
     useEffect(() => {
-        chargeHistoryStore.loadHistory(vin)
-    }, [chargeHistoryStore, vin])
+        chargeHistoryStore.loadHistory()
+    }, [chargeHistoryStore])
 
     const renderEmptyState = (): ReactElement => {
         if (hasLoadFailed) {
             return (
                 <StatusMessage icon={faTriangleExclamation} title={translate("History_FailedTitle")}>
-                    <PillButton title={translate("Button_TryAgain")} onPress={() => chargeHistoryStore.loadHistory(vin)} />
+                    <PillButton title={translate("Button_TryAgain")} onPress={() => chargeHistoryStore.loadHistory()} />
                 </StatusMessage>
             )
         }
@@ -50,7 +49,7 @@ const ChargeHistory = ({ navigation, route }: StackScreenProps<"ChargeHistory">)
             title={translate("History_Clear")}
             question={translate("History_ClearTitle")}
             consequence={translate("History_ClearText")}
-            onConfirm={() => chargeHistoryStore.clearHistory(vin)}
+            onConfirm={() => chargeHistoryStore.clearHistory()}
         />
     )
 

@@ -15,7 +15,7 @@ import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
 const ChargeHistoryEntry = ({ route }: StackScreenProps<"ChargeHistoryEntry">): ReactElement => {
-    const { deviceStore, settingsStore } = useStore()
+    const { clockStore, settingsStore } = useStore()
     const { session } = route.params
     const hasProgress = session.samples.length > 1
     const missedEnds = describeMissedEnds(session)
@@ -30,11 +30,11 @@ const ChargeHistoryEntry = ({ route }: StackScreenProps<"ChargeHistoryEntry">): 
             {hasProgress && <ChargeChart title={translate("ChargeSession_ChartTitle")} session={session} />}
             <ValueRow
                 title={translate(session.isStartMissed ? "ChargeSession_FirstSeen" : "ChargeSession_Started")}
-                value={formatTime(getFirstSample(session).time, deviceStore.now, settingsStore.units)}
+                value={formatTime(getFirstSample(session).time, clockStore.now, settingsStore.units)}
             />
             <ValueRow
                 title={translate(session.isEndMissed ? "ChargeSession_LastSeen" : "ChargeSession_Ended")}
-                value={formatTime(getLastSample(session).time, deviceStore.now, settingsStore.units)}
+                value={formatTime(getLastSample(session).time, clockStore.now, settingsStore.units)}
             />
             <ValueRow title={translate("ChargeSession_PeakPower")} value={formatPower(session.peakKw)} />
             {missedEnds !== null && <Footnote text={translate("History_MissedText", { missedEnds })} />}

@@ -5,7 +5,7 @@ import FigureCard from "components/FigureCard"
 import Footnote from "components/Footnote"
 import OptionPill from "components/OptionPill"
 import ScrollScreen from "components/ScrollScreen"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { CHARGE_LIMITS_PCT, ChargeLimitPct } from "models/command"
 import { ReactElement, useState } from "react"
@@ -28,9 +28,9 @@ const styles = StyleSheet.create({
 })
 
 const ChargeLimit = (): ReactElement => {
-    const { carListStore, carStateStore } = useAccountStore()
+    const { profile, stateStore } = useSelectedCar()
     const [chosenPct, setChosenPct] = useState<ChargeLimitPct | null>(null)
-    const { state } = carStateStore
+    const { state } = stateStore
 
     if (state === null) {
         return <MissingStateMessage />
@@ -46,7 +46,7 @@ const ChargeLimit = (): ReactElement => {
                     batteryPct={state.batteryPct}
                     targetPct={displayedPct}
                     title={translate("ChargeLimit_BatteryLevel", { level: formatPercent(state.batteryPct) })}
-                    detail={carListStore.selectedCar?.nickname}
+                    detail={profile.nickname}
                 />
             </FigureCard>
             <View role="radiogroup" aria-label={translate("ChargeLimit_Title")} style={styles.options}>
@@ -62,12 +62,7 @@ const ChargeLimit = (): ReactElement => {
             </View>
             {isChanged ? (
                 <View style={styles.confirmation}>
-                    <ActionButtons
-                        key={chosenPct}
-                        vin={state.vin}
-                        actions={[{ type: "setChargeLimit", params: { targetPct: chosenPct } }]}
-                        buttonSize={84}
-                    />
+                    <ActionButtons key={chosenPct} actions={[{ type: "setChargeLimit", params: { targetPct: chosenPct } }]} buttonSize={84} />
                 </View>
             ) : (
                 <Footnote text={translate("ChargeLimit_Hint")} />

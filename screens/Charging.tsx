@@ -36,11 +36,7 @@ const Charging = (): ReactElement => {
                         hint={formatPercent(state.targetPct)}
                         onPress={() => navigation.navigate("ChargeLimit")}
                     />
-                    <LinkRow
-                        icon={faClockRotateLeft}
-                        title={translate("History_Title")}
-                        onPress={() => navigation.navigate("ChargeHistory", { vin: state.vin })}
-                    />
+                    <LinkRow icon={faClockRotateLeft} title={translate("History_Title")} onPress={() => navigation.navigate("ChargeHistory")} />
                 </>
             )}
         </CarScreen>

@@ -2,7 +2,7 @@ import ActionButtons from "components/actions/ActionButtons"
 import CarScreen from "components/car/CarScreen"
 import ClimateCard from "components/climate/ClimateCard"
 import SeatHeating from "components/climate/SeatHeating"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { CommandAction } from "models/command"
 import { ReactElement } from "react"
@@ -12,8 +12,7 @@ import { spacing } from "utils/theme"
 const styles = StyleSheet.create({ actions: { paddingVertical: spacing.lg } })
 
 const Climate = (): ReactElement => {
-    const { carListStore, climateStore } = useAccountStore()
-    const { selectedCar } = carListStore
+    const { climateStore, profile } = useSelectedCar()
     const actions: CommandAction[] = [climateStore.quickHeatAction, { type: "cool" }, { type: "stopClimate" }]
 
     return (
@@ -22,9 +21,9 @@ const Climate = (): ReactElement => {
                 <>
                     <ClimateCard state={state} />
                     <View style={styles.actions}>
-                        <ActionButtons vin={state.vin} actions={actions} buttonSize={84} />
+                        <ActionButtons actions={actions} buttonSize={84} />
                     </View>
-                    {selectedCar && <SeatHeating car={selectedCar} isClimateOn={state.climateOn === true} />}
+                    <SeatHeating car={profile} isClimateOn={state.climateOn === true} />
                 </>
             )}
         </CarScreen>

@@ -4,7 +4,7 @@ import ReadingAge from "components/car/ReadingAge"
 import CarMap from "components/location/CarMap"
 import LocationFallback from "components/location/LocationFallback"
 import { useNativeViews } from "hooks/useNativeViews"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -25,16 +25,15 @@ const styles = StyleSheet.create({
 
 const Location = (): ReactElement => {
     const { MapView } = useNativeViews()
-    const { carListStore, carStateStore } = useAccountStore()
-    const { selectedCar } = carListStore
-    const { state, position } = carStateStore
+    const { profile, stateStore } = useSelectedCar()
+    const { state, position } = stateStore
 
-    if (!MapView || !selectedCar || !state || !position) {
+    if (!MapView || !state || !position) {
         return <CarScreen>{(carState) => <LocationFallback state={carState} />}</CarScreen>
     }
 
     return (
-        <CarMap key={selectedCar.vin} MapView={MapView} car={selectedCar} carPosition={position}>
+        <CarMap key={profile.vin} MapView={MapView} car={profile} carPosition={position}>
             <View style={styles.header}>
                 <CarHeader />
                 <ReadingAge state={state} group="location" />

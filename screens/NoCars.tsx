@@ -26,7 +26,7 @@ const NoCars = (): ReactElement => {
                 <LoadingMessage text={translate("CarList_Loading")} />
             ) : (
                 <StatusMessage {...message}>
-                    <PillButton title={translate("Button_TryAgain")} onPress={() => carListStore.refresh()} />
+                    <PillButton title={translate("Button_TryAgain")} onPress={() => carListStore.refreshList()} />
                     <SignOutButton />
                 </StatusMessage>
             )}

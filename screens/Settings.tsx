@@ -23,8 +23,8 @@ import { translate } from "utils/i18n"
 const Settings = (): ReactElement => {
     const navigation = useNavigation<StackNavigation>()
     const { authStore, settingsStore } = useStore()
-    const { carListStore, lockSettingsStore } = useAccountStore()
-    const carNames = carListStore.visibleCars.map(({ nickname }) => nickname)
+    const { carListStore, lockSettingsStore, tokenKeyStore } = useAccountStore()
+    const carNames = carListStore.visibleCars.map(({ profile }) => profile.nickname)
     const unitNames = Object.values(settingsStore.units).map((unit) => translate(`Unit_${unit}`))
 
     return (
@@ -67,7 +67,7 @@ const Settings = (): ReactElement => {
                 title={translate("Settings_BiometricLock")}
                 hint={translate("Settings_BiometricLockHint")}
                 isOn={lockSettingsStore.biometricLock}
-                onChange={(isOn) => lockSettingsStore.setBiometricLock(isOn)}
+                onChange={(isOn) => tokenKeyStore.setBiometricLock(isOn)}
             />
             {lockSettingsStore.biometricLock && <OptInSwitches />}
 
@@ -75,7 +75,7 @@ const Settings = (): ReactElement => {
             <LinkRow icon={faCirclePlay} title={translate("Settings_ReplayIntro")} onPress={() => navigation.navigate("SettingsIntro")} />
             <LinkRow icon={faCircleInfo} title={translate("About_Title")} onPress={() => navigation.navigate("SettingsAbout")} />
 
-            {authStore.account && <Footnote text={translate("Settings_SignedInAs", { email: authStore.account.email })} />}
+            {authStore.identity && <Footnote text={translate("Settings_SignedInAs", { email: authStore.identity.email })} />}
             <SignOutButton />
         </ScrollScreen>
     )

@@ -15,7 +15,7 @@ const ICON_BY_ALERT_TYPE = { chargeFault: faPlugCircleExclamation, unsecured: fa
 
 const SettingsAlerts = (): ReactElement => {
     const { notificationPermissionStore, settingsStore } = useStore()
-    const { lockSettingsStore } = useAccountStore()
+    const { lockSettingsStore, tokenKeyStore } = useAccountStore()
 
     return (
         <ScrollScreen placement="stack">
@@ -39,7 +39,7 @@ const SettingsAlerts = (): ReactElement => {
             {!lockSettingsStore.needsUnprotectedKey && (
                 <Notice
                     text={translate("Alerts_NeedsBackgroundRefresh")}
-                    action={{ title: translate("Alerts_TurnOn"), onPress: () => lockSettingsStore.setOptIn("backgroundRefresh", true) }}
+                    action={{ title: translate("Alerts_TurnOn"), onPress: () => tokenKeyStore.setOptIn("backgroundRefresh", true) }}
                 />
             )}
         </ScrollScreen>

@@ -22,20 +22,21 @@ const SettingsCar = ({ route }: StackScreenProps<"SettingsCar">): ReactElement =
         )
     }
 
-    const isLastVisibleCar = !car.hidden && !carListStore.canHideCar
+    const { profile, profileStore } = car
+    const isLastVisibleCar = !profile.hidden && !carListStore.canHideCar
 
     return (
         <ScrollScreen placement="stack">
-            <NicknameField car={car} />
+            <NicknameField profileStore={profileStore} />
             <SwitchRow
                 title={translate("Car_Show")}
                 hint={translate(isLastVisibleCar ? "Car_LastVisibleHint" : "Car_ShowHint")}
-                isOn={!car.hidden}
+                isOn={!profile.hidden}
                 isDisabled={isLastVisibleCar}
                 onChange={(isShown) => carListStore.setCarHidden(car.vin, !isShown)}
             />
-            <ValueRow title={translate("Car_Model")} value={car.modelName} />
-            <ValueRow title={translate("Car_Registration")} value={car.registration ?? UNKNOWN_VALUE} />
+            <ValueRow title={translate("Car_Model")} value={profile.modelName} />
+            <ValueRow title={translate("Car_Registration")} value={profile.registration ?? UNKNOWN_VALUE} />
             <ValueRow title={translate("Car_Vin")} value={car.vin} />
         </ScrollScreen>
     )

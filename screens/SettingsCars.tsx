@@ -20,7 +20,7 @@ const SettingsCars = ({ navigation }: StackScreenProps<"SettingsCars">): ReactEl
 
     return (
         <ScrollScreen placement="stack">
-            {cars.map((car) => (
+            {cars.map(({ profile: car }) => (
                 <LinkRow
                     key={car.vin}
                     icon={car.hidden ? faEyeSlash : faCarSide}

@@ -5,7 +5,7 @@ import { ChargeSession } from "models/chargeSession"
 export type StackParamList = {
     Tabs: undefined
     ChargeLimit: undefined
-    ChargeHistory: { vin: string }
+    ChargeHistory: undefined
     ChargeHistoryEntry: { session: ChargeSession }
     SettingsCars: undefined
     SettingsCar: { vin: string }

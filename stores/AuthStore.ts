@@ -1,55 +1,66 @@
 import { makeAutoObservable, observableRef } from "mobx"
 import { Credentials, Tokens } from "models/auth"
-import pLimit from "p-limit"
-import { ACCOUNT_KEY_PREFIX, AccountStore, getAccountKeyPrefix } from "stores/AccountStore"
-import type { RootStore } from "stores/RootStore"
+import PQueue from "p-queue"
+import { ACCOUNTS_KEY_PREFIX, getAccountKeyPrefix } from "services/storage/keyPrefixes"
+import { UNREADABLE_KEY_PREFIX } from "services/storage/RecordStorage"
+import { defineRecord } from "services/storage/StoredRecord"
+import { AccountStore, AccountStoreDependencies } from "stores/account/AccountStore"
 import { translate } from "utils/i18n"
-import { logError } from "utils/logError"
+import { createErrorLogger } from "utils/logging"
 import { z } from "zod"
 
-const ACCOUNT_KEY = "account"
+const logError = createErrorLogger("AuthStore")
 
-const accountSchema = z.object({ id: z.string(), email: z.string(), isSessionExpired: z.boolean() })
-type Account = z.infer<typeof accountSchema>
+const identitySchema = z.object({ id: z.string(), email: z.string(), isSessionExpired: z.boolean() })
+type AccountIdentity = z.infer<typeof identitySchema>
 
-/** Signs in and out. The account record is written last and removed first, so an interrupted transition leaves the app signed out. */
+const IDENTITY_RECORD = defineRecord({ key: "account", kind: "ownerData", schema: identitySchema.nullable().default(null) })
+
+type AuthStoreDependencies = Omit<AccountStoreDependencies, "onSessionExpired">
+
+/** Signs in and out. The identity is written last, so an interrupted sign-in leaves the app signed out. The next launch finishes an interrupted sign-out. */
 export class AuthStore {
-    /** After a session expires, the account and its stored data stay until the next sign-in. */
-    account: Account | null = null
+    /** After a session expires, the identity and the account's stored data stay until the next sign-in. */
+    identity: AccountIdentity | null = null
     accountStore: AccountStore | null = null
-    private readonly enqueue = pLimit(1)
+    private readonly queue = new PQueue({ concurrency: 1 })
 
-    constructor(private readonly root: RootStore) {
-        makeAutoObservable(this, { account: observableRef, accountStore: observableRef })
+    constructor(private readonly dependencies: AuthStoreDependencies) {
+        makeAutoObservable<this, "dependencies">(this, { dependencies: false, identity: observableRef, accountStore: observableRef })
     }
 
     async load(): Promise<void> {
-        const account = await this.root.storage.read(ACCOUNT_KEY, accountSchema)
+        const { recordStorage, vault } = this.dependencies
+        const [identity, isWipePending] = await Promise.all([recordStorage.read(IDENTITY_RECORD), this.isWipePending()])
 
-        if (account === null) {
-            // Keychain items outlive an uninstall, and the process may have ended during a sign-out.
-            await Promise.all([this.root.vault.clear(), this.clearNotifications()]).catch(logError)
-        } else if (account.isSessionExpired) {
-            this.setAccount(account, null)
-            await this.root.vault.clear().catch(logError)
+        if (isWipePending) {
+            await this.wipeAccount().catch(logError)
+        } else if (identity === null) {
+            // Keychain items outlive an uninstall.
+            await Promise.all([vault.clear(), this.clearNotifications()]).catch(logError)
+        } else if (identity.isSessionExpired) {
+            this.setAccount(identity, null)
+            await vault.clear().catch(logError)
         } else {
-            await this.openAccount(account)
+            await this.openAccount(identity)
         }
     }
 
     /** Rejects with an `ApiError` when the server refuses `credentials` or cannot be reached. */
     async signIn(credentials: Credentials): Promise<void> {
-        const { services, storage, vault } = this.root
-        const tokens = await services.api.signIn(credentials)
+        const { api, recordStorage, vault } = this.dependencies
+        const tokens = await api.signIn(credentials)
 
-        await this.enqueue(async () => {
+        await this.queue.add(async () => {
             // An overlapping sign-in may have opened an account already.
-            await this.closeAccount(this.account)?.flush()
+            await this.closeAccount(this.identity)?.flush()
 
-            if (tokens.accountId !== this.account?.id) {
-                const accountKeys = await storage.listKeys(ACCOUNT_KEY_PREFIX)
+            if (await this.isWipePending()) {
+                await this.wipeAccount()
+            } else if (tokens.accountId !== this.identity?.id) {
+                const accountKeys = await recordStorage.listKeys(ACCOUNTS_KEY_PREFIX)
 
-                await storage.remove(accountKeys.filter((key) => !key.startsWith(getAccountKeyPrefix(tokens.accountId))))
+                await recordStorage.remove(accountKeys.filter((key) => !key.startsWith(getAccountKeyPrefix(tokens.accountId))))
                 await this.clearNotifications().catch(logError)
             }
 
@@ -63,78 +74,104 @@ export class AuthStore {
     }
 
     /** Wipes the account's tokens, data and notifications. It works offline. */
-    signOut(): Promise<void> {
-        const { services, storage, vault } = this.root
+    async signOut(): Promise<void> {
+        const { keychain, toaster } = this.dependencies
         const closedStore = this.closeAccount(null)
 
-        return this.enqueue(async () => {
-            const tokens = await vault.loadTokens().catch(() => null)
-
-            if (tokens) {
-                // The wipe does not wait for the revocation. Offline, the token is left to expire at the maker.
-                Promise.allSettled([services.api.signOut(tokens.refreshToken)])
-            }
-
-            try {
+        try {
+            await this.queue.add(async () => {
+                await keychain.write("pendingWipe", "true").catch(logError)
+                await this.startRevocation().catch(logError)
                 await closedStore?.flush()
-                await storage.remove([ACCOUNT_KEY, ...(await storage.listKeys(ACCOUNT_KEY_PREFIX))])
-            } finally {
-                await Promise.all([vault.clear(), this.clearNotifications()])
-            }
-        }).catch(() => services.toaster.show({ type: "error", title: translate("SignOut_Failed") }))
+                await this.wipeAccount()
+            })
+        } catch {
+            toaster.show({ type: "error", title: translate("SignOut_Failed") })
+        }
     }
 
     /** Returns to Sign-in and keeps the stored data for the same account's next sign-in. */
     expireSession(): Promise<void> {
-        const account = this.account && { ...this.account, isSessionExpired: true }
-        const closedStore = this.closeAccount(account)
+        const identity = this.identity && { ...this.identity, isSessionExpired: true }
+        const closedStore = this.closeAccount(identity)
 
-        return this.enqueue(async () => {
-            if (closedStore) {
-                await closedStore.flush()
-                await this.root.storage.write(ACCOUNT_KEY, account)
-                await this.root.vault.clear()
-            }
-        }).catch(logError)
+        return this.queue
+            .add(async () => {
+                if (closedStore) {
+                    await closedStore.flush()
+                    await this.dependencies.recordStorage.write(IDENTITY_RECORD, identity)
+                    await this.dependencies.vault.clear()
+                }
+            })
+            .catch(logError)
     }
 
-    private async openAccount(account: Account, newTokens?: Tokens): Promise<void> {
-        const accountStore = new AccountStore(this.root, account.id)
+    private async openAccount(identity: AccountIdentity, newTokens?: Tokens): Promise<void> {
+        const { recordStorage, vault } = this.dependencies
+        const accountStore = new AccountStore(identity.id, { ...this.dependencies, onSessionExpired: () => this.expireSession() })
 
         try {
             await accountStore.load()
 
             if (newTokens) {
-                await this.root.vault.create(newTokens)
-                await accountStore.lockSettingsStore.saveNewKey()
-                await this.root.storage.write(ACCOUNT_KEY, account)
+                await vault.create(newTokens)
+                await accountStore.tokenKeyStore.saveNewKey()
+                await recordStorage.write(IDENTITY_RECORD, identity)
             }
         } catch (error) {
             accountStore.dispose()
             throw error
         }
 
-        this.setAccount(account, accountStore)
+        this.setAccount(identity, accountStore)
         accountStore.start()
     }
 
-    private closeAccount(remainingAccount: Account | null): AccountStore | null {
+    private closeAccount(remainingIdentity: AccountIdentity | null): AccountStore | null {
         const closedStore = this.accountStore
 
         closedStore?.dispose()
-        this.root.services.toaster.hide()
-        this.setAccount(remainingAccount, null)
+        this.dependencies.toaster.hide()
+        this.setAccount(remainingIdentity, null)
 
         return closedStore
     }
 
-    private setAccount(account: Account | null, accountStore: AccountStore | null): void {
-        this.account = account
+    private setAccount(identity: AccountIdentity | null, accountStore: AccountStore | null): void {
+        this.identity = identity
         this.accountStore = accountStore
     }
 
+    /** Does not wait for the response. Offline, the token is left to expire at the maker. */
+    private async startRevocation(): Promise<void> {
+        const tokens = await this.dependencies.vault.loadTokens()
+
+        if (tokens) {
+            this.dependencies.api.signOut(tokens.refreshToken).catch(logError)
+        }
+    }
+
+    private async isWipePending(): Promise<boolean> {
+        return (await this.dependencies.keychain.read("pendingWipe")) !== null
+    }
+
+    private async wipeAccount(): Promise<void> {
+        const { keychain, recordStorage, vault } = this.dependencies
+
+        try {
+            const accountKeys = await recordStorage.listKeys(ACCOUNTS_KEY_PREFIX)
+            const unreadableIdentityKeys = await recordStorage.listKeys(`${UNREADABLE_KEY_PREFIX}${IDENTITY_RECORD.key}/`)
+
+            await recordStorage.remove([IDENTITY_RECORD.key, ...unreadableIdentityKeys, ...accountKeys])
+        } finally {
+            await Promise.all([vault.clear(), this.clearNotifications()])
+        }
+
+        await keychain.remove("pendingWipe")
+    }
+
     private async clearNotifications(): Promise<void> {
-        const { alertNotifier, reminderScheduler } = this.root.services
+        const { alertNotifier, reminderScheduler } = this.dependencies
         const reminders = await reminderScheduler.listScheduled()
 
         await Promise.all([...reminders.map(({ id }) => reminderScheduler.cancel(id)), alertNotifier.dismissAll()])

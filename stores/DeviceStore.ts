@@ -1,36 +1,32 @@
 import { makeAutoObservable, observableStruct } from "mobx"
-import { EpochMs, SECOND_MS } from "models/time"
 import { Units } from "models/units"
 import { Services } from "services/Services"
 
-const CLOCK_INTERVAL_MS = 20 * SECOND_MS
+interface DeviceStoreDependencies extends Pick<Services, "lifecycle" | "network" | "region"> {
+    signal: AbortSignal
+}
 
-/** The phone's status: network, foreground, region and time. */
+/** The phone's status: network, foreground and region. */
 export class DeviceStore {
     isOnline = true
     isForeground = false
-    /** The time for displayed texts. It advances only in the foreground. */
-    now: EpochMs = Date.now()
     regionUnits: Units
     private openPromptCount = 0
-    private clockTimer: ReturnType<typeof setInterval> | undefined = undefined
 
-    constructor(
-        private readonly services: Services,
-        signal: AbortSignal
-    ) {
-        this.regionUnits = services.region.getDefaultUnits()
-        makeAutoObservable<this, "services">(this, { regionUnits: observableStruct, services: false })
+    constructor(private readonly dependencies: DeviceStoreDependencies) {
+        const { lifecycle, network, region, signal } = dependencies
 
-        const unsubscribeFromNetwork = services.network.subscribe((isOnline) => this.setOnline(isOnline))
-        const unsubscribeFromLifecycle = services.lifecycle.subscribe((isForeground) => this.setForeground(isForeground))
+        this.regionUnits = region.getDefaultUnits()
+        makeAutoObservable<this, "dependencies">(this, { dependencies: false, regionUnits: observableStruct })
+
+        const unsubscribeFromNetwork = network.subscribe((isOnline) => this.setOnline(isOnline))
+        const unsubscribeFromLifecycle = lifecycle.subscribe((isForeground) => this.setForeground(isForeground))
         // Read after subscribing, so that a change between the two is not missed.
-        this.setForeground(services.lifecycle.isForeground())
+        this.setForeground(lifecycle.isForeground())
 
         signal.addEventListener("abort", () => {
             unsubscribeFromNetwork()
             unsubscribeFromLifecycle()
-            clearInterval(this.clockTimer)
         })
     }
 
@@ -59,17 +55,10 @@ export class DeviceStore {
 
     private setForeground(isForeground: boolean): void {
         this.isForeground = isForeground
-        clearInterval(this.clockTimer)
 
         if (isForeground) {
-            this.services.network.refresh()
-            this.regionUnits = this.services.region.getDefaultUnits()
-            this.updateClock()
-            this.clockTimer = setInterval(() => this.updateClock(), CLOCK_INTERVAL_MS)
+            this.dependencies.network.refresh()
+            this.regionUnits = this.dependencies.region.getDefaultUnits()
         }
-    }
-
-    private updateClock(): void {
-        this.now = Date.now()
     }
 }

@@ -1,19 +1,32 @@
 import { makeAutoObservable, observableStruct, runInAction, when } from "mobx"
 import { NotificationPermission } from "services/notifications/ReminderScheduler"
-import type { RootStore } from "stores/RootStore"
-import { logError } from "utils/logError"
+import { Services } from "services/Services"
+import { defineRecord } from "services/storage/StoredRecord"
+import { DeviceStore } from "stores/DeviceStore"
+import { PersistenceDependencies, persistStore } from "stores/persistStore"
+import { createErrorLogger } from "utils/logging"
 import { z } from "zod"
 
-const permissionRequestSchema = z.object({ hasRequested: z.boolean() })
+const logError = createErrorLogger("NotificationPermissionStore")
+
+const PERMISSION_RECORD = defineRecord({
+    key: "notificationPermission",
+    kind: "cache",
+    schema: z.object({ hasRequested: z.boolean().default(false) }).prefault({})
+})
+
+interface NotificationPermissionStoreDependencies extends PersistenceDependencies, Pick<Services, "reminderScheduler"> {
+    deviceStore: DeviceStore
+}
 
 export class NotificationPermissionStore {
     /** Android reports "denied" before the first request too, so the app records whether it has asked. */
-    hasRequested = false
+    hasRequested = PERMISSION_RECORD.defaults.hasRequested
     permission: NotificationPermission | null = null
     private pendingRequest: Promise<void> | null = null
 
-    constructor(private readonly root: RootStore) {
-        makeAutoObservable(this, { permission: observableStruct })
+    constructor(private readonly dependencies: NotificationPermissionStoreDependencies) {
+        makeAutoObservable<this, "dependencies">(this, { dependencies: false, permission: observableStruct })
     }
 
     get isMissing(): boolean {
@@ -29,12 +42,12 @@ export class NotificationPermissionStore {
     }
 
     load(): Promise<void> {
-        return this.root.persistence.persistProperties(this, "notificationPermission", permissionRequestSchema)
+        return persistStore(this, PERMISSION_RECORD, this.dependencies)
     }
 
     /** Reads the permission, which the owner can change in the system settings at any time. Resolves whether it is granted. */
-    async refresh(): Promise<boolean> {
-        const permission = await this.root.services.reminderScheduler.permission()
+    async refreshPermission(): Promise<boolean> {
+        const permission = await this.dependencies.reminderScheduler.permission()
 
         runInAction(() => {
             this.permission = permission
@@ -47,7 +60,7 @@ export class NotificationPermissionStore {
     /** Shows the system's prompt if the owner has never seen it. */
     async requestOnce(): Promise<void> {
         if (!this.hasRequested) {
-            await (this.pendingRequest ??= this.request())
+            await (this.pendingRequest ??= this.requestPermission())
         }
     }
 
@@ -62,19 +75,17 @@ export class NotificationPermissionStore {
 
     /** The system prompts only once; after that, only its settings can grant the permission. */
     requestOrOpenSettings(): Promise<void> {
-        return this.hasRequested ? this.root.services.reminderScheduler.openNotificationSettings() : this.requestOnce()
+        return this.hasRequested ? this.dependencies.reminderScheduler.openNotificationSettings() : this.requestOnce()
     }
 
-    private async request(): Promise<void> {
-        const { deviceStore, services } = this.root
+    private async requestPermission(): Promise<void> {
+        const { deviceStore, reminderScheduler } = this.dependencies
 
         try {
-            await deviceStore.runSystemPrompt(() => services.reminderScheduler.requestPermission())
-            await this.refresh()
+            await deviceStore.runSystemPrompt(() => reminderScheduler.requestPermission())
+            await this.refreshPermission()
         } finally {
-            runInAction(() => {
-                this.hasRequested = true
-            })
+            runInAction(() => (this.hasRequested = true))
         }
     }
 }

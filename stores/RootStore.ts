@@ -3,47 +3,75 @@ import { Services } from "services/Services"
 import { RecordStorage } from "services/storage/RecordStorage"
 import { TokenVault } from "services/tokens/TokenVault"
 import { AuthStore } from "stores/AuthStore"
+import { ClockStore } from "stores/ClockStore"
 import { DeviceStore } from "stores/DeviceStore"
 import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
-import { Persistence } from "stores/Persistence"
 import { SettingsStore } from "stores/SettingsStore"
 import { SnapshotStore } from "stores/SnapshotStore"
+import { UnreadableDataStore } from "stores/UnreadableDataStore"
 import { WatchRelayStore } from "stores/WatchRelayStore"
-import { logError } from "utils/logError"
+import { createErrorLogger } from "utils/logging"
+
+const logError = createErrorLogger("RootStore")
 
 type StartupStatus = "loading" | "ready" | "failed"
 
-/** The stores that exist without an account. Those of the signed-in account are under `authStore.accountStore`. */
+/** The stores that live as long as the process. Those of the signed-in account are under `authStore.accountStore`. */
 export class RootStore {
     status: StartupStatus = "loading"
 
     readonly signal: AbortSignal
-    readonly storage: RecordStorage
-    readonly persistence: Persistence
-    readonly vault: TokenVault
+    readonly authStore: AuthStore
+    readonly clockStore: ClockStore
     readonly deviceStore: DeviceStore
-    readonly settingsStore = new SettingsStore(this)
-    readonly notificationPermissionStore = new NotificationPermissionStore(this)
-    readonly authStore = new AuthStore(this)
-    readonly watchRelayStore = new WatchRelayStore(this)
-    readonly snapshotStore = new SnapshotStore(this)
+    readonly notificationPermissionStore: NotificationPermissionStore
+    readonly settingsStore: SettingsStore
+    readonly snapshotStore: SnapshotStore
+    readonly unreadableDataStore: UnreadableDataStore
+    readonly watchRelayStore: WatchRelayStore
 
     private readonly abortController = new AbortController()
+    private readonly recordStorage: RecordStorage
     private initialization: Promise<void> | null = null
 
     constructor(readonly services: Services) {
-        this.signal = this.abortController.signal
-        this.storage = new RecordStorage(services.storage, "", this.signal)
-        this.persistence = new Persistence(this.storage, services.toaster)
-        this.vault = new TokenVault(services.keychain)
-        this.deviceStore = new DeviceStore(services, this.signal)
+        const { signal } = this.abortController
+
+        this.signal = signal
+        this.recordStorage = new RecordStorage({ storage: services.storage, signal, onUnreadableData: () => this.unreadableDataStore.showNotice() })
+        this.deviceStore = new DeviceStore({ ...services, signal })
+        this.clockStore = new ClockStore({ deviceStore: this.deviceStore, signal })
+
+        const shared = { ...services, signal, recordStorage: this.recordStorage, deviceStore: this.deviceStore, clockStore: this.clockStore }
+
+        this.unreadableDataStore = new UnreadableDataStore(shared)
+        this.settingsStore = new SettingsStore(shared)
+        this.notificationPermissionStore = new NotificationPermissionStore(shared)
+        this.authStore = new AuthStore({
+            ...shared,
+            notificationPermissionStore: this.notificationPermissionStore,
+            settingsStore: this.settingsStore,
+            vault: new TokenVault(services.keychain)
+        })
+        this.watchRelayStore = new WatchRelayStore({
+            ...shared,
+            authStore: this.authStore,
+            initializeStores: () => this.initialize(),
+            flushStores: () => this.flush()
+        })
+        this.snapshotStore = new SnapshotStore({
+            ...shared,
+            authStore: this.authStore,
+            settingsStore: this.settingsStore,
+            watchRelayStore: this.watchRelayStore
+        })
         makeObservable<this, "setStatus">(this, { status: observable, setStatus: action })
 
         // A background launch before the phone's first unlock cannot read the storage; the first foreground can.
         reaction(
             () => this.deviceStore.isForeground,
             () => this.initialize(),
-            { signal: this.signal }
+            { signal }
         )
     }
 
@@ -60,7 +88,8 @@ export class RootStore {
 
     /** Resolves when pending writes, notifications and snapshots are done, after which the system may suspend the process. */
     async flush(): Promise<void> {
-        await Promise.all([this.authStore.accountStore?.flush(), this.snapshotStore.flush(), this.storage.flush()])
+        await Promise.all([this.authStore.accountStore?.flush(), this.snapshotStore.flush()])
+        await this.recordStorage.flush()
     }
 
     /** Stops every reaction, timer and subscription. */
@@ -70,7 +99,7 @@ export class RootStore {
 
     private async load(): Promise<void> {
         try {
-            await Promise.all([this.settingsStore.load(), this.notificationPermissionStore.load()])
+            await Promise.all([this.unreadableDataStore.load(), this.settingsStore.load(), this.notificationPermissionStore.load()])
             await this.authStore.load()
             this.snapshotStore.start()
             this.setStatus("ready")

@@ -1,36 +1,48 @@
 import { computedStruct, makeAutoObservable } from "mobx"
 import { ALERT_TYPES, AlertType } from "models/carAlert"
 import { Units, unitsSchema } from "models/units"
-import type { RootStore } from "stores/RootStore"
+import { defineRecord } from "services/storage/StoredRecord"
+import { DeviceStore } from "stores/DeviceStore"
+import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { z } from "zod"
 
-const settingsSchema = z.object({
-    introSeen: z.boolean(),
-    liveUpdates: z.boolean(),
-    reminderOn: z.boolean(),
-    isAlertOnByType: z.record(z.enum(ALERT_TYPES), z.boolean()),
-    chosenUnits: unitsSchema.partial()
+const SETTINGS_RECORD = defineRecord({
+    key: "settings",
+    kind: "ownerData",
+    schema: z
+        .object({
+            introSeen: z.boolean().default(false),
+            liveUpdates: z.boolean().default(false),
+            reminderOn: z.boolean().default(true),
+            isAlertOnByType: z.record(z.enum(ALERT_TYPES), z.boolean().default(true)).prefault({}),
+            chosenUnits: unitsSchema.partial().default({})
+        })
+        .prefault({})
 })
+
+interface SettingsStoreDependencies extends PersistenceDependencies {
+    deviceStore: DeviceStore
+}
 
 /** The settings of this phone. They hold nothing about an account, so they outlive a sign-out. */
 export class SettingsStore {
-    introSeen = false
-    liveUpdates = false
-    reminderOn = true
-    isAlertOnByType: Record<AlertType, boolean> = { chargeFault: true, unsecured: true, lowTyre: true }
-    chosenUnits: Partial<Units> = {}
+    introSeen = SETTINGS_RECORD.defaults.introSeen
+    liveUpdates = SETTINGS_RECORD.defaults.liveUpdates
+    reminderOn = SETTINGS_RECORD.defaults.reminderOn
+    isAlertOnByType = SETTINGS_RECORD.defaults.isAlertOnByType
+    chosenUnits = SETTINGS_RECORD.defaults.chosenUnits
 
-    constructor(private readonly root: RootStore) {
-        makeAutoObservable(this, { units: computedStruct })
+    constructor(private readonly dependencies: SettingsStoreDependencies) {
+        makeAutoObservable<this, "dependencies">(this, { dependencies: false, units: computedStruct })
     }
 
     /** A unit follows the phone's region until the owner chooses one. */
     get units(): Units {
-        return { ...this.root.deviceStore.regionUnits, ...this.chosenUnits }
+        return { ...this.dependencies.deviceStore.regionUnits, ...this.chosenUnits }
     }
 
     load(): Promise<void> {
-        return this.root.persistence.persistProperties(this, "settings", settingsSchema)
+        return persistStore(this, SETTINGS_RECORD, this.dependencies)
     }
 
     markIntroSeen(): void {

@@ -1,59 +1,74 @@
 import { compareStructural, reaction } from "mobx"
 import { DisplaySnapshot } from "models/displaySnapshot"
 import { EpochMs } from "models/time"
-import pLimit from "p-limit"
+import PQueue from "p-queue"
+import { Services } from "services/Services"
 import { buildDisplaySnapshot, buildMessageSnapshot } from "services/snapshot/buildDisplaySnapshot"
-import type { RootStore } from "stores/RootStore"
+import { AuthStore } from "stores/AuthStore"
+import { ClockStore } from "stores/ClockStore"
+import { SettingsStore } from "stores/SettingsStore"
+import { WatchRelayStore } from "stores/WatchRelayStore"
 import { translate } from "utils/i18n"
-import { logError } from "utils/logError"
+import { createErrorLogger } from "utils/logging"
+
+const logError = createErrorLogger("SnapshotStore")
+
+interface SnapshotStoreDependencies extends Pick<Services, "snapshotPublisher"> {
+    authStore: AuthStore
+    clockStore: ClockStore
+    settingsStore: SettingsStore
+    signal: AbortSignal
+    watchRelayStore: WatchRelayStore
+}
 
 /** Publishes the selected car to widgets, watches and car displays whenever the displayed content changes. */
 export class SnapshotStore {
     private publishedSnapshot: DisplaySnapshot | null = null
-    private readonly enqueue = pLimit(1)
+    private readonly queue = new PQueue({ concurrency: 1 })
 
-    constructor(private readonly root: RootStore) {}
+    constructor(private readonly dependencies: SnapshotStoreDependencies) {}
 
     start(): void {
-        const { deviceStore, signal } = this.root
+        const { clockStore, signal } = this.dependencies
 
         // This also runs on each clock tick, which retries a publication that failed.
         reaction(
-            () => this.buildSnapshot(deviceStore.now),
-            (snapshot) => this.enqueue(() => this.publishIfChanged(snapshot)).catch(logError),
+            () => this.buildSnapshot(clockStore.now),
+            (snapshot) => this.queue.add(() => this.publishIfChanged(snapshot)).catch(logError),
             { fireImmediately: true, signal }
         )
     }
 
     flush(): Promise<void> {
-        return this.enqueue(() => undefined)
+        return this.queue.onIdle()
     }
 
     private async publishIfChanged(snapshot: DisplaySnapshot): Promise<void> {
         if (!compareStructural(snapshot, this.publishedSnapshot)) {
             this.publishedSnapshot = null
-            await this.root.services.snapshotPublisher.publish(snapshot)
+            await this.dependencies.snapshotPublisher.publish(snapshot)
             this.publishedSnapshot = snapshot
         }
     }
 
     private buildSnapshot(now: EpochMs): DisplaySnapshot {
-        const { authStore, settingsStore, watchRelayStore } = this.root
+        const { authStore, settingsStore, watchRelayStore } = this.dependencies
 
         if (authStore.accountStore === null) {
             return buildMessageSnapshot(translate("Snapshot_SignedOut"))
         }
 
-        const { carListStore, carStateStore, lockSettingsStore } = authStore.accountStore
+        const { carListStore, lockSettingsStore } = authStore.accountStore
+        const { selectedCar } = carListStore
 
-        if (carListStore.selectedCar === null || carStateStore.state === null) {
+        if (!selectedCar?.stateStore.state) {
             return buildMessageSnapshot(translate("Snapshot_NoData"))
         }
 
         const source = {
-            car: carListStore.selectedCar,
-            state: carStateStore.state,
-            completeAt: carStateStore.completeAt,
+            car: selectedCar.profile,
+            state: selectedCar.stateStore.state,
+            completeAt: selectedCar.stateStore.completeAt,
             units: settingsStore.units,
             areWatchActionsAllowed: lockSettingsStore.areWatchActionsAllowed,
             watchCommand: watchRelayStore.latestCommand

@@ -1,9 +1,11 @@
 import { makeAutoObservable, when } from "mobx"
 import { Command } from "models/command"
 import { SnapshotCommand } from "models/displaySnapshot"
-import { SECOND_MS, toIsoTime } from "models/time"
+import { EpochMs, SECOND_MS, toIsoTime } from "models/time"
 import { WatchReply, WatchRequest, watchRequestSchema } from "models/watchMessage"
-import type { RootStore } from "stores/RootStore"
+import { Services } from "services/Services"
+import { AuthStore } from "stores/AuthStore"
+import { CommandStore } from "stores/car/CommandStore"
 import { describeCommand } from "utils/describeCar"
 import { translate, TranslationKey } from "utils/i18n"
 import { parseJson } from "utils/parseJson"
@@ -20,21 +22,30 @@ const describeForWatch = (command: Command): SnapshotCommand => ({
     message: command.error ?? describeCommand(command)
 })
 
+interface WatchRelayStoreDependencies extends Pick<Services, "network"> {
+    authStore: AuthStore
+    /** A request can be what starts the process. */
+    initializeStores(): Promise<void>
+    flushStores(): Promise<void>
+}
+
 /** Passes a watch's request to the command path, or refuses it. A request is never queued. */
 export class WatchRelayStore {
     private seenRequestIds = new Set<string>()
 
-    constructor(private readonly root: RootStore) {
-        makeAutoObservable(this)
+    constructor(private readonly dependencies: WatchRelayStoreDependencies) {
+        makeAutoObservable<this, "dependencies">(this, { dependencies: false })
     }
 
     /** The selected car's latest command, if a watch requested it. */
     get latestCommand(): SnapshotCommand | null {
-        const { accountStore } = this.root.authStore
-        const vin = accountStore?.carListStore.selectedVin
-        const command = vin ? accountStore.commandStore.getTracker(vin)?.command : undefined
+        const command = this.selectedCommandStore?.latestCommand
 
         return command && this.seenRequestIds.has(command.id) ? describeForWatch(command) : null
+    }
+
+    private get selectedCommandStore(): CommandStore | undefined {
+        return this.dependencies.authStore.accountStore?.carListStore.selectedCar?.commandStore
     }
 
     /** Calls `sendReply` once. Resolves when the outcome is in the snapshot or the background time is used up. */
@@ -46,53 +57,60 @@ export class WatchRelayStore {
         sendReply(reply)
 
         if (reply.status !== "failed") {
-            const isFinished = (): boolean => !this.root.authStore.accountStore?.commandStore.activeCommand
-
-            await Promise.allSettled([when(isFinished, { timeout: Math.max(0, deadline - Date.now()) })])
+            await this.waitForOutcome(deadline)
         }
 
-        await this.root.flush()
+        await this.dependencies.flushStores()
+    }
+
+    /** Resolves at `deadline` at the latest. */
+    private waitForOutcome(deadline: EpochMs): Promise<void> {
+        return new Promise((resolve) => {
+            when(() => !this.selectedCommandStore?.activeCommand, resolve, { timeout: Math.max(0, deadline - Date.now()), onError: () => resolve() })
+        })
     }
 
     private async relayRequest({ requestId, type, carId, sentAt }: WatchRequest): Promise<WatchReply> {
+        const { authStore, initializeStores, network } = this.dependencies
+
         if (this.seenRequestIds.has(requestId)) {
             return createRefusal(requestId, "Watch_DuplicateRequest")
         }
 
         this.seenRequestIds.add(requestId)
-        this.root.services.network.refresh()
-        await this.root.initialize()
-        const { accountStore } = this.root.authStore
+        network.refresh()
+        await initializeStores()
+        const { accountStore } = authStore
 
         if (accountStore === null) {
             return createRefusal(requestId, "Snapshot_SignedOut")
         }
 
-        if (!accountStore.lockSettingsStore.areWatchActionsAllowed) {
-            return createRefusal(requestId, "Watch_ActionsNotAllowed")
+        // A token refresh can take seconds, so it comes before the checks that must hold at the moment of sending.
+        if (accountStore.lockSettingsStore.areWatchActionsAllowed) {
+            await accountStore.apiSession.prepareAccessToken()
         }
 
-        // A token refresh can take seconds, so it comes before the checks that must hold at the moment of sending.
-        await accountStore.apiSession.prepareAccessToken()
-        const car = accountStore.carListStore.selectedCar
+        const { selectedCar } = accountStore.carListStore
 
         if (Math.abs(Date.now() - sentAt) > MAX_REQUEST_AGE_MS) {
             return createRefusal(requestId, "Watch_LateRequest")
         }
 
-        if (car?.carId !== carId) {
+        if (selectedCar?.profile.carId !== carId) {
             return createRefusal(requestId, "CommandRefusal_wrongCar")
         }
 
-        const refusal = accountStore.commandStore.getRefusal(car.vin, type)
+        // With the watch's id and time, the server also refuses a request that is repeated or delayed from here on.
+        const submission = await selectedCar.commandStore.submitCommand({ type }, "watch", { id: requestId, createdAt: toIsoTime(sentAt) })
 
-        if (refusal) {
-            return createRefusal(requestId, `CommandRefusal_${refusal}`)
+        if (submission.refusal) {
+            return createRefusal(
+                requestId,
+                submission.refusal === "notAuthorized" ? "Watch_ActionsNotAllowed" : `CommandRefusal_${submission.refusal}`
+            )
         }
 
-        // With the watch's id and time, the server also refuses a request that is repeated or delayed from here on.
-        const tracker = await accountStore.commandStore.sendCommand(car.vin, { id: requestId, type, createdAt: toIsoTime(sentAt) })
-
-        return describeForWatch(tracker.command)
+        return describeForWatch(submission.tracker.command)
     }
 }

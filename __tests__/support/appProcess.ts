@@ -1,6 +1,6 @@
 import { setMaxListeners } from "node:events"
 import { Services } from "services/Services"
-import { AccountStore } from "stores/AccountStore"
+import { AccountStore } from "stores/account/AccountStore"
 import { RootStore } from "stores/RootStore"
 
 // Each reaction of an account listens to one abort signal, and Node 20 warns from the eleventh listener.

@@ -35,20 +35,22 @@ export const openCar = async (vin: string, { isLive = false, app = undefined } =
 
     account.carListStore.selectCar(vin)
     root.settingsStore.setLiveUpdates(isLive)
-    await waitUntil(() => account.carStateStore.state && !account.syncStore.isSyncing && account.liveStreamStore.isConnectedTo(vin) === isLive)
+    await waitUntil(() => account.carListStore.findCar(vin))
+    const car = account.carListStore.findCar(vin)
+    await waitUntil(() => car.stateStore.state && !car.syncStore.isSyncing && car.liveStreamStore.isConnected === isLive)
 
-    return { ...rest, root, account, vin, state: account.carStateStore.state }
+    return { ...rest, root, account, car, vin, state: car.stateStore.state }
 }
 
 /** Resolves the car's latest command once it has finished. */
-export const waitForOutcome = async ({ account, vin }) => {
-    await waitUntil(() => account.commandStore.getTracker(vin).isFinished)
+export const waitForOutcome = async ({ car }) => {
+    await waitUntil(() => car.commandStore.activeCommand === null)
 
-    return account.commandStore.getTracker(vin).command
+    return car.commandStore.latestCommand
 }
 
 export const runAction = async (app, action: CommandAction) => {
-    await app.account.commandStore.requestAction(app.vin, action)
+    await app.car.actionStore.requestAction(action)
 
     return waitForOutcome(app)
 }

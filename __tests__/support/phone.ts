@@ -15,7 +15,8 @@ export type Phone = ReturnType<typeof createPhone>
 
 /** Creates in-memory services with a `FakeApi`, and starts Jest's fake timers at `now`. With a passcode, sign-in turns the biometric lock on. */
 export const createPhone = ({ now = START_TIME, hasPasscode = false } = {}) => {
-    jest.useFakeTimers({ now })
+    // p-queue starts each next task in a microtask.
+    jest.useFakeTimers({ now, doNotFake: ["queueMicrotask"] })
     const services = createFakeServices()
 
     services.keychain.hasPasscode = hasPasscode
@@ -52,20 +53,21 @@ export const startSignedIn = async (phone = createPhone()) => {
     const account = await signIn(root)
     phone.api.calls = []
 
-    return { phone, api: phone.api, root, account }
+    return { phone, api: phone.api, root, account, car: account.carListStore.selectedCar }
 }
 
 /** Restarts an app that is expected to stay signed in. */
 export const restartSignedIn = async (phone: Phone) => {
     const root = await startApp(phone)
+    const account = getAccount(root)
 
-    return { phone, api: phone.api, root, account: getAccount(root) }
+    return { phone, api: phone.api, root, account, car: account.carListStore.selectedCar }
 }
 
 /** Makes car A report `readings`, then pulls to refresh. */
 export const syncReadings = async ({ api, account }, readings: Partial<CarReadings>) => {
     api.reportReadings(CAR_A.vin, readings)
-    await account.syncStore.refresh()
+    await account.carListStore.selectedCar.refreshStore.refreshNow()
     await advanceTime()
 }
 

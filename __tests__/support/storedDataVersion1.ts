@@ -69,14 +69,14 @@ export const createPhoneWithStoredData = async () => {
 export const OWNER_DATA = { distanceUnit: "mi", nickname: "Bear", startLevels: [55, 30, 20] }
 
 export const readOwnerData = async (root: RootStore) => {
-    const { carListStore, chargeHistoryStore } = getAccount(root)
+    const { chargeHistoryStore, profile } = getAccount(root).carListStore.selectedCar
 
-    await chargeHistoryStore.loadHistory(carListStore.selectedVin)
+    await chargeHistoryStore.loadHistory()
     const sessions = [chargeHistoryStore.activeSession ?? [], ...chargeHistoryStore.sessions].flat()
 
     return {
         distanceUnit: root.settingsStore.units.distance,
-        nickname: carListStore.selectedCar.nickname,
+        nickname: profile.nickname,
         startLevels: sessions.map(({ samples }) => samples[0].batteryPct)
     }
 }

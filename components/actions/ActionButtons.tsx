@@ -12,22 +12,21 @@ const styles = StyleSheet.create({
 })
 
 interface ActionButtonsProps {
-    vin: string
     actions: CommandAction[]
     buttonSize: number
 }
 
-const ActionButtons = ({ vin, actions, buttonSize }: ActionButtonsProps): ReactElement => {
+const ActionButtons = ({ actions, buttonSize }: ActionButtonsProps): ReactElement => {
     const [heldType, setHeldType] = useState<CommandType | null>(null)
 
     return (
         <View style={styles.group}>
             <View style={styles.buttons}>
                 {actions.map((action) => (
-                    <HoldButton key={action.type} vin={vin} action={action} size={buttonSize} onHoldChange={setHeldType} />
+                    <HoldButton key={action.type} action={action} size={buttonSize} onHoldChange={setHeldType} />
                 ))}
             </View>
-            <ActionHint vin={vin} types={actions.map(({ type }) => type)} heldType={heldType} idleHint={translate("Hold_Hint")} />
+            <ActionHint types={actions.map(({ type }) => type)} heldType={heldType} idleHint={translate("Hold_Hint")} />
         </View>
     )
 }

@@ -1,5 +1,5 @@
 import AppText from "components/AppText"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { CommandType } from "models/command"
 import { ReactElement } from "react"
@@ -8,16 +8,15 @@ import { describeCommand } from "utils/describeCar"
 import { translate } from "utils/i18n"
 
 interface ActionHintProps {
-    vin: string
     types: readonly CommandType[]
     heldType: CommandType | null
     idleHint: string
 }
 
 /** The line under a group of actions: how to use them, what is happening, or why they are disabled. */
-const ActionHint = ({ vin, types, heldType, idleHint }: ActionHintProps): ReactElement => {
-    const { commandStore, syncStore } = useAccountStore()
-    const unsupportedTitles = types.filter((type) => commandStore.getRefusal(vin, type) === "unsupported").map((type) => translate(`Action_${type}`))
+const ActionHint = ({ types, heldType, idleHint }: ActionHintProps): ReactElement => {
+    const { commandStore, syncStore } = useSelectedCar()
+    const unsupportedTitles = types.filter((type) => commandStore.getRefusal(type) === "unsupported").map((type) => translate(`Action_${type}`))
 
     const getHint = (): string => {
         if (commandStore.activeCommand) {

@@ -5,21 +5,17 @@ import { CommandType, QUICK_ACTION_TYPES } from "models/command"
 import { ReactElement, useState } from "react"
 import { translate } from "utils/i18n"
 
-interface ActionSlidersProps {
-    vin: string
-}
-
-const ActionSliders = ({ vin }: ActionSlidersProps): ReactElement => {
+const ActionSliders = (): ReactElement => {
     const [heldType, setHeldType] = useState<CommandType | null>(null)
 
     return (
         <>
             <TileGrid>
                 {QUICK_ACTION_TYPES.map((type) => (
-                    <HoldSlider key={type} vin={vin} action={{ type }} onHoldChange={setHeldType} />
+                    <HoldSlider key={type} action={{ type }} onHoldChange={setHeldType} />
                 ))}
             </TileGrid>
-            <ActionHint vin={vin} types={QUICK_ACTION_TYPES} heldType={heldType} idleHint={translate("Hold_SliderHint")} />
+            <ActionHint types={QUICK_ACTION_TYPES} heldType={heldType} idleHint={translate("Hold_SliderHint")} />
         </>
     )
 }

@@ -3,7 +3,7 @@ import HoldTarget from "components/actions/HoldTarget"
 import AppText from "components/AppText"
 import { useHoldGesture } from "hooks/useHoldGesture"
 import { HoldControlProps, useHoldToConfirm } from "hooks/useHoldToConfirm"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
 const HoldPill = (controlProps: HoldControlProps): ReactElement => {
     const hold = useHoldToConfirm(controlProps)
     const gesture = useHoldGesture(hold)
-    const refusal = useAccountStore().commandStore.getRefusal(controlProps.vin, hold.type)
+    const refusal = useSelectedCar().commandStore.getRefusal(hold.type)
 
     return (
         <HoldTarget hold={hold} gesture={gesture} style={styles.pill}>

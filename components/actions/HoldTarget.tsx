@@ -1,7 +1,7 @@
 import ConfirmSheet from "components/ConfirmSheet"
 import { useAnnouncement } from "hooks/useAnnouncement"
 import { Hold } from "hooks/useHoldToConfirm"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement, useState } from "react"
 import { View, ViewProps } from "react-native"
@@ -16,13 +16,13 @@ interface HoldTargetProps extends Pick<ViewProps, "style" | "children" | "onLayo
 
 /** The accessible element of an action control. A screen reader cannot hold, so its activation asks for confirmation instead. */
 const HoldTarget = ({ hold, gesture, ...viewProps }: HoldTargetProps): ReactElement => {
-    const { selectedCar } = useAccountStore().carListStore
+    const { nickname, vin } = useSelectedCar().profile
     const [confirmingVin, setConfirmingVin] = useState<string | null>(null)
     const title = translate(`Action_${hold.type}`)
 
     useAnnouncement(hold.isCommandInProgress ? translate(`CommandProgress_${hold.type}`) : null)
 
-    const requestConfirmation = (): void => setConfirmingVin(hold.isEnabled && selectedCar ? selectedCar.vin : null)
+    const requestConfirmation = (): void => setConfirmingVin(hold.isEnabled ? vin : null)
 
     const target = (
         <View
@@ -41,10 +41,10 @@ const HoldTarget = ({ hold, gesture, ...viewProps }: HoldTargetProps): ReactElem
     return (
         <>
             {gesture ? <GestureDetector gesture={gesture}>{target}</GestureDetector> : target}
-            {selectedCar?.vin === confirmingVin && (
+            {vin === confirmingVin && (
                 <ConfirmSheet
                     title={title}
-                    text={translate("Hold_ConfirmText", { nickname: selectedCar.nickname, verb: translate(`ActionVerb_${hold.type}`) })}
+                    text={translate("Hold_ConfirmText", { nickname, verb: translate(`ActionVerb_${hold.type}`) })}
                     confirmTitle={translate("Hold_Confirm")}
                     onConfirm={hold.sendAction}
                     onClose={() => setConfirmingVin(null)}

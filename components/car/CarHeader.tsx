@@ -2,7 +2,7 @@ import CarSwitcher from "components/car/CarSwitcher"
 import LastUpdated from "components/car/LastUpdated"
 import LiveBadge from "components/car/LiveBadge"
 import Notice from "components/Notice"
-import { useAccountStore, useStore } from "hooks/useStore"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -16,19 +16,19 @@ const styles = StyleSheet.create({
 
 const CarHeader = (): ReactElement => {
     const { deviceStore } = useStore()
-    const { carListStore, carStateStore, syncStore } = useAccountStore()
-    const retryAction = { title: translate("Button_Retry"), onPress: () => syncStore.refresh() }
+    const { profile, refreshStore, stateStore, syncStore } = useSelectedCar()
+    const retryAction = { title: translate("Button_Retry"), onPress: () => refreshStore.refreshNow() }
 
     return (
         <>
             <View style={styles.header}>
-                {carListStore.selectedCar && <CarSwitcher selectedCar={carListStore.selectedCar} />}
+                <CarSwitcher selectedCar={profile} />
                 <View style={styles.status}>
                     <LiveBadge />
                     <LastUpdated />
                 </View>
             </View>
-            {carStateStore.state && syncStore.errorCode && (
+            {stateStore.state && syncStore.errorCode && (
                 <Notice text={translate(`Error_${syncStore.errorCode}`)} action={deviceStore.isOnline ? retryAction : undefined} />
             )}
         </>

@@ -1,7 +1,7 @@
 import CarHeader from "components/car/CarHeader"
 import MissingStateMessage from "components/car/MissingStateMessage"
 import ScrollScreen, { ScreenPlacement } from "components/ScrollScreen"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { CarState } from "models/carState"
 import { Fragment, ReactElement, ReactNode, useState } from "react"
@@ -15,13 +15,13 @@ interface CarScreenProps {
 
 /** A screen about the selected car: its header, pull to refresh, and `children` once the car has a state. A car switch mounts them anew. */
 const CarScreen = ({ placement = "tab", children }: CarScreenProps): ReactElement => {
-    const { carStateStore, syncStore } = useAccountStore()
+    const { refreshStore, stateStore } = useSelectedCar()
     const [isRefreshing, setIsRefreshing] = useState(false)
-    const { state } = carStateStore
+    const { state } = stateStore
 
     const refreshCar = async (): Promise<void> => {
         setIsRefreshing(true)
-        await syncStore.refresh()
+        await refreshStore.refreshNow()
         setIsRefreshing(false)
     }
 

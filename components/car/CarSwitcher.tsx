@@ -54,7 +54,7 @@ const CarSwitcher = ({ selectedCar }: CarSwitcherProps): ReactElement => {
             </Touchable>
             {isOpen && (
                 <ModalSheet title={translate("Header_SwitchCar")} onClose={() => setIsOpen(false)}>
-                    {carListStore.visibleCars.map(({ vin, nickname, registration }) => (
+                    {carListStore.visibleCars.map(({ profile: { vin, nickname, registration } }) => (
                         <Touchable key={vin} role="radio" aria-checked={vin === selectedCar.vin} onPress={() => selectCar(vin)}>
                             <RowContent icon={faCarSide} title={nickname} hint={registration ?? translate("Car_NoRegistration")}>
                                 {vin === selectedCar.vin && <Icon icon={faCheck} size={16} color="accent" />}

@@ -1,5 +1,5 @@
 import AppText from "components/AppText"
-import { useAccountStore, useStore } from "hooks/useStore"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { isStale } from "models/carStatus"
 import { ReactElement } from "react"
@@ -16,15 +16,15 @@ const styles = StyleSheet.create({
 
 /** The time of the car's own report. The Live badge replaces it only while that report is recent. */
 const LastUpdated = (): ReactElement | null => {
-    const { deviceStore, settingsStore } = useStore()
-    const { carStateStore, liveStreamStore, syncStore } = useAccountStore()
+    const { clockStore, settingsStore } = useStore()
+    const { stateStore, liveStreamStore, syncStore } = useSelectedCar()
 
-    if (carStateStore.state === null) {
+    if (stateStore.state === null) {
         return null
     }
 
-    const updatedAt = Date.parse(carStateStore.state.updatedAt)
-    const isOld = isStale(updatedAt, deviceStore.now)
+    const updatedAt = Date.parse(stateStore.state.updatedAt)
+    const isOld = isStale(updatedAt, clockStore.now)
 
     if (liveStreamStore.status === "connected" && !isOld) {
         return null
@@ -36,7 +36,7 @@ const LastUpdated = (): ReactElement | null => {
                 <ActivityIndicator aria-label={translate("Header_Updating")} color={colors.textSecondary} style={styles.spinner} />
             )}
             <AppText variant="caption" color={isOld ? "warning" : "textSecondary"} style={styles.text}>
-                {translate("Header_LastUpdated", { time: formatTime(updatedAt, deviceStore.now, settingsStore.units) })}
+                {translate("Header_LastUpdated", { time: formatTime(updatedAt, clockStore.now, settingsStore.units) })}
             </AppText>
         </View>
     )

@@ -1,5 +1,5 @@
 import AppText from "components/AppText"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 })
 
 const LiveBadge = (): ReactElement | null => {
-    const { status } = useAccountStore().liveStreamStore
+    const { status } = useSelectedCar().liveStreamStore
 
     if (status === "disconnected") {
         return null

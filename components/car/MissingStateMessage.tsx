@@ -3,14 +3,14 @@ import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTrian
 import LoadingMessage from "components/LoadingMessage"
 import PillButton from "components/PillButton"
 import StatusMessage from "components/StatusMessage"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { translate } from "utils/i18n"
 
 /** Says why the selected car has no state to show. */
 const MissingStateMessage = (): ReactElement => {
-    const { syncStore } = useAccountStore()
+    const { refreshStore, syncStore } = useSelectedCar()
     const { errorCode, isSyncing } = syncStore
 
     if (isSyncing) {
@@ -23,7 +23,7 @@ const MissingStateMessage = (): ReactElement => {
 
     return (
         <StatusMessage {...message}>
-            <PillButton title={translate("Button_TryAgain")} onPress={() => syncStore.refresh()} />
+            <PillButton title={translate("Button_TryAgain")} onPress={() => refreshStore.refreshNow()} />
         </StatusMessage>
     )
 }

@@ -17,18 +17,18 @@ interface ReadingAgeProps extends CarStateProps {
 
 /** Says when the car reported `group`, if that was long ago. The header's time is that of the battery. */
 const ReadingAge = ({ state, group, color = "textSecondary" }: ReadingAgeProps): ReactElement | null => {
-    const { deviceStore, settingsStore } = useStore()
+    const { clockStore, settingsStore } = useStore()
     // Computed, so that a report of another group causes no render.
     const reportedAt = computed(() => getReportedAt(state, group)).get()
 
-    if (reportedAt === null || !isStale(reportedAt, deviceStore.now)) {
+    if (reportedAt === null || !isStale(reportedAt, clockStore.now)) {
         return null
     }
 
     return (
         <AppText variant="caption" color={color}>
             {translate(group === "location" ? "Location_PositionTime" : "CarState_AsOf", {
-                time: formatTime(reportedAt, deviceStore.now, settingsStore.units)
+                time: formatTime(reportedAt, clockStore.now, settingsStore.units)
             })}
         </AppText>
     )

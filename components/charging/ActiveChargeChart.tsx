@@ -1,7 +1,7 @@
 import { CarStateProps } from "components/car/CarStateProps"
 import ChargeChart from "components/charging/ChargeChart"
 import { getAddedPct } from "components/charging/describeSession"
-import { useAccountStore, useStore } from "hooks/useStore"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { getFirstSample, getLastSample } from "models/chargeSession"
 import { ReactElement } from "react"
@@ -10,20 +10,20 @@ import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
 const ActiveChargeChart = ({ state }: CarStateProps): ReactElement | null => {
-    const { deviceStore, settingsStore } = useStore()
-    const { carStateStore, chargeHistoryStore } = useAccountStore()
+    const { clockStore, settingsStore } = useStore()
+    const { stateStore, chargeHistoryStore } = useSelectedCar()
     const { activeSession } = chargeHistoryStore
 
     if (activeSession === null) {
         return null
     }
 
-    const { completeAt } = carStateStore
+    const { completeAt } = stateStore
     const { targetPct } = state
     const lastSample = getLastSample(activeSession)
     const canProject = completeAt !== null && completeAt > lastSample.time && targetPct !== null && targetPct > lastSample.batteryPct
     const addedPct = getAddedPct(activeSession)
-    const startTime = formatTime(getFirstSample(activeSession).time, deviceStore.now, settingsStore.units)
+    const startTime = formatTime(getFirstSample(activeSession).time, clockStore.now, settingsStore.units)
 
     return (
         <ChargeChart

@@ -26,12 +26,12 @@ interface ChargeChartProps {
 
 /** The observed battery level over time. Its two ends are labelled with their level and time. */
 const ChargeChart = ({ title, detail, session, projection = null }: ChargeChartProps): ReactElement => {
-    const { deviceStore, settingsStore } = useStore()
+    const { clockStore, settingsStore } = useStore()
     const endSample = projection ?? getLastSample(session)
     const maxPct = Math.max(endSample.batteryPct, ...session.samples.map(({ batteryPct }) => batteryPct))
 
     const describeSample = ({ time, batteryPct }: ChargeSample): string =>
-        `${formatPercent(batteryPct)} · ${formatTime(time, deviceStore.now, settingsStore.units)}`
+        `${formatPercent(batteryPct)} · ${formatTime(time, clockStore.now, settingsStore.units)}`
 
     return (
         <View accessible style={styles.card}>

@@ -15,7 +15,7 @@ interface ChargeSessionRowProps {
 }
 
 const ChargeSessionRow = ({ session, onPress }: ChargeSessionRowProps): ReactElement => {
-    const { deviceStore, settingsStore } = useStore()
+    const { clockStore, settingsStore } = useStore()
     const levels = describeLevels(session)
     const summary = session.peakKw === null ? levels : translate("History_LevelsAndPeak", { levels, power: formatPower(session.peakKw) })
     const missedEnds = describeMissedEnds(session)
@@ -23,7 +23,7 @@ const ChargeSessionRow = ({ session, onPress }: ChargeSessionRowProps): ReactEle
     return (
         <LinkRow
             icon={faBolt}
-            title={formatTime(getFirstSample(session).time, deviceStore.now, settingsStore.units)}
+            title={formatTime(getFirstSample(session).time, clockStore.now, settingsStore.units)}
             hint={missedEnds ? `${summary}\n${missedEnds}` : summary}
             onPress={onPress}
         />

@@ -4,7 +4,7 @@ import BatteryBar from "components/car/BatteryBar"
 import { CarStateProps } from "components/car/CarStateProps"
 import CardBadge from "components/CardBadge"
 import FigureCard from "components/FigureCard"
-import { useAccountStore, useStore } from "hooks/useStore"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { describeChargeState } from "utils/describeCar"
@@ -25,8 +25,8 @@ const describeRemainingTime = (remainingMs: number, targetPct: number | null): s
 
 /** Shows the completion time during a charge, and the battery level otherwise. */
 const ChargingCard = ({ state }: CarStateProps): ReactElement => {
-    const { deviceStore, settingsStore } = useStore()
-    const { completeAt } = useAccountStore().carStateStore
+    const { clockStore, settingsStore } = useStore()
+    const { completeAt } = useSelectedCar().stateStore
     const { batteryPct, targetPct, chargeState } = state
     const { units } = settingsStore
     const badge = <CardBadge icon={chargeState === "charging" ? faBolt : faPlug} text={describeChargeState(state)} />
@@ -39,9 +39,9 @@ const ChargingCard = ({ state }: CarStateProps): ReactElement => {
         )
     }
 
-    const day = completeAt === null ? null : formatDayUnlessToday(completeAt, deviceStore.now)
+    const day = completeAt === null ? null : formatDayUnlessToday(completeAt, clockStore.now)
     const [digits = UNKNOWN_VALUE, dayPeriod = ""] = completeAt === null ? [] : formatClockTime(completeAt, units).split(" ")
-    const remainingMs = completeAt === null ? 0 : completeAt - deviceStore.now
+    const remainingMs = completeAt === null ? 0 : completeAt - clockStore.now
 
     return (
         <FigureCard

@@ -2,15 +2,16 @@ import { faBell } from "@fortawesome/free-solid-svg-icons/faBell"
 import { faBellSlash } from "@fortawesome/free-solid-svg-icons/faBellSlash"
 import Notice from "components/Notice"
 import SwitchRow from "components/SwitchRow"
-import { useAccountStore, useStore } from "hooks/useStore"
+import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
 const ReminderSwitch = (): ReactElement => {
-    const { deviceStore, notificationPermissionStore, settingsStore } = useStore()
+    const { clockStore, notificationPermissionStore, settingsStore } = useStore()
     const { reminderStore } = useAccountStore()
+    const fireAt = reminderStore.getFireAt(useSelectedCar().vin)
     const { isDenied, isExactAlarmMissing } = notificationPermissionStore
     const isOn = settingsStore.reminderOn && !isDenied
 
@@ -19,13 +20,13 @@ const ReminderSwitch = (): ReactElement => {
             return translate("Notification_Denied")
         }
 
-        if (reminderStore.fireAt === null) {
+        if (fireAt === null) {
             return translate("Reminder_Hint")
         }
 
         return reminderStore.hasSchedulingFailed
             ? translate("Reminder_FailedHint")
-            : translate("Reminder_ScheduledHint", { time: formatTime(reminderStore.fireAt, deviceStore.now, settingsStore.units) })
+            : translate("Reminder_ScheduledHint", { time: formatTime(fireAt, clockStore.now, settingsStore.units) })
     }
 
     // Without the permission the switch shows as off, and turning it on leads to the system settings.

@@ -2,7 +2,7 @@ import { faFire } from "@fortawesome/free-solid-svg-icons/faFire"
 import AppText from "components/AppText"
 import Icon from "components/Icon"
 import Touchable from "components/Touchable"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { Car } from "models/car"
 import { canHeatSeat, getSeatRole, Seat } from "models/climate"
@@ -33,12 +33,12 @@ interface SeatToggleProps {
 }
 
 const SeatToggle = ({ car, seat, isClimateOn }: SeatToggleProps): ReactElement => {
-    const { climateStore, commandStore } = useAccountStore()
+    const { climateStore, commandStore } = useSelectedCar()
     const { activeCommand } = commandStore
     const isSupported = canHeatSeat(seat, car.capabilities)
     const isHeated = climateStore.heatedSeats.includes(seat)
     const isChanging = activeCommand?.type === "seatToggle" && activeCommand.params.heatedSeats.includes(seat) !== isHeated
-    const isDisabled = !isSupported || commandStore.getRefusal(car.vin, "seatToggle") !== null
+    const isDisabled = !isSupported || commandStore.getRefusal("seatToggle") !== null
     const name = translate(`Seat_${getSeatRole(seat, car.steeringSide)}`)
     const heatedStatus = translate(isClimateOn ? "SeatStatus_On" : "SeatStatus_Saved")
     const unheatedStatus = translate(isSupported ? "SeatStatus_Off" : "SeatStatus_Unsupported")

@@ -27,7 +27,7 @@ const CarLocationActions = ({ car, carPosition, isFloating = false }: CarLocatio
     return (
         <View style={styles.actions}>
             <View style={itemStyle}>
-                <HoldPill vin={car.vin} action={{ type: "flash" }} />
+                <HoldPill action={{ type: "flash" }} />
             </View>
             <View style={itemStyle}>
                 <PillButton

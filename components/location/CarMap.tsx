@@ -10,7 +10,7 @@ import StationPanel from "components/location/StationPanel"
 import ModalSheet from "components/ModalSheet"
 import SymbolButton from "components/SymbolButton"
 import { useNearbyStations } from "hooks/useNearbyStations"
-import { useAccountStore } from "hooks/useStore"
+import { useAccountStore, useSelectedCar } from "hooks/useStore"
 import { useUserPosition } from "hooks/useUserPosition"
 import { observer } from "mobx-react"
 import { ComponentType, ReactElement, ReactNode, useRef, useState } from "react"
@@ -37,7 +37,8 @@ interface CarMapProps extends CarLocationProps {
 /** The full-bleed map with the car, the owner and the stations, under floating controls. */
 const CarMap = ({ MapView, children, ...locationProps }: CarMapProps): ReactElement => {
     const { car, carPosition } = locationProps
-    const { locationStore, stationStore } = useAccountStore()
+    const { locationStore } = useAccountStore()
+    const { stationStore } = useSelectedCar()
     const { selectedStation } = stationStore
     const insets = useSafeAreaInsets()
     const userPosition = useUserPosition()
@@ -46,11 +47,11 @@ const CarMap = ({ MapView, children, ...locationProps }: CarMapProps): ReactElem
     const [topHeight, setTopHeight] = useState(0)
     const [panelHeight, setPanelHeight] = useState(0)
 
-    useNearbyStations(car.vin, carPosition)
+    useNearbyStations(carPosition)
 
     const setSelection = (menu: typeof openMenu, stationId: string | null): void => {
         setOpenMenu(menu)
-        stationStore.selectStation(car.vin, stationId)
+        stationStore.selectStation(stationId)
     }
 
     const clearSelection = (): void => setSelection(null, null)

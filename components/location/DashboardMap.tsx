@@ -4,18 +4,17 @@ import CarMap from "components/location/CarMap"
 import LocationFallback from "components/location/LocationFallback"
 import ScrollScreen from "components/ScrollScreen"
 import { useNativeViews } from "hooks/useNativeViews"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 
 /** The left half of the combined dashboard. */
 const DashboardMap = (): ReactElement | null => {
     const { MapView } = useNativeViews()
-    const { carListStore, carStateStore } = useAccountStore()
-    const { selectedCar } = carListStore
-    const { state, position } = carStateStore
+    const { profile, stateStore } = useSelectedCar()
+    const { state, position } = stateStore
 
-    if (selectedCar === null || state === null) {
+    if (state === null) {
         return null
     }
 
@@ -28,8 +27,8 @@ const DashboardMap = (): ReactElement | null => {
     }
 
     return (
-        <CarMap key={selectedCar.vin} MapView={MapView} car={selectedCar} carPosition={position}>
-            <CarLocationActions isFloating car={selectedCar} carPosition={position} />
+        <CarMap key={profile.vin} MapView={MapView} car={profile} carPosition={position}>
+            <CarLocationActions isFloating car={profile} carPosition={position} />
             <ReadingAge state={state} group="location" color="text" />
         </CarMap>
     )

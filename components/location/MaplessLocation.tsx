@@ -13,7 +13,7 @@ const styles = StyleSheet.create({ card: { padding: spacing.md, borderRadius: ra
 
 /** What a build without a Mapbox token shows instead of the map. */
 const MaplessLocation = (locationProps: CarLocationProps): ReactElement => {
-    useNearbyStations(locationProps.car.vin, locationProps.carPosition)
+    useNearbyStations(locationProps.carPosition)
 
     return (
         <>

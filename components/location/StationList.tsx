@@ -5,14 +5,15 @@ import LoadingMessage from "components/LoadingMessage"
 import { CarLocationProps } from "components/location/CarLocationProps"
 import { describeStation, getStationDestination, getStationName } from "components/location/describeStation"
 import StationNotice from "components/location/StationNotice"
-import { useAccountStore, useStore } from "hooks/useStore"
+import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { translate } from "utils/i18n"
 
 const StationList = (locationProps: CarLocationProps): ReactElement => {
     const { units } = useStore().settingsStore
-    const { locationStore, stationStore } = useAccountStore()
+    const { locationStore } = useAccountStore()
+    const { stationStore } = useSelectedCar()
     const { result, isLoading } = stationStore.query
 
     return (

@@ -1,13 +1,13 @@
 import { CarLocationProps } from "components/location/CarLocationProps"
 import Notice from "components/Notice"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { translate } from "utils/i18n"
 
 /** Says why there are no stations to show. */
-const StationNotice = ({ car, carPosition }: CarLocationProps): ReactElement | null => {
-    const { stationStore, syncStore } = useAccountStore()
+const StationNotice = ({ carPosition }: Pick<CarLocationProps, "carPosition">): ReactElement | null => {
+    const { stationStore, syncStore } = useSelectedCar()
     const { result, errorCode, isLoading } = stationStore.query
 
     if (isLoading || stationStore.stations.length > 0) {
@@ -19,7 +19,7 @@ const StationNotice = ({ car, carPosition }: CarLocationProps): ReactElement | n
     }
 
     if (errorCode || syncStore.isOffline) {
-        const retryAction = { title: translate("Button_Retry"), onPress: () => stationStore.loadStations(car.vin, carPosition) }
+        const retryAction = { title: translate("Button_Retry"), onPress: () => stationStore.loadStations(carPosition) }
 
         return <Notice text={translate("Station_LoadFailed")} action={retryAction} />
     }

@@ -2,15 +2,15 @@ import BatteryBar from "components/car/BatteryBar"
 import { CarStateProps } from "components/car/CarStateProps"
 import FigureCard from "components/FigureCard"
 import LockBadge from "components/overview/LockBadge"
-import { useAccountStore, useStore } from "hooks/useStore"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { describeCarStatus } from "utils/describeCar"
 import { formatDistance, getPercentFigure } from "utils/formatMeasurement"
 
 const BatteryCard = ({ state }: CarStateProps): ReactElement => {
-    const { deviceStore, settingsStore } = useStore()
-    const { completeAt } = useAccountStore().carStateStore
+    const { clockStore, settingsStore } = useStore()
+    const { completeAt } = useSelectedCar().stateStore
 
     return (
         <FigureCard figure={getPercentFigure(state.batteryPct)} badge={<LockBadge state={state} />}>
@@ -18,7 +18,7 @@ const BatteryCard = ({ state }: CarStateProps): ReactElement => {
                 batteryPct={state.batteryPct}
                 targetPct={state.targetPct}
                 title={formatDistance(state.rangeKm, settingsStore.units)}
-                detail={describeCarStatus(state, completeAt, deviceStore.now, settingsStore.units)}
+                detail={describeCarStatus(state, completeAt, clockStore.now, settingsStore.units)}
             />
         </FigureCard>
     )

@@ -2,7 +2,7 @@ import CarImage from "components/overview/CarImage"
 import ChargerDrawing from "components/overview/ChargerDrawing"
 import RoadDrawing from "components/overview/RoadDrawing"
 import { useNativeViews } from "hooks/useNativeViews"
-import { useAccountStore } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { isPluggedIn } from "models/carStatus"
 import { ReactElement, ReactNode } from "react"
@@ -35,8 +35,8 @@ interface CarSceneProps {
 
 const CarScene = ({ children }: CarSceneProps): ReactElement => {
     const { GradientView } = useNativeViews()
-    const { carListStore, carStateStore } = useAccountStore()
-    const { motion, state } = carStateStore
+    const { profile, stateStore } = useSelectedCar()
+    const { motion, state } = stateStore
     const isAtCharger = motion !== "driving" && state !== null && isPluggedIn(state)
 
     return (
@@ -54,7 +54,7 @@ const CarScene = ({ children }: CarSceneProps): ReactElement => {
                         <Path d={PARKING_BAY_PATH} fill="none" stroke={colors.textSecondary} strokeWidth={3} strokeLinejoin="round" />
                     )}
                 </Svg>
-                <CarImage imageUrl={carListStore.selectedCar?.imageUrl ?? null} style={[styles.car, isAtCharger && styles.carAtCharger]} />
+                <CarImage imageUrl={profile.imageUrl} style={[styles.car, isAtCharger && styles.carAtCharger]} />
                 {isAtCharger && (
                     <Svg {...LAYER_PROPS}>
                         <ChargerDrawing isCharging={motion === "charging"} />

@@ -18,7 +18,7 @@ const DashboardControls = ({ state, onOpenTyres }: DashboardControlsProps): Reac
             <PowerTiles state={state} />
             <TyreTile state={state} onPress={onOpenTyres} />
         </TileGrid>
-        <ActionSliders vin={state.vin} />
+        <ActionSliders />
         <OverviewTiles state={state} />
     </>
 )

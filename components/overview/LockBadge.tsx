@@ -3,20 +3,20 @@ import { faLock } from "@fortawesome/free-solid-svg-icons/faLock"
 import { faLockOpen } from "@fortawesome/free-solid-svg-icons/faLockOpen"
 import { CarStateProps } from "components/car/CarStateProps"
 import CardBadge from "components/CardBadge"
-import { useAccountStore, useStore } from "hooks/useStore"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { describeLock } from "utils/describeCar"
 
 const LockBadge = ({ state }: CarStateProps): ReactElement => {
-    const { deviceStore, settingsStore } = useStore()
-    const { outdatedLockTime } = useAccountStore().carStateStore
+    const { clockStore, settingsStore } = useStore()
+    const { outdatedLockTime } = useSelectedCar().stateStore
     const lockIcon = state.locked ? faLock : faLockOpen
 
     return (
         <CardBadge
             icon={state.locked === null ? faCircleQuestion : lockIcon}
-            text={describeLock(state.locked, outdatedLockTime, deviceStore.now, settingsStore.units)}
+            text={describeLock(state.locked, outdatedLockTime, clockStore.now, settingsStore.units)}
         />
     )
 }

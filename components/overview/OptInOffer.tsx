@@ -19,9 +19,9 @@ const styles = StyleSheet.create({
 
 /** Offers the biometric lock's two opt-ins once. */
 const OptInOffer = (): ReactElement | null => {
-    const { lockSettingsStore } = useAccountStore()
+    const { lockSettingsStore, tokenKeyStore } = useAccountStore()
     const [isOpen, setIsOpen] = useState(false)
-    const dismissOffer = (): void => lockSettingsStore.dismissOptInOffer()
+    const dismissOffer = (): Promise<void> => tokenKeyStore.dismissOptInOffer()
 
     if (!lockSettingsStore.shouldOfferOptIns) {
         return null

@@ -17,7 +17,7 @@ const PhoneControls = ({ state, onOpenTyres }: PhoneControlsProps): ReactElement
         <CarScene>
             <TyreHandle state={state} onPress={onOpenTyres} />
         </CarScene>
-        <ActionButtons vin={state.vin} actions={QUICK_ACTIONS} buttonSize={64} />
+        <ActionButtons actions={QUICK_ACTIONS} buttonSize={64} />
         <OverviewTiles state={state} />
     </>
 )

@@ -1,17 +1,16 @@
 import TextField from "components/TextField"
-import { useAccountStore } from "hooks/useStore"
-import { MAX_NICKNAME_LENGTH, nicknameSchema, OwnedCar } from "models/car"
+import { MAX_NICKNAME_LENGTH, nicknameSchema } from "models/car"
 import { ReactElement, useState } from "react"
+import { CarProfileStore } from "stores/car/CarProfileStore"
 import { translate } from "utils/i18n"
 
 interface NicknameFieldProps {
-    car: OwnedCar
+    profileStore: CarProfileStore
 }
 
 /** Saves each valid change at once, so leaving the screen loses nothing. */
-const NicknameField = ({ car }: NicknameFieldProps): ReactElement => {
-    const { carListStore } = useAccountStore()
-    const [text, setText] = useState(car.nickname === car.modelName ? "" : car.nickname)
+const NicknameField = ({ profileStore }: NicknameFieldProps): ReactElement => {
+    const [text, setText] = useState(profileStore.nickname)
     const isValid = nicknameSchema.safeParse(text).success
 
     const handleChange = (newText: string): void => {
@@ -20,14 +19,14 @@ const NicknameField = ({ car }: NicknameFieldProps): ReactElement => {
         setText(newText)
 
         if (nickname !== undefined) {
-            carListStore.renameCar(car.vin, nickname)
+            profileStore.setNickname(nickname)
         }
     }
 
     return (
         <TextField
             label={translate("Car_Nickname")}
-            placeholder={car.modelName}
+            placeholder={profileStore.profile.modelName}
             value={text}
             error={isValid ? undefined : translate("Car_NicknameTooLong", { maxLength: MAX_NICKNAME_LENGTH })}
             autoCapitalize="words"

@@ -4,13 +4,13 @@ import SwitchRow from "components/SwitchRow"
 import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
-import { LOCK_OPT_INS } from "stores/LockSettingsStore"
+import { LOCK_OPT_INS } from "stores/account/LockSettingsStore"
 import { translate } from "utils/i18n"
 
 const ICON_BY_OPT_IN = { backgroundRefresh: faArrowsRotate, watchActions: faClock }
 
 const OptInSwitches = (): ReactElement[] => {
-    const { lockSettingsStore } = useAccountStore()
+    const { lockSettingsStore, tokenKeyStore } = useAccountStore()
 
     return LOCK_OPT_INS.map((optIn) => (
         <SwitchRow
@@ -19,7 +19,7 @@ const OptInSwitches = (): ReactElement[] => {
             title={translate(`OptInTitle_${optIn}`)}
             hint={translate(`OptInHint_${optIn}`)}
             isOn={lockSettingsStore[optIn]}
-            onChange={(isOn) => lockSettingsStore.setOptIn(optIn, isOn)}
+            onChange={(isOn) => tokenKeyStore.setOptIn(optIn, isOn)}
         />
     ))
 }

@@ -15,12 +15,12 @@ import { translate } from "utils/i18n"
 const SignInForm = (): ReactElement => {
     const { authStore } = useStore()
     const passwordRef = useRef<TextInput>(null)
-    const [email, setEmail] = useState(authStore.account?.email ?? "")
+    const [email, setEmail] = useState(authStore.identity?.email ?? "")
     const [password, setPassword] = useState("")
     const [isPasswordVisible, setIsPasswordVisible] = useState(false)
     const [hasSubmitted, setHasSubmitted] = useState(false)
     const [isSubmitting, setIsSubmitting] = useState(false)
-    const [failureText, setFailureText] = useState(authStore.account?.isSessionExpired ? translate("Error_invalidToken") : null)
+    const [failureText, setFailureText] = useState(authStore.identity?.isSessionExpired ? translate("Error_invalidToken") : null)
 
     useAnnouncement(failureText)
 

@@ -19,7 +19,7 @@ export default {
     SignOut_Button: "Sign out",
     SignOut_ConfirmTitle: "Sign out of Ursa?",
     SignOut_ConfirmText: "This removes your cars, their names, reminders and charging history from this phone. The history cannot be restored.",
-    SignOut_Failed: "Some data could not be removed. Delete the app to remove it all.",
+    SignOut_Failed: "Some data could not be removed. Ursa will try again when it next opens.",
 
     Keychain_PromptTitle: "Confirm it's you",
 

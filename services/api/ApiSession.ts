@@ -3,7 +3,9 @@ import { EpochMs, SECOND_MS } from "models/time"
 import { Api } from "services/api/Api"
 import { ApiError, getErrorCode, isOutcomeUnknown } from "services/api/ApiError"
 import { TokenVault } from "services/tokens/TokenVault"
-import { logError } from "utils/logError"
+import { createErrorLogger } from "utils/logging"
+
+const logError = createErrorLogger("ApiSession")
 
 const EXPIRY_MARGIN_MS = 10 * SECOND_MS
 /** Falls within the 60 s for which the server repeats a refresh's result. */
@@ -51,7 +53,7 @@ export class ApiSession {
 
     /** Refreshes an expired token ahead of a call. A failure is left for that call to report. */
     async prepareAccessToken(): Promise<void> {
-        await Promise.allSettled([this.getAccessToken()])
+        await this.getAccessToken().catch(logError)
     }
 
     /** Makes the next call refresh `accessToken` instead of using it. */

@@ -1,12 +1,13 @@
 import { ChargeSession, chargeSessionSchema, getFirstSample } from "models/chargeSession"
 import { RecordStorage } from "services/storage/RecordStorage"
+import { defineRecord, StoredRecord } from "services/storage/StoredRecord"
 import { z } from "zod"
 
 export const MAX_SESSION_COUNT = 500
 const PAGE_SIZE = 20
 const FULL_PAGE_COUNT = MAX_SESSION_COUNT / PAGE_SIZE
 
-const pageSchema = z.array(chargeSessionSchema)
+const pageSchema = z.array(chargeSessionSchema).default([])
 
 /** One car's finished charges, stored in pages so that adding one does not read or rewrite the rest. Calls must not overlap. */
 export class ChargeArchive {
@@ -36,7 +37,7 @@ export class ChargeArchive {
         const pageIndex = isPageFull ? lastPageIndex + 1 : lastPageIndex
         const page = isPageFull ? [session] : [...earlierSessions, session]
 
-        await this.storage.write(this.keyPrefix + pageIndex, page)
+        await this.storage.write(this.getPageRecord(pageIndex), page)
 
         if (pageIndex >= FULL_PAGE_COUNT) {
             await this.trimPage(pageIndex - FULL_PAGE_COUNT, PAGE_SIZE - page.length)
@@ -51,12 +52,16 @@ export class ChargeArchive {
         if (keptSessionCount === 0) {
             await this.storage.remove([this.keyPrefix + pageIndex])
         } else {
-            await this.storage.write(this.keyPrefix + pageIndex, (await this.readPage(pageIndex)).slice(-keptSessionCount))
+            await this.storage.write(this.getPageRecord(pageIndex), (await this.readPage(pageIndex)).slice(-keptSessionCount))
         }
     }
 
-    private async readPage(pageIndex: number): Promise<ChargeSession[]> {
-        return (await this.storage.read(this.keyPrefix + pageIndex, pageSchema)) ?? []
+    private readPage(pageIndex: number): Promise<ChargeSession[]> {
+        return this.storage.read(this.getPageRecord(pageIndex))
+    }
+
+    private getPageRecord(pageIndex: number): StoredRecord<ChargeSession[]> {
+        return defineRecord({ key: this.keyPrefix + pageIndex, kind: "ownerData", schema: pageSchema })
     }
 
     private async listPageIndexes(): Promise<number[]> {

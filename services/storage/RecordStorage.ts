@@ -1,49 +1,86 @@
-import pLimit from "p-limit"
+import PQueue from "p-queue"
 import { KeyValueStorage } from "services/storage/KeyValueStorage"
-import { parseJson } from "utils/parseJson"
-import { z } from "zod"
+import { parseRecord, serializeRecord, StoredRecord } from "services/storage/StoredRecord"
 
-/** Stored with every record. A change that an older record does not satisfy needs a new version and a migration in `read`. */
-const FORMAT_VERSION = 1
+export const UNREADABLE_KEY_PREFIX = "unreadable/"
 
-/** Versioned, validated JSON records under one key prefix. Writes and removals run in the order of their calls. */
+interface RecordStorageOptions {
+    storage: KeyValueStorage
+    /** After it aborts, new writes are ignored. */
+    signal: AbortSignal
+    onUnreadableData(): Promise<void>
+}
+
+/** Versioned, validated JSON records under one key prefix. Writes and removals run in the order of their calls, across all scopes. */
 export class RecordStorage {
-    private readonly enqueue = pLimit(1)
-
-    /** After `signal` aborts, new writes are ignored. */
     constructor(
-        private readonly storage: KeyValueStorage,
-        private readonly prefix: string,
-        readonly signal: AbortSignal
+        private readonly options: RecordStorageOptions,
+        readonly prefix = "",
+        private readonly queue = new PQueue({ concurrency: 1 })
     ) {}
 
-    /** Resolves `null` for an absent or unreadable record. Rejects when the storage itself fails. */
-    async read<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | null> {
-        const text = await this.storage.getItem(this.prefix + key)
-
-        return text === null ? null : (parseJson(text, z.object({ version: z.literal(FORMAT_VERSION), data: schema }))?.data ?? null)
+    get signal(): AbortSignal {
+        return this.options.signal
     }
 
-    async write(key: string, data: unknown): Promise<void> {
-        if (!this.signal.aborted) {
-            const text = JSON.stringify({ version: FORMAT_VERSION, data })
+    /** Returns the storage of the keys under `keyPrefix`, whose writes end with `signal`. */
+    createScope(keyPrefix: string, signal: AbortSignal = this.signal): RecordStorage {
+        return new RecordStorage({ ...this.options, signal }, this.prefix + keyPrefix, this.queue)
+    }
 
-            await this.enqueue(() => this.storage.setItem(this.prefix + key, text))
+    /** Resolves the defaults for an absent or unreadable record. Rejects when the storage itself fails. */
+    async read<Data>(record: StoredRecord<Data>): Promise<Data> {
+        await this.flush()
+        const text = await this.options.storage.getItem(this.prefix + record.key)
+
+        if (text === null) {
+            return record.defaults
+        }
+
+        try {
+            return parseRecord(record, text)
+        } catch {
+            if (record.kind === "ownerData") {
+                await this.setRecordAside(record.key, text)
+            }
+
+            return record.defaults
         }
     }
 
+    write<Data>(record: StoredRecord<Data>, data: NoInfer<Data>): Promise<void> {
+        return this.writeText(record.key, serializeRecord(record, data))
+    }
+
     remove(keys: string[]): Promise<void> {
-        return this.enqueue(() => this.storage.removeMany(keys.map((key) => this.prefix + key)))
+        return this.queue.add(() => this.options.storage.removeMany(keys.map((key) => this.prefix + key)))
     }
 
     async listKeys(keyPrefix: string): Promise<string[]> {
-        const allKeys = await this.enqueue(() => this.storage.getAllKeys())
+        await this.flush()
+        const allKeys = await this.options.storage.getAllKeys()
 
         return allKeys.filter((key) => key.startsWith(this.prefix + keyPrefix)).map((key) => key.slice(this.prefix.length))
     }
 
-    /** Resolves when every earlier write has finished. */
+    /** Resolves when every write has finished. */
     flush(): Promise<void> {
-        return this.enqueue(() => undefined)
+        return this.queue.onIdle()
+    }
+
+    private async writeText(key: string, text: string): Promise<void> {
+        if (!this.signal.aborted) {
+            await this.queue.add(() => this.options.storage.setItem(this.prefix + key, text))
+        }
+    }
+
+    /** The original is removed last, so an interruption loses neither the text nor the notice. */
+    private async setRecordAside(key: string, text: string): Promise<void> {
+        await this.writeText(`${UNREADABLE_KEY_PREFIX}${key}/${Date.now()}`, text)
+
+        if (!this.signal.aborted) {
+            await this.options.onUnreadableData()
+            await this.remove([key])
+        }
     }
 }

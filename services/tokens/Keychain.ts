@@ -2,8 +2,9 @@
  * - `tokens`: the encrypted token pair.
  * - `protectedKey`: its key. Reading it shows the system's biometric or passcode prompt; on Android, so does writing it.
  * - `unprotectedKey`: a copy of the key that needs no prompt.
+ * - `pendingWipe`: present from the start of a sign-out until its wipe has finished. It is here because the record storage may be what fails.
  */
-export type KeychainItem = "tokens" | "protectedKey" | "unprotectedKey"
+export type KeychainItem = "tokens" | "protectedKey" | "unprotectedKey" | "pendingWipe"
 
 export interface Keychain {
     /** Resolves `null` only when the item is absent. Rejects when the prompt is cancelled or the keystore fails. */

@@ -1,9 +1,12 @@
 import { Tokens } from "models/auth"
-import pLimit from "p-limit"
+import PQueue from "p-queue"
 import { Keychain, KeychainItem } from "services/tokens/Keychain"
 import { decryptTokens, encryptTokens, generateKey } from "services/tokens/tokenCipher"
 
-type KeyItem = Exclude<KeychainItem, "tokens">
+type KeyItem = Extract<KeychainItem, "protectedKey" | "unprotectedKey">
+
+/** `keyMissing`: the keystore deletes the protected key when the passcode is removed. */
+type PromptOutcome = "passed" | "failed" | "keyMissing"
 
 /**
  * Keeps the token pair encrypted in the keychain. Only its key is behind the biometric prompt, so a token rotation never prompts.
@@ -15,7 +18,7 @@ export class TokenVault {
     /** Identifies the current sign-in, which can end while a prompt is open. */
     private clearCount = 0
     /** Orders access to the keychain, so that no write completes after `clear`. */
-    private readonly enqueue = pLimit(1)
+    private readonly queue = new PQueue({ concurrency: 1 })
 
     constructor(private readonly keychain: Keychain) {}
 
@@ -30,22 +33,27 @@ export class TokenVault {
         await this.saveTokens(tokens)
     }
 
-    /** Shows the system's prompt. Resolves `false` when the keystore no longer holds the key, and rejects when the prompt fails. */
-    async loadProtectedKey(): Promise<boolean> {
+    /** Shows the system's prompt. A prompt that outlasts its sign-in has `failed`. */
+    async loadProtectedKey(): Promise<PromptOutcome> {
         const { clearCount } = this
-        const key = await this.keychain.read("protectedKey")
 
-        if (clearCount !== this.clearCount) {
-            throw new Error("The vault was cleared during the read of the protectedKey item")
+        try {
+            const key = await this.keychain.read("protectedKey")
+
+            if (clearCount !== this.clearCount) {
+                return "failed"
+            }
+
+            this.key ??= key
+
+            return key === null ? "keyMissing" : "passed"
+        } catch {
+            return "failed"
         }
-
-        this.key ??= key
-
-        return key !== null
     }
 
     saveKey(item: KeyItem): Promise<void> {
-        return this.enqueue(async () => this.keychain.write(item, await this.requireKey()))
+        return this.queue.add(async () => this.keychain.write(item, await this.requireKey()))
     }
 
     removeKey(item: KeyItem): Promise<void> {
@@ -54,7 +62,7 @@ export class TokenVault {
 
     /** Never prompts. Resolves `null` when the tokens or their key are not available. */
     loadTokens(): Promise<Tokens | null> {
-        return this.enqueue(async () => {
+        return this.queue.add(async () => {
             if (this.tokens === null) {
                 const [key, ciphertext] = await Promise.all([this.loadKey(), this.keychain.read("tokens")])
 
@@ -67,14 +75,14 @@ export class TokenVault {
 
     /** If the write fails, the tokens still serve this process: the previous refresh token is already spent. */
     saveTokens(tokens: Tokens): Promise<void> {
-        return this.enqueue(async () => {
+        return this.queue.add(async () => {
             this.tokens = tokens
             await this.keychain.write("tokens", encryptTokens(tokens, await this.requireKey()))
         })
     }
 
     clear(): Promise<void> {
-        return this.enqueue(async () => {
+        return this.queue.add(async () => {
             this.clearCount += 1
             this.key = null
             this.tokens = null

@@ -4,9 +4,11 @@ import { ReactElement } from "react"
 import { registerWidgetTaskHandler, requestWidgetUpdate, WidgetInfo } from "react-native-android-widget"
 import { WIDGET_NAMES } from "services/platformBridge/constants"
 import { WidgetRenderer } from "services/widgets/WidgetRenderer"
-import { logError } from "utils/logError"
+import { createErrorLogger } from "utils/logging"
 import { parseJson } from "utils/parseJson"
 import { z } from "zod"
+
+const logError = createErrorLogger("androidWidgets")
 
 const STORAGE_KEY = "widgetSnapshot"
 

@@ -1,38 +1,43 @@
 import { makeAutoObservable, observableStruct, runInAction } from "mobx"
 import { Position } from "models/position"
 import { Destination } from "services/map/MapsApp"
-import type { AccountStore } from "stores/AccountStore"
+import { Services } from "services/Services"
+import { DeviceStore } from "stores/DeviceStore"
 import { translate } from "utils/i18n"
+
+interface LocationStoreDependencies extends Pick<Services, "location" | "mapsApp" | "toaster"> {
+    deviceStore: DeviceStore
+}
 
 /** The owner's position, which is neither stored nor sent to the backend, and the hand-off to the maps app. */
 export class LocationStore {
     userPosition: Position | null = null
 
-    constructor(private readonly account: AccountStore) {
-        makeAutoObservable(this, { userPosition: observableStruct })
+    constructor(private readonly dependencies: LocationStoreDependencies) {
+        makeAutoObservable<this, "dependencies">(this, { dependencies: false, userPosition: observableStruct })
     }
 
     /** Never prompts. Without permission, the position is `null`. */
     async refreshUserPosition(): Promise<void> {
-        const position = await this.account.root.services.location.getPosition().catch(() => null)
+        const position = await this.dependencies.location.getPosition().catch(() => null)
 
         runInAction(() => (this.userPosition = position))
     }
 
     /** Asks for permission if needed, and says why when there is no position. */
     async locateUser(): Promise<void> {
-        const { deviceStore, services } = this.account.root
-        const isGranted = await deviceStore.runSystemPrompt(() => services.location.requestPermission()).catch(() => false)
+        const { deviceStore, location, toaster } = this.dependencies
+        const isGranted = await deviceStore.runSystemPrompt(() => location.requestPermission()).catch(() => false)
 
         await this.refreshUserPosition()
 
         if (this.userPosition === null) {
-            services.toaster.show({ type: "info", title: translate(isGranted ? "Location_NoFix" : "Location_PermissionDenied") })
+            toaster.show({ type: "info", title: translate(isGranted ? "Location_NoFix" : "Location_PermissionDenied") })
         }
     }
 
     async openDirections(destination: Destination): Promise<void> {
-        const { mapsApp, toaster } = this.account.root.services
+        const { mapsApp, toaster } = this.dependencies
 
         try {
             await mapsApp.openDirections(destination)

@@ -1,31 +1,51 @@
 import { action, computed, makeObservable, observableRef, reaction } from "mobx"
-import { CarStateUpdate, StateGroup } from "models/carState"
+import { CarStateUpdate } from "models/carState"
 import { Command, COMMAND_TIMEOUT_MS, CommandRequest, CommandResult, isCommandUnfinished } from "models/command"
-import { AFFECTED_GROUP_BY_TYPE, isCommandConfirmed, isRedundantCommandDelivered, isStateCurrent } from "models/commandConfirmation"
+import { isCommandConfirmed, isRedundantCommandDelivered, isStateCurrent } from "models/commandConfirmation"
+import { getAffectedGroups } from "models/commandDefinitions"
 import { EpochMs, SECOND_MS } from "models/time"
 import { ApiErrorCode, getErrorCode, isOutcomeUnknown } from "services/api/ApiError"
-import type { AccountStore } from "stores/AccountStore"
+import { ApiSession } from "services/api/ApiSession"
+import { CarStateStore } from "stores/car/CarStateStore"
+import { LiveStreamStore } from "stores/car/LiveStreamStore"
+import { SyncStore } from "stores/car/SyncStore"
+import { ClockStore } from "stores/ClockStore"
+import { DeviceStore } from "stores/DeviceStore"
+import { createChildController } from "utils/createChildController"
 import { translate } from "utils/i18n"
 
 const POLL_INTERVAL_MS = 5 * SECOND_MS
 const LIVE_CONFIRMATION_TIMEOUT_MS = 15 * SECOND_MS
 
+export interface CommandTrackerDependencies {
+    apiSession: ApiSession
+    clockStore: ClockStore
+    deviceStore: DeviceStore
+    liveStreamStore: LiveStreamStore
+    signal: AbortSignal
+    stateStore: CarStateStore
+    syncStore: SyncStore
+    vin: string
+}
+
 /** Sends one command, exactly once, and follows it to `confirmed`, `failed` or `timedOut`. */
 export class CommandTracker {
     command: Command
-    private readonly startedAt: EpochMs = Date.now()
+    private readonly startedAt: EpochMs
+    private readonly pollingController: AbortController
     /** The updates that arrive during the POST, which may still reject the command. `null` once it has ended. */
     private deferredUpdates: CarStateUpdate[] | null = []
     private isPolling = false
 
     constructor(
-        private readonly account: AccountStore,
-        vin: string,
-        private readonly request: CommandRequest
+        private readonly request: CommandRequest,
+        private readonly dependencies: CommandTrackerDependencies
     ) {
-        const initialReadings = { ...account.carStateStore.stateByVin[vin] }
+        const { clockStore, signal, stateStore, vin } = dependencies
 
-        this.command = { ...request, vin, status: "pending", sentAt: null, error: null, initialReadings }
+        this.startedAt = clockStore.getTime()
+        this.pollingController = createChildController(signal)
+        this.command = { ...request, vin, status: "pending", sentAt: null, error: null, initialReadings: { ...stateStore.state } }
         makeObservable<this, "updateCommand">(this, { command: observableRef, isFinished: computed, updateCommand: action })
     }
 
@@ -33,14 +53,14 @@ export class CommandTracker {
         return !isCommandUnfinished(this.command)
     }
 
-    private get isPastDeadline(): boolean {
-        return Date.now() - this.startedAt >= COMMAND_TIMEOUT_MS
+    private get elapsedMs(): number {
+        return this.dependencies.clockStore.getTime() - this.startedAt
     }
 
     /** Resolves when the POST has ended. A command that is still `pending` then has an unknown outcome. */
-    async send(): Promise<void> {
+    async sendCommand(): Promise<void> {
         try {
-            await this.account.apiSession.call(async (api, accessToken) => {
+            await this.dependencies.apiSession.call(async (api, accessToken) => {
                 try {
                     this.handleResult(await api.sendCommand(accessToken, this.command.vin, this.request))
                 } catch (error) {
@@ -51,7 +71,7 @@ export class CommandTracker {
             })
             this.startPolling()
         } catch (error) {
-            this.fail(getErrorCode(error))
+            this.markFailed(getErrorCode(error))
         }
 
         this.applyDeferredUpdates()
@@ -71,10 +91,14 @@ export class CommandTracker {
         }
 
         if (status === "failed") {
-            this.fail(error ?? "commandRejected")
+            this.markFailed(error ?? "commandRejected")
         } else {
             this.updateCommand({ status, sentAt })
         }
+    }
+
+    stopPolling(): void {
+        this.pollingController.abort()
     }
 
     private applyDeferredUpdates(): void {
@@ -85,46 +109,39 @@ export class CommandTracker {
     }
 
     private startPolling(): void {
-        const { root, signal } = this.account
-
-        const stopPolling = (): void => {
-            clearInterval(timer)
-            stopWatchingForeground()
-            signal.removeEventListener("abort", stopPolling)
-        }
+        const { signal } = this.pollingController
 
         const timer = setInterval(() => {
-            this.checkDeadline()
+            this.timeOutIfDue()
 
             if (!this.isFinished) {
-                this.poll()
+                this.pollOutcome()
             } else if (this.isAwaitingReadings()) {
                 this.refreshAffectedGroups()
             } else {
-                stopPolling()
+                this.stopPolling()
             }
         }, POLL_INTERVAL_MS)
+        signal.addEventListener("abort", () => clearInterval(timer))
 
         // Timers do not run while the app is suspended.
-        const stopWatchingForeground = reaction(
-            () => root.deviceStore.isForeground,
-            () => this.checkDeadline(),
-            { fireImmediately: true }
+        reaction(
+            () => this.dependencies.deviceStore.isForeground,
+            () => this.timeOutIfDue(),
+            { fireImmediately: true, signal }
         )
-
-        signal.addEventListener("abort", stopPolling)
     }
 
-    private checkDeadline(): void {
-        if (this.isPastDeadline) {
+    private timeOutIfDue(): void {
+        if (this.elapsedMs >= COMMAND_TIMEOUT_MS) {
             this.updateCommand({ status: "timedOut", error: translate("Command_TimedOutDetail") })
         }
     }
 
-    private async poll(): Promise<void> {
-        const { apiSession, carStateStore, liveStreamStore } = this.account
+    private async pollOutcome(): Promise<void> {
+        const { apiSession, liveStreamStore, stateStore } = this.dependencies
         const { id, vin } = this.command
-        const isAwaitingLiveEvent = liveStreamStore.isConnectedTo(vin) && Date.now() - this.startedAt < LIVE_CONFIRMATION_TIMEOUT_MS
+        const isAwaitingLiveEvent = liveStreamStore.isConnected && this.elapsedMs < LIVE_CONFIRMATION_TIMEOUT_MS
 
         if (this.isPolling || isAwaitingLiveEvent) {
             return
@@ -136,38 +153,33 @@ export class CommandTracker {
         const [result] = await Promise.all([resultQuery, this.refreshAffectedGroups()])
         this.isPolling = false
 
-        if (result && isRedundantCommandDelivered(this.command, result, carStateStore.stateByVin[vin] ?? {})) {
+        if (result && isRedundantCommandDelivered(this.command, result, stateStore.state ?? {})) {
             this.updateCommand({ status: "confirmed" })
         } else if (result) {
             this.handleResult(result)
         }
     }
 
-    /** Whether the displayed state is still behind a confirmed command. A live stream or a later command ends the wait. */
+    /** Whether the displayed state is still behind a confirmed command. A live stream ends the wait. */
     private isAwaitingReadings(): boolean {
-        const { carStateStore, commandStore, liveStreamStore } = this.account
-        const { status, vin } = this.command
-        const state = carStateStore.stateByVin[vin]
+        const { liveStreamStore, stateStore } = this.dependencies
 
-        if (status !== "confirmed" || this.isPastDeadline || liveStreamStore.isConnectedTo(vin) || commandStore.getTracker(vin) !== this) {
+        if (this.command.status !== "confirmed" || this.elapsedMs >= COMMAND_TIMEOUT_MS || liveStreamStore.isConnected) {
             return false
         }
 
-        return state === undefined || !isStateCurrent(this.command, state)
+        return stateStore.state === null || !isStateCurrent(this.command, stateStore.state)
     }
 
     private async refreshAffectedGroups(): Promise<void> {
-        const { type, vin } = this.command
-        const group = AFFECTED_GROUP_BY_TYPE[type]
+        const groups = getAffectedGroups(this.command.type)
 
-        if (group) {
-            const groups: StateGroup[] = type === "setChargeLimit" ? [group, "battery"] : [group]
-
-            await this.account.syncStore.refreshSilently(vin, groups)
+        if (groups.length > 0) {
+            await this.dependencies.syncStore.readGroups(groups)
         }
     }
 
-    private fail(errorCode: ApiErrorCode): void {
+    private markFailed(errorCode: ApiErrorCode): void {
         this.updateCommand({ status: "failed", error: translate(`Error_${errorCode}`) })
     }
 

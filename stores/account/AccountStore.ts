@@ -1,0 +1,96 @@
+import { ApiSession } from "services/api/ApiSession"
+import { Services } from "services/Services"
+import { getAccountKeyPrefix } from "services/storage/keyPrefixes"
+import { RecordStorage } from "services/storage/RecordStorage"
+import { splitRecordsByCar } from "services/storage/splitRecordsByCar"
+import { TokenVault } from "services/tokens/TokenVault"
+import { AppLockStore } from "stores/account/AppLockStore"
+import { CarListStore } from "stores/account/CarListStore"
+import { LocationStore } from "stores/account/LocationStore"
+import { LockSettingsStore } from "stores/account/LockSettingsStore"
+import { ReminderStore } from "stores/account/ReminderStore"
+import { TokenKeyStore } from "stores/account/TokenKeyStore"
+import { VisibilityStore } from "stores/account/VisibilityStore"
+import { ClockStore } from "stores/ClockStore"
+import { DeviceStore } from "stores/DeviceStore"
+import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
+import { SettingsStore } from "stores/SettingsStore"
+import { createChildController } from "utils/createChildController"
+
+export interface AccountStoreDependencies extends Services {
+    clockStore: ClockStore
+    deviceStore: DeviceStore
+    notificationPermissionStore: NotificationPermissionStore
+    recordStorage: RecordStorage
+    settingsStore: SettingsStore
+    signal: AbortSignal
+    vault: TokenVault
+    onSessionExpired(): void
+}
+
+/**
+ * The stores of the signed-in account. Sign-out disposes of the whole object, which stops its reactions, timers,
+ * API calls and storage writes, so no late response writes anything back and the next account starts empty.
+ */
+export class AccountStore {
+    readonly apiSession: ApiSession
+    readonly appLockStore: AppLockStore
+    readonly carListStore: CarListStore
+    readonly locationStore: LocationStore
+    readonly lockSettingsStore: LockSettingsStore
+    readonly reminderStore: ReminderStore
+    readonly tokenKeyStore: TokenKeyStore
+    readonly visibilityStore: VisibilityStore
+
+    private readonly abortController: AbortController
+    private readonly recordStorage: RecordStorage
+
+    constructor(
+        accountId: string,
+        private readonly dependencies: AccountStoreDependencies
+    ) {
+        this.abortController = createChildController(dependencies.signal)
+        const { signal } = this.abortController
+
+        this.recordStorage = dependencies.recordStorage.createScope(getAccountKeyPrefix(accountId), signal)
+        this.apiSession = new ApiSession(dependencies.api, dependencies.vault, signal, dependencies.onSessionExpired)
+
+        const shared = { ...dependencies, signal, recordStorage: this.recordStorage, apiSession: this.apiSession }
+
+        this.locationStore = new LocationStore(shared)
+        this.lockSettingsStore = new LockSettingsStore(shared)
+        this.appLockStore = new AppLockStore({ ...shared, lockSettingsStore: this.lockSettingsStore })
+        this.tokenKeyStore = new TokenKeyStore({ ...shared, appLockStore: this.appLockStore, lockSettingsStore: this.lockSettingsStore })
+        this.visibilityStore = new VisibilityStore({ ...shared, appLockStore: this.appLockStore })
+        this.carListStore = new CarListStore({ ...shared, appLockStore: this.appLockStore, visibilityStore: this.visibilityStore })
+        this.reminderStore = new ReminderStore({ ...shared, carListStore: this.carListStore, visibilityStore: this.visibilityStore })
+    }
+
+    async load(): Promise<void> {
+        await splitRecordsByCar(this.recordStorage)
+        await Promise.all([this.carListStore.load(), this.lockSettingsStore.load(), this.reminderStore.load()])
+    }
+
+    start(): void {
+        this.tokenKeyStore.start()
+        this.appLockStore.start()
+        this.carListStore.start()
+        this.reminderStore.start()
+    }
+
+    /** Refreshes every visible car, unless that would need the biometric prompt. */
+    async refreshInBackground(): Promise<void> {
+        if (this.dependencies.vault.isKeyLoaded || this.lockSettingsStore.needsUnprotectedKey) {
+            await this.carListStore.refreshInBackground()
+        }
+    }
+
+    /** Resolves when the pending notifications are done and every pending write is queued. */
+    async flush(): Promise<void> {
+        await Promise.all([this.carListStore.flush(), this.reminderStore.flush()])
+    }
+
+    dispose(): void {
+        this.abortController.abort()
+    }
+}

@@ -1,0 +1,51 @@
+import { DAY_MS } from "models/time"
+import { Services } from "services/Services"
+import { CARS_KEY_PREFIX, getCarKeyPrefix } from "services/storage/keyPrefixes"
+import { RecordStorage } from "services/storage/RecordStorage"
+import { defineRecord } from "services/storage/StoredRecord"
+import { ClockStore } from "stores/ClockStore"
+import { z } from "zod"
+
+/** The maker's list can omit a car for a while. */
+const MAX_MISSING_DURATION_MS = 3 * DAY_MS
+
+const CACHE_KEY_PREFIX = "cache/"
+const CACHE_KEY_PATTERN = new RegExp(`^${CARS_KEY_PREFIX}([^/]+)/${CACHE_KEY_PREFIX}`)
+
+const MISSING_SINCE_RECORD = defineRecord({ key: "cache/missingSince", kind: "cache", schema: z.number().nullable().default(null) })
+
+interface MissingCarDependencies extends Pick<Services, "reminderScheduler"> {
+    clockStore: ClockStore
+    /** The account's scope. */
+    recordStorage: RecordStorage
+}
+
+const removeCarIfExpired = async (vin: string, { clockStore, recordStorage, reminderScheduler }: MissingCarDependencies): Promise<void> => {
+    const carStorage = recordStorage.createScope(getCarKeyPrefix(vin))
+    const missingSince = await carStorage.read(MISSING_SINCE_RECORD)
+
+    if (missingSince === null) {
+        await carStorage.write(MISSING_SINCE_RECORD, clockStore.getTime())
+    } else if (clockStore.getTime() - missingSince >= MAX_MISSING_DURATION_MS) {
+        const reminders = (await reminderScheduler.listScheduled()).filter((reminder) => reminder.vin === vin)
+
+        await Promise.all(reminders.map(({ id }) => reminderScheduler.cancel(id)))
+        await carStorage.remove(await carStorage.listKeys(CACHE_KEY_PREFIX))
+    }
+}
+
+/** Removes the reminder and the `cache/` records of each car that has been missing from `listedVins` for three days. Its owner data stays. */
+export const removeMissingCars = async (listedVins: string[], dependencies: MissingCarDependencies): Promise<void> => {
+    const carKeys = await dependencies.recordStorage.listKeys(CARS_KEY_PREFIX)
+    const cachedVins = new Set(carKeys.flatMap((key) => CACHE_KEY_PATTERN.exec(key)?.[1] ?? []))
+
+    for (const vin of cachedVins) {
+        const missingSinceKey = getCarKeyPrefix(vin) + MISSING_SINCE_RECORD.key
+
+        if (!listedVins.includes(vin)) {
+            await removeCarIfExpired(vin, dependencies)
+        } else if (carKeys.includes(missingSinceKey)) {
+            await dependencies.recordStorage.remove([missingSinceKey])
+        }
+    }
+}

@@ -1,0 +1,117 @@
+import { Car, OwnedCar } from "models/car"
+import { ApiSession } from "services/api/ApiSession"
+import { Services } from "services/Services"
+import { ChargeArchive } from "services/storage/ChargeArchive"
+import { getCarKeyPrefix } from "services/storage/keyPrefixes"
+import { RecordStorage } from "services/storage/RecordStorage"
+import { AppLockStore } from "stores/account/AppLockStore"
+import { VisibilityStore } from "stores/account/VisibilityStore"
+import { ActionStore } from "stores/car/ActionStore"
+import { AlertStore } from "stores/car/AlertStore"
+import { CarProfileStore } from "stores/car/CarProfileStore"
+import { CarStateStore } from "stores/car/CarStateStore"
+import { ChargeHistoryStore } from "stores/car/ChargeHistoryStore"
+import { ClimateStore } from "stores/car/ClimateStore"
+import { CommandStore } from "stores/car/CommandStore"
+import { LiveStreamStore } from "stores/car/LiveStreamStore"
+import { RefreshStore } from "stores/car/RefreshStore"
+import { StationStore } from "stores/car/StationStore"
+import { SyncStore } from "stores/car/SyncStore"
+import { ClockStore } from "stores/ClockStore"
+import { DeviceStore } from "stores/DeviceStore"
+import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
+import { SettingsStore } from "stores/SettingsStore"
+import { createChildController } from "utils/createChildController"
+
+export interface CarStoreDependencies extends Services {
+    apiSession: ApiSession
+    appLockStore: AppLockStore
+    clockStore: ClockStore
+    deviceStore: DeviceStore
+    notificationPermissionStore: NotificationPermissionStore
+    /** The account's scope. */
+    recordStorage: RecordStorage
+    settingsStore: SettingsStore
+    signal: AbortSignal
+    visibilityStore: VisibilityStore
+    /** Observable. */
+    isSelected(): boolean
+}
+
+/** The stores of one car. They live while the car is in the account's list, and a response changes only its own car's. */
+export class CarStore {
+    readonly vin: string
+    readonly actionStore: ActionStore
+    readonly alertStore: AlertStore
+    readonly chargeHistoryStore: ChargeHistoryStore
+    readonly climateStore: ClimateStore
+    readonly commandStore: CommandStore
+    readonly liveStreamStore: LiveStreamStore
+    readonly profileStore: CarProfileStore
+    readonly refreshStore: RefreshStore
+    readonly stateStore: CarStateStore
+    readonly stationStore: StationStore
+    readonly syncStore: SyncStore
+
+    private readonly abortController: AbortController
+
+    constructor(details: Car, dependencies: CarStoreDependencies) {
+        this.vin = details.vin
+        this.abortController = createChildController(dependencies.signal)
+
+        const { signal } = this.abortController
+        const scoped = {
+            ...dependencies,
+            vin: this.vin,
+            signal,
+            recordStorage: dependencies.recordStorage.createScope(getCarKeyPrefix(this.vin), signal)
+        }
+
+        this.profileStore = new CarProfileStore(details, scoped)
+        this.stateStore = new CarStateStore(scoped)
+
+        const shared = { ...scoped, profileStore: this.profileStore, stateStore: this.stateStore }
+
+        this.chargeHistoryStore = new ChargeHistoryStore({ ...shared, chargeArchive: new ChargeArchive(dependencies.recordStorage, this.vin) })
+        this.stationStore = new StationStore(shared)
+        this.syncStore = new SyncStore(shared)
+        this.liveStreamStore = new LiveStreamStore(shared)
+        this.alertStore = new AlertStore({ ...shared, syncStore: this.syncStore })
+        this.refreshStore = new RefreshStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
+        this.commandStore = new CommandStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
+        this.actionStore = new ActionStore({ ...shared, commandStore: this.commandStore })
+        this.climateStore = new ClimateStore({ ...shared, actionStore: this.actionStore })
+    }
+
+    get profile(): OwnedCar {
+        return this.profileStore.profile
+    }
+
+    async load(): Promise<void> {
+        await Promise.all([
+            this.alertStore.load(),
+            this.chargeHistoryStore.load(),
+            this.climateStore.load(),
+            this.profileStore.load(),
+            this.stateStore.load(),
+            this.syncStore.load()
+        ])
+    }
+
+    start(): void {
+        this.chargeHistoryStore.start()
+        this.syncStore.start()
+        this.alertStore.start()
+        this.commandStore.start()
+        this.refreshStore.start()
+        this.liveStreamStore.start()
+    }
+
+    async flush(): Promise<void> {
+        await Promise.all([this.alertStore.flush(), this.chargeHistoryStore.flush()])
+    }
+
+    dispose(): void {
+        this.abortController.abort()
+    }
+}

@@ -1,0 +1,135 @@
+import { makeAutoObservable, reaction } from "mobx"
+import { STATE_GROUPS, StateGroup } from "models/carState"
+import { CommandResult } from "models/command"
+import { SECOND_MS } from "models/time"
+import { LiveStreamListener } from "services/api/Api"
+import { ApiSession } from "services/api/ApiSession"
+import { VisibilityStore } from "stores/account/VisibilityStore"
+import { CarStateStore } from "stores/car/CarStateStore"
+import { SettingsStore } from "stores/SettingsStore"
+
+const RETRY_DELAYS_MS = [2, 4, 8, 16].map((seconds) => seconds * SECOND_MS)
+
+/** The badge shows while `connected`, and dimmed while `retrying`. */
+type LiveStatus = "disconnected" | "connected" | "retrying"
+
+interface LiveStreamStoreDependencies {
+    apiSession: ApiSession
+    settingsStore: SettingsStore
+    signal: AbortSignal
+    stateStore: CarStateStore
+    vin: string
+    visibilityStore: VisibilityStore
+    isSelected(): boolean
+}
+
+/** Keeps a car's live stream open while the setting is on, the car is selected and the owner can see the app. */
+export class LiveStreamStore {
+    status: LiveStatus = "disconnected"
+    private abortController: AbortController | null = null
+    private retryTimer: ReturnType<typeof setTimeout> | undefined = undefined
+    private readonly resultListeners: ((result: CommandResult) => void)[] = []
+
+    constructor(private readonly dependencies: LiveStreamStoreDependencies) {
+        makeAutoObservable<this, "dependencies" | "resultListeners">(this, { dependencies: false, resultListeners: false })
+    }
+
+    get isConnected(): boolean {
+        return this.status === "connected"
+    }
+
+    get streamingGroups(): StateGroup[] {
+        return this.isConnected ? STATE_GROUPS : []
+    }
+
+    private get shouldStream(): boolean {
+        const { isSelected, settingsStore, visibilityStore } = this.dependencies
+
+        return settingsStore.liveUpdates && visibilityStore.isVisibleAndOnline && isSelected()
+    }
+
+    start(): void {
+        const { signal } = this.dependencies
+
+        reaction(
+            () => this.shouldStream,
+            () => this.restartStream(),
+            { fireImmediately: true, signal }
+        )
+        signal.addEventListener("abort", () => this.closeStream())
+    }
+
+    subscribeToCommandResults(listener: (result: CommandResult) => void): void {
+        this.resultListeners.push(listener)
+    }
+
+    /** Starts the retries again unless the stream is connected. */
+    reconnect(): void {
+        if (!this.isConnected) {
+            this.restartStream()
+        }
+    }
+
+    private restartStream(): void {
+        this.closeStream()
+
+        if (this.shouldStream) {
+            this.abortController = new AbortController()
+            this.openStream(this.abortController.signal, 0)
+        }
+    }
+
+    private closeStream(): void {
+        this.abortController?.abort()
+        clearTimeout(this.retryTimer)
+        this.status = "disconnected"
+    }
+
+    private openStream(signal: AbortSignal, nextRetryIndex: number): void {
+        const { apiSession, vin } = this.dependencies
+
+        apiSession
+            .call((api, accessToken) => api.openLiveStream(accessToken, vin, this.createListener(accessToken, signal), signal))
+            .then(
+                () => this.markConnected(signal),
+                () => this.scheduleRetry(signal, nextRetryIndex)
+            )
+    }
+
+    private createListener(accessToken: string, signal: AbortSignal): LiveStreamListener {
+        const { apiSession, stateStore } = this.dependencies
+
+        return {
+            onState: (update) => stateStore.applyUpdate(update),
+            onCommandResult: (result) => this.resultListeners.forEach((listener) => listener(result)),
+            onClose: ({ code }) => {
+                if (code === "invalidToken") {
+                    apiSession.markTokenRejected(accessToken)
+                }
+
+                this.scheduleRetry(signal, 0)
+            }
+        }
+    }
+
+    private markConnected(signal: AbortSignal): void {
+        if (!signal.aborted) {
+            this.status = "connected"
+        }
+    }
+
+    private scheduleRetry(signal: AbortSignal, retryIndex: number): void {
+        const delayMs = RETRY_DELAYS_MS[retryIndex]
+
+        if (signal.aborted) {
+            return
+        }
+
+        if (delayMs === undefined) {
+            this.status = "disconnected"
+        } else {
+            this.status = "retrying"
+            this.retryTimer = setTimeout(() => this.openStream(signal, retryIndex + 1), delayMs)
+        }
+    }
+}
