@@ -21,7 +21,7 @@ export interface Hold {
     isEnabled: boolean
     isCommandInProgress: boolean
     startHold: (onRingFull?: () => void) => void
-    /** Sends the action, unless the hold was cancelled. */
+    /** Sends the action, unless the hold was cancelled or began on another car. */
     completeHold: () => void
     cancelHold: () => void
     sendAction: () => void
@@ -35,7 +35,8 @@ export const useHoldToConfirm = ({ action, onHoldChange }: HoldControlProps): Ho
     const { haptics } = useStore().services
     const { actionStore, commandStore, vin } = useSelectedCar()
     const progress = useSharedValue(0)
-    const isHolding = useSharedValue(false)
+    // A gesture can receive the next car's callbacks before the effect below cancels its hold.
+    const heldVin = useSharedValue<string | null>(null)
     const isEnabled = commandStore.getRefusal(action.type) === null
 
     const sendAction = (): void => {
@@ -56,7 +57,7 @@ export const useHoldToConfirm = ({ action, onHoldChange }: HoldControlProps): Ho
 
     const startHold = (onRingFull?: () => void): void => {
         "worklet"
-        isHolding.set(true)
+        heldVin.set(vin)
         scheduleOnRN(handleStart)
         // An animation from 1 to 1 would finish at once.
         progress.set(0)
@@ -65,14 +66,14 @@ export const useHoldToConfirm = ({ action, onHoldChange }: HoldControlProps): Ho
 
     const cancelHold = (): void => {
         "worklet"
-        isHolding.set(false)
+        heldVin.set(null)
         progress.set(0)
         scheduleOnRN(handleEnd)
     }
 
     const completeHold = (): void => {
         "worklet"
-        if (isHolding.get()) {
+        if (heldVin.get() === vin) {
             cancelHold()
             scheduleOnRN(handleComplete)
         }
@@ -81,10 +82,10 @@ export const useHoldToConfirm = ({ action, onHoldChange }: HoldControlProps): Ho
     // A car switch, a lost connection or a change of layout cancels the hold.
     useEffect(
         () => () => {
-            isHolding.set(false)
+            heldVin.set(null)
             progress.set(0)
         },
-        [isHolding, progress, vin, isEnabled]
+        [heldVin, progress, vin, isEnabled]
     )
 
     return {

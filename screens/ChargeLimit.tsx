@@ -5,8 +5,10 @@ import FigureCard from "components/FigureCard"
 import Footnote from "components/Footnote"
 import OptionPill from "components/OptionPill"
 import ScrollScreen from "components/ScrollScreen"
+import { useDisplayedGroups } from "hooks/useDisplayedGroups"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
+import { StateGroup } from "models/carState"
 import { CHARGE_LIMITS_PCT, ChargeLimitPct } from "models/command"
 import { ReactElement, useState } from "react"
 import { StyleSheet, View } from "react-native"
@@ -27,10 +29,14 @@ const styles = StyleSheet.create({
     confirmation: { marginTop: spacing.md }
 })
 
+const DISPLAYED_GROUPS: StateGroup[] = ["battery", "chargeLimit"]
+
 const ChargeLimit = (): ReactElement => {
     const { profile, stateStore } = useSelectedCar()
     const [chosenPct, setChosenPct] = useState<ChargeLimitPct | null>(null)
     const { state } = stateStore
+
+    useDisplayedGroups(DISPLAYED_GROUPS)
 
     if (state === null) {
         return <MissingStateMessage />

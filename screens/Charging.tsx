@@ -10,16 +10,19 @@ import LinkRow from "components/LinkRow"
 import Notice from "components/Notice"
 import Tile from "components/Tile"
 import TileGrid from "components/TileGrid"
+import { StateGroup } from "models/carState"
 import { ReactElement } from "react"
 import { StackNavigation } from "screens/routes"
 import { formatPercent } from "utils/formatMeasurement"
 import { translate } from "utils/i18n"
 
+const DISPLAYED_GROUPS: StateGroup[] = ["battery", "chargeLimit"]
+
 const Charging = (): ReactElement => {
     const navigation = useNavigation<StackNavigation>()
 
     return (
-        <CarScreen>
+        <CarScreen groups={DISPLAYED_GROUPS}>
             {(state) => (
                 <>
                     <ChargingCard state={state} />

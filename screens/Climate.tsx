@@ -4,6 +4,7 @@ import ClimateCard from "components/climate/ClimateCard"
 import SeatHeating from "components/climate/SeatHeating"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
+import { StateGroup } from "models/carState"
 import { CommandAction } from "models/command"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -11,12 +12,14 @@ import { spacing } from "utils/theme"
 
 const styles = StyleSheet.create({ actions: { paddingVertical: spacing.lg } })
 
+const DISPLAYED_GROUPS: StateGroup[] = ["climate"]
+
 const Climate = (): ReactElement => {
     const { climateStore, profile } = useSelectedCar()
     const actions: CommandAction[] = [climateStore.quickHeatAction, { type: "cool" }, { type: "stopClimate" }]
 
     return (
-        <CarScreen>
+        <CarScreen groups={DISPLAYED_GROUPS}>
             {(state) => (
                 <>
                     <ClimateCard state={state} />

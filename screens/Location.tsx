@@ -3,6 +3,8 @@ import CarScreen from "components/car/CarScreen"
 import ReadingAge from "components/car/ReadingAge"
 import CarMap from "components/location/CarMap"
 import LocationFallback from "components/location/LocationFallback"
+import { LOCATION_GROUPS } from "components/location/locationGroups"
+import { useDisplayedGroups } from "hooks/useDisplayedGroups"
 import { useNativeViews } from "hooks/useNativeViews"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
@@ -28,8 +30,10 @@ const Location = (): ReactElement => {
     const { profile, stateStore } = useSelectedCar()
     const { state, position } = stateStore
 
+    useDisplayedGroups(LOCATION_GROUPS)
+
     if (!MapView || !state || !position) {
-        return <CarScreen>{(carState) => <LocationFallback state={carState} />}</CarScreen>
+        return <CarScreen groups={LOCATION_GROUPS}>{(carState) => <LocationFallback state={carState} />}</CarScreen>
     }
 
     return (

@@ -7,6 +7,7 @@ import HorizontalSwipeArea from "components/overview/HorizontalSwipeArea"
 import OptInOffer from "components/overview/OptInOffer"
 import PhoneControls from "components/overview/PhoneControls"
 import TyrePanel from "components/overview/TyrePanel"
+import { StateGroup } from "models/carState"
 import { ExpandedLayoutContext } from "providers/LayoutProvider"
 import { ReactElement, useContext, useState } from "react"
 import { StyleSheet, View } from "react-native"
@@ -14,13 +15,15 @@ import { StyleSheet, View } from "react-native"
 const styles = StyleSheet.create({ dashboard: { flex: 1, flexDirection: "row" } })
 
 /** The first tab. In an expanded window it becomes the combined dashboard, with the map beside it and sliders for its actions. */
+const DISPLAYED_GROUPS: StateGroup[] = ["battery", "chargeLimit", "exterior", "climate", "health", "odometer", "availability"]
+
 const Overview = (): ReactElement => {
     const isDashboard = useContext(ExpandedLayoutContext)
     const [isTyrePanelOpen, setIsTyrePanelOpen] = useState(false)
     const Controls = isDashboard ? DashboardControls : PhoneControls
 
     const carScreen = (
-        <CarScreen placement={isDashboard ? "rightPane" : "tab"}>
+        <CarScreen groups={DISPLAYED_GROUPS} placement={isDashboard ? "rightPane" : "tab"}>
             {(state) => (
                 <>
                     <BatteryCard state={state} />

@@ -2,6 +2,7 @@ import carImage from "assets/car.png"
 import AppText from "components/AppText"
 import BrandGradient from "components/BrandGradient"
 import SignInForm from "components/signIn/SignInForm"
+import UnreadableDataNotice from "components/UnreadableDataNotice"
 import { ReactElement, useRef } from "react"
 import { Image, KeyboardAvoidingView, LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native"
 import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context"
@@ -62,6 +63,7 @@ const SignIn = (): ReactElement => {
                 <SafeAreaView edges={["right", "bottom", "left"]} style={[styles.column, styles.form]}>
                     <AppText color="textSecondary">{translate("SignIn_Prompt")}</AppText>
                     <SignInForm />
+                    <UnreadableDataNotice />
                     <AppText variant="caption" color="textSecondary" isCentered style={styles.privacy}>
                         {translate("SignIn_Privacy")}
                     </AppText>

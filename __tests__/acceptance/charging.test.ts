@@ -14,6 +14,11 @@ test("check 5: 40 minutes to the target schedules a notification for 30 minutes 
     const { phone } = await openCharging()
 
     expect(phone.reminderScheduler.pendingReminders).toMatchObject([{ vin: CAR_A.vin, fireAt: getTimeAfter(30) }])
+})
+
+test("check 5: Charging shows the time of the reminder", async () => {
+    await openCharging()
+
     expect(screen.getByText("At 10:30, 10 minutes before it ends")).toBeOnTheScreen()
 })
 

@@ -24,7 +24,7 @@ test.each([
     await switchCar("Polestar 2", "Polestar 3")
     await advanceApp(elapsedMs)
 
-    expect(screen.getByText("Asking your car…")).toBeOnTheScreen()
+    expect(screen.getByLabelText("37%")).toBeOnTheScreen()
     expect(screen.queryAllByText(/^64$|280 km|AB24 CDE/, { includeHiddenElements: true })).toEqual([])
 })
 
@@ -47,12 +47,19 @@ test("check 4: the ring fills over the 1.5 s hold", async () => {
     expect(getDashOffset("ring-lock") / circumference).toBeCloseTo(0, 1)
 })
 
-test("check 4: a full hold on Lock sends the command and leaves the icon unchanged", async () => {
+test("check 4: a full hold on Lock sends the command", async () => {
     const { account } = await launchSignedIn()
 
     await holdAction("lock")
 
-    expect(account.commandStore.activeCommand).toMatchObject({ vin: CAR_A.vin, type: "lock", status: "sent" })
+    expect(account.carListStore.selectedCar.commandStore.activeCommand).toMatchObject({ vin: CAR_A.vin, type: "lock", status: "sent" })
+})
+
+test("check 4: the lock icon stays unchanged while the command is unconfirmed", async () => {
+    await launchSignedIn()
+
+    await holdAction("lock")
+
     expect(screen.getByText("Locking…")).toBeOnTheScreen()
     expect(screen.getByText("Unlocked")).toBeOnTheScreen()
 })

@@ -59,13 +59,20 @@ test("the backend receives the car's position and never the owner's", async () =
     expect(api.calls).toMatchObject([{ method: "getStations", position: CAR_POSITION }])
 })
 
-test("a car at latitude 0 and longitude 0 has no location, stations or directions", async () => {
-    const { api } = await launchWithReadings({ lat: 0, lon: 0 })
+test("a car at latitude 0 and longitude 0 has no location or directions", async () => {
+    await launchWithReadings({ lat: 0, lon: 0 })
 
     await openTab("Location")
 
     expect(screen.getByText("Location unavailable.")).toBeOnTheScreen()
     expect(screen.queryByText("Navigate to car")).toBeNull()
+})
+
+test("a car at latitude 0 and longitude 0 requests no stations", async () => {
+    const { api } = await launchWithReadings({ lat: 0, lon: 0 })
+
+    await openTab("Location")
+
     expect(api.getCalls("getStations")).toEqual([])
 })
 

@@ -32,7 +32,7 @@ describe("cars", () => {
         await typeNickname("x".repeat(25))
 
         expect(screen.getByRole("alert")).toHaveTextContent("Use 24 characters or fewer.")
-        expect(account.carListStore.selectedCar.nickname).toBe("Polestar 2")
+        expect(account.carListStore.selectedCar.profile.nickname).toBe("Polestar 2")
     })
 
     test("hiding the selected car selects the other one", async () => {

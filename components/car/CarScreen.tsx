@@ -1,23 +1,29 @@
 import CarHeader from "components/car/CarHeader"
 import MissingStateMessage from "components/car/MissingStateMessage"
 import ScrollScreen, { ScreenPlacement } from "components/ScrollScreen"
+import UnreadableDataNotice from "components/UnreadableDataNotice"
+import { useDisplayedGroups } from "hooks/useDisplayedGroups"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
-import { CarState } from "models/carState"
+import { CarState, StateGroup } from "models/carState"
 import { Fragment, ReactElement, ReactNode, useState } from "react"
 import { RefreshControl } from "react-native"
 import { colors } from "utils/theme"
 
 interface CarScreenProps {
+    /** The groups whose readings `children` shows. They are kept current while the screen is focused. */
+    groups: readonly StateGroup[]
     placement?: ScreenPlacement
     children: (state: CarState) => ReactNode
 }
 
 /** A screen about the selected car: its header, pull to refresh, and `children` once the car has a state. A car switch mounts them anew. */
-const CarScreen = ({ placement = "tab", children }: CarScreenProps): ReactElement => {
+const CarScreen = ({ groups, placement = "tab", children }: CarScreenProps): ReactElement => {
     const { refreshStore, stateStore } = useSelectedCar()
     const [isRefreshing, setIsRefreshing] = useState(false)
     const { state } = stateStore
+
+    useDisplayedGroups(groups)
 
     const refreshCar = async (): Promise<void> => {
         setIsRefreshing(true)
@@ -39,6 +45,7 @@ const CarScreen = ({ placement = "tab", children }: CarScreenProps): ReactElemen
             }
         >
             <CarHeader />
+            <UnreadableDataNotice />
             {state ? <Fragment key={state.vin}>{children(state)}</Fragment> : <MissingStateMessage />}
         </ScrollScreen>
     )

@@ -1,10 +1,8 @@
-import { faCarSide } from "@fortawesome/free-solid-svg-icons/faCarSide"
-import { faCheck } from "@fortawesome/free-solid-svg-icons/faCheck"
 import { faChevronDown } from "@fortawesome/free-solid-svg-icons/faChevronDown"
 import AppText from "components/AppText"
+import CarOption from "components/car/CarOption"
 import Icon from "components/Icon"
 import ModalSheet from "components/ModalSheet"
-import RowContent from "components/RowContent"
 import Touchable from "components/Touchable"
 import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
@@ -54,12 +52,8 @@ const CarSwitcher = ({ selectedCar }: CarSwitcherProps): ReactElement => {
             </Touchable>
             {isOpen && (
                 <ModalSheet title={translate("Header_SwitchCar")} onClose={() => setIsOpen(false)}>
-                    {carListStore.visibleCars.map(({ profile: { vin, nickname, registration } }) => (
-                        <Touchable key={vin} role="radio" aria-checked={vin === selectedCar.vin} onPress={() => selectCar(vin)}>
-                            <RowContent icon={faCarSide} title={nickname} hint={registration ?? translate("Car_NoRegistration")}>
-                                {vin === selectedCar.vin && <Icon icon={faCheck} size={16} color="accent" />}
-                            </RowContent>
-                        </Touchable>
+                    {carListStore.visibleCars.map((car) => (
+                        <CarOption key={car.vin} car={car} isSelected={car.vin === selectedCar.vin} onPress={() => selectCar(car.vin)} />
                     ))}
                 </ModalSheet>
             )}

@@ -2,7 +2,9 @@ import ReadingAge from "components/car/ReadingAge"
 import CarLocationActions from "components/location/CarLocationActions"
 import CarMap from "components/location/CarMap"
 import LocationFallback from "components/location/LocationFallback"
+import { LOCATION_GROUPS } from "components/location/locationGroups"
 import ScrollScreen from "components/ScrollScreen"
+import { useDisplayedGroups } from "hooks/useDisplayedGroups"
 import { useNativeViews } from "hooks/useNativeViews"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
@@ -13,6 +15,8 @@ const DashboardMap = (): ReactElement | null => {
     const { MapView } = useNativeViews()
     const { profile, stateStore } = useSelectedCar()
     const { state, position } = stateStore
+
+    useDisplayedGroups(LOCATION_GROUPS)
 
     if (state === null) {
         return null

@@ -32,7 +32,7 @@ const OptInOffer = (): ReactElement | null => {
             <Touchable style={styles.link} onPress={() => setIsOpen(true)}>
                 <RowContent title={translate("OptIn_OfferTitle")} hint={translate("OptIn_OfferHint")} />
             </Touchable>
-            <SymbolButton icon={faXmark} label={translate("OptIn_Dismiss")} onPress={dismissOffer} />
+            <SymbolButton icon={faXmark} label={translate("Button_Dismiss")} onPress={dismissOffer} />
             {isOpen && (
                 <ModalSheet title={translate("OptIn_OfferTitle")} text={translate("OptIn_OfferText")} onClose={dismissOffer}>
                     <OptInSwitches />

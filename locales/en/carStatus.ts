@@ -27,6 +27,14 @@ export default {
     ChargeState_done: "Charging complete",
     ChargeState_fault: "Charging fault",
 
+    Summary_disconnected: "{{status}} · not plugged in",
+    Summary_connected: "{{status}} · plugged in",
+    Summary_done: "{{status}} · charging complete",
+    Summary_AsOf: "{{status}} · as of {{time}}",
+    Summary_ChargingUntil: "Charging until {{time}}",
+    Summary_LockUnknown: "Lock unknown",
+    Summary_UpdateFailed: "Could not update",
+
     Lock_Locked: "Locked",
     Lock_Unlocked: "Unlocked",
     Lock_Unknown: "Lock –",

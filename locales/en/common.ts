@@ -5,6 +5,7 @@ export default {
     Button_Back: "Back",
     Button_Cancel: "Cancel",
     Button_Close: "Close",
+    Button_Dismiss: "Dismiss",
     Button_Done: "Done",
     Button_NotNow: "Not now",
     Button_OpenSettings: "Open settings",
@@ -30,6 +31,7 @@ export default {
     Startup_FailedText: "Nothing has been lost. Check that your phone has free space.",
 
     Storage_SaveFailed: "Could not save. Check that your phone has free space.",
+    Storage_Unreadable: "Some saved data could not be read and has been kept aside.",
 
     Tab_Overview: "Overview",
     Tab_Charging: "Charging",

@@ -39,7 +39,6 @@ export default {
     OptIn_OfferHint: "Allow widget refresh and watch actions",
     OptIn_OfferText:
         "The biometric lock cannot ask who you are while your phone is in your pocket. These options let Ursa reach your car without asking. You can change them in Settings.",
-    OptIn_Dismiss: "Dismiss",
     OptInTitle_backgroundRefresh: "Background refresh",
     OptInHint_backgroundRefresh: "Keeps widgets, reminders and alerts current",
     OptInTitle_watchActions: "Watch actions",

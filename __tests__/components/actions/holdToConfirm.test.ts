@@ -1,7 +1,17 @@
 import { fireEvent, render, screen } from "@testing-library/react-native"
 import { beginHold, FULL_HOLD_MS, holdAction, moveSlider } from "__tests__/support/gestures"
 import { createPhone, silenceErrorLog } from "__tests__/support/phone"
-import { advanceApp, applyChange, launchSignedIn, pressButton, resizeWindow, switchCar, UNFOLDED_WINDOW } from "__tests__/support/renderApp"
+import {
+    advanceApp,
+    applyChange,
+    launchSignedIn,
+    openTab,
+    pressButton,
+    resizeWindow,
+    selectOption,
+    switchCar,
+    UNFOLDED_WINDOW
+} from "__tests__/support/renderApp"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 import { createElement } from "react"
 import { createGestureController } from "react-native-gesture-handler/jest-utils"
@@ -65,6 +75,30 @@ describe("hold button", () => {
         await advanceApp(FULL_HOLD_MS)
 
         expect(app.phone.recorded.hapticEffects).toEqual(["holdStarted"])
+    })
+
+    test("a hold that began before a car switch sends nothing to the next car", async () => {
+        const { account, api } = await launchSignedIn()
+        await openTab("Charging")
+        await pressButton(/Charge limit/)
+        await selectOption("90%")
+        const gesture = createGestureController("hold-setChargeLimit")
+        await applyChange(() => gesture.begin())
+
+        await applyChange(() => account.carListStore.selectCar(CAR_B.vin))
+        await advanceApp(FULL_HOLD_MS)
+        await applyChange(() => gesture.activate())
+
+        expect(getSentTypes(api)).toEqual([])
+    })
+
+    test("a hold that begins after a car switch goes to the selected car", async () => {
+        const { api } = await launchSignedIn()
+        await switchCar("Polestar 2", "Polestar 3")
+
+        await holdAction("unlock")
+
+        expect(api.getCalls("sendCommand")).toMatchObject([{ vin: CAR_B.vin }])
     })
 
     test("an unfinished command disables the other actions", async () => {

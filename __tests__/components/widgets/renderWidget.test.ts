@@ -150,8 +150,10 @@ test("MediumWidget marks stale data with a clock", async () => {
 
 test("MediumWidget marks the charge limit", async () => {
     const { weights } = await drawWidget("MediumWidget")
+    const [weightBeforeMarker, weightAfterMarker] = weights.slice(-2)
 
-    expect(weights.slice(-2)).toEqual([80, 20])
+    expect(weightBeforeMarker).toBe(80)
+    expect(weightAfterMarker).toBe(20)
 })
 
 test("MediumWidget shows the status of the current timeline entry", async () => {

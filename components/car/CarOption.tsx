@@ -1,0 +1,73 @@
+import AppText from "components/AppText"
+import { summarizeCar } from "components/car/summarizeCar"
+import CarImage from "components/overview/CarImage"
+import Touchable from "components/Touchable"
+import { useStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { CarStore } from "stores/car/CarStore"
+import { formatPercent } from "utils/formatMeasurement"
+import { translate } from "utils/i18n"
+import { colors, radii, spacing } from "utils/theme"
+
+const LOW_BATTERY_PCT = 20
+
+const styles = StyleSheet.create({
+    option: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.md,
+        padding: spacing.md,
+        borderWidth: 1,
+        borderColor: colors.surface,
+        borderRadius: radii.row,
+        backgroundColor: colors.surface
+    },
+    selected: { borderColor: colors.accent },
+    image: { width: "27%", maxWidth: 96, height: 48 },
+    description: { flex: 1 }
+})
+
+interface CarOptionProps {
+    car: CarStore
+    isSelected: boolean
+    onPress: () => void
+}
+
+/** One car in the switcher. */
+const CarOption = ({ car, isSelected, onPress }: CarOptionProps): ReactElement => {
+    const { clockStore, settingsStore } = useStore()
+    const { profile, stateStore, syncStore } = car
+    const { state, completeAt } = stateStore
+    const batteryPct = state?.batteryPct ?? null
+    const hasReadFailed = syncStore.errorCode !== null
+    const summary = summarizeCar({ state, completeAt, hasReadFailed, isReading: syncStore.isReading }, clockStore.now, settingsStore.units)
+
+    return (
+        <Touchable role="radio" aria-checked={isSelected} style={[styles.option, isSelected && styles.selected]} onPress={onPress}>
+            <CarImage imageUrl={profile.imageUrl} style={styles.image} />
+            <View style={styles.description}>
+                <AppText variant="label" numberOfLines={2}>
+                    {profile.nickname}
+                </AppText>
+                <AppText variant="caption" color="textSecondary">
+                    {profile.registration ?? translate("Car_NoRegistration")}
+                </AppText>
+                <AppText variant="caption" color={summary.color}>
+                    {summary.text}
+                </AppText>
+                {state && hasReadFailed && (
+                    <AppText variant="caption" color="warning">
+                        {translate("Summary_UpdateFailed")}
+                    </AppText>
+                )}
+            </View>
+            <AppText variant="heading" color={batteryPct !== null && batteryPct <= LOW_BATTERY_PCT ? "warning" : "text"}>
+                {formatPercent(batteryPct)}
+            </AppText>
+        </Touchable>
+    )
+}
+
+export default observer(CarOption)

@@ -1,0 +1,3 @@
+import { StateGroup } from "models/carState"
+
+export const LOCATION_GROUPS: StateGroup[] = ["location"]
