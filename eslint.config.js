@@ -1,4 +1,5 @@
 const js = require("@eslint/js")
+const { createNodeResolver, importX } = require("eslint-plugin-import-x")
 const reactHooks = require("eslint-plugin-react-hooks")
 const { defineConfig } = require("eslint/config")
 const globals = require("globals")
@@ -7,6 +8,7 @@ const typescript = require("typescript-eslint")
 // A layer imports only from itself and from the layers after it.
 const APP_LAYERS = [["screens"], ["components"], ["hooks", "providers"], ["stores"], ["services"], ["utils", "locales"], ["models"]]
 const TOOLING_DIRECTORIES = ["dev", "benchmarks", "scripts", "__tests__"]
+const SOURCE_EXTENSIONS = [".ts", ".tsx"]
 
 const restrictImports = (files, directories) => ({
     files,
@@ -39,6 +41,24 @@ module.exports = defineConfig(
         files: ["**/*.tsx", "hooks/**"],
         plugins: { "react-hooks": reactHooks },
         rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" }
+    },
+    {
+        files: ["**/*.{ts,tsx}"],
+        ignores: ["__tests__/**"],
+        plugins: { "import-x": importX },
+        settings: {
+            "import-x/extensions": SOURCE_EXTENSIONS,
+            // Absolute imports resolve from the project root alone, so the rule never reads a package.
+            "import-x/resolver-next": [createNodeResolver({ extensions: SOURCE_EXTENSIONS, modules: [__dirname] })]
+        },
+        rules: {
+            "import-x/no-cycle": ["error", { includeTypes: true }],
+            "import-x/no-self-import": "error",
+            "no-restricted-syntax": [
+                "error",
+                { selector: "TSImportType", message: "Use an import declaration; import-x/no-cycle skips an import() type." }
+            ]
+        }
     },
     { files: ["__tests__/**"], languageOptions: { globals: globals.jest } },
     APP_LAYERS.map((directories, layerIndex) =>
