@@ -10,11 +10,16 @@ export class FakeReminderScheduler implements ReminderScheduler {
     requestCount = 0
     readonly scheduleCalls: RecordedReminder[] = []
     readonly openedSettings: ("notifications" | "exactAlarm")[] = []
-    private readonly reminderById = new Map<string, RecordedReminder>()
+    private reminders: RecordedReminder[] = []
 
     /** The reminders that have not fired yet. */
     get pendingReminders(): RecordedReminder[] {
-        return [...this.reminderById.values()].filter(({ fireAt }) => fireAt > Date.now())
+        return this.reminders.filter(({ fireAt }) => fireAt > Date.now())
+    }
+
+    /** The reminders that have fired, including those whose id was cancelled or scheduled again afterwards. */
+    get deliveredReminders(): RecordedReminder[] {
+        return this.reminders.filter(({ fireAt }) => fireAt <= Date.now())
     }
 
     async schedule(vin: string, fireAt: EpochMs, content: ReminderContent): Promise<void> {
@@ -25,11 +30,12 @@ export class FakeReminderScheduler implements ReminderScheduler {
         const reminder = { id: `reminder-${vin}`, vin, fireAt, content }
 
         this.scheduleCalls.push(reminder)
-        this.reminderById.set(reminder.id, reminder)
+        this.removePendingReminder(reminder.id)
+        this.reminders.push(reminder)
     }
 
     async cancel(id: string): Promise<void> {
-        this.reminderById.delete(id)
+        this.removePendingReminder(id)
     }
 
     async listScheduled(): Promise<ScheduledReminder[]> {
@@ -51,5 +57,9 @@ export class FakeReminderScheduler implements ReminderScheduler {
 
     async openExactAlarmSettings(): Promise<void> {
         this.openedSettings.push("exactAlarm")
+    }
+
+    private removePendingReminder(id: string): void {
+        this.reminders = [...this.deliveredReminders, ...this.pendingReminders.filter((reminder) => reminder.id !== id)]
     }
 }
