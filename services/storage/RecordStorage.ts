@@ -6,7 +6,7 @@ export const UNREADABLE_KEY_PREFIX = "unreadable/"
 
 interface RecordStorageOptions {
     storage: KeyValueStorage
-    /** After it aborts, new writes are ignored. */
+    /** After it aborts, new writes and removals are ignored. */
     signal: AbortSignal
     onUnreadableData(): Promise<void>
 }
@@ -53,7 +53,7 @@ export class RecordStorage {
     }
 
     remove(keys: string[]): Promise<void> {
-        return this.queue.add(() => this.options.storage.removeMany(keys.map((key) => this.prefix + key)))
+        return this.enqueueChange(() => this.options.storage.removeMany(keys.map((key) => this.prefix + key)))
     }
 
     async listKeys(keyPrefix: string): Promise<string[]> {
@@ -68,9 +68,14 @@ export class RecordStorage {
         return this.queue.onIdle()
     }
 
-    private async writeText(key: string, text: string): Promise<void> {
+    private writeText(key: string, text: string): Promise<void> {
+        return this.enqueueChange(() => this.options.storage.setItem(this.prefix + key, text))
+    }
+
+    /** Writes and removals end together, so that no original is removed after the write of its copy was ignored. */
+    private async enqueueChange(change: () => Promise<void>): Promise<void> {
         if (!this.signal.aborted) {
-            await this.queue.add(() => this.options.storage.setItem(this.prefix + key, text))
+            await this.queue.add(change)
         }
     }
 

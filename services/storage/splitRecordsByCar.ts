@@ -1,7 +1,10 @@
 import { getCarKeyPrefix } from "services/storage/keyPrefixes"
 import { RecordStorage } from "services/storage/RecordStorage"
 import { defineRecord, StoredRecord } from "services/storage/StoredRecord"
+import { createErrorLogger } from "utils/logging"
 import { z } from "zod"
+
+const logError = createErrorLogger("splitRecordsByCar")
 
 // Format 1 kept all cars' values in shared records. This migration writes version 1 of each car's own records, so its keys are literals.
 
@@ -35,7 +38,7 @@ const splitRecord = async <Data>(
     await storage.remove([key])
 }
 
-/** `storage` is the account's scope. */
+/** `storage` is the account's scope. A storage failure of a cache is only logged, so it cannot stop the launch. */
 export const splitRecordsByCar = async (storage: RecordStorage): Promise<void> => {
     const preferencesSchema = z.object({ preferencesByVin: valueByVinSchema, preferredVin: z.string().nullable() })
     const statesSchema = z.object({ stateByVin: valueByVinSchema, completeAtByVin: valueByVinSchema })
@@ -51,10 +54,10 @@ export const splitRecordsByCar = async (storage: RecordStorage): Promise<void> =
         ]),
         splitRecord(storage, { key: "cache/carStates", kind: "cache", schema: statesSchema }, ({ stateByVin, completeAtByVin }) =>
             Object.entries(stateByVin).map(([vin, state]) => createCarEntry(vin, "cache/state", { state, completeAt: completeAtByVin[vin] }))
-        ),
+        ).catch(logError),
         splitRecord(storage, { key: "alerts", kind: "cache", schema: z.object({ statusByVin: valueByVinSchema }) }, ({ statusByVin }) =>
             Object.entries(statusByVin).map(([vin, status]) => createCarEntry(vin, "cache/alerts", { status }))
-        ),
+        ).catch(logError),
         splitRecord(
             storage,
             { key: "savedSeats", kind: "ownerData", schema: z.object({ savedSeatsByVin: valueByVinSchema }) },
