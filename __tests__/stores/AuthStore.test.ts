@@ -1,12 +1,12 @@
 import { CHARGING } from "__tests__/support/carState"
-import { advanceTime, createPhone, setOnline, signIn, startApp, startSignedIn } from "__tests__/support/phone"
+import { advanceTime, createPhone, setOnline, signIn, silenceErrorLog, startApp, startSignedIn } from "__tests__/support/phone"
 import { CAR_A, CAR_B, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
 
 /** Returns an app with a nickname, a reminder and an alert. */
 const startWithData = async () => {
     const app = await startSignedIn()
 
-    app.account.carListStore.renameCar(CAR_A.vin, "Bear")
+    app.car.profileStore.setNickname("Bear")
     app.api.reportReadings(CAR_A.vin, CHARGING)
     app.api.reportReadings(CAR_B.vin, { chargeState: "fault" })
     await app.root.refreshInBackground()
@@ -18,7 +18,7 @@ const startWithExpiredSession = async () => {
     const app = await startWithData()
 
     app.api.revokeTokens()
-    await app.account.syncStore.refresh()
+    await app.car.refreshStore.refreshNow()
     await advanceTime()
 
     return app
@@ -66,12 +66,15 @@ describe("sign-in", () => {
 describe("sign-out", () => {
     test.each([true, false])("wipes tokens, data and notifications when isOnline is %s", async (isOnline) => {
         const { phone, root } = await startWithData()
+        silenceErrorLog()
         await setOnline(phone, isOnline)
 
         await root.authStore.signOut()
 
         expect([...phone.storage.items.keys()].sort()).toEqual(["notificationPermission", "settings"])
-        expect([...phone.keychain.storage.items, ...phone.reminderScheduler.pendingReminders, ...phone.recorded.alerts]).toEqual([])
+        expect([...phone.keychain.storage.items.keys()]).toEqual([])
+        expect(phone.reminderScheduler.pendingReminders).toEqual([])
+        expect(phone.recorded.alerts).toEqual([])
     })
 
     test("revokes the refresh token without waiting for the server", async () => {
@@ -89,8 +92,45 @@ describe("sign-out", () => {
 
         await root.authStore.signOut()
 
-        expect(phone.keychain.storage.items.size).toBe(0)
+        expect([...phone.keychain.storage.items.keys()]).toEqual(["pendingWipe"])
         expect(phone.recorded.toasts).toMatchObject([{ type: "error", title: expect.stringContaining("could not be removed") }])
+    })
+})
+
+describe("a wipe that fails at sign-out", () => {
+    const signOutWithFailedWipe = async () => {
+        const app = await startWithData()
+
+        jest.spyOn(app.phone.storage, "removeMany").mockRejectedValueOnce(new Error("I/O error"))
+        await app.root.authStore.signOut()
+
+        return app
+    }
+
+    test("is finished by the next launch", async () => {
+        const { phone } = await signOutWithFailedWipe()
+
+        const { authStore } = await startApp(phone)
+
+        expect(authStore.accountStore).toBeNull()
+        expect([...phone.storage.items.keys()].sort()).toEqual(["notificationPermission", "settings"])
+    })
+
+    test("is finished by the next sign-in", async () => {
+        const { phone, root } = await signOutWithFailedWipe()
+
+        await signIn(root)
+
+        expect([...phone.storage.items.values()].join()).not.toContain("Bear")
+    })
+
+    test("does not end a later session at the next launch", async () => {
+        const { phone, root } = await signOutWithFailedWipe()
+        await signIn(root)
+
+        const { authStore } = await startApp(phone)
+
+        expect(authStore.accountStore).not.toBeNull()
     })
 })
 
@@ -102,13 +142,13 @@ describe("an expired session", () => {
         const { authStore } = await startApp(phone)
 
         expect(authStore.accountStore).toBeNull()
-        expect(authStore.account).toMatchObject({ email: FAKE_CREDENTIALS.email, isSessionExpired: true })
+        expect(authStore.identity).toMatchObject({ email: FAKE_CREDENTIALS.email, isSessionExpired: true })
     })
 
     test("keeps the data for the same account", async () => {
         const { root } = await startWithExpiredSession()
 
-        expect((await signIn(root)).carListStore.selectedCar.nickname).toBe("Bear")
+        expect((await signIn(root)).carListStore.selectedCar.profile.nickname).toBe("Bear")
     })
 
     test("leaves nothing for another account", async () => {
@@ -119,7 +159,8 @@ describe("an expired session", () => {
         await signIn(root)
 
         expect([...phone.storage.items].join()).not.toMatch(new RegExp(`Bear|${CAR_A.vin}`))
-        expect([...phone.reminderScheduler.pendingReminders, ...phone.recorded.alerts]).toEqual([])
+        expect(phone.reminderScheduler.pendingReminders).toEqual([])
+        expect(phone.recorded.alerts).toEqual([])
     })
 })
 

@@ -8,5 +8,6 @@ test("the first request shows the system's prompt, and the next opens its settin
     await notificationPermissionStore.requestOrOpenSettings()
     await notificationPermissionStore.requestOrOpenSettings()
 
-    expect([phone.reminderScheduler.requestCount, phone.reminderScheduler.openedSettings]).toEqual([1, ["notifications"]])
+    expect(phone.reminderScheduler.requestCount).toBe(1)
+    expect(phone.reminderScheduler.openedSettings).toEqual(["notifications"])
 })

@@ -24,3 +24,21 @@ test("each unit follows the region until the owner chooses it", async () => {
 
     expect(settingsStore.units).toEqual({ ...US_UNITS, pressure: "kPa" })
 })
+
+test("a setting that the stored record lacks gets its default, and the stored settings stay", async () => {
+    const phone = createPhone()
+    phone.storage.items.set("settings", JSON.stringify({ version: 1, data: { liveUpdates: true, chosenUnits: { distance: "mi" } } }))
+
+    const { settingsStore } = await startApp(phone)
+
+    expect(settingsStore).toMatchObject({ reminderOn: true, liveUpdates: true, chosenUnits: { distance: "mi" } })
+})
+
+test("an alert type that the stored record lacks is on, and the stored types stay", async () => {
+    const phone = createPhone()
+    phone.storage.items.set("settings", JSON.stringify({ version: 1, data: { isAlertOnByType: { unsecured: false } } }))
+
+    const { settingsStore } = await startApp(phone)
+
+    expect(settingsStore.isAlertOnByType).toMatchObject({ lowTyre: true, unsecured: false })
+})

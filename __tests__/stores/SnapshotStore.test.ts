@@ -1,10 +1,10 @@
-import { advanceTime, restartSignedIn, setOnline, silenceErrorLog, startSignedIn, syncReadings } from "__tests__/support/phone"
+import { advanceTime, createPhone, restartSignedIn, silenceErrorLog, startSignedIn, syncReadings } from "__tests__/support/phone"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 
 test.each([
     ["a battery change", (app) => syncReadings(app, { batteryPct: 65 }), { car: { batteryText: "65" } }],
     ["a unit change", ({ root }) => root.settingsStore.setUnit("distance", "mi"), { car: { rangeText: "174 mi" } }],
-    ["a new nickname", ({ account }) => account.carListStore.renameCar(CAR_A.vin, "Bear"), { car: { nickname: "Bear" } }],
+    ["a new nickname", ({ car }) => car.profileStore.setNickname("Bear"), { car: { nickname: "Bear" } }],
     ["a car switch", ({ account }) => account.carListStore.selectCar(CAR_B.vin), { car: { nickname: "Polestar 3", batteryText: "37" } }],
     ["sign-out", ({ root }) => root.authStore.signOut(), { car: null, message: "Sign in to Ursa on your phone." }]
 ])("%s is published", async (_title, makeChange, expected) => {
@@ -17,11 +17,11 @@ test.each([
 })
 
 test("unchanged content is not published again", async () => {
-    const { phone, account } = await startSignedIn()
+    const { phone, car } = await startSignedIn()
     phone.recorded.snapshots.length = 0
 
     await advanceTime(120_000)
-    await account.syncStore.refresh()
+    await car.refreshStore.refreshNow()
     await advanceTime()
 
     expect(phone.recorded.snapshots).toEqual([])
@@ -37,8 +37,12 @@ test("a launch does not empty the surfaces while the cache loads", async () => {
 })
 
 test("a switch to a car without data removes the previous car", async () => {
-    const { phone, account } = await startSignedIn()
-    await setOnline(phone, false)
+    const phone = createPhone()
+    phone.api.cars = [CAR_A]
+    const { api, account } = await startSignedIn(phone)
+    api.cars = [CAR_A, CAR_B]
+    api.refuseCalls("getCarState", "makerUnavailable")
+    await account.carListStore.refreshList()
 
     account.carListStore.selectCar(CAR_B.vin)
     await advanceTime()

@@ -1,4 +1,4 @@
-import { advanceTime, createPhone, getTimeAfter, setOnline, startHeadless, startSignedIn } from "__tests__/support/phone"
+import { advanceTime, createPhone, getTimeAfter, setForeground, setOnline, startHeadless, startSignedIn } from "__tests__/support/phone"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 import { HOUR_MS, toIsoTime } from "models/time"
 import { translate } from "utils/i18n"
@@ -49,9 +49,9 @@ test.each([
 })
 
 test("a command from the phone is not shown on the watch", async () => {
-    const { phone, account } = await startSignedIn()
+    const { phone, car } = await startSignedIn()
 
-    await account.commandStore.requestAction(CAR_A.vin, { type: "lock" })
+    await car.actionStore.requestAction({ type: "lock" })
     await advanceTime(5000)
 
     expect(getSnapshotCar(phone)).toMatchObject({ locked: true, command: null })
@@ -60,7 +60,7 @@ test("a command from the phone is not shown on the watch", async () => {
 const removeLockCapability = ({ api, account }) => {
     api.cars = [{ ...CAR_A, capabilities: { ...CAR_A.capabilities, canLock: false } }]
 
-    return account.carListStore.refresh()
+    return account.carListStore.refreshList()
 }
 
 test.each([
@@ -68,7 +68,7 @@ test.each([
     ["Snapshot_SignedOut", ({ root }) => root.authStore.signOut()],
     ["CommandRefusal_wrongCar", ({ account }) => account.carListStore.selectCar(CAR_B.vin)],
     ["CommandRefusal_offline", ({ phone }) => setOnline(phone, false)],
-    ["CommandRefusal_busy", ({ account }) => account.commandStore.requestAction(CAR_A.vin, { type: "flash" })],
+    ["CommandRefusal_busy", ({ car }) => car.actionStore.requestAction({ type: "flash" })],
     ["CommandRefusal_unsupported", removeLockCapability]
 ])("a request is refused with %s and is not queued", async (reasonKey, causeRefusal) => {
     const app = await startSignedIn()
@@ -85,7 +85,8 @@ test.each([-180, 180])("a request that is dated %d minutes from now is refused b
     const { phone, api, root } = await startSignedIn()
     const request = createRequest(phone, { type: "unlock", sentAt: getTimeAfter(minutes) })
 
-    expect([await relayRequest(root, request), await relayRequest(root, request)].flat()).toMatchObject([{ status: "failed" }, { status: "failed" }])
+    expect(await relayRequest(root, request)).toEqual([createRefusal("Watch_LateRequest")])
+    expect(await relayRequest(root, request)).toEqual([createRefusal("Watch_DuplicateRequest")])
     expect(listRelayedCommands(api)).toEqual([])
 })
 
@@ -101,6 +102,7 @@ test("a request that arrives twice at once is sent once", async () => {
 
 test("a request that becomes late during a token refresh is refused", async () => {
     const { phone, api, root } = await startSignedIn()
+    await setForeground(phone, false)
     await advanceTime(HOUR_MS)
     api.delayResponses("refreshTokens", 12_000)
 
@@ -119,7 +121,7 @@ test.each([
     ["watchActions", { status: "sent" }]
 ] as const)("with the lock and only %s on, a cold request gets %j without a prompt", async (optIn, expectedReply) => {
     const { phone, account } = await startSignedIn(createPhone({ hasPasscode: true }))
-    await account.lockSettingsStore.setOptIn(optIn, true)
+    await account.tokenKeyStore.setOptIn(optIn, true)
     phone.keychain.promptCount = 0
 
     expect(await relayRequest(startHeadless(phone), createRequest(phone))).toMatchObject([expectedReply])

@@ -80,3 +80,38 @@ export const readOwnerData = async (root: RootStore) => {
         startLevels: sessions.map(({ samples }) => samples[0].batteryPct)
     }
 }
+
+/** A value from every record, as an offline launch shows it. */
+export const ALL_DATA = {
+    ...OWNER_DATA,
+    email: "owner@example.com",
+    hasRequestedPermission: true,
+    backgroundRefresh: true,
+    hasOfferedExactAlarm: true,
+    cars: [
+        { carId: "7f0c5a52-1d4e-4c8e-9a57-0e5d2b6f1a01", registration: "AB24 CDE", hidden: false },
+        { carId: "7f0c5a52-1d4e-4c8e-9a57-0e5d2b6f1a02", registration: "XY73 ZZZ", hidden: true }
+    ],
+    batteryPct: 55,
+    completeAt: 1799404800000,
+    heatedSeats: ["frontRight"],
+    knownLowWheels: ["rl"]
+}
+
+export const readAllData = async (root: RootStore) => {
+    const { carListStore, lockSettingsStore, reminderStore } = getAccount(root)
+    const { alertStore, climateStore, stateStore } = carListStore.selectedCar
+
+    return {
+        ...(await readOwnerData(root)),
+        email: root.authStore.identity.email,
+        hasRequestedPermission: root.notificationPermissionStore.hasRequested,
+        backgroundRefresh: lockSettingsStore.backgroundRefresh,
+        hasOfferedExactAlarm: reminderStore.hasOfferedExactAlarm,
+        cars: carListStore.cars.map(({ profile: { carId, registration, hidden } }) => ({ carId, registration, hidden })),
+        batteryPct: stateStore.state?.batteryPct,
+        completeAt: stateStore.completeAt,
+        heatedSeats: climateStore.heatedSeats,
+        knownLowWheels: alertStore.status.knownLowWheels
+    }
+}

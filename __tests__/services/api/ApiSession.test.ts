@@ -68,7 +68,8 @@ test.each(["timeout", "noConnection", "makerUnavailable"] as const)("a call that
     const { api, callApi } = await createSession()
     api.refuseCalls("getCars", code)
 
-    expect([await callApi(), api.calls.length]).toEqual([code, 1])
+    expect(await callApi()).toBe(code)
+    expect(api.calls).toHaveLength(1)
 })
 
 test("a rejected refresh token ends the session", async () => {
@@ -109,6 +110,7 @@ test("a refresh whose response is lost is repeated once, while the server still 
     const { api, callApi } = await createSession()
     api.expireAccessTokens()
     api.delayResponses("refreshTokens", 15_000)
+    silenceErrorLog()
 
     callApi()
     await advanceTime(59_000)

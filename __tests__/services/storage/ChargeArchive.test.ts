@@ -8,7 +8,7 @@ const createSessions = (sessionCount) => Array.from({ length: sessionCount }, (_
 
 const createArchive = async (sessionCount) => {
     const storage = new FakeStorage()
-    const records = new RecordStorage(storage, "", new AbortController().signal)
+    const records = new RecordStorage({ storage, signal: new AbortController().signal, onUnreadableData: jest.fn() })
     const archive = new ChargeArchive(records, CAR_A.vin)
 
     for (const session of createSessions(sessionCount)) {
@@ -28,11 +28,13 @@ test.each([21, 500, 501, 520, 545])("after %d sessions, only the latest 500 are 
 
 test("an append to a full archive reads and writes two pages", async () => {
     const { storage, archive } = await createArchive(505)
-    const spies = [jest.spyOn(storage, "getItem"), jest.spyOn(storage, "setItem")]
+    const getItem = jest.spyOn(storage, "getItem")
+    const setItem = jest.spyOn(storage, "setItem")
 
     await archive.append(createSession(505))
 
-    expect(spies.map((spy) => spy.mock.calls.length)).toEqual([2, 2])
+    expect(getItem).toHaveBeenCalledTimes(2)
+    expect(setItem).toHaveBeenCalledTimes(2)
 })
 
 test.each([1, 20, 21, 501])("repeating append number %d changes nothing", async (sessionCount) => {
@@ -58,5 +60,16 @@ test("clearing one car's archive keeps the other car's", async () => {
 
     await archive.clear()
 
-    expect([await archive.readAll(), await otherArchive.readAll()]).toEqual([[], [createSession(1)]])
+    expect(await archive.readAll()).toEqual([])
+    expect(await otherArchive.readAll()).toEqual([createSession(1)])
+})
+
+test("an append does not overwrite a last page of an unknown version", async () => {
+    const { storage, archive } = await createArchive(0)
+    const laterText = '{"version":2,"data":[]}'
+    storage.items.set(`chargeHistory/${CAR_A.vin}/0`, laterText)
+
+    await archive.append(createSession(1))
+
+    expect([...storage.items.values()]).toContain(laterText)
 })

@@ -1,5 +1,14 @@
 import { CHARGING } from "__tests__/support/carState"
-import { advanceTime, createPhone, getTimeAfter, restartSignedIn, setForeground, startHeadless, startSignedIn } from "__tests__/support/phone"
+import {
+    advanceTime,
+    createPhone,
+    getTimeAfter,
+    restartSignedIn,
+    setForeground,
+    silenceErrorLog,
+    startHeadless,
+    startSignedIn
+} from "__tests__/support/phone"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 
 /** Leaves the app with live updates on. Car A's level then rises to 70%. */
@@ -7,7 +16,7 @@ const leaveApp = async ({ hasPasscode = false, optIn = null } = {}) => {
     const app = await startSignedIn(createPhone({ hasPasscode }))
 
     if (optIn) {
-        await app.account.lockSettingsStore.setOptIn(optIn, true)
+        await app.account.tokenKeyStore.setOptIn(optIn, true)
     }
     app.root.settingsStore.setLiveUpdates(true)
     await setForeground(app.phone, false)
@@ -21,30 +30,46 @@ const leaveApp = async ({ hasPasscode = false, optIn = null } = {}) => {
 const getSnapshotCar = (phone) => phone.recorded.snapshots.at(-1).car
 
 test.each([
-    { title: "the lock off", hasPasscode: false, isRefreshed: true },
-    { title: "the lock on", hasPasscode: true, isRefreshed: false },
-    { title: "the lock and Background refresh on", hasPasscode: true, optIn: "backgroundRefresh", isRefreshed: true },
-    { title: "the lock and only Watch actions on", hasPasscode: true, optIn: "watchActions", isRefreshed: true }
-])("a cold start with $title never prompts, streams or commands, and refreshes: $isRefreshed", async ({ isRefreshed, ...options }) => {
+    { title: "the lock off", hasPasscode: false },
+    { title: "the lock and Background refresh on", hasPasscode: true, optIn: "backgroundRefresh" },
+    { title: "the lock and only Watch actions on", hasPasscode: true, optIn: "watchActions" }
+])("a cold start with $title refreshes without a prompt, a stream or a command", async (options) => {
     const { phone, api } = await leaveApp(options)
 
     await startHeadless(phone).refreshInBackground()
-    expect(getSnapshotCar(phone).batteryPct).toBe(isRefreshed ? 70 : 64)
+    expect(getSnapshotCar(phone).batteryPct).toBe(70)
 
     await advanceTime(60_000)
-    expect(api.calls.map(({ method }) => method)).toEqual(isRefreshed ? ["getCarState", "getCarState"] : [])
+    expect(api.calls).toMatchObject([
+        { method: "getCarState", vin: CAR_A.vin },
+        { method: "getCarState", vin: CAR_B.vin },
+        // Car A's level has changed, so it may have moved.
+        { method: "getCarState", vin: CAR_A.vin, groups: ["odometer", "location"] }
+    ])
     expect(phone.keychain.promptCount).toBe(0)
 })
 
-test("a process that has passed the gate refreshes after the app locks again", async () => {
+test("a cold start with the lock on and no opt-in neither prompts nor refreshes", async () => {
+    const { phone, api } = await leaveApp({ hasPasscode: true })
+
+    await startHeadless(phone).refreshInBackground()
+    await advanceTime(60_000)
+
+    expect(getSnapshotCar(phone).batteryPct).toBe(64)
+    expect(api.calls).toEqual([])
+    expect(phone.keychain.promptCount).toBe(0)
+})
+
+test("a process that has passed the prompt refreshes after the app locks again", async () => {
     const { phone, root } = await leaveApp({ hasPasscode: true })
 
     await root.refreshInBackground()
 
-    expect([getSnapshotCar(phone).batteryPct, phone.keychain.promptCount]).toEqual([70, 0])
+    expect(getSnapshotCar(phone).batteryPct).toBe(70)
+    expect(phone.keychain.promptCount).toBe(0)
 })
 
-test("opening the app after a background refresh still needs the gate", async () => {
+test("opening the app after a background refresh still needs the prompt", async () => {
     const { phone } = await leaveApp({ hasPasscode: true, optIn: "backgroundRefresh" })
     const root = startHeadless(phone)
     await root.refreshInBackground()
@@ -55,17 +80,27 @@ test("opening the app after a background refresh still needs the gate", async ()
     expect(root.authStore.accountStore.appLockStore.isLocked).toBe(true)
 })
 
-test("refreshes create, move and cancel another car's reminder without showing that car", async () => {
+test.each([
+    { title: "keeps", readings: { batteryPct: 40 }, expectedTimes: [getTimeAfter(30)] },
+    { title: "moves", readings: { minutesToTarget: 90 }, expectedTimes: [getTimeAfter(80)] },
+    { title: "cancels", readings: { chargeState: "done" }, expectedTimes: [] }
+])("a refresh that reads $readings $title the reminder of a car that is not selected", async ({ readings, expectedTimes }) => {
     const { phone, api } = await leaveApp()
-    const reminderTimes = []
+    api.reportReadings(CAR_B.vin, CHARGING)
+    await startHeadless(phone).refreshInBackground()
 
-    for (const readings of [CHARGING, { minutesToTarget: 90 }, { chargeState: "done" }]) {
-        api.reportReadings(CAR_B.vin, readings)
-        await startHeadless(phone).refreshInBackground()
-        reminderTimes.push(phone.reminderScheduler.pendingReminders.map(({ fireAt }) => fireAt))
-    }
+    api.reportReadings(CAR_B.vin, readings)
+    await startHeadless(phone).refreshInBackground()
 
-    expect(reminderTimes).toEqual([[getTimeAfter(30)], [getTimeAfter(80)], []])
+    expect(phone.reminderScheduler.pendingReminders.map(({ fireAt }) => fireAt)).toEqual(expectedTimes)
+})
+
+test("a refresh publishes no snapshot of a car that is not selected", async () => {
+    const { phone, api } = await leaveApp()
+    api.reportReadings(CAR_B.vin, CHARGING)
+
+    await startHeadless(phone).refreshInBackground()
+
     expect(JSON.stringify(phone.recorded.snapshots)).not.toContain(CAR_B.modelName)
 })
 
@@ -85,7 +120,7 @@ test("a hidden car is not refreshed", async () => {
 
     await root.refreshInBackground()
 
-    expect(api.calls).toMatchObject([{ vin: CAR_A.vin }])
+    expect(new Set(api.calls.map(({ vin }) => vin))).toEqual(new Set([CAR_A.vin]))
 })
 
 test("tokens that a background refresh rotates serve the next launch", async () => {
@@ -93,18 +128,21 @@ test("tokens that a background refresh rotates serve the next launch", async () 
     api.expireAccessTokens()
     await startHeadless(phone).refreshInBackground()
 
-    const { account } = await restartSignedIn(phone)
+    const { car } = await restartSignedIn(phone)
     await setForeground(phone, true)
 
-    expect([api.getCalls("refreshTokens").length, account.liveStreamStore.status]).toEqual([1, "connected"])
+    expect(api.getCalls("refreshTokens")).toHaveLength(1)
+    expect(car.liveStreamStore.status).toBe("connected")
 })
 
 test("a keychain that cannot be read does not end the session", async () => {
     const { phone } = await leaveApp()
+    silenceErrorLog()
     jest.spyOn(phone.keychain, "read").mockRejectedValue(new Error("Interaction not allowed"))
 
     await startHeadless(phone).refreshInBackground()
     await advanceTime()
 
-    expect([getSnapshotCar(phone).batteryPct, phone.keychain.storage.items.has("tokens")]).toEqual([64, true])
+    expect(getSnapshotCar(phone).batteryPct).toBe(64)
+    expect(phone.keychain.storage.items.has("tokens")).toBe(true)
 })

@@ -1,7 +1,7 @@
-import { getAccount, stopProcess } from "__tests__/support/appProcess"
+import { getAccount, startProcess, stopProcess } from "__tests__/support/appProcess"
 import { CHARGING } from "__tests__/support/carState"
 import { advanceTime, restartSignedIn, signIn, startApp } from "__tests__/support/phone"
-import { createPhoneWithStoredData, OWNER_DATA, readOwnerData } from "__tests__/support/storedDataVersion1"
+import { ALL_DATA, createPhoneWithStoredData, OWNER_DATA, readAllData, readOwnerData } from "__tests__/support/storedDataVersion1"
 import { CAR_A, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
 
 /** Lets `writeCount` storage and keychain writes through, and ends the process instead of the next. Returns the spies. */
@@ -42,8 +42,8 @@ const interruptEachWrite = async ({ prepareApp = async () => undefined, runOpera
 
 const listKeychainItems = (phone) => [...phone.keychain.storage.items.keys()].sort()
 
-const setLock = ({ account }, isOn) => account.lockSettingsStore.setBiometricLock(isOn)
-const setOptIn = ({ account }, isOn) => account.lockSettingsStore.setOptIn("backgroundRefresh", isOn)
+const setLock = ({ account }, isOn) => account.tokenKeyStore.setBiometricLock(isOn)
+const setOptIn = ({ account }, isOn) => account.tokenKeyStore.setOptIn("backgroundRefresh", isOn)
 const expireSession = ({ root }) => root.authStore.expireSession()
 const submitSignIn = ({ root }) => root.authStore.signIn(FAKE_CREDENTIALS)
 
@@ -96,11 +96,9 @@ test("a kill during sign-out leaves the account either whole or wiped", () =>
                 expect(await readOwnerData(root)).toEqual(OWNER_DATA)
             } else {
                 expect([...phone.storage.items.keys()]).toEqual(["settings", "notificationPermission"])
-                expect([listKeychainItems(phone), phone.reminderScheduler.pendingReminders, phone.recorded.snapshots.at(-1).car]).toEqual([
-                    [],
-                    [],
-                    null
-                ])
+                expect(listKeychainItems(phone)).toEqual([])
+                expect(phone.reminderScheduler.pendingReminders).toEqual([])
+                expect(phone.recorded.snapshots.at(-1).car).toBeNull()
             }
         }
     }))
@@ -117,3 +115,23 @@ test("a kill during a charging fault never repeats its alert", () =>
         runOperation: ({ api }) => api.reportReadings(CAR_A.vin, { chargeState: "fault" }),
         checkLaunch: (_root, phone) => expect(phone.recorded.alerts.length).toBeLessThanOrEqual(1)
     }))
+
+test("a kill after any write of the migration from format 1 loses nothing", async () => {
+    let writeCount = 0
+
+    for (let isInterrupted = true; isInterrupted; writeCount++) {
+        const phone = await createPhoneWithStoredData()
+        phone.network.setOnline(false)
+        const spies = stopAfterWrites(phone, writeCount)
+        const root = startProcess(phone)
+        root.initialize()
+        await advanceTime()
+        isInterrupted = root.signal.aborted
+        spies.forEach((spy) => spy.mockRestore())
+
+        expect(await readAllData(await startApp(phone))).toEqual(ALL_DATA)
+    }
+
+    // The migration writes seven records and removes five.
+    expect(writeCount).toBeGreaterThan(12)
+})

@@ -1,5 +1,5 @@
 import { CHARGING } from "__tests__/support/carState"
-import { advanceTime, createPhone, startApp, startSignedIn } from "__tests__/support/phone"
+import { advanceTime, createPhone, silenceErrorLog, startApp, startSignedIn } from "__tests__/support/phone"
 import { CAR_A, CAR_B, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
 import fc from "fast-check"
 import { reaction } from "mobx"
@@ -14,7 +14,7 @@ const getCarByLevel = (batteryPct) => (batteryPct >= 50 ? CAR_A : CAR_B)
 
 const OPERATIONS = {
     switchCar: ({ account }, { vin }) => account?.carListStore.selectCar(vin),
-    pullToRefresh: ({ account }) => account?.syncStore.refresh(),
+    pullToRefresh: ({ account }) => account?.carListStore.selectedCar?.refreshStore.refreshNow(),
     refreshInBackground: ({ root }) => root.refreshInBackground(),
     reportReadings: ({ api }, { vin, amount, isOn }) =>
         api.reportReadings(vin, {
@@ -22,7 +22,7 @@ const OPERATIONS = {
             chargeState: isOn ? "charging" : "disconnected",
             minutesToTarget: amount * 2
         }),
-    sendCommand: ({ account }, { type }) => account?.commandStore.requestAction(account.carListStore.selectedVin, { type }),
+    sendCommand: ({ account }, { type }) => account?.carListStore.selectedCar?.actionStore.requestAction({ type }),
     sendWatchCommand: ({ root, phone }, { type }) => {
         const request = { requestId: generateUuid(), type, carId: phone.recorded.snapshots.at(-1).car?.carId, sentAt: Date.now() }
 
@@ -54,11 +54,11 @@ const stepArbitrary = fc.record({
 const recordViews = (root, views) =>
     reaction(
         () => {
-            const { carListStore, carStateStore, chargeHistoryStore, commandStore } = root.authStore.accountStore ?? {}
-            const readings = [carStateStore?.state ?? [], chargeHistoryStore?.activeSession?.samples ?? []].flat()
+            const { vin: selectedVin, stateStore, chargeHistoryStore, commandStore } = root.authStore.accountStore?.carListStore.selectedCar ?? {}
+            const readings = [stateStore?.state ?? [], chargeHistoryStore?.activeSession?.samples ?? []].flat()
             const shownCars = [...readings.flatMap(({ batteryPct }) => batteryPct ?? []).map(getCarByLevel), commandStore?.activeCommand ?? []].flat()
 
-            return { selectedVin: carListStore?.selectedVin, shownVins: shownCars.map(({ vin }) => vin) }
+            return { selectedVin, shownVins: shownCars.map(({ vin }) => vin) }
         },
         (view) => views.push(view),
         { fireImmediately: true, signal: root.signal }
@@ -99,13 +99,15 @@ const assertInvariant = (checkInvariant) =>
         PARAMETERS
     )
 
+beforeEach(silenceErrorLog)
+
 test("another car's data is never visible", () =>
     assertInvariant(({ phone, account, views }) => {
         const snapshotCars = phone.recorded.snapshots.flatMap(({ car }) => car ?? []).filter(({ batteryPct }) => batteryPct !== null)
 
         expect(views.filter(({ selectedVin, shownVins }) => shownVins.some((vin) => vin !== selectedVin))).toEqual([])
         expect(snapshotCars.filter(({ nickname, batteryPct }) => nickname !== getCarByLevel(batteryPct).modelName)).toEqual([])
-        expect(phone.recorded.snapshots.at(-1).car?.batteryPct).toBe(account?.carStateStore.state?.batteryPct)
+        expect(phone.recorded.snapshots.at(-1).car?.batteryPct).toBe(account?.carListStore.selectedCar?.stateStore.state?.batteryPct)
     }))
 
 test("a command reaches the backend at most once", () =>
@@ -118,21 +120,24 @@ test("a command reaches the backend at most once", () =>
 test("each car has at most one reminder, and it matches the completion time", () =>
     assertInvariant(({ phone, account }) => {
         if (account) {
-            const expectedReminders = Object.entries(account.carStateStore.completeAtByVin)
-                .map(([vin, completeAt]) => [vin, completeAt - 10 * MINUTE_MS])
-                .filter(([, fireAt]) => fireAt > Date.now())
+            const expectedReminders = account.carListStore.cars
+                .filter(({ stateStore }) => stateStore.completeAt !== null)
+                .map(({ vin, stateStore }) => ({ vin, fireAt: stateStore.completeAt - 10 * MINUTE_MS }))
+                .filter(({ fireAt }) => fireAt > Date.now())
+            const pendingReminders = phone.reminderScheduler.pendingReminders.map(({ vin, fireAt }) => ({ vin, fireAt }))
 
-            expect(phone.reminderScheduler.pendingReminders.map(({ vin, fireAt }) => [vin, fireAt]).sort()).toEqual(expectedReminders.sort())
+            expect(new Set(pendingReminders)).toEqual(new Set(expectedReminders))
         }
     }))
 
 test("nothing is stored after sign-out", () =>
     assertInvariant(({ phone, api, root }) => {
-        if (root.authStore.account === null) {
+        if (root.authStore.identity === null) {
             expect([...phone.storage.items.keys()].sort()).toEqual(["notificationPermission", "settings"])
-            expect([...phone.keychain.storage.items, ...phone.reminderScheduler.pendingReminders, ...phone.recorded.alerts, ...api.streams]).toEqual(
-                []
-            )
+            expect([...phone.keychain.storage.items.keys()]).toEqual([])
+            expect(phone.reminderScheduler.pendingReminders).toEqual([])
+            expect(phone.recorded.alerts).toEqual([])
+            expect(api.streams.size).toBe(0)
             expect(phone.recorded.snapshots.at(-1).car).toBeNull()
         }
     }))

@@ -1,20 +1,11 @@
 import { getAccount } from "__tests__/support/appProcess"
-import {
-    advanceTime,
-    getTimeAfter,
-    restartSignedIn,
-    setForeground,
-    signIn,
-    silenceErrorLog,
-    startApp,
-    startHeadless,
-    syncReadings
-} from "__tests__/support/phone"
-import { createPhoneWithStoredData, OWNER_DATA, readOwnerData, STORED_KEYS } from "__tests__/support/storedDataVersion1"
-import { CAR_A } from "dev/fakes/cannedData"
+import { advanceTime, restartSignedIn, setForeground, signIn, silenceErrorLog, startApp, startHeadless, syncReadings } from "__tests__/support/phone"
+import { ALL_DATA, createPhoneWithStoredData, OWNER_DATA, readAllData, readOwnerData, STORED_KEYS } from "__tests__/support/storedDataVersion1"
 
-const CACHE_KEYS = STORED_KEYS.filter((key) => key.includes("/cache/"))
-const REQUIRED_KEYS = STORED_KEYS.filter((key) => !/\/(cache|chargeHistory)\//.test(key))
+const CACHE_KEYS = STORED_KEYS.filter((key) => /cache\/|alerts|notificationPermission|reminderSettings/.test(key))
+const OWNER_DATA_KEYS = STORED_KEYS.filter((key) => !CACHE_KEYS.includes(key))
+/** The owner data that a launch reads. */
+const REQUIRED_KEYS = OWNER_DATA_KEYS.filter((key) => !key.includes("/chargeHistory/"))
 
 let phone
 
@@ -31,22 +22,35 @@ test("every record of format version 1 is read", async () => {
     phone.network.setOnline(false)
     phone.reminderScheduler.isGranted = false
 
-    const { root, account } = await restartSignedIn(phone)
+    expect(await readAllData(await startApp(phone))).toEqual(ALL_DATA)
+})
 
-    expect(await readOwnerData(root)).toEqual(OWNER_DATA)
-    expect(await root.vault.loadTokens()).toMatchObject({ refreshToken: "refresh-1" })
-    expect(phone.reminderScheduler.requestCount).toBe(0)
-    expect(account.lockSettingsStore.backgroundRefresh).toBe(true)
-    expect(account.carListStore.visibleCars).toMatchObject([{ registration: "AB24 CDE" }])
-    expect([account.carStateStore.state.batteryPct, account.carStateStore.completeAt]).toEqual([55, getTimeAfter(40)])
-    expect(account.climateStore.heatedSeats).toEqual(["frontRight"])
-    expect(account.reminderStore.hasOfferedExactAlarm).toBe(true)
-    expect(account.alertStore.statusByVin[CAR_A.vin].knownLowWheels).toEqual(["rl"])
+test("the second launch after the migration reads the same data", async () => {
+    phone.network.setOnline(false)
+    await startApp(phone)
+
+    expect(await readAllData(await startApp(phone))).toEqual(ALL_DATA)
+})
+
+test("the tokens of format version 1 are read", async () => {
+    phone.api.expireAccessTokens()
+
+    await restartSignedIn(phone)
+
+    expect(phone.api.getCalls("refreshTokens")).toMatchObject([{ token: "refresh-1" }])
+})
+
+test("format version 1 opens without the unreadable-data notice", async () => {
+    const root = await startApp(phone)
+
+    await readOwnerData(root)
+
+    expect(root.unreadableDataStore.isNoticeVisible).toBe(false)
 })
 
 describe.each([
     ["truncated", (text) => text.slice(0, -9)],
-    ["of the wrong shape", () => '{"version":1,"data":{"fetchedCars":7,"stateByVin":[null]}}'],
+    ["of the wrong shape", () => '{"version":1,"data":{"fetchedCars":7,"stateByVin":[null],"introSeen":7,"biometricLock":7}}'],
     ["of an unknown version", (text) => text.replace('"version":1', '"version":99')]
 ])("a record that is %s", (_title, corruptText) => {
     const corruptRecord = (key) => phone.storage.items.set(key, corruptText(phone.storage.items.get(key)))
@@ -54,18 +58,38 @@ describe.each([
     test.each(CACHE_KEYS)("in %s is replaced by a sync, with the owner's data whole", async (key) => {
         corruptRecord(key)
 
-        const { root, account } = await restartSignedIn(phone)
+        const { root, car } = await restartSignedIn(phone)
 
-        expect([account.carStateStore.state.batteryPct, await readOwnerData(root)]).toEqual([64, OWNER_DATA])
+        expect(car.stateStore.state.batteryPct).toBe(64)
+        expect(await readOwnerData(root)).toEqual(OWNER_DATA)
     })
 
-    test.each(REQUIRED_KEYS)("in %s neither stops the launch nor changes another record", async (key) => {
+    test.each(REQUIRED_KEYS)("in %s is kept and reported, and does not stop the launch", async (key) => {
         corruptRecord(key)
-        phone.network.setOnline(false)
-        const otherItems = [...phone.storage.items].filter(([otherKey]) => otherKey !== key)
+        const corruptedText = phone.storage.items.get(key)
 
-        expect((await startApp(phone)).status).toBe("ready")
-        expect([...phone.storage.items]).toEqual(expect.arrayContaining(otherItems))
+        const root = await startApp(phone)
+
+        expect(root.status).toBe("ready")
+        expect([...phone.storage.items.values()]).toContain(corruptedText)
+        expect(root.unreadableDataStore.isNoticeVisible).toBe(true)
+    })
+
+    test("in any key of the current format changes no other record", async () => {
+        phone.network.setOnline(false)
+        await startApp(phone)
+        const migratedItems = [...phone.storage.items]
+
+        for (const [corruptKey] of migratedItems) {
+            phone = await createPhoneWithStoredData()
+            phone.network.setOnline(false)
+            phone.storage.items.clear()
+            migratedItems.forEach(([key, text]) => phone.storage.items.set(key, text))
+            corruptRecord(corruptKey)
+
+            expect((await startApp(phone)).status).toBe("ready")
+            expect(Object.fromEntries(phone.storage.items)).toMatchObject(Object.fromEntries(migratedItems.filter(([key]) => key !== corruptKey)))
+        }
     })
 })
 
@@ -96,13 +120,26 @@ test.each(REQUIRED_KEYS)("a failed read of %s fails the launch, and a retry find
     silenceErrorLog()
     const failingRead = failReads(key)
     const root = await startApp(phone)
-    expect([root.status, phone.recorded.snapshots]).toEqual(["failed", []])
+    expect(root.status).toBe("failed")
+    expect(phone.recorded.snapshots).toEqual([])
 
     failingRead.mockRestore()
     await root.initialize()
     await advanceTime()
 
-    expect([getAccount(root).isVisible, await readOwnerData(root)]).toEqual([true, OWNER_DATA])
+    expect(getAccount(root).visibilityStore.isVisible).toBe(true)
+    expect(await readOwnerData(root)).toEqual(OWNER_DATA)
+})
+
+test("a launch on a full disk loses nothing of format version 1", async () => {
+    silenceErrorLog()
+    phone.network.setOnline(false)
+    const failingWrite = jest.spyOn(phone.storage, "setItem").mockRejectedValue(new Error("Disk full"))
+    await startApp(phone)
+
+    failingWrite.mockRestore()
+
+    expect(await readAllData(await startApp(phone))).toEqual(ALL_DATA)
 })
 
 test("the first foreground repeats a background launch that could not read the storage", async () => {
@@ -136,5 +173,6 @@ test("a failed cache write shows the new state and no toast", async () => {
 
     await syncReadings(app, { batteryPct: 63 })
 
-    expect([app.account.carStateStore.state.batteryPct, phone.recorded.toasts]).toEqual([63, []])
+    expect(app.car.stateStore.state.batteryPct).toBe(63)
+    expect(phone.recorded.toasts).toEqual([])
 })

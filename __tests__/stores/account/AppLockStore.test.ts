@@ -1,5 +1,5 @@
 import { advanceTime, createPhone, restartSignedIn, setForeground, startApp, startSignedIn } from "__tests__/support/phone"
-import { CAR_A, CAR_B } from "dev/fakes/cannedData"
+import { CAR_B } from "dev/fakes/cannedData"
 
 const startWithLock = async () => {
     const app = await startSignedIn(createPhone({ hasPasscode: true }))
@@ -22,15 +22,16 @@ const restartAndCancelPrompt = (phone) => {
     return restartSignedIn(phone)
 }
 
-test("one prompt opens the gate at launch", async () => {
+test("one prompt unlocks the app at launch", async () => {
     const { phone } = await startWithLock()
 
     const { account } = await restartSignedIn(phone)
 
-    expect([phone.keychain.promptCount, account.appLockStore.isLocked]).toEqual([1, false])
+    expect(phone.keychain.promptCount).toBe(1)
+    expect(account.appLockStore.isLocked).toBe(false)
 })
 
-test("a cancelled prompt keeps the gate closed, and nothing is fetched or streamed", async () => {
+test("a cancelled prompt keeps the app locked, and nothing is fetched or streamed", async () => {
     const { phone, api, root } = await startWithLock()
     root.settingsStore.setLiveUpdates(true)
     await advanceTime()
@@ -42,23 +43,33 @@ test("a cancelled prompt keeps the gate closed, and nothing is fetched or stream
     expect(api.calls).toEqual([])
 })
 
-test("Retry opens the gate", async () => {
+test("Retry unlocks the app", async () => {
     const { phone, account } = await restartAndCancelPrompt((await startWithLock()).phone)
 
     phone.keychain.isPromptAccepted = true
-    await account.appLockStore.authenticate()
+    await account.appLockStore.authenticateOwner()
 
-    expect([account.appLockStore.isLocked, account.appLockStore.hasAuthenticationFailed]).toEqual([false, false])
+    expect(account.appLockStore.isLocked).toBe(false)
+    expect(account.appLockStore.hasAuthenticationFailed).toBe(false)
 })
 
-test("the gate closes in the background and prompts on return", async () => {
+test("the app locks in the background without a prompt", async () => {
     const { phone, account } = await startWithLock()
 
     await setForeground(phone, false)
-    expect([phone.keychain.promptCount, account.appLockStore.isLocked]).toEqual([0, true])
+
+    expect(account.appLockStore.isLocked).toBe(true)
+    expect(phone.keychain.promptCount).toBe(0)
+})
+
+test("one prompt unlocks the app on its return to the foreground", async () => {
+    const { phone, account } = await startWithLock()
+    await setForeground(phone, false)
 
     await setForeground(phone, true)
-    expect([phone.keychain.promptCount, account.appLockStore.isLocked]).toEqual([1, false])
+
+    expect(phone.keychain.promptCount).toBe(1)
+    expect(account.appLockStore.isLocked).toBe(false)
 })
 
 test.each([
@@ -75,23 +86,49 @@ test.each([
     expect(phone.keychain.promptCount).toBe(expectedCount)
 })
 
-test.each([
-    [true, 1],
-    [false, 0]
-])("an action prompts, and with isPromptAccepted %s sends %d commands", async (isPromptAccepted, expectedCount) => {
-    const { phone, api, account } = await startWithLock()
-    phone.keychain.isPromptAccepted = isPromptAccepted
+test("an action is sent after its prompt is passed", async () => {
+    const { phone, api, car } = await startWithLock()
 
-    await account.commandStore.requestAction(CAR_A.vin, { type: "unlock" })
+    await car.actionStore.requestAction({ type: "unlock" })
 
-    expect([phone.keychain.promptCount, api.getCalls("sendCommand").length]).toEqual([1, expectedCount])
+    expect(phone.keychain.promptCount).toBe(1)
+    expect(api.getCalls("sendCommand")).toHaveLength(1)
+})
+
+test("an action whose prompt is cancelled is not sent", async () => {
+    const { phone, api, car } = await startWithLock()
+    phone.keychain.isPromptAccepted = false
+
+    await car.actionStore.requestAction({ type: "unlock" })
+
+    expect(api.getCalls("sendCommand")).toEqual([])
+})
+
+test("a command with the watch origin is refused without its opt-in, even while the app is unlocked", async () => {
+    const { api, car } = await startWithLock()
+
+    const submission = await car.commandStore.submitCommand({ type: "unlock" }, "watch")
+
+    expect(submission.refusal).toBe("notAuthorized")
+    expect(api.getCalls("sendCommand")).toEqual([])
+})
+
+test("a command with the watch origin and its opt-in is sent without a prompt", async () => {
+    const { phone, api, account, car } = await startWithLock()
+    await account.tokenKeyStore.setOptIn("watchActions", true)
+    phone.keychain.promptCount = 0
+
+    await car.commandStore.submitCommand({ type: "unlock" }, "watch")
+
+    expect(api.getCalls("sendCommand")).toHaveLength(1)
+    expect(phone.keychain.promptCount).toBe(0)
 })
 
 test("a car switch while an action's prompt is open sends nothing", async () => {
-    const { phone, api, account } = await startWithLock()
+    const { phone, api, account, car } = await startWithLock()
     delayNextPrompt(phone, 1000)
 
-    account.commandStore.requestAction(CAR_A.vin, { type: "unlock" })
+    car.actionStore.requestAction({ type: "unlock" })
     account.carListStore.selectCar(CAR_B.vin)
     await advanceTime(1000)
 
@@ -99,21 +136,21 @@ test("a car switch while an action's prompt is open sends nothing", async () => 
 })
 
 test("an action that is requested during another's prompt does not share its authorization", async () => {
-    const { phone, api, account } = await startWithLock()
+    const { phone, api, car } = await startWithLock()
     delayNextPrompt(phone, 1000)
 
-    account.commandStore.requestAction(CAR_A.vin, { type: "flash" })
-    account.commandStore.requestAction(CAR_A.vin, { type: "unlock" })
+    car.actionStore.requestAction({ type: "flash" })
+    car.actionStore.requestAction({ type: "unlock" })
     await advanceTime(1000)
 
     expect(api.getCalls("sendCommand")).toMatchObject([{ request: { type: "flash" } }])
 })
 
-test("leaving the app from an action's prompt closes the gate", async () => {
-    const { phone, account } = await startWithLock()
+test("leaving the app from an action's prompt locks it", async () => {
+    const { phone, account, car } = await startWithLock()
     phone.keychain.isPromptAccepted = false
 
-    account.commandStore.requestAction(CAR_A.vin, { type: "unlock" })
+    car.actionStore.requestAction({ type: "unlock" })
     await setForeground(phone, false)
     await setForeground(phone, true)
 
@@ -123,7 +160,7 @@ test("leaving the app from an action's prompt closes the gate", async () => {
 test("a prompt that is passed after sign-out stores no key", async () => {
     const { phone, root, account } = await startWithLock()
     delayNextPrompt(phone, 1000)
-    account.lockSettingsStore.setOptIn("watchActions", true)
+    account.tokenKeyStore.setOptIn("watchActions", true)
     await advanceTime()
 
     await root.authStore.signOut()
@@ -133,12 +170,13 @@ test("a prompt that is passed after sign-out stores no key", async () => {
 })
 
 test("a silent refresh does not prompt", async () => {
-    const { phone, api, account } = await startWithLock()
+    const { phone, api, car } = await startWithLock()
     api.expireAccessTokens()
 
-    await account.syncStore.refresh()
+    await car.refreshStore.refreshNow()
 
-    expect([api.getCalls("refreshTokens").length, phone.keychain.promptCount]).toEqual([1, 0])
+    expect(api.getCalls("refreshTokens")).toHaveLength(1)
+    expect(phone.keychain.promptCount).toBe(0)
 })
 
 test("a key that the keystore has deleted returns to Sign-in", async () => {
@@ -158,7 +196,7 @@ test("editing the stored setting does not open the tokens", async () => {
     expect(api.calls).toEqual([])
 })
 
-test("closing the gate hides the toast", async () => {
+test("locking the app hides the toast", async () => {
     const { phone } = await startWithLock()
     phone.toaster.show({ type: "success", title: "Car unlocked" })
 

@@ -5,7 +5,8 @@ test("a refresh does not ask for permission", async () => {
 
     await account.locationStore.refreshUserPosition()
 
-    expect([phone.location.isGranted, account.locationStore.userPosition]).toEqual([false, null])
+    expect(phone.location.isGranted).toBe(false)
+    expect(account.locationStore.userPosition).toBeNull()
 })
 
 test("the owner's position is neither sent nor stored", async () => {

@@ -1,10 +1,10 @@
-import { advanceTime, createPhone, restartSignedIn, startSignedIn } from "__tests__/support/phone"
-import { LOCK_OPT_INS } from "stores/LockSettingsStore"
+import { createPhone, restartSignedIn, startSignedIn } from "__tests__/support/phone"
+import { LOCK_OPT_INS } from "stores/account/LockSettingsStore"
 
 const startWithPasscode = async (hasPasscode = true) => {
     const app = await startSignedIn(createPhone({ hasPasscode }))
 
-    return { ...app, settings: app.account.lockSettingsStore }
+    return { ...app, settings: app.account.lockSettingsStore, tokenKeyStore: app.account.tokenKeyStore }
 }
 
 const listKeyItems = (phone) => [...phone.keychain.storage.items.keys()].filter((item) => item !== "tokens").sort()
@@ -15,7 +15,8 @@ test.each([
 ])("with hasPasscode %s, the lock and the app switcher's privacy default to the same", async (hasPasscode, expectedItems) => {
     const { phone, settings } = await startWithPasscode(hasPasscode)
 
-    expect([settings.biometricLock, phone.lifecycle.isAppSwitcherPrivacyEnabled]).toEqual([hasPasscode, hasPasscode])
+    expect(settings.biometricLock).toBe(hasPasscode)
+    expect(phone.lifecycle.isAppSwitcherPrivacyEnabled).toBe(hasPasscode)
     expect(listKeyItems(phone)).toEqual(expectedItems)
 })
 
@@ -37,10 +38,10 @@ test.each([
 ])(
     "setting the lock to $isOn with isPromptAccepted $isPromptAccepted leaves only $expectedItem",
     async ({ isOn, isPromptAccepted, expectedItem }) => {
-        const { phone, settings } = await startWithPasscode(!isOn)
+        const { phone, settings, tokenKeyStore } = await startWithPasscode(!isOn)
         Object.assign(phone.keychain, { hasPasscode: true, isPromptAccepted })
 
-        await settings.setBiometricLock(isOn)
+        await tokenKeyStore.setBiometricLock(isOn)
 
         expect(listKeyItems(phone)).toEqual([expectedItem])
         expect(settings.biometricLock).toBe(expectedItem === "protectedKey")
@@ -48,53 +49,53 @@ test.each([
 )
 
 test("the lock cannot be turned on without a passcode", async () => {
-    const { phone, settings } = await startWithPasscode(false)
+    const { phone, settings, tokenKeyStore } = await startWithPasscode(false)
 
-    await settings.setBiometricLock(true)
+    await tokenKeyStore.setBiometricLock(true)
 
     expect(settings.biometricLock).toBe(false)
     expect(phone.recorded.toasts).toMatchObject([{ title: "Set a passcode on your phone first." }])
 })
 
 test.each([true, false])("a change of the lock to %s that cannot be stored keeps the setting and the session", async (isOn) => {
-    const { phone, settings } = await startWithPasscode(!isOn)
+    const { phone, settings, tokenKeyStore } = await startWithPasscode(!isOn)
     phone.keychain.hasPasscode = true
     jest.spyOn(phone.storage, "setItem").mockRejectedValueOnce(new Error("Disk full"))
 
-    await settings.setBiometricLock(isOn)
+    await tokenKeyStore.setBiometricLock(isOn)
 
     expect(settings.biometricLock).toBe(!isOn)
     expect(phone.recorded.toasts).toMatchObject([{ title: "Could not change the lock. Try again." }])
-    expect((await restartSignedIn(phone)).account.isVisible).toBe(true)
+    expect((await restartSignedIn(phone)).account.visibilityStore.isVisible).toBe(true)
 })
 
 describe.each(LOCK_OPT_INS)("the opt-in %s", (optIn) => {
-    test("stays off without the gate", async () => {
-        const { phone, settings } = await startWithPasscode()
+    test("stays off when the prompt is cancelled", async () => {
+        const { phone, settings, tokenKeyStore } = await startWithPasscode()
         phone.keychain.isPromptAccepted = false
 
-        await settings.setOptIn(optIn, true)
+        await tokenKeyStore.setOptIn(optIn, true)
 
-        expect([settings[optIn], listKeyItems(phone)]).toEqual([false, ["protectedKey"]])
+        expect(settings[optIn]).toBe(false)
+        expect(listKeyItems(phone)).toEqual(["protectedKey"])
     })
 
     test("keeps an unprotected copy of the key only while it is on", async () => {
-        const { phone, settings } = await startWithPasscode()
+        const { phone, tokenKeyStore } = await startWithPasscode()
 
-        await settings.setOptIn(optIn, true)
+        await tokenKeyStore.setOptIn(optIn, true)
         expect(listKeyItems(phone)).toEqual(["protectedKey", "unprotectedKey"])
 
-        await settings.setOptIn(optIn, false)
+        await tokenKeyStore.setOptIn(optIn, false)
         expect(listKeyItems(phone)).toEqual(["protectedKey"])
     })
 })
 
 test("the opt-ins are offered until the offer is dismissed", async () => {
-    const { phone, settings } = await startWithPasscode()
+    const { phone, settings, tokenKeyStore } = await startWithPasscode()
     expect(settings.shouldOfferOptIns).toBe(true)
 
-    settings.dismissOptInOffer()
-    await advanceTime()
+    await tokenKeyStore.dismissOptInOffer()
 
     expect((await restartSignedIn(phone)).account.lockSettingsStore.shouldOfferOptIns).toBe(false)
 })

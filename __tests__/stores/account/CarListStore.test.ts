@@ -16,50 +16,56 @@ test.each([CAR_ON_ORDER, CAR_B])("the selection stays when $modelName is added b
     const { api, carList } = await startWithCars([CAR_A])
 
     api.cars = [addedCar, CAR_A]
-    await carList.refresh()
+    await carList.refreshList()
 
-    expect(carList.selectedVin).toBe(CAR_A.vin)
+    expect(carList.selectedCar.vin).toBe(CAR_A.vin)
 })
 
 test("the first selection prefers a registered car", async () => {
-    expect((await startWithCars([CAR_ON_ORDER, CAR_A])).carList.selectedVin).toBe(CAR_A.vin)
+    expect((await startWithCars([CAR_ON_ORDER, CAR_A])).carList.selectedCar.vin).toBe(CAR_A.vin)
 })
 
 test("a car on order is listed by model, with no state and no error", async () => {
-    const { account, carList } = await startWithCars([CAR_ON_ORDER, CAR_A])
+    const { carList } = await startWithCars([CAR_ON_ORDER, CAR_A])
 
     carList.selectCar(CAR_ON_ORDER.vin)
     await advanceTime()
 
-    expect([carList.selectedCar.nickname, account.carStateStore.state, account.syncStore.errorCode]).toEqual(["Polestar 4", null, null])
+    expect(carList.selectedCar.profile.nickname).toBe("Polestar 4")
+    expect(carList.selectedCar.stateStore.state).toBeNull()
+    expect(carList.selectedCar.syncStore.errorCode).toBeNull()
 })
 
 test("an account without cars has a loaded, empty list", async () => {
     const { carList } = await startWithCars([])
 
-    expect([carList.fetchedCars, carList.selectedCar, carList.errorCode]).toEqual([[], null, null])
+    expect(carList.fetchedCars).toEqual([])
+    expect(carList.selectedCar).toBeNull()
+    expect(carList.errorCode).toBeNull()
 })
 
 test("a failed refresh keeps the list and gives the reason", async () => {
     const { api, carList } = await startWithCars()
     api.refuseCalls("getCars", "makerUnavailable")
 
-    await carList.refresh()
+    await carList.refreshList()
 
-    expect([carList.cars.length, carList.errorCode, carList.isLoading]).toEqual([2, "makerUnavailable", false])
+    expect(carList.cars).toHaveLength(2)
+    expect(carList.errorCode).toBe("makerUnavailable")
+    expect(carList.isLoading).toBe(false)
 })
 
 test("the nickname and the selection survive an empty response and a restart", async () => {
     const { phone, api, carList } = await startWithCars()
     carList.selectCar(CAR_B.vin)
-    carList.renameCar(CAR_B.vin, "Bear")
+    carList.selectedCar.profileStore.setNickname("Bear")
 
     api.cars = []
-    await carList.refresh()
+    await carList.refreshList()
     await advanceTime()
     api.cars = [CAR_A, CAR_B]
 
-    expect((await restartSignedIn(phone)).account.carListStore.selectedCar).toMatchObject({ vin: CAR_B.vin, nickname: "Bear" })
+    expect((await restartSignedIn(phone)).account.carListStore.selectedCar.profile).toMatchObject({ vin: CAR_B.vin, nickname: "Bear" })
 })
 
 test("hiding the selected car selects another, and unhiding does not switch back", async () => {
@@ -68,7 +74,8 @@ test("hiding the selected car selects another, and unhiding does not switch back
     carList.setCarHidden(CAR_A.vin, true)
     carList.setCarHidden(CAR_A.vin, false)
 
-    expect([carList.selectedVin, carList.visibleCars.length]).toEqual([CAR_B.vin, 2])
+    expect(carList.selectedCar.vin).toBe(CAR_B.vin)
+    expect(carList.visibleCars).toHaveLength(2)
 })
 
 test("the last visible car cannot be hidden", async () => {
@@ -77,7 +84,7 @@ test("the last visible car cannot be hidden", async () => {
     carList.setCarHidden(CAR_A.vin, true)
     carList.setCarHidden(CAR_B.vin, true)
 
-    expect(carList.visibleCars).toMatchObject([{ vin: CAR_B.vin }])
+    expect(carList.visibleCars.map(({ vin }) => vin)).toEqual([CAR_B.vin])
 })
 
 test("a hidden car is shown when the last visible car leaves the account", async () => {
@@ -85,7 +92,18 @@ test("a hidden car is shown when the last visible car leaves the account", async
     carList.setCarHidden(CAR_B.vin, true)
 
     api.cars = [CAR_B]
-    await carList.refresh()
+    await carList.refreshList()
 
-    expect(carList.selectedVin).toBe(CAR_B.vin)
+    expect(carList.selectedCar.vin).toBe(CAR_B.vin)
+})
+
+test("a list that failed at sign-in arrives by itself when the maker recovers", async () => {
+    const phone = createPhone()
+    phone.api.refuseCalls("getCars", "makerUnavailable")
+    const { api, account } = await startSignedIn(phone)
+
+    api.acceptCalls("getCars")
+    await advanceTime(20_000)
+
+    expect(account.carListStore.cars).toHaveLength(2)
 })

@@ -6,6 +6,8 @@ import {
     restartSignedIn,
     setForeground,
     setOnline,
+    silenceErrorLog,
+    startHeadless,
     startSignedIn,
     syncReadings
 } from "__tests__/support/phone"
@@ -33,7 +35,10 @@ const describeTime = (time) => time && formatTime(time, Date.now(), { clock: "24
 
 const listReminderTimes = (phone) => phone.reminderScheduler.pendingReminders.map(({ fireAt }) => describeTime(fireAt))
 
-const getTimes = ({ phone, account }) => ({ completeAt: describeTime(account.carStateStore.completeAt), reminders: listReminderTimes(phone) })
+const getTimes = ({ phone, account }) => ({
+    completeAt: describeTime(account.carListStore.selectedCar.stateStore.completeAt),
+    reminders: listReminderTimes(phone)
+})
 
 test("the reminder is due 10 minutes before the end, and names the car and the time", async () => {
     const { phone } = await startCharging()
@@ -69,7 +74,7 @@ test("an estimate that is fetched again 20 minutes later gives the same time", a
     const app = await startCharging()
 
     await advanceTime(20 * MINUTE_MS)
-    await app.account.syncStore.refresh()
+    await app.car.refreshStore.refreshNow()
 
     expect(getTimes(app)).toEqual({ completeAt: "10:40", reminders: ["10:30"] })
 })
@@ -152,7 +157,8 @@ test("a scheduling failure is reported until the next foreground succeeds", asyn
 
     await setForeground(app.phone, false)
     await setForeground(app.phone, true)
-    expect([app.account.reminderStore.hasSchedulingFailed, listReminderTimes(app.phone)]).toEqual([false, ["10:30"]])
+    expect(app.account.reminderStore.hasSchedulingFailed).toBe(false)
+    expect(listReminderTimes(app.phone)).toEqual(["10:30"])
 })
 
 test("permission is requested in the foreground when a reminder is first needed", async () => {
@@ -164,7 +170,8 @@ test("permission is requested in the foreground when a reminder is first needed"
 
     await setForeground(phone, true)
 
-    expect([phone.reminderScheduler.requestCount, listReminderTimes(phone)]).toEqual([1, ["10:30"]])
+    expect(phone.reminderScheduler.requestCount).toBe(1)
+    expect(listReminderTimes(phone)).toEqual(["10:30"])
 })
 
 test("a denied permission is reported and not requested again", async () => {
@@ -173,7 +180,9 @@ test("a denied permission is reported and not requested again", async () => {
 
     const { phone, root } = await restartSignedIn(app.phone)
 
-    expect([root.notificationPermissionStore.isDenied, phone.reminderScheduler.requestCount, listReminderTimes(phone)]).toEqual([true, 1, []])
+    expect(root.notificationPermissionStore.isDenied).toBe(true)
+    expect(phone.reminderScheduler.requestCount).toBe(1)
+    expect(listReminderTimes(phone)).toEqual([])
 })
 
 test("a permission that is granted in the system settings schedules the reminder on return", async () => {
@@ -193,8 +202,44 @@ test("the exact-alarm permission is offered once, when a reminder is first neede
     expect(reminderStore.shouldOfferExactAlarm).toBe(false)
 
     await syncReadings(app, CHARGING)
-    expect([reminderStore.shouldOfferExactAlarm, listReminderTimes(app.phone)]).toEqual([true, ["10:30"]])
+    expect(reminderStore.shouldOfferExactAlarm).toBe(true)
+    expect(listReminderTimes(app.phone)).toEqual(["10:30"])
 
     await reminderStore.openExactAlarmSettings()
-    expect([reminderStore.shouldOfferExactAlarm, app.phone.reminderScheduler.openedSettings]).toEqual([false, ["exactAlarm"]])
+    expect(reminderStore.shouldOfferExactAlarm).toBe(false)
+    expect(app.phone.reminderScheduler.openedSettings).toEqual(["exactAlarm"])
+})
+
+describe.each([
+    { title: "no charge", cachedReadings: { chargeState: "disconnected" } },
+    { title: "an earlier estimate", cachedReadings: { minutesToTarget: 120 } }
+])("after a failed cache write that leaves $title in the cache", ({ cachedReadings }) => {
+    const startWithOutdatedCache = async () => {
+        const app = await startCharging(cachedReadings)
+        const failingWrite = jest.spyOn(app.phone.storage, "setItem").mockRejectedValue(new Error("Disk full"))
+
+        silenceErrorLog()
+        await syncReadings(app, CHARGING)
+        failingWrite.mockRestore()
+
+        return app
+    }
+
+    test("a background start that cannot reach the car keeps the reminder", async () => {
+        const { phone, api } = await startWithOutdatedCache()
+        api.refuseCalls("getCarState", "makerUnavailable")
+
+        await startHeadless(phone).refreshInBackground()
+
+        expect(listReminderTimes(phone)).toEqual(["10:30"])
+    })
+
+    test("a background start that finds the charge ended cancels the reminder", async () => {
+        const { phone, api } = await startWithOutdatedCache()
+        api.reportReadings(CAR_A.vin, { chargeState: "done" })
+
+        await startHeadless(phone).refreshInBackground()
+
+        expect(listReminderTimes(phone)).toEqual([])
+    })
 })
