@@ -16,13 +16,13 @@ const NAVIGATION_THEME: Theme = {
     colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.background, card: colors.background, text: colors.text }
 }
 
-/** Renders no account screen while the gate is closed, and returns to the same screen when it opens. */
+/** Renders no account screen while the app is locked, and returns to the same screen after the unlock. */
 const AccountNavigator = (): ReactElement => {
     const { appLockStore, carListStore } = useAccountStore()
     const navigationRef = useNavigationContainerRef()
     const savedStateRef = useRef<NavigationState>(undefined)
 
-    // A widget's link can arrive while the gate is closed, when there is no navigator to receive it.
+    // A widget's link can arrive while the app is locked, when there is no navigator to receive it.
     useEffect(() => {
         const subscription = Linking.addEventListener("url", ({ url }) => {
             if (url === URL_PREFIX + OVERVIEW_PATH) {

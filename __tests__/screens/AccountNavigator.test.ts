@@ -20,7 +20,7 @@ test("no account screen stays rendered in the background", async () => {
     expect(screen.queryByText(/Polestar/, { includeHiddenElements: true })).toBeNull()
 })
 
-test("passing the gate returns to the screen that the owner left", async () => {
+test("unlocking the app returns to the screen that the owner left", async () => {
     const phone = await leaveFromSettings()
 
     await applyChange(() => phone.lifecycle.setForeground(true))
@@ -28,7 +28,7 @@ test("passing the gate returns to the screen that the owner left", async () => {
     expect(screen.getByText("Replay intro")).toBeOnTheScreen()
 })
 
-test("Retry opens the gate after a cancelled prompt", async () => {
+test("Retry unlocks the app after a cancelled prompt", async () => {
     const phone = await leaveFromSettings()
     phone.keychain.isPromptAccepted = false
     await applyChange(() => phone.lifecycle.setForeground(true))
@@ -49,7 +49,7 @@ test("a widget's link opens Overview", async () => {
     expect(screen.getByRole("button", { name: "Boot" })).toBeOnTheScreen()
 })
 
-test("a widget's link that arrives behind the gate opens Overview after it", async () => {
+test("a widget's link that arrives while the app is locked opens Overview after the unlock", async () => {
     const phone = await leaveFromSettings()
 
     await openLink("ursa://overview")
