@@ -17,8 +17,7 @@ const FIRST_RETRY_DELAY_MS = 10 * SECOND_MS
 const BATCH_WINDOW_MS = 5 * SECOND_MS
 
 export interface RefreshFailure {
-    /** The groups of the consecutive failed requests. */
-    groups: StateGroup[]
+    /** The number of consecutive failed requests. */
     failureCount: number
     failedAt: EpochMs
 }
@@ -36,6 +35,8 @@ export interface RefreshSituation {
     displayedGroups: StateGroup[]
     streamingGroups: StateGroup[]
     readAtByGroup: Partial<Record<StateGroup, EpochMs>>
+    /** The groups whose last request failed. */
+    failedGroups: StateGroup[]
     failure: RefreshFailure | null
 }
 
@@ -51,7 +52,11 @@ export const hasActivity = (previous: CarReadings, current: CarReadings): boolea
 
 /** Returns `Infinity` for a group that is not polled. */
 const getPollInterval = (group: StateGroup, situation: RefreshSituation): number => {
-    const { displayedGroups, isPluggedIn, isSelected, mayHaveMoved, streamingGroups } = situation
+    const { displayedGroups, failedGroups, isPluggedIn, isSelected, mayHaveMoved, streamingGroups } = situation
+
+    if (failedGroups.includes(group)) {
+        return 0
+    }
 
     if (streamingGroups.includes(group)) {
         return Infinity
@@ -78,18 +83,18 @@ const getDueTime = (group: StateGroup, intervalMs: number, { now, readAtByGroup 
     return readAt === undefined || readAt > now ? now : readAt + intervalMs
 }
 
-const getRetryTime = ({ failedAt, failureCount }: RefreshFailure, isSelected: boolean): EpochMs =>
-    failedAt + Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), isSelected ? DISPLAYED_INTERVAL_MS : UNDISPLAYED_INTERVAL_MS)
+/** `failedAt` is later than `now` after the clock was set back. */
+const getRetryTime = ({ failedAt, failureCount }: RefreshFailure, { isSelected, now }: RefreshSituation): EpochMs =>
+    Math.min(failedAt, now) + Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), isSelected ? DISPLAYED_INTERVAL_MS : UNDISPLAYED_INTERVAL_MS)
 
 const planPoll = (situation: RefreshSituation): RefreshPlan | null => {
-    const { failure, isSelected, now } = situation
+    const { failure, now } = situation
     const polls = STATE_GROUPS.map((group) => ({ group, intervalMs: getPollInterval(group, situation) }))
         .filter(({ intervalMs }) => intervalMs !== Infinity)
         .map(({ group, intervalMs }) => ({ group, dueAt: getDueTime(group, intervalMs, situation) }))
 
-    const refreshAt = Math.max(now, failure ? getRetryTime(failure, isSelected) : Math.min(...polls.map(({ dueAt }) => dueAt)))
-    const dueGroups = polls.filter(({ dueAt }) => dueAt <= refreshAt + BATCH_WINDOW_MS).map(({ group }) => group)
-    const groups = STATE_GROUPS.filter((group) => dueGroups.includes(group) || failure?.groups.includes(group))
+    const refreshAt = Math.max(now, failure ? getRetryTime(failure, situation) : Math.min(...polls.map(({ dueAt }) => dueAt)))
+    const groups = polls.filter(({ dueAt }) => dueAt <= refreshAt + BATCH_WINDOW_MS).map(({ group }) => group)
 
     return groups.length === 0 ? null : { groups, refreshAt }
 }

@@ -23,7 +23,7 @@ test("an expired token causes one refresh, and the stream resumes", async () => 
 
     app.control.expireTokens("access")
     app.control.dropStreams()
-    await waitUntil(() => app.account.liveStreamStore.status === "retrying")
+    await waitUntil(() => app.car.liveStreamStore.status === "retrying")
     await reportLevel(app, 39)
 
     expect(app.control.countCalls("refresh")).toBe(1)

@@ -26,31 +26,34 @@ test("an account without cars signs in to an empty list", async () => {
 
 test("three requests with an expired token cause one refresh at the maker", async () => {
     const { control, root, account } = await openCar(TEST_VINS.charging)
+    const { cars } = account.carListStore
+    cars.forEach(({ vin }) => control.updateCar(vin, { batteryPct: 70 }))
     control.expireTokens("access")
 
     await root.refreshInBackground()
 
-    expect([control.countCalls("refresh"), Object.keys(account.carStateStore.stateByVin).length]).toEqual([1, 3])
+    expect(control.countCalls("refresh")).toBe(1)
+    expect(cars.filter(({ stateStore }) => stateStore.state.batteryPct === 70)).toHaveLength(3)
 })
 
 test("a refresh outage keeps the session", async () => {
-    const { control, account } = await openCar(TEST_VINS.charging)
+    const { control, car } = await openCar(TEST_VINS.charging)
     control.expireTokens("access")
     control.addFault({ targets: ["refresh"], response: "unavailable", count: 1 })
 
-    await account.syncStore.refresh()
-    expect(account.syncStore.errorCode).toBe("makerUnavailable")
+    await car.refreshStore.refreshNow()
+    expect(car.syncStore.errorCode).toBe("makerUnavailable")
 
-    await account.syncStore.refresh()
-    expect(account.syncStore.errorCode).toBeNull()
+    await car.refreshStore.refreshNow()
+    expect(car.syncStore.errorCode).toBeNull()
 })
 
 test("a rejected refresh token returns to Sign-in", async () => {
-    const { control, root, account } = await openCar(TEST_VINS.charging)
+    const { control, root, car } = await openCar(TEST_VINS.charging)
     control.expireTokens("access")
     control.expireTokens("refresh")
 
-    await account.syncStore.refresh()
+    await car.refreshStore.refreshNow()
 
     expect(root.authStore.accountStore).toBeNull()
 })
@@ -67,12 +70,13 @@ test("sign-out revokes the session at the maker", async () => {
 })
 
 test("after a rate limit, ten pulls to refresh make no maker request", async () => {
-    const { control, account } = await openCar(TEST_VINS.charging)
+    const { control, car } = await openCar(TEST_VINS.charging)
     control.addFault({ response: "rateLimit", retryAfterS: 120 })
-    await account.syncStore.refresh()
+    await car.refreshStore.refreshNow()
     const callCount = control.countCalls()
 
-    await Promise.all(Array.from({ length: 10 }, () => account.syncStore.refresh()))
+    await Promise.all(Array.from({ length: 10 }, () => car.refreshStore.refreshNow()))
 
-    expect([control.countCalls(), account.syncStore.errorCode]).toEqual([callCount, "makerRateLimited"])
+    expect(control.countCalls()).toBe(callCount)
+    expect(car.syncStore.errorCode).toBe("makerRateLimited")
 })

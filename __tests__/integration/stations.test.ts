@@ -2,11 +2,11 @@ import { openCar, startConnectedApp } from "__tests__/support/connectedApp"
 import { TEST_VINS } from "dev/testLogins"
 
 const loadStations = async (environment = {}) => {
-    const { account, vin } = await openCar(TEST_VINS.charging, { app: await startConnectedApp({ environment }) })
+    const { car } = await openCar(TEST_VINS.charging, { app: await startConnectedApp({ environment }) })
 
-    await account.stationStore.loadStations(vin, account.carStateStore.position)
+    await car.stationStore.loadStations(car.stateStore.position)
 
-    return account.stationStore
+    return car.stationStore
 }
 
 test("the app and the server agree on the station nearest to the car", async () => {

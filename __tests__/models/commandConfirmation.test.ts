@@ -21,7 +21,8 @@ test.each([
     [{ type: "setChargeLimit", params: { targetPct: 90 } }, { targetPct: 90 }, { targetPct: 80 }],
     [{ type: "seatToggle", params: { heatedSeats: ["rearLeft"] } }, { climateOn: true, rearLeftSeatHeated: true }, { climateOn: true }]
 ])("%j is confirmed by %j and not by %j", (action, effect, otherReadings) => {
-    expect([effect, otherReadings].map((readings) => isCommandConfirmed(createCommand(action), createUpdate(readings)))).toEqual([true, false])
+    expect(isCommandConfirmed(createCommand(action), createUpdate(effect))).toBe(true)
+    expect(isCommandConfirmed(createCommand(action), createUpdate(otherReadings))).toBe(false)
 })
 
 test.each([
@@ -39,7 +40,8 @@ test("no reading confirms flash", () => {
 test("Quick Cool during a heating run is confirmed only by the new temperature", () => {
     const command = createCommand({ type: "cool" }, { climateOn: true, requestedTempC: 26 })
 
-    expect([26, 18].map((requestedTempC) => isCommandConfirmed(command, createUpdate({ climateOn: true, requestedTempC })))).toEqual([false, true])
+    expect(isCommandConfirmed(command, createUpdate({ climateOn: true, requestedTempC: 26 }))).toBe(false)
+    expect(isCommandConfirmed(command, createUpdate({ climateOn: true, requestedTempC: 18 }))).toBe(true)
 })
 
 test.each([

@@ -26,7 +26,7 @@ export const startConnectedApp = async (options?: BackendOptions) => {
     return { backend, control: backend.control, phone, root }
 }
 
-/** Signs in and resolves when the car `vin` is synced and, with `isLive`, streaming. */
+/** Signs in and selects the car `vin`. Resolves when every car has been read and, with `isLive`, that car is streaming. */
 export const openCar = async (vin: string, { isLive = false, app = undefined } = {}) => {
     const { root, ...rest } = app ?? (await startConnectedApp())
 
@@ -37,7 +37,8 @@ export const openCar = async (vin: string, { isLive = false, app = undefined } =
     root.settingsStore.setLiveUpdates(isLive)
     await waitUntil(() => account.carListStore.findCar(vin))
     const car = account.carListStore.findCar(vin)
-    await waitUntil(() => car.stateStore.state && !car.syncStore.isSyncing && car.liveStreamStore.isConnected === isLive)
+    await waitUntil(() => account.carListStore.cars.every(({ stateStore, syncStore }) => stateStore.state && !syncStore.isReading))
+    await waitUntil(() => car.liveStreamStore.isConnected === isLive)
 
     return { ...rest, root, account, car, vin, state: car.stateStore.state }
 }

@@ -102,6 +102,7 @@ export class RefreshStore {
             displayedGroups: visibilityStore.displayedGroups,
             streamingGroups: liveStreamStore.streamingGroups,
             readAtByGroup: syncStore.readAtByGroup,
+            failedGroups: syncStore.failedGroups,
             failure: syncStore.failure
         })
     }

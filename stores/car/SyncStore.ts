@@ -40,6 +40,7 @@ interface SyncStoreDependencies extends PersistenceDependencies {
 export class SyncStore {
     readAtByGroup = SYNC_RECORD.defaults.readAtByGroup
     mayHaveMoved = SYNC_RECORD.defaults.mayHaveMoved
+    failedGroups: StateGroup[] = []
     failure: (RefreshFailure & { errorCode: ApiErrorCode }) | null = null
     /** Oldest first. A request leaves the list when it or a later one ends. */
     private pendingRequests: StateRequest[] = []
@@ -47,6 +48,7 @@ export class SyncStore {
     constructor(private readonly dependencies: SyncStoreDependencies) {
         makeAutoObservable<this, "dependencies" | "pendingRequests">(this, {
             dependencies: false,
+            failedGroups: observableRef,
             failure: observableRef,
             pendingRequests: observableShallow
         })
@@ -94,6 +96,7 @@ export class SyncStore {
 
     clearFailure(): void {
         this.failure = null
+        this.failedGroups = []
     }
 
     private async fetchState(request: StateRequest): Promise<CarStateUpdate> {
@@ -112,8 +115,9 @@ export class SyncStore {
     private handleResponse(request: StateRequest, update: CarStateUpdate): void {
         this.dependencies.stateStore.applyUpdate(update)
         request.groups.forEach((group) => (this.readAtByGroup[group] = request.startedAt))
+        this.failedGroups = this.failedGroups.filter((group) => !request.groups.includes(group))
 
-        if (MOVEMENT_GROUPS.every((group) => request.groups.includes(group))) {
+        if (MOVEMENT_GROUPS.every((group) => update.reportedAtByGroup[group] !== undefined)) {
             this.mayHaveMoved = false
         }
 
@@ -121,9 +125,9 @@ export class SyncStore {
     }
 
     private handleFailure(request: StateRequest, errorCode: ApiErrorCode): void {
+        this.failedGroups = [...new Set([...this.failedGroups, ...request.groups])]
         this.finishRequest(request, {
             errorCode,
-            groups: [...new Set([...(this.failure?.groups ?? []), ...request.groups])],
             failureCount: (this.failure?.failureCount ?? 0) + 1,
             failedAt: this.dependencies.clockStore.getTime()
         })

@@ -4,23 +4,23 @@ import { CAR_B } from "dev/fakes/cannedData"
 const RUNNING = { climateOn: true, requestedTempC: 21, rearLeftSeatHeated: true }
 
 test("while the climate is off, a toggle sends nothing and is saved for the next Quick Heat", async () => {
-    const { phone, api, account } = await startSignedIn()
+    const { phone, api, car } = await startSignedIn()
 
-    await account.climateStore.setSeatHeated("frontRight", true)
+    await car.climateStore.setSeatHeated("frontRight", true)
     await advanceTime()
 
-    expect((await restartSignedIn(phone)).account.climateStore.quickHeatAction).toEqual({ type: "heat", params: { heatedSeats: ["frontRight"] } })
+    expect((await restartSignedIn(phone)).car.climateStore.quickHeatAction).toEqual({ type: "heat", params: { heatedSeats: ["frontRight"] } })
     expect(api.getCalls("sendCommand")).toEqual([])
 })
 
 test("saved seats belong to one car", async () => {
-    const { account } = await startSignedIn()
-    await account.climateStore.setSeatHeated("frontRight", true)
+    const { account, car } = await startSignedIn()
+    await car.climateStore.setSeatHeated("frontRight", true)
 
     account.carListStore.selectCar(CAR_B.vin)
     await advanceTime()
 
-    expect(account.climateStore.heatedSeats).toEqual([])
+    expect(account.carListStore.selectedCar.climateStore.heatedSeats).toEqual([])
 })
 
 test.each([
@@ -30,7 +30,7 @@ test.each([
     const app = await startSignedIn()
     await syncReadings(app, RUNNING)
 
-    await app.account.climateStore.setSeatHeated(seat, isHeated)
+    await app.car.climateStore.setSeatHeated(seat, isHeated)
 
     expect(app.api.getCalls("sendCommand")).toMatchObject([{ request: { type: "seatToggle", params: { heatedSeats, tempC: 21 } } }])
 })
@@ -39,9 +39,9 @@ test("during a run, a seat changes with the car's state and not before", async (
     const app = await startSignedIn()
     await syncReadings(app, RUNNING)
 
-    await app.account.climateStore.setSeatHeated("rearLeft", false)
-    expect(app.account.climateStore.heatedSeats).toEqual(["rearLeft"])
+    await app.car.climateStore.setSeatHeated("rearLeft", false)
+    expect(app.car.climateStore.heatedSeats).toEqual(["rearLeft"])
 
     await advanceTime(5000)
-    expect(app.account.climateStore.heatedSeats).toEqual([])
+    expect(app.car.climateStore.heatedSeats).toEqual([])
 })

@@ -2,14 +2,14 @@ import { advanceTime, startSignedIn, syncReadings } from "__tests__/support/phon
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 import { MINUTE_MS } from "models/time"
 
-const loadStations = ({ account }) => account.stationStore.loadStations(CAR_A.vin, account.carStateStore.position)
+const loadStations = ({ car }) => car.stationStore.loadStations(car.stateStore.position)
 
 const startWithStations = async () => {
     const app = await startSignedIn()
 
     await loadStations(app)
 
-    return { ...app, stationStore: app.account.stationStore }
+    return { ...app, stationStore: app.car.stationStore }
 }
 
 test.each([
@@ -42,18 +42,20 @@ test("a car at latitude 0 and longitude 0 has no position and no stations", asyn
 
     await syncReadings(app, { lat: 0, lon: 0 })
 
-    expect([app.account.carStateStore.position, app.stationStore.stations]).toEqual([null, []])
+    expect(app.car.stateStore.position).toBeNull()
+    expect(app.stationStore.stations).toEqual([])
 })
 
 test("a car switch shows none of the previous car's stations", async () => {
     const { account, stationStore } = await startWithStations()
-    stationStore.selectStation(CAR_A.vin, "node/1")
+    stationStore.selectStation("node/1")
     expect(stationStore.selectedStation.name).toBe("Harbour Car Park")
 
     account.carListStore.selectCar(CAR_B.vin)
     await advanceTime()
 
-    expect([stationStore.stations, stationStore.selectedStation]).toEqual([[], null])
+    expect(account.carListStore.selectedCar.stationStore.stations).toEqual([])
+    expect(account.carListStore.selectedCar.stationStore.selectedStation).toBeNull()
 })
 
 test("a failed load keeps the earlier stations and gives the reason", async () => {
@@ -63,5 +65,6 @@ test("a failed load keeps the earlier stations and gives the reason", async () =
     await advanceTime(15 * MINUTE_MS)
     await loadStations(app)
 
-    expect([app.stationStore.stations.length, app.stationStore.query.errorCode]).toEqual([2, "stationsNotConfigured"])
+    expect(app.stationStore.stations).toHaveLength(2)
+    expect(app.stationStore.query.errorCode).toBe("stationsNotConfigured")
 })

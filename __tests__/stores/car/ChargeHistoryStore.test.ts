@@ -15,10 +15,10 @@ const recordCharge = async (app, startPct, endPct) => {
 
 const getLevels = (session) => session.samples.map(({ batteryPct }) => batteryPct)
 
-const loadLevels = async ({ account }) => {
-    await account.chargeHistoryStore.loadHistory(CAR_A.vin)
+const loadLevels = async ({ car }) => {
+    await car.chargeHistoryStore.loadHistory()
 
-    return account.chargeHistoryStore.sessions.map(getLevels)
+    return car.chargeHistoryStore.sessions.map(getLevels)
 }
 
 test("finished charges survive a restart and are listed newest first", async () => {
@@ -26,7 +26,10 @@ test("finished charges survive a restart and are listed newest first", async () 
     await recordCharge(app, 64, 70)
     await recordCharge(app, 71, 80)
 
-    expect((await loadLevels(await restartSignedIn(app.phone))).map(String)).toEqual(["71,80", "64,70"])
+    expect(await loadLevels(await restartSignedIn(app.phone))).toEqual([
+        [71, 80],
+        [64, 70]
+    ])
 })
 
 test("a charge in progress continues across a restart", async () => {
@@ -36,7 +39,7 @@ test("a charge in progress continues across a restart", async () => {
     const restartedApp = await restartSignedIn(app.phone)
     await syncLevel(restartedApp, 66)
 
-    expect(getLevels(restartedApp.account.chargeHistoryStore.activeSession)).toEqual([65, 66])
+    expect(getLevels(restartedApp.car.chargeHistoryStore.activeSession)).toEqual([65, 66])
 })
 
 test("an open history gains a charge when it ends", async () => {
@@ -45,7 +48,7 @@ test("an open history gains a charge when it ends", async () => {
 
     await recordCharge(app, 64, 70)
 
-    expect(app.account.chargeHistoryStore.sessions.map(getLevels)).toEqual([[64, 70]])
+    expect(app.car.chargeHistoryStore.sessions.map(getLevels)).toEqual([[64, 70]])
 })
 
 test("a car switch shows neither the history nor the chart of the previous car", async () => {
@@ -56,7 +59,7 @@ test("a car switch shows neither the history nor the chart of the previous car",
 
     app.account.carListStore.selectCar(CAR_B.vin)
 
-    expect([app.account.chargeHistoryStore.sessions, app.account.chargeHistoryStore.activeSession]).toEqual([null, null])
+    expect(app.account.carListStore.selectedCar.chargeHistoryStore).toMatchObject({ sessions: null, activeSession: null })
 })
 
 test("a launch neither reads nor writes the archive", async () => {
@@ -74,9 +77,9 @@ test("a cleared history stays empty after a restart", async () => {
     const app = await startSignedIn()
     await recordCharge(app, 64, 70)
 
-    await app.account.chargeHistoryStore.clearHistory(CAR_A.vin)
+    await app.car.chargeHistoryStore.clearHistory()
 
-    expect(app.account.chargeHistoryStore.sessions).toEqual([])
+    expect(app.car.chargeHistoryStore.sessions).toEqual([])
     expect(await loadLevels(await restartSignedIn(app.phone))).toEqual([])
 })
 
@@ -89,27 +92,32 @@ test.each(["getItem", "setItem"] as const)("a charge that ends while %s fails is
     await recordCharge(app, 71, 80)
     failingMethod.mockRestore()
 
-    expect((await loadLevels(app)).map(String)).toEqual(["71,80", "64,70"])
+    expect(await loadLevels(app)).toEqual([
+        [71, 80],
+        [64, 70]
+    ])
 })
 
 test("an archive that cannot be read is reported as failed, not as empty", async () => {
-    const { phone, account } = await startSignedIn()
+    const { phone, car } = await startSignedIn()
     jest.spyOn(phone.storage, "getAllKeys").mockRejectedValue(new Error("I/O error"))
 
-    await account.chargeHistoryStore.loadHistory(CAR_A.vin)
+    await car.chargeHistoryStore.loadHistory()
 
-    expect([account.chargeHistoryStore.hasLoadFailed, account.chargeHistoryStore.sessions]).toEqual([true, null])
+    expect(car.chargeHistoryStore).toMatchObject({ hasLoadFailed: true, sessions: null })
 })
 
 test("a cached battery reading that is older than the history does not start the charge again", async () => {
     const app = await startSignedIn()
-    const cacheKey = "accounts/account-1/cache/carStates"
+    const cacheKey = `accounts/account-1/cars/${CAR_A.vin}/cache/state`
     await syncLevel(app, 64)
     const outdatedCache = app.phone.storage.items.get(cacheKey)
     await syncLevel(app, 70, "done")
 
     app.phone.storage.items.set(cacheKey, outdatedCache)
     app.api.failingGroups = ["battery"]
+    const { car } = await restartSignedIn(app.phone)
 
-    expect((await restartSignedIn(app.phone)).account.chargeHistoryStore.activeSession).toBeNull()
+    expect(car.stateStore.state.chargeState).toBe("charging")
+    expect(car.chargeHistoryStore.activeSession).toBeNull()
 })
