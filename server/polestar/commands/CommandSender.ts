@@ -1,4 +1,5 @@
-import { CommandRequest, CommandType, isCommandSupported, isCommandUnfinished } from "models/command"
+import { CommandRequest, CommandType, isCommandUnfinished } from "models/command"
+import { isCommandSupported } from "models/commandDefinitions"
 import { Timings } from "server/limits"
 import { CarService } from "server/polestar/cars/CarService"
 import { callCommand } from "server/polestar/commands/callCommand"
