@@ -1,4 +1,4 @@
-import { advanceTime, createPhone, restartSignedIn, setForeground, setOnline, startSignedIn } from "__tests__/support/phone"
+import { advanceTime, createPhone, restartSignedIn, setOnline, startSignedIn } from "__tests__/support/phone"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 
 const LOCK = { type: "lock" } as const

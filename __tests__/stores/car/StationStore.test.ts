@@ -1,5 +1,5 @@
 import { advanceTime, startSignedIn, syncReadings } from "__tests__/support/phone"
-import { CAR_A, CAR_B } from "dev/fakes/cannedData"
+import { CAR_B } from "dev/fakes/cannedData"
 import { MINUTE_MS } from "models/time"
 
 const loadStations = ({ car }) => car.stationStore.loadStations(car.stateStore.position)
