@@ -18,16 +18,19 @@ const ERROR_CODES = [
     "invalidCredentials",
     "invalidToken",
     "accountActionRequired",
+    "insufficientScope",
     "carNotFound",
     "commandNotFound",
     "commandExpired",
     "stationsNotConfigured",
     "tooManySignInAttempts",
     "tooManyCommands",
+    "tooManyRequests",
     "makerRateLimited",
     "makerUnavailable",
     "makerTimeout",
     "internalError",
+    "serviceUnavailable",
     ...COMMAND_REJECTION_CODES
 ] as const
 

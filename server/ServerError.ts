@@ -6,6 +6,7 @@ const HTTP_STATUS_BY_CODE: Record<ErrorCode, number> = {
     invalidCredentials: 401,
     invalidToken: 401,
     accountActionRequired: 403,
+    insufficientScope: 403,
     routeNotFound: 404,
     carNotFound: 404,
     commandNotFound: 404,
@@ -18,10 +19,12 @@ const HTTP_STATUS_BY_CODE: Record<ErrorCode, number> = {
     payloadTooLarge: 413,
     tooManySignInAttempts: 429,
     tooManyCommands: 429,
+    tooManyRequests: 429,
     makerRateLimited: 429,
     internalError: 500,
     stationsNotConfigured: 501,
     makerUnavailable: 502,
+    serviceUnavailable: 503,
     makerTimeout: 504
 }
 

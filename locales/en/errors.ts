@@ -10,6 +10,7 @@ export default {
     Error_commandNotFound: "Ursa has no record of this action.",
     Error_commandRejected: "The car refused this.",
     Error_commandUnsupported: "This car does not support this.",
+    Error_insufficientScope: "Open and unlock Ursa to do this.",
     Error_internalError: "Something went wrong. Try again.",
     Error_invalidCredentials: "Sign-in failed. Check your details.",
     Error_invalidRequest: "The request was not understood. Check for an update to Ursa.",
@@ -21,9 +22,11 @@ export default {
     Error_noConnection: "No connection.",
     Error_payloadTooLarge: "The request was too large.",
     Error_routeNotFound: "Ursa's server does not offer this. Check for an update to Ursa.",
+    Error_serviceUnavailable: "Ursa's server cannot do this at the moment. Try again shortly.",
     Error_sessionEnded: "You are signed out.",
     Error_stationsNotConfigured: "No charging station data is set up on this server.",
     Error_timeout: "Ursa's server is taking too long to answer. Try again.",
     Error_tooManyCommands: "Too many actions in a short time. Wait a minute.",
+    Error_tooManyRequests: "Too many requests in a short time. Wait a minute.",
     Error_tooManySignInAttempts: "Too many sign-in attempts. Wait a few minutes, then try again."
 }
