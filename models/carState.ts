@@ -72,11 +72,17 @@ const metadataShape = {
     vin: vinSchema,
     updatedAt: isoTimeSchema,
     source: z.enum(["sync", "live"]),
-    reportedAtByGroup: z.partialRecord(stateGroupSchema, isoTimeSchema)
+    reportedAtByGroup: z.partialRecord(stateGroupSchema, isoTimeSchema),
+    /** The groups that are dated by their time of receipt, each with the car's own timestamp: a future time, or `null` for none. */
+    carTimeByGroup: z.partialRecord(stateGroupSchema, isoTimeSchema.nullable()).optional()
 }
 
 /** A sync, a targeted refresh or a live event. It carries only the groups named in `reportedAtByGroup`. */
-export const carStateUpdateSchema = carReadingsSchema.partial().extend(metadataShape)
+export const carStateUpdateSchema = carReadingsSchema.partial().extend({
+    ...metadataShape,
+    /** The requested groups that could not be read, as opposed to those that the car does not have. Absent in a live event. */
+    failedGroups: z.array(stateGroupSchema).optional()
+})
 export type CarStateUpdate = z.infer<typeof carStateUpdateSchema>
 
 /** The result of merging updates. A reading that no update has carried is `null`. */

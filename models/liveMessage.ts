@@ -1,4 +1,4 @@
-import { carStateUpdateSchema } from "models/carState"
+import { carStateUpdateSchema, stateGroupSchema } from "models/carState"
 import { commandResultSchema } from "models/command"
 import { SECOND_MS } from "models/time"
 import { z } from "zod"
@@ -13,6 +13,7 @@ export type LiveAuthMessage = z.infer<typeof liveAuthMessageSchema>
 export const liveMessageSchema = z.discriminatedUnion("type", [
     z.object({ type: z.literal("ready") }),
     z.object({ type: z.literal("heartbeat") }),
+    z.object({ type: z.literal("streaming"), groups: z.array(stateGroupSchema) }),
     z.object({ type: z.literal("state"), state: carStateUpdateSchema }),
     z.object({ type: z.literal("command"), command: commandResultSchema })
 ])

@@ -40,7 +40,7 @@ export class RootStore {
         this.signal = signal
         this.recordStorage = new RecordStorage({ storage: services.storage, signal, onUnreadableData: () => this.unreadableDataStore.showNotice() })
         this.deviceStore = new DeviceStore({ ...services, signal })
-        this.clockStore = new ClockStore({ deviceStore: this.deviceStore, signal })
+        this.clockStore = new ClockStore({ ...services, deviceStore: this.deviceStore, recordStorage: this.recordStorage, signal })
 
         const shared = { ...services, signal, recordStorage: this.recordStorage, deviceStore: this.deviceStore, clockStore: this.clockStore }
 
@@ -99,7 +99,12 @@ export class RootStore {
 
     private async load(): Promise<void> {
         try {
-            await Promise.all([this.unreadableDataStore.load(), this.settingsStore.load(), this.notificationPermissionStore.load()])
+            await Promise.all([
+                this.clockStore.load(),
+                this.unreadableDataStore.load(),
+                this.settingsStore.load(),
+                this.notificationPermissionStore.load()
+            ])
             await this.authStore.load()
             this.snapshotStore.start()
             this.setStatus("ready")

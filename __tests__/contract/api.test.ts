@@ -77,6 +77,7 @@ describe.each(BACKENDS)("%s", (_name, startBackend) => {
             expect(await getState(["odometer"])).toEqual({
                 vin: VIN,
                 source: "sync",
+                failedGroups: [],
                 odometerKm: 20_000,
                 updatedAt: reportedAt,
                 reportedAtByGroup: { odometer: reportedAt }

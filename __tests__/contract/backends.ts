@@ -70,7 +70,12 @@ export const startSession = async (startBackend, { readings = {}, ...equipment }
         const controller = new AbortController()
         const updates = []
         const results = []
-        const listener = { onState: (update) => updates.push(update), onCommandResult: (result) => results.push(result), onClose: jest.fn() }
+        const listener = {
+            onState: (update) => updates.push(update),
+            onCommandResult: (result) => results.push(result),
+            onStreamingGroups: jest.fn(),
+            onClose: jest.fn()
+        }
 
         cleanUpAfterTest(() => controller.abort())
         await api.openLiveStream(accessToken, vin, listener, controller.signal)

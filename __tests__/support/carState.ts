@@ -11,7 +11,7 @@ export const CHARGING: Partial<CarReadings> = { chargeState: "charging", chargeA
 
 /** Returns a sync of car A that carries only `readings`. */
 export const createUpdate = (readings: Partial<CarReadings>, reportedAt = START_TIME) => {
-    const car = new SimulatedCar({ vin: CAR_A.vin, modelName: CAR_A.modelName })
+    const car = new SimulatedCar({ vin: CAR_A.vin, modelName: CAR_A.modelName }, () => reportedAt)
 
     return createStateUpdate(car, car.reportReadings(readings, reportedAt), "sync")
 }

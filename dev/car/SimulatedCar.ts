@@ -18,14 +18,20 @@ export class SimulatedCar {
     readonly reportedAtByGroup: Partial<Record<StateGroup, EpochMs>> = {}
     /** While it is true, another command is rejected as a conflict. */
     isExecutingCommand = false
+    /** How far the car's clock is ahead of the true time. */
+    clockErrorMs = 0
     private readonly listeners = new Set<ReportListener>()
 
-    constructor(readonly definition: CarDefinition) {
+    /** `getTime` returns the true time. */
+    constructor(
+        readonly definition: CarDefinition,
+        readonly getTime: () => EpochMs = () => Date.now()
+    ) {
         this.reportReadings(definition.readings ?? {})
     }
 
     /** Applies `changes`, then reports and returns the groups that they belong to. */
-    reportReadings(changes: Partial<CarReadings>, reportedAt: EpochMs = Date.now()): StateGroup[] {
+    reportReadings(changes: Partial<CarReadings>, reportedAt: EpochMs = this.getTime() + this.clockErrorMs): StateGroup[] {
         const groups = STATE_GROUPS.filter((group) => Object.keys(changes).some((field) => field in READING_SCHEMAS_BY_GROUP[group]))
 
         Object.assign(this.readings, changes)

@@ -44,7 +44,7 @@ export class FakeApi extends FakeTransport implements Api {
     /** A car that a test adds here has no readings until `reportReadings` gives it some. */
     cars: Car[]
     stationList = STATION_LIST
-    /** The groups that are left out of every state response. */
+    /** The groups whose reads fail. */
     failingGroups: StateGroup[] = []
     commandOutcome: CommandOutcome = "applied"
     commandDelayMs = 2 * SECOND_MS
@@ -54,6 +54,7 @@ export class FakeApi extends FakeTransport implements Api {
     private readonly resultById = new Map<string, CommandResult>()
     private readonly accessTokens = new Set<string>()
     private readonly unusedRefreshTokens = new Set<string>()
+    private streamingGroups: StateGroup[] = STATE_GROUPS
     private tokenCount = 0
 
     constructor(
@@ -66,8 +67,24 @@ export class FakeApi extends FakeTransport implements Api {
     }
 
     /** Changes a car's readings and sends their groups to its open streams. */
-    reportReadings(vin: string, readings: Partial<CarReadings>, reportedAt: EpochMs = Date.now()): void {
+    reportReadings(vin: string, readings: Partial<CarReadings>, reportedAt?: EpochMs): void {
         this.getCar(vin).reportReadings(readings, reportedAt)
+    }
+
+    /** Makes the car one that has never reported `group`. */
+    removeReport(vin: string, group: StateGroup): void {
+        delete this.getCar(vin).reportedAtByGroup[group]
+    }
+
+    /** Makes the car's later reports carry timestamps that are `errorMs` ahead of the true time. */
+    setCarClockError(vin: string, errorMs: number): void {
+        this.getCar(vin).clockErrorMs = errorMs
+    }
+
+    /** Makes the maker's streams of all other groups fail, while the phone's connection stays open. */
+    setStreamingGroups(groups: StateGroup[]): void {
+        this.streamingGroups = groups
+        this.streams.forEach(({ vin, listener }) => this.startStreaming(vin, listener))
     }
 
     expireAccessTokens(): void {
@@ -113,9 +130,7 @@ export class FakeApi extends FakeTransport implements Api {
     }
 
     getCarState(token: string, vin: string, groups?: StateGroup[]): Promise<CarStateUpdate> {
-        const readGroups = (groups ?? STATE_GROUPS).filter((group) => !this.failingGroups.includes(group))
-
-        return this.handleCarCall({ method: "getCarState", token, vin, groups }, () => createStateUpdate(this.getCar(vin), readGroups, "sync"))
+        return this.handleCarCall({ method: "getCarState", token, vin, groups }, () => this.readState(vin, groups ?? STATE_GROUPS))
     }
 
     sendCommand(token: string, vin: string, request: CommandRequest): Promise<CommandResult> {
@@ -151,11 +166,30 @@ export class FakeApi extends FakeTransport implements Api {
             }
         })
 
-        // A stream starts with the last report of each group.
         if (this.streams.has(stream)) {
-            const car = this.getCar(vin)
+            this.startStreaming(vin, listener)
+        }
+    }
 
-            STATE_GROUPS.filter((group) => car.getReport(group)).forEach((group) => listener.onState(createStateUpdate(car, [group], "live")))
+    private readState(vin: string, groups: StateGroup[]): CarStateUpdate | ApiError {
+        const failedGroups = groups.filter((group) => this.failingGroups.includes(group))
+        const readGroups = groups.filter((group) => !failedGroups.includes(group))
+        const update = createStateUpdate(this.getCar(vin), readGroups, "sync")
+
+        return failedGroups.length > 0 && Object.keys(update.reportedAtByGroup).length === 0
+            ? new ApiError("makerUnavailable")
+            : { ...update, failedGroups }
+    }
+
+    /** A stream starts with the last report of each group. */
+    private startStreaming(vin: string, listener: LiveStreamListener): void {
+        listener.onStreamingGroups(this.streamingGroups)
+        STATE_GROUPS.forEach((group) => this.streamReport(this.getCar(vin), group, listener))
+    }
+
+    private streamReport(car: SimulatedCar, group: StateGroup, listener: LiveStreamListener): void {
+        if (this.streamingGroups.includes(group) && car.getReport(group)) {
+            listener.onState(createStateUpdate(car, [group], "live"))
         }
     }
 
@@ -176,7 +210,7 @@ export class FakeApi extends FakeTransport implements Api {
         this.accessTokens.add(accessToken)
         this.unusedRefreshTokens.add(refreshToken)
 
-        return { accountId: this.accountId, accessToken, refreshToken, expiresAt: toIsoTime(Date.now() + HOUR_MS) }
+        return { accountId: this.accountId, accessToken, refreshToken, expiresAt: toIsoTime(this.getServerTime() + HOUR_MS) }
     }
 
     private startCommand({ vin, capabilities }: Car, request: CommandRequest): CommandResult | ApiError {
@@ -190,7 +224,7 @@ export class FakeApi extends FakeTransport implements Api {
             return new ApiError("commandConflict")
         }
 
-        const result: CommandResult = { id: request.id, status: "sent", sentAt: toIsoTime(Date.now()), isDelivered: false, error: null }
+        const result: CommandResult = { id: request.id, status: "sent", sentAt: toIsoTime(this.getServerTime()), isDelivered: false, error: null }
 
         car.isExecutingCommand = true
         this.resultById.set(result.id, result)
@@ -215,9 +249,9 @@ export class FakeApi extends FakeTransport implements Api {
     }
 
     private addCar(definition: CarDefinition): SimulatedCar {
-        const car = new SimulatedCar(definition)
+        const car = new SimulatedCar(definition, () => this.getServerTime())
 
-        car.subscribe((group) => this.getListeners(definition.vin).forEach((listener) => listener.onState(createStateUpdate(car, [group], "live"))))
+        car.subscribe((group) => this.getListeners(definition.vin).forEach((listener) => this.streamReport(car, group, listener)))
         this.carsByVin.set(definition.vin, car)
 
         return car

@@ -1,10 +1,11 @@
 import { StateGroup } from "models/carState"
 import { CommandRequest } from "models/command"
 import { Position } from "models/position"
-import { EpochMs } from "models/time"
-import { Api } from "services/api/Api"
+import { EpochMs, SECOND_MS } from "models/time"
+import { Api, ServerTimeListener } from "services/api/Api"
 import { ApiError, ApiErrorCode } from "services/api/ApiError"
 import { REQUEST_TIMEOUT_MS } from "services/api/httpClient"
+import { Disposer } from "utils/types"
 
 type Method = keyof Api
 
@@ -24,10 +25,23 @@ type RecordedCall = ApiCall & { time: EpochMs; isAccepted: boolean }
 export class FakeTransport {
     /** Oldest first. */
     calls: RecordedCall[] = []
+    /** How far `Date.now()`, the phone's clock, is ahead of the server's. */
+    phoneClockErrorMs = 0
+    private readonly timeListeners = new Set<ServerTimeListener>()
     private readonly delayMsByMethod = new Map<Method, number>()
     private readonly refusalByMethod = new Map<Method, ApiError>()
 
     constructor(private readonly network: { isOnline: boolean }) {}
+
+    getServerTime(): EpochMs {
+        return Date.now() - this.phoneClockErrorMs
+    }
+
+    subscribeToServerTime(listener: ServerTimeListener): Disposer {
+        this.timeListeners.add(listener)
+
+        return () => this.timeListeners.delete(listener)
+    }
 
     getCalls(method: Method): RecordedCall[] {
         return this.calls.filter((call) => call.method === method)
@@ -47,10 +61,12 @@ export class FakeTransport {
     }
 
     protected async handleCall<Result>(call: ApiCall, respond: () => Result | ApiError): Promise<Result> {
-        const response = this.network.isOnline ? (this.refusalByMethod.get(call.method) ?? respond()) : new ApiError("noConnection")
+        const requestedAt = Date.now()
+        const { isOnline } = this.network
+        const response = isOnline ? (this.refusalByMethod.get(call.method) ?? respond()) : new ApiError("noConnection")
         const delayMs = this.delayMsByMethod.get(call.method) ?? 0
 
-        this.calls.push({ ...call, time: Date.now(), isAccepted: !(response instanceof ApiError) })
+        this.calls.push({ ...call, time: requestedAt, isAccepted: !(response instanceof ApiError) })
 
         if (delayMs > 0) {
             await new Promise<void>((resolve) => setTimeout(resolve, Math.min(delayMs, REQUEST_TIMEOUT_MS)))
@@ -58,6 +74,12 @@ export class FakeTransport {
 
         if (delayMs >= REQUEST_TIMEOUT_MS) {
             throw new ApiError("timeout")
+        }
+
+        if (isOnline) {
+            const serverTime = Math.floor(this.getServerTime() / SECOND_MS) * SECOND_MS
+
+            this.timeListeners.forEach((listener) => listener({ serverTime, requestedAt, respondedAt: Date.now() }))
         }
 
         if (response instanceof ApiError) {

@@ -41,7 +41,7 @@ export const startBackend = async (options: BackendOptions = {}): Promise<Backen
         const instance = await createServer(config, { timings, logStream })
 
         // Only the browser preview needs CORS.
-        await instance.register(cors, { origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: ["retry-after"] })
+        await instance.register(cors, { origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: ["date", "retry-after"] })
         await instance.listen({ host: config.host, port })
 
         return instance

@@ -1,13 +1,19 @@
 import { Credentials, Tokens } from "models/auth"
 import { Car } from "models/car"
 import { CarStateUpdate, StateGroup } from "models/carState"
+import { ServerTimeSample } from "models/clockOffset"
 import { CommandRequest, CommandResult } from "models/command"
 import { Position } from "models/position"
 import { StationList } from "models/station"
 import { ApiError } from "services/api/ApiError"
+import { Disposer } from "utils/types"
+
+export type ServerTimeListener = (sample: ServerTimeSample) => void
 
 export interface LiveStreamListener {
     onState(update: CarStateUpdate): void
+    /** Until the first call, every sync group counts as streaming. */
+    onStreamingGroups(groups: StateGroup[]): void
     onCommandResult(result: CommandResult): void
     /** Called once when an open stream ends for any reason other than its abort signal. */
     onClose(error: ApiError): void
@@ -26,4 +32,6 @@ export interface Api {
     getStations(accessToken: string, vin: string, carPosition: Position): Promise<StationList>
     /** Resolves when the server is ready to stream. Aborting `signal` closes the stream. */
     openLiveStream(accessToken: string, vin: string, listener: LiveStreamListener, signal: AbortSignal): Promise<void>
+    /** Calls `listener` with the `Date` header of each response, before its call settles. */
+    subscribeToServerTime(listener: ServerTimeListener): Disposer
 }

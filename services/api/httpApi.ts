@@ -8,9 +8,11 @@ import { tolerantCarListSchema, tolerantCommandResultSchema, tolerantStateUpdate
 
 /** `baseUrl` has no trailing slash. */
 export const createHttpApi = (baseUrl: string, WebSocketClass: typeof WebSocket, fetchFunction: FetchFunction = fetch): Api => {
-    const { requestJson, requestText } = createHttpClient(baseUrl, fetchFunction)
+    const { requestJson, requestText, subscribeToServerTime } = createHttpClient(baseUrl, fetchFunction)
 
     return {
+        subscribeToServerTime,
+
         signIn: (credentials) =>
             requestJson("/auth/sign-in", tokensSchema, { body: credentials }).catch((error) => {
                 // A sign-in presents no token, so its 401 with an unknown code rejects the credentials.

@@ -1,4 +1,5 @@
-import { SECOND_MS } from "models/time"
+import { EpochMs, SECOND_MS } from "models/time"
+import { Api, ServerTimeListener } from "services/api/Api"
 import { ApiError } from "services/api/ApiError"
 import { readErrorCode } from "services/api/readErrorCode"
 import { parseJson } from "utils/parseJson"
@@ -18,13 +19,29 @@ interface RequestOptions {
     body?: object
 }
 
-/** Each method resolves the body of a successful response, and rejects with an `ApiError` otherwise. */
-interface HttpClient {
+/** Each request method resolves the body of a successful response, and rejects with an `ApiError` otherwise. */
+interface HttpClient extends Pick<Api, "subscribeToServerTime"> {
     requestText(path: string, options: RequestOptions): Promise<string>
     requestJson<Body>(path: string, schema: z.ZodType<Body>, options: RequestOptions): Promise<Body>
 }
 
 export const createHttpClient = (baseUrl: string, fetchFunction: FetchFunction): HttpClient => {
+    const timeListeners = new Set<ServerTimeListener>()
+
+    const subscribeToServerTime: HttpClient["subscribeToServerTime"] = (listener) => {
+        timeListeners.add(listener)
+
+        return () => timeListeners.delete(listener)
+    }
+
+    const reportServerTime = (response: Response, requestedAt: EpochMs): void => {
+        const serverTime = Date.parse(response.headers.get("Date") ?? "")
+
+        if (!Number.isNaN(serverTime)) {
+            timeListeners.forEach((listener) => listener({ serverTime, requestedAt, respondedAt: Date.now() }))
+        }
+    }
+
     const fetchWithTimeout = async (path: string, { accessToken, body }: RequestOptions): Promise<{ response: Response; text: string }> => {
         const controller = new AbortController()
         const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
@@ -46,7 +63,10 @@ export const createHttpClient = (baseUrl: string, fetchFunction: FetchFunction):
     }
 
     const requestText: HttpClient["requestText"] = async (path, options) => {
+        const requestedAt = Date.now()
         const { response, text } = await fetchWithTimeout(path, options)
+
+        reportServerTime(response, requestedAt)
 
         if (!response.ok) {
             const retryAfterMs = Number(response.headers.get("Retry-After")) * SECOND_MS
@@ -67,5 +87,5 @@ export const createHttpClient = (baseUrl: string, fetchFunction: FetchFunction):
         return body
     }
 
-    return { requestText, requestJson }
+    return { requestText, requestJson, subscribeToServerTime }
 }

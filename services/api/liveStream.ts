@@ -52,6 +52,8 @@ export const readLiveStream = (socket: WebSocket, accessToken: string, listener:
             if (message?.type === "ready") {
                 status = "ready"
                 resolve()
+            } else if (message?.type === "streaming") {
+                listener.onStreamingGroups(message.groups)
             } else if (message?.type === "state") {
                 listener.onState(message.state)
             } else if (message?.type === "command") {

@@ -3,7 +3,7 @@
  * `z.object` already drops an unknown field; each enum and record key needs a fallback here.
  */
 import { carListSchema, carSchema } from "models/car"
-import { carReadingsSchema, carStateUpdateSchema, STATE_GROUPS } from "models/carState"
+import { carReadingsSchema, carStateUpdateSchema, stateGroupSchema } from "models/carState"
 import { commandResultSchema } from "models/command"
 import { isoTimeSchema } from "models/time"
 import { tyreSchema } from "models/tyres"
@@ -21,11 +21,18 @@ const tolerantReadingsShape = Object.fromEntries(
 const tolerantTyreSchema = tyreSchema.extend({ warning: tyreSchema.shape.warning.catch("unknown") })
 const tolerantTyresSchema = z.object({ fl: tolerantTyreSchema, fr: tolerantTyreSchema, rl: tolerantTyreSchema, rr: tolerantTyreSchema })
 
+const tolerantGroupListSchema = z.array(z.string()).transform((names) => stateGroupSchema.options.filter((group) => names.includes(group)))
+
+const createGroupRecordSchema = <Value>(valueSchema: z.ZodType<Value>): z.ZodType<Record<string, Value | undefined>> =>
+    z.object(Object.fromEntries(stateGroupSchema.options.map((group) => [group, valueSchema.optional()])))
+
 export const tolerantStateUpdateSchema = carStateUpdateSchema.extend({
     ...tolerantReadingsShape,
     tyres: tolerantTyresSchema.nullish().catch(null),
     source: carStateUpdateSchema.shape.source.catch("sync"),
-    reportedAtByGroup: z.object(Object.fromEntries(STATE_GROUPS.map((group) => [group, isoTimeSchema.optional()])))
+    reportedAtByGroup: createGroupRecordSchema(isoTimeSchema),
+    carTimeByGroup: createGroupRecordSchema(isoTimeSchema.nullable()).optional(),
+    failedGroups: tolerantGroupListSchema.optional()
 })
 
 /** An unknown `status` is no outcome, so the app keeps following the command. */
@@ -37,6 +44,7 @@ export const tolerantCommandResultSchema = commandResultSchema.extend({
 /** The messages that the app acts on. Any other message only proves that the connection is open. */
 export const tolerantLiveMessageSchema = z.discriminatedUnion("type", [
     z.object({ type: z.literal("ready") }),
+    z.object({ type: z.literal("streaming"), groups: tolerantGroupListSchema }),
     z.object({ type: z.literal("state"), state: tolerantStateUpdateSchema }),
     z.object({ type: z.literal("command"), command: tolerantCommandResultSchema })
 ])

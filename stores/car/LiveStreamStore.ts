@@ -1,4 +1,4 @@
-import { makeAutoObservable, reaction } from "mobx"
+import { makeAutoObservable, observableRef, reaction } from "mobx"
 import { STATE_GROUPS, StateGroup } from "models/carState"
 import { CommandResult } from "models/command"
 import { SECOND_MS } from "models/time"
@@ -26,12 +26,18 @@ interface LiveStreamStoreDependencies {
 /** Keeps a car's live stream open while the setting is on, the car is selected and the owner can see the app. */
 export class LiveStreamStore {
     status: LiveStatus = "disconnected"
+    /** The groups that the server last named as streaming on this connection. */
+    private announcedGroups: StateGroup[] = STATE_GROUPS
     private abortController: AbortController | null = null
     private retryTimer: ReturnType<typeof setTimeout> | undefined = undefined
     private readonly resultListeners: ((result: CommandResult) => void)[] = []
 
     constructor(private readonly dependencies: LiveStreamStoreDependencies) {
-        makeAutoObservable<this, "dependencies" | "resultListeners">(this, { dependencies: false, resultListeners: false })
+        makeAutoObservable<this, "announcedGroups" | "dependencies" | "resultListeners">(this, {
+            announcedGroups: observableRef,
+            dependencies: false,
+            resultListeners: false
+        })
     }
 
     get isConnected(): boolean {
@@ -39,7 +45,7 @@ export class LiveStreamStore {
     }
 
     get streamingGroups(): StateGroup[] {
-        return this.isConnected ? STATE_GROUPS : []
+        return this.isConnected ? this.announcedGroups : []
     }
 
     private get shouldStream(): boolean {
@@ -88,6 +94,7 @@ export class LiveStreamStore {
     private openStream(signal: AbortSignal, nextRetryIndex: number): void {
         const { apiSession, vin } = this.dependencies
 
+        this.setAnnouncedGroups(STATE_GROUPS)
         apiSession
             .call((api, accessToken) => api.openLiveStream(accessToken, vin, this.createListener(accessToken, signal), signal))
             .then(
@@ -101,6 +108,7 @@ export class LiveStreamStore {
 
         return {
             onState: (update) => stateStore.applyUpdate(update),
+            onStreamingGroups: (groups) => this.setAnnouncedGroups(groups),
             onCommandResult: (result) => this.resultListeners.forEach((listener) => listener(result)),
             onClose: ({ code }) => {
                 if (code === "invalidToken") {
@@ -110,6 +118,10 @@ export class LiveStreamStore {
                 this.scheduleRetry(signal, 0)
             }
         }
+    }
+
+    private setAnnouncedGroups(groups: StateGroup[]): void {
+        this.announcedGroups = groups
     }
 
     private markConnected(signal: AbortSignal): void {

@@ -149,7 +149,7 @@ describe("while the app stays open", () => {
 
     test("a group that every response lacks is requested no more often", async () => {
         const { api } = await startSignedIn()
-        api.failingGroups = ["battery"]
+        api.removeReport(CAR_A.vin, "battery")
 
         await advanceTime(MINUTE_MS)
 

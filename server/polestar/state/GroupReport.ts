@@ -1,23 +1,23 @@
 import { Timestamp, timestampMs } from "@bufbuild/protobuf/wkt"
-import { CarReadings, CarStateUpdate, READING_SCHEMAS_BY_GROUP, StateGroup } from "models/carState"
-import { selectUpdatedAt } from "models/mergeCarState"
-import { EpochMs, toIsoTime } from "models/time"
+import { CarReadings, CarStateUpdate, READING_SCHEMAS_BY_GROUP } from "models/carState"
+import { buildReportTimes, GroupTimestamp } from "models/reportTimes"
+import { EpochMs } from "models/time"
+
+const MAX_ISO_TIME = Date.parse("9999-12-31T23:59:59Z")
 
 /** In decoded readings, `undefined` means that the message lacks the field, and `null` that its value is unknown or implausible. */
 export type Readings = Partial<CarReadings>
 
 /** One group's readings from one message of the maker. */
-export interface GroupReport {
-    group: StateGroup
-    reportedAt: EpochMs
+export interface GroupReport extends GroupTimestamp {
     readings: Readings
 }
 
-/** A timestamp in the future would make the app skip every later reading as older, so the time of receipt is the upper bound. */
-export const resolveReportedAt = (timestamp: Timestamp | undefined): EpochMs => {
+/** An empty timestamp decodes as the epoch. */
+export const decodeCarTime = (timestamp: Timestamp | undefined): EpochMs | null => {
     const carTime = timestamp ? timestampMs(timestamp) : 0
 
-    return carTime > 0 ? Math.min(carTime, Date.now()) : Date.now()
+    return carTime > 0 && carTime <= MAX_ISO_TIME ? carTime : null
 }
 
 const fillAbsentReadings = ({ group, readings }: GroupReport): Readings =>
@@ -28,13 +28,10 @@ const fillAbsentReadings = ({ group, readings }: GroupReport): Readings =>
  * Of two reports for one group, the newer applies.
  */
 export const buildStateUpdate = (vin: string, source: CarStateUpdate["source"], reports: GroupReport[]): CarStateUpdate => {
-    const readings: Readings = {}
-    const reportedAtByGroup: CarStateUpdate["reportedAtByGroup"] = {}
+    const receivedAt = Date.now()
+    const sortedReports = reports.toSorted((left, right) => (left.carTime ?? receivedAt) - (right.carTime ?? receivedAt))
+    const newestReports = [...new Map(sortedReports.map((report) => [report.group, report])).values()]
+    const readings: Readings = Object.assign({}, ...newestReports.map((report) => (source === "sync" ? fillAbsentReadings(report) : report.readings)))
 
-    for (const report of reports.toSorted((left, right) => left.reportedAt - right.reportedAt)) {
-        Object.assign(readings, source === "sync" ? fillAbsentReadings(report) : report.readings)
-        reportedAtByGroup[report.group] = toIsoTime(report.reportedAt)
-    }
-
-    return { ...readings, vin, source, reportedAtByGroup, updatedAt: selectUpdatedAt(reportedAtByGroup) ?? toIsoTime(Date.now()) }
+    return { ...readings, ...buildReportTimes(newestReports, receivedAt), vin, source }
 }

@@ -4,11 +4,22 @@ import { CarService } from "server/polestar/cars/CarService"
 import { GrpcClient } from "server/polestar/grpc/GrpcClient"
 import { isTransientError, MakerRefusalError } from "server/polestar/grpc/grpcErrors"
 import { buildStateUpdate } from "server/polestar/state/GroupReport"
-import { readParkedPosition, STATE_SOURCES } from "server/polestar/state/stateSources"
+import { readParkedPosition, ReportReader, STATE_SOURCES } from "server/polestar/state/stateSources"
 import { runWithTimeout } from "server/polestar/runWithTimeout"
 import { Session } from "server/session/TokenCipher"
 
-const FULL_SYNC_READERS = [...STATE_GROUPS.map((group) => STATE_SOURCES[group].readReport), readParkedPosition]
+interface GroupRead {
+    group: StateGroup
+    readReport: ReportReader
+}
+
+const createRead = (group: StateGroup): GroupRead => ({ group, readReport: STATE_SOURCES[group].readReport })
+
+const FULL_SYNC_READS: GroupRead[] = [...STATE_GROUPS.map(createRead), { group: "location", readReport: readParkedPosition }]
+
+/** A refusal means that the car does not have the group. */
+const isFailure = (result: PromiseSettledResult<unknown> | undefined): result is PromiseRejectedResult =>
+    result?.status === "rejected" && !(result.reason instanceof MakerRefusalError)
 
 export class StateReader {
     constructor(
@@ -18,29 +29,33 @@ export class StateReader {
     ) {}
 
     /**
-     * Reads `groups`, or all of them, in parallel, and leaves out those that fail.
+     * Reads `groups`, or all of them, in parallel, and names those that fail in `failedGroups`.
      * Each call carries the account's own token, so the maker enforces ownership without an extra round trip.
      */
     async readState(session: Session, vin: string, groups?: StateGroup[]): Promise<CarStateUpdate> {
-        const readers = groups?.map((group) => STATE_SOURCES[group].readReport) ?? FULL_SYNC_READERS
+        const reads = groups?.map(createRead) ?? FULL_SYNC_READS
         const results = await Promise.allSettled(
-            readers.map((readReport) => runWithTimeout(this.timings.makerCallTimeoutMs, (signal) => readReport(this.grpc, { session, vin, signal })))
+            reads.map(({ readReport }) =>
+                runWithTimeout(this.timings.makerCallTimeoutMs, (signal) => readReport(this.grpc, { session, vin, signal }))
+            )
         )
         const reports = results.flatMap((result) => (result.status === "fulfilled" && result.value ? [result.value] : []))
-        const errors = results.flatMap((result): unknown[] => (result.status === "rejected" ? [result.reason] : []))
 
-        if (reports.length === 0 && errors.length > 0) {
-            const failures = errors.filter((error) => !(error instanceof MakerRefusalError))
+        if (reports.length === 0 && results.some(({ status }) => status === "rejected")) {
+            const errors = results.filter(isFailure).map(({ reason }): unknown => reason)
 
-            if (failures.length > 0) {
+            if (errors.length > 0) {
                 // A rejected token or a rate limit tells the app more than an outage does.
-                throw failures.find((error) => !isTransientError(error)) ?? failures[0]
+                throw errors.find((error) => !isTransientError(error)) ?? errors[0]
             }
 
             // The maker refuses reads both for another account's car and for a car on order.
             await this.cars.getCar(session, vin)
         }
 
-        return buildStateUpdate(vin, "sync", reports)
+        const update = buildStateUpdate(vin, "sync", reports)
+        const failedReads = reads.filter(({ group }, index) => isFailure(results[index]) && !(group in update.reportedAtByGroup))
+
+        return { ...update, failedGroups: [...new Set(failedReads.map(({ group }) => group))] }
     }
 }

@@ -20,9 +20,9 @@ import { decodeExterior } from "server/polestar/state/decoders/decodeExterior"
 import { decodeHealth } from "server/polestar/state/decoders/decodeHealth"
 import { decodeOdometer } from "server/polestar/state/decoders/decodeOdometer"
 import { decodePosition, selectLastKnownPosition, selectParkedPosition } from "server/polestar/state/decoders/decodePosition"
-import { GroupReport, Readings, resolveReportedAt } from "server/polestar/state/GroupReport"
+import { decodeCarTime, GroupReport, Readings } from "server/polestar/state/GroupReport"
 
-type ReportReader = (grpc: GrpcClient, context: Required<CallContext>) => Promise<GroupReport | undefined>
+export type ReportReader = (grpc: GrpcClient, context: Required<CallContext>) => Promise<GroupReport | undefined>
 
 /** The maker's methods for one group. A report is undefined when its message carries no reading for the requested car. */
 interface StateSource {
@@ -49,7 +49,7 @@ const createReport = <Payload extends Message & { timestamp?: Timestamp }>(
         return undefined
     }
 
-    return { group, reportedAt: resolveReportedAt(payload.timestamp), readings: decodePayload(payload) }
+    return { group, carTime: decodeCarTime(payload.timestamp), readings: decodePayload(payload) }
 }
 
 const defineSource = <Input extends DescMessage, Output extends DescMessage>({

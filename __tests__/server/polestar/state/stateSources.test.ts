@@ -59,7 +59,7 @@ describe("state sources", () => {
     it("decodes the car's timestamp", async () => {
         jest.spyOn(Date, "now").mockReturnValueOnce(WIRE_VECTOR_TIME + 1000)
 
-        expect((await readVector(STATE_SOURCES.battery.readReport, "batteryDoneResponse")).reportedAt).toBe(WIRE_VECTOR_TIME)
+        expect((await readVector(STATE_SOURCES.battery.readReport, "batteryDoneResponse")).carTime).toBe(WIRE_VECTOR_TIME)
     })
 
     it.each([
