@@ -1,11 +1,18 @@
 import { CarReadings } from "models/carState"
 import { heatedSeatsSchema } from "models/climate"
 import { errorCodeSchema } from "models/errorCode"
-import { IsoTime, isoTimeSchema, SECOND_MS } from "models/time"
+import { IsoTime, isoTimeSchema, MINUTE_MS, SECOND_MS } from "models/time"
 import { z } from "zod"
 
 export const HOLD_DURATION_MS = 1500
 export const COMMAND_TIMEOUT_MS = 60 * SECOND_MS
+/** How long a command is followed. A car can take over a minute to show a climate start. */
+export const LATE_OUTCOME_WINDOW_MS = 3 * MINUTE_MS
+/** The server refuses an older command. */
+export const MAX_COMMAND_AGE_MS = 30 * SECOND_MS
+/** How long the server keeps a result. Far longer than `MAX_COMMAND_AGE_MS`, so a repeat of an evicted command is refused as expired. */
+export const RESULT_RETENTION_MS = 15 * MINUTE_MS
+export const MAX_RESULT_WAIT_MS = 10 * SECOND_MS
 
 export const CHARGE_LIMITS_PCT = [50, 60, 70, 80, 90, 100] as const
 export type ChargeLimitPct = (typeof CHARGE_LIMITS_PCT)[number]

@@ -4,6 +4,7 @@ import { z } from "zod"
 export const COMMAND_REJECTION_CODES = [
     "carOffline",
     "carInUse",
+    "doorOpen",
     "blockedByPrivacySetting",
     "commandConflict",
     "commandUnsupported",

@@ -12,6 +12,7 @@ const HTTP_STATUS_BY_CODE: Record<ErrorCode, number> = {
     commandNotFound: 404,
     carOffline: 409,
     carInUse: 409,
+    doorOpen: 409,
     blockedByPrivacySetting: 409,
     commandConflict: 409,
     commandUnsupported: 409,

@@ -1,10 +1,9 @@
-import { COMMAND_TIMEOUT_MS } from "models/command"
+import { LATE_OUTCOME_WINDOW_MS } from "models/command"
 import { HEARTBEAT_INTERVAL_MS } from "models/liveMessage"
 import { MINUTE_MS, SECOND_MS } from "models/time"
 
 /** Applies to a request body and to a WebSocket message. */
 export const MAX_PAYLOAD_BYTES = 16 * 1024
-export const MAX_COMMAND_AGE_MS = 30 * SECOND_MS
 export const MAX_LIVE_CONNECTIONS_PER_ACCOUNT = 10
 
 export interface RateLimit {
@@ -21,7 +20,9 @@ export const DEFAULT_TIMINGS = {
     makerCallTimeoutMs: 9 * SECOND_MS,
     /** An ownership check or a car image call. */
     secondaryCallTimeoutMs: 4 * SECOND_MS,
-    commandResultTimeoutMs: COMMAND_TIMEOUT_MS,
+    commandResultTimeoutMs: LATE_OUTCOME_WINDOW_MS,
+    /** How long commands are checked against an account's last car list. */
+    carListLifetimeMs: 15 * MINUTE_MS,
     liveAuthTimeoutMs: 5 * SECOND_MS,
     heartbeatIntervalMs: HEARTBEAT_INTERVAL_MS,
     resubscribeDelayMs: SECOND_MS

@@ -13,8 +13,8 @@ const createCommand = (action, initialReadings = {}) => ({
 test.each([
     [{ type: "lock" }, { locked: true }, { locked: false }],
     [{ type: "unlock" }, { locked: false }, { locked: null }],
-    [{ type: "boot" }, { bootLocked: false }, { bootLocked: true, locked: false }],
-    [{ type: "boot" }, { bootOpen: true }, { bootOpen: false }],
+    [{ type: "boot" }, { locked: true, bootLocked: false }, { bootLocked: true, locked: false }],
+    [{ type: "boot" }, { locked: true, bootOpen: true }, { bootOpen: false }],
     [{ type: "heat" }, { climateOn: true }, { climateOn: false }],
     [{ type: "cool" }, { climateOn: true }, { climateOn: null }],
     [{ type: "stopClimate" }, { climateOn: false }, { climateOn: null }],

@@ -46,7 +46,9 @@ export const commandBehaviorSchema = z.strictObject({
     /** Whether the car acts after `delayMs`. It never does when `statuses` holds a rejection. */
     hasEffect: z.boolean(),
     /** Whether an invocation's stream ends after the last status; the maker's can stay open. A setter's always ends. */
-    endsStream: z.boolean()
+    endsStream: z.boolean(),
+    /** Accompanies the success of a Lock; 1 means an open door. The car does not act unless it is 0. */
+    lockError: z.int().nonnegative()
 })
 export type CommandBehavior = z.infer<typeof commandBehaviorSchema>
 
@@ -54,5 +56,6 @@ export const DEFAULT_COMMAND_BEHAVIOR: CommandBehavior = {
     statuses: ["accepted", "delivered", "success"],
     delayMs: 1500,
     hasEffect: true,
-    endsStream: false
+    endsStream: false,
+    lockError: 0
 }

@@ -11,6 +11,7 @@ export default {
     Error_commandRejected: "The car refused this.",
     Error_commandUnsupported: "This car does not support this.",
     Error_insufficientScope: "Open and unlock Ursa to do this.",
+    Error_doorOpen: "A door is open. Close it, then try again.",
     Error_internalError: "Something went wrong. Try again.",
     Error_invalidCredentials: "Sign-in failed. Check your details.",
     Error_invalidRequest: "The request was not understood. Check for an update to Ursa.",

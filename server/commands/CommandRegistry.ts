@@ -1,14 +1,11 @@
 import { LRUCache } from "lru-cache"
-import { CommandRequest, CommandResult } from "models/command"
-import { MINUTE_MS, SECOND_MS, toIsoTime } from "models/time"
-import { EventEmitter } from "node:events"
-import { MAX_COMMAND_AGE_MS, MAX_LIVE_CONNECTIONS_PER_ACCOUNT } from "server/limits"
+import { CommandRequest, CommandResult, MAX_COMMAND_AGE_MS, RESULT_RETENTION_MS } from "models/command"
+import { isResultReady } from "models/commandDefinitions"
+import { SECOND_MS, toIsoTime } from "models/time"
+import { EventEmitter, once } from "node:events"
 import { CommandSender } from "server/polestar/commands/CommandSender"
 import { hasErrorCode, ServerError, toServerError } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
-
-/** Far longer than `MAX_COMMAND_AGE_MS`, so a repeat of an evicted command is refused as expired. */
-const RESULT_RETENTION_MS = 15 * MINUTE_MS
 
 interface CommandRecord {
     accountId: string
@@ -37,7 +34,8 @@ const assertNotExpired = ({ createdAt }: CommandRequest): void => {
 /** Sends each command at most once and keeps its result, by account. */
 export class CommandRegistry {
     private readonly records = new LRUCache<string, CommandRecord>({ ttl: RESULT_RETENTION_MS, ttlAutopurge: true })
-    private readonly events = new EventEmitter().setMaxListeners(MAX_LIVE_CONNECTIONS_PER_ACCOUNT)
+    /** Has a listener for each live stream and each waiting query. */
+    private readonly events = new EventEmitter().setMaxListeners(Infinity)
     private readonly startedAt = Date.now()
 
     constructor(private readonly sender: CommandSender) {}
@@ -59,6 +57,24 @@ export class CommandRegistry {
         const record = this.records.get(getRecordKey(accountId, commandId))
 
         return record?.vin === vin ? record.result : undefined
+    }
+
+    /** Resolves as soon as the result is ready, and otherwise after `waitMs`, with the result so far. */
+    async waitForResult(accountId: string, vin: string, commandId: string, waitMs: number): Promise<CommandResult | undefined> {
+        const record = this.records.get(getRecordKey(accountId, commandId))
+
+        if (record?.vin !== vin) {
+            return undefined
+        }
+
+        const signal = AbortSignal.timeout(waitMs)
+
+        while (!signal.aborted && !isResultReady(record.request.type, record.result)) {
+            // Rejects only when `signal` aborts.
+            await once(this.events, getEventName(accountId, vin), { signal }).catch(() => undefined)
+        }
+
+        return record.result
     }
 
     /** Reports each change to the account's commands for one car. Returns a function that ends the subscription. */

@@ -1,10 +1,13 @@
 import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
-import { commandRequestSchema, commandResultSchema } from "models/command"
+import { commandRequestSchema, commandResultSchema, MAX_RESULT_WAIT_MS } from "models/command"
 import { COMMANDS_PER_CAR } from "server/limits"
 import { createRateLimiter } from "server/routes/createRateLimiter"
 import { carParamsSchema, commandParamsSchema } from "server/routes/parameters"
 import { RouteDependencies } from "server/routes/RouteDependencies"
 import { ServerError } from "server/ServerError"
+import { z } from "zod"
+
+const resultQuerySchema = z.object({ waitMs: z.coerce.number().int().min(0).max(MAX_RESULT_WAIT_MS).default(0) })
 
 export const addCommandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { commands }) => {
     const commandLimiter = createRateLimiter(server, {
@@ -34,9 +37,9 @@ export const addCommandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async 
 
     server.get(
         "/cars/:vin/commands/:id",
-        { schema: { params: commandParamsSchema, response: { 200: commandResultSchema } } },
-        async ({ session, params }) => {
-            const result = commands.findResult(session.accountId, params.vin, params.id)
+        { schema: { params: commandParamsSchema, querystring: resultQuerySchema, response: { 200: commandResultSchema } } },
+        async ({ session, params, query }) => {
+            const result = await commands.waitForResult(session.accountId, params.vin, params.id, query.waitMs)
 
             if (result === undefined) {
                 throw new ServerError("commandNotFound", "This car has no recent command with this id")

@@ -89,6 +89,15 @@ describe("command result", () => {
         expect(await waitForCommandResult(isFinished)).toMatchObject({ status: "failed", error: "carOffline" })
     })
 
+    it.each([
+        [1, "doorOpen"],
+        [7, "commandRejected"]
+    ])("fails when a success carries lockError %i, with the error %s", async (lockError, error) => {
+        const { waitForCommandResult } = await sendCommandWithBehavior({ lockError })
+
+        expect(await waitForCommandResult(isFinished)).toMatchObject({ status: "failed", error })
+    })
+
     it("stays sent when the stream is reset after acceptance", async () => {
         const { owner, control, command } = await sendCommandWithBehavior({ statuses: ["accepted"] })
 

@@ -9,7 +9,7 @@ import { authorizeCar } from "dev/simulator/grpc/authorization"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { once } from "node:events"
 import { setTimeout as sleep } from "node:timers/promises"
-import { InvocationResponseSchema, InvocationStatus } from "server/polestar/generated/invocation_pb"
+import { InvocationResponseSchema, InvocationStatus, LockResponseSchema } from "server/polestar/generated/invocation_pb"
 import { SetterStatus } from "server/polestar/generated/target_soc_pb"
 
 const NON_REJECTING_STATUSES: SimulatedCommandStatus[] = ["accepted", "delivered", "success", "responseTimeout"]
@@ -40,14 +40,14 @@ export type CommandRoute = (router: ConnectRouter, control: SimulatorControl) =>
 
 /** Resolves, after the car has acted, with the statuses that follow `accepted`. It runs to its end even if the caller disconnects. */
 const executeCommand = async (car: SimulatedCar, command: CarCommand | null, behavior: CommandBehavior): Promise<SimulatedCommandStatus[]> => {
-    const { statuses, delayMs, hasEffect } = behavior
+    const { statuses, delayMs, hasEffect, lockError } = behavior
     const laterStatuses = statuses.slice(1)
 
     car.isExecutingCommand = true
     await sleep(delayMs, undefined, { ref: false })
     car.isExecutingCommand = false
 
-    if (command === null || !hasEffect || !statuses.every((status) => NON_REJECTING_STATUSES.includes(status))) {
+    if (command === null || !hasEffect || lockError !== 0 || !statuses.every((status) => NON_REJECTING_STATUSES.includes(status))) {
         return laterStatuses
     }
 
@@ -78,15 +78,15 @@ async function* streamStatuses(
 /** An invocation's call stays open after its last status, unless `commandBehavior.endsStream` is set. */
 export const defineInvocation =
     <Request extends CommandMessage>(
-        method: DescMethodServerStreaming<GenMessage<Request>, typeof InvocationResponseSchema>,
+        method: DescMethodServerStreaming<GenMessage<Request>, typeof InvocationResponseSchema | typeof LockResponseSchema>,
         decodeRequest: RequestDecoder<Request>
     ): CommandRoute =>
     (router, control) => {
         async function* handleCall(request: Request, context: HandlerContext) {
-            const { endsStream } = control.commandBehavior
+            const { endsStream, lockError } = control.commandBehavior
 
             for await (const status of streamStatuses(control, request, decodeRequest(request), context)) {
-                yield { response: { status: WIRE_STATUSES[status].invocation } }
+                yield { response: { status: WIRE_STATUSES[status].invocation }, ...(status === "success" && lockError !== 0 && { lockError }) }
             }
 
             if (!endsStream && !context.signal.aborted) {

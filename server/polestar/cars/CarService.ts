@@ -1,4 +1,5 @@
 import { FastifyBaseLogger } from "fastify"
+import { LRUCache } from "lru-cache"
 import { Car, vinSchema } from "models/car"
 import { ImageConfig } from "server/config"
 import { Timings } from "server/limits"
@@ -11,13 +12,19 @@ import { runWithTimeout } from "server/polestar/runWithTimeout"
 import { ServerError, toServerError } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
 
+const MAX_CACHED_ACCOUNTS = 10_000
+
 export class CarService {
+    private readonly carsByAccountId: LRUCache<string, Car[]>
+
     constructor(
         private readonly grpc: GrpcClient,
         private readonly imageConfig: ImageConfig | undefined,
         private readonly timings: Timings,
         private readonly log: FastifyBaseLogger
-    ) {}
+    ) {
+        this.carsByAccountId = new LRUCache({ max: MAX_CACHED_ACCOUNTS, ttl: timings.carListLifetimeMs, ttlAutopurge: true })
+    }
 
     async listCars(session: Session): Promise<Car[]> {
         // In sequence, so that a rate limit or a rejected token also prevents the image calls.
@@ -39,13 +46,22 @@ export class CarService {
         return car
     }
 
+    /** Like `getCar`, but makes no call if the account's recent list has `vin`. The maker still checks ownership on each call for the car. */
+    async getRecentCar(session: Session, vin: string): Promise<Car> {
+        return this.carsByAccountId.get(session.accountId)?.find((car) => car.vin === vin) ?? this.getCar(session, vin)
+    }
+
     private async readCars(session: Session, timeoutMs: number): Promise<Car[]> {
         const { cars } = await runWithTimeout(timeoutMs, (signal) => this.grpc.readResponse(CarInformation.method.getMyCars, {}, { session, signal }))
 
         // No call can address a car without a valid VIN, such as an order that is not built yet.
-        return cars.flatMap(({ details, registrationPlate }) =>
+        const addressableCars = cars.flatMap(({ details, registrationPlate }) =>
             details && vinSchema.safeParse(details.vin).success ? [decodeCar(details, registrationPlate)] : []
         )
+
+        this.carsByAccountId.set(session.accountId, addressableCars)
+
+        return addressableCars
     }
 
     private async findImageUrls({ imageAccessToken }: Session): Promise<Map<string, string | undefined> | undefined> {

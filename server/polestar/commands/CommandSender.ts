@@ -1,5 +1,5 @@
 import { CommandRequest, CommandType, isCommandUnfinished } from "models/command"
-import { isCommandSupported } from "models/commandDefinitions"
+import { getCommandKind, isCommandSupported } from "models/commandDefinitions"
 import { Timings } from "server/limits"
 import { CarService } from "server/polestar/cars/CarService"
 import { callCommand } from "server/polestar/commands/callCommand"
@@ -32,9 +32,9 @@ export class CommandSender {
         private readonly timings: Timings
     ) {}
 
-    /** Checks that the maker is reachable, that the car is the account's and that it supports `type`. */
+    /** Checks that the car is the account's and that it supports `type`. */
     async validateCommand(session: Session, vin: string, type: CommandType): Promise<void> {
-        const car = await this.cars.getCar(session, vin).catch((error: unknown) => {
+        const car = await this.cars.getRecentCar(session, vin).catch((error: unknown) => {
             throw hasErrorCode(error, "makerTimeout")
                 ? new ServerError("makerUnavailable", "The car list timed out, so the command was not sent", { cause: error })
                 : error
@@ -85,8 +85,8 @@ export class CommandSender {
             }
         }
 
-        // Flash changes no reading, so delivery followed by a clean end is the only remaining evidence.
-        if (command.type === "flash" && progress === DELIVERED) {
+        // A signal changes no reading, so delivery followed by a clean end is the only remaining evidence.
+        if (getCommandKind(command.type) === "signal" && progress === DELIVERED) {
             onProgress(CONFIRMED)
         }
     }

@@ -7,6 +7,7 @@ import {
     HonkFlashType,
     InvocationResponse,
     InvocationService,
+    LockResponse,
     LockType,
     UnlockType
 } from "server/polestar/generated/invocation_pb"
@@ -14,7 +15,7 @@ import { SetTargetSocResponse, SettingType, TargetSocService } from "server/pole
 import { createChronosRequest } from "server/polestar/grpc/createChronosRequest"
 import { CallContext, GrpcClient } from "server/polestar/grpc/GrpcClient"
 
-export type CommandResponse = InvocationResponse | SetTargetSocResponse
+export type CommandResponse = InvocationResponse | LockResponse | SetTargetSocResponse
 
 const createClimateRequest = (vin: string, tempC: number, heatedSeats: Seat[]): MessageInitShape<typeof ClimatizationStartRequestSchema> => {
     const getLevel = (seat: Seat): HeatingLevel => (heatedSeats.includes(seat) ? HeatingLevel.HIGH : HeatingLevel.OFF)

@@ -2,7 +2,7 @@ import { isMessage } from "@bufbuild/protobuf"
 import { CommandResult } from "models/command"
 import { CommandRejectionCode } from "models/errorCode"
 import { CommandResponse } from "server/polestar/commands/callCommand"
-import { InvocationStatus } from "server/polestar/generated/invocation_pb"
+import { InvocationStatus, LockError, LockResponseSchema } from "server/polestar/generated/invocation_pb"
 import { SetTargetSocResponseSchema, SetterStatus } from "server/polestar/generated/target_soc_pb"
 
 /** The change that one status of the maker makes to a command's result. */
@@ -47,7 +47,13 @@ const PROGRESS_BY_SETTER_STATUS: Partial<Record<SetterStatus, CommandProgress>> 
 }
 
 /** Returns undefined for an empty message or a status that no source describes. */
-export const decodeProgress = (message: CommandResponse): CommandProgress | undefined =>
-    isMessage(message, SetTargetSocResponseSchema)
+export const decodeProgress = (message: CommandResponse): CommandProgress | undefined => {
+    // A lock error can accompany any status, success included.
+    if (isMessage(message, LockResponseSchema) && message.lockError !== LockError.NONE) {
+        return createFailure(message.lockError === LockError.DOOR_OPEN ? "doorOpen" : "commandRejected")
+    }
+
+    return isMessage(message, SetTargetSocResponseSchema)
         ? PROGRESS_BY_SETTER_STATUS[message.status]
         : message.response && PROGRESS_BY_INVOCATION_STATUS[message.response.status]
+}

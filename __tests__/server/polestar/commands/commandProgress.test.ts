@@ -1,7 +1,7 @@
-import { create } from "@bufbuild/protobuf"
+import { create, fromBinary } from "@bufbuild/protobuf"
 import { decodeHex, WIRE_VECTORS } from "__tests__/support/backendWireVectors"
 import { decodeProgress } from "server/polestar/commands/commandProgress"
-import { InvocationResponseSchema, InvocationStatus } from "server/polestar/generated/invocation_pb"
+import { InvocationResponseSchema, InvocationService, InvocationStatus } from "server/polestar/generated/invocation_pb"
 import { SetTargetSocResponseSchema } from "server/polestar/generated/target_soc_pb"
 
 describe("decodeProgress", () => {
@@ -19,6 +19,18 @@ describe("decodeProgress", () => {
     it("does not fail a command whose response timed out", () => {
         expect(decodeProgress(create(InvocationResponseSchema, { response: { status: InvocationStatus.RESPONSE_TIMEOUT } }))).toEqual({
             status: "sent"
+        })
+    })
+
+    describe("a success whose field 2 is 1", () => {
+        const RESPONSE_HEX = "0a0218061001"
+
+        it("is an open door for Lock", () => {
+            expect(decodeProgress(fromBinary(InvocationService.method.lock.output, Buffer.from(RESPONSE_HEX, "hex"))).error).toBe("doorOpen")
+        })
+
+        it("is a success for Unlock", () => {
+            expect(decodeProgress(fromBinary(InvocationService.method.unlock.output, Buffer.from(RESPONSE_HEX, "hex"))).status).toBe("confirmed")
         })
     })
 
