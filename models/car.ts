@@ -5,6 +5,12 @@ export const vinSchema = z.string().regex(/^[A-Z0-9]{17}$/, "Expected 17 upper-c
 /** `null` means that the car did not report the capability, which rules nothing out. */
 const capabilitySchema = z.boolean().nullable()
 
+/** A server that does not send such a capability does not offer its feature. */
+const optionalCapabilitySchema = capabilitySchema.default(false)
+
+const numberRangeSchema = z.object({ min: z.number(), max: z.number() })
+export type NumberRange = z.infer<typeof numberRangeSchema>
+
 export const capabilitiesSchema = z.object({
     canLock: capabilitySchema,
     canUnlock: capabilitySchema,
@@ -14,7 +20,21 @@ export const capabilitiesSchema = z.object({
     canCool: capabilitySchema,
     canSetTemperature: capabilitySchema,
     canHeatFrontSeats: capabilitySchema,
-    canHeatRearSeats: capabilitySchema
+    canHeatRearSeats: capabilitySchema,
+    canHeatSteeringWheel: optionalCapabilitySchema,
+    canHonk: optionalCapabilitySchema,
+    canHonkWithoutLights: optionalCapabilitySchema,
+    canCloseWindows: optionalCapabilitySchema,
+    canScheduleCharge: optionalCapabilitySchema,
+    canChargeNow: optionalCapabilitySchema,
+    canSetCurrentLimit: optionalCapabilitySchema,
+    canSetClimateTimers: optionalCapabilitySchema,
+    canAddRepeatingTimer: optionalCapabilitySchema,
+    canAddOneOffTimer: optionalCapabilitySchema,
+    canReportSoftware: optionalCapabilitySchema,
+    tempRangeC: numberRangeSchema.nullable().default(null),
+    currentRangeAmps: numberRangeSchema.nullable().default(null),
+    maxClimateTimerCount: z.int().nullable().default(null)
 })
 export type Capabilities = z.infer<typeof capabilitiesSchema>
 
@@ -24,6 +44,10 @@ export const carSchema = z.object({
     modelName: z.string(),
     imageUrl: z.string().nullable(),
     steeringSide: z.enum(["left", "right"]).nullable(),
+    /** The gross figure; `getUsableCapacityKwh` estimates the usable one. */
+    batteryCapacityKwh: z.number().positive().nullable().default(null),
+    /** The installed version. */
+    softwareVersion: z.string().nullable().default(null),
     capabilities: capabilitiesSchema
 })
 export type Car = z.infer<typeof carSchema>

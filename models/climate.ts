@@ -2,6 +2,8 @@ import { Capabilities, Car } from "models/car"
 import { CarReadings } from "models/carState"
 import { z } from "zod"
 
+export const MIN_TEMP_C = 15
+export const MAX_TEMP_C = 32
 export const QUICK_HEAT_TEMP_C = 26
 export const QUICK_COOL_TEMP_C = 18
 

@@ -1,5 +1,6 @@
 import { BACKENDS, startSession, UNKNOWN_VIN, VIN } from "__tests__/contract/backends"
 import { waitForAssertion, waitUntil } from "__tests__/support/backend"
+import { HORN_AND_LIGHTS_ONLY_TOGETHER, POLESTAR_2_CAPABILITIES, POLESTAR_3_CAPABILITIES, POLESTAR_4_CAPABILITIES } from "dev/car/capabilities"
 import { DEFAULT_READINGS, TWO_CAR_ACCOUNT } from "dev/car/fixtures"
 import { CAR_A, CAR_B, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
 import { STATE_GROUPS } from "models/carState"
@@ -52,11 +53,16 @@ describe.each(BACKENDS)("%s", (_name, startBackend) => {
             expect(await api.getCars(accessToken)).toEqual([CAR_A, CAR_B])
         })
 
-        it("reports missing equipment in the capabilities", async () => {
-            const { api, accessToken } = await startSession(startBackend, { hasSeatHeating: false, canFlashWithoutHorn: false })
-            const [car] = await api.getCars(accessToken)
+        it.each([
+            ["a Polestar 2", POLESTAR_2_CAPABILITIES],
+            ["a Polestar 3", POLESTAR_3_CAPABILITIES],
+            ["a Polestar 4", POLESTAR_4_CAPABILITIES],
+            ["a car that cannot flash without the horn", HORN_AND_LIGHTS_ONLY_TOGETHER]
+        ])("lists the equipment of %s", async (_car, capabilities) => {
+            const equipment = { capabilities, batteryCapacityKwh: 82, softwareVersion: "4.2.9" }
+            const { api, accessToken } = await startSession(startBackend, equipment)
 
-            expect(car.capabilities).toMatchObject({ canFlash: false, canHeatFrontSeats: false, canHeatRearSeats: false })
+            expect(await api.getCars(accessToken)).toMatchObject([equipment])
         })
     })
 

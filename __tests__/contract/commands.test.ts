@@ -1,5 +1,6 @@
 import { BACKENDS, startSession, UNKNOWN_VIN } from "__tests__/contract/backends"
 import { createCommand, waitUntil } from "__tests__/support/backend"
+import { HORN_AND_LIGHTS_ONLY_TOGETHER, NO_SEAT_HEATING } from "dev/car/capabilities"
 import { commandRequestSchema } from "models/command"
 
 const UNLOCKED = { locked: false, bootLocked: false }
@@ -80,7 +81,7 @@ describe.each(BACKENDS)("%s", (_name, startBackend) => {
     })
 
     it("heats no seat in a car without seat heating", async () => {
-        const { sendCommand, waitForResult, getState } = await startSession(startBackend, { hasSeatHeating: false })
+        const { sendCommand, waitForResult, getState } = await startSession(startBackend, { capabilities: NO_SEAT_HEATING })
         const command = createCommand("heat", { heatedSeats: ["frontLeft"] })
 
         await sendCommand(command)
@@ -139,7 +140,7 @@ describe.each(BACKENDS)("%s", (_name, startBackend) => {
     })
 
     it("rejects a command that the car's capabilities rule out", async () => {
-        const { sendCommand } = await startSession(startBackend, { canFlashWithoutHorn: false })
+        const { sendCommand } = await startSession(startBackend, { capabilities: HORN_AND_LIGHTS_ONLY_TOGETHER })
 
         await expect(sendCommand(createCommand("flash"))).rejects.toMatchObject({ code: "commandUnsupported" })
     })

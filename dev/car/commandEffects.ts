@@ -1,7 +1,8 @@
+import { getCapabilities } from "dev/car/capabilities"
 import { CarDefinition } from "dev/car/definitions"
 import { calculateChargeProgress } from "dev/car/physics"
 import { CarReadings } from "models/carState"
-import { QUICK_COOL_TEMP_C, QUICK_HEAT_TEMP_C, Seat, SEATS } from "models/climate"
+import { canHeatSeat, QUICK_COOL_TEMP_C, QUICK_HEAT_TEMP_C, Seat, SEATS } from "models/climate"
 import { CommandAction } from "models/command"
 
 type Readings = Partial<CarReadings>
@@ -29,11 +30,13 @@ const getCentralLockEffect = (locked: boolean, readings: Readings): CommandEffec
         : { changes: { locked, bootLocked: locked }, acknowledgement: "success" }
 
 /** A `requestedTempC` of null stops the climate. */
-const getClimateEffect = (requestedTempC: number | null, heatedSeats: Seat[], { hasSeatHeating = true }: CarDefinition): CommandEffect => ({
+const getClimateEffect = (requestedTempC: number | null, heatedSeats: Seat[], definition: CarDefinition): CommandEffect => ({
     changes: {
         climateOn: requestedTempC !== null,
         requestedTempC,
-        ...Object.fromEntries(SEATS.map((seat) => [`${seat}SeatHeated`, hasSeatHeating && heatedSeats.includes(seat)]))
+        ...Object.fromEntries(
+            SEATS.map((seat) => [`${seat}SeatHeated`, canHeatSeat(seat, getCapabilities(definition)) && heatedSeats.includes(seat)])
+        )
     },
     acknowledgement: "success"
 })

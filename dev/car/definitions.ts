@@ -1,4 +1,5 @@
 import { Credentials } from "models/auth"
+import { Capabilities } from "models/car"
 import { CarReadings } from "models/carState"
 import { EpochMs } from "models/time"
 
@@ -12,10 +13,10 @@ export interface CarDefinition {
     /** Without it, the car has no image. */
     paint?: (typeof PAINTS)[number]
     isLeftHandDrive?: boolean
-    /** Defaults to true. */
-    hasSeatHeating?: boolean
-    /** Defaults to true. */
-    canFlashWithoutHorn?: boolean
+    batteryCapacityKwh?: number
+    softwareVersion?: string
+    /** The differences from a car that can do everything. */
+    capabilities?: Partial<Capabilities>
     /** Without them, the car is on order and has reported nothing. */
     readings?: Partial<CarReadings>
     /** A position that the maker serves only as the last parked one. */

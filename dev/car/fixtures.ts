@@ -1,3 +1,4 @@
+import { POLESTAR_2_CAPABILITIES, POLESTAR_3_CAPABILITIES, POLESTAR_4_CAPABILITIES } from "dev/car/capabilities"
 import { AccountDefinition, CarDefinition } from "dev/car/definitions"
 import { calculateChargeProgress, calculateLevelReadings, LOOP_START } from "dev/car/physics"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
@@ -83,6 +84,10 @@ export const TWO_CAR_ACCOUNT: AccountDefinition = {
     cars: [CAR_A_DEFINITION, CAR_B_DEFINITION]
 }
 
+const POLESTAR_2 = { modelName: "Polestar 2", batteryCapacityKwh: 78, softwareVersion: "4.2.9", capabilities: POLESTAR_2_CAPABILITIES }
+const POLESTAR_3 = { modelName: "Polestar 3", batteryCapacityKwh: 111, softwareVersion: "1.4.16", capabilities: POLESTAR_3_CAPABILITIES }
+const POLESTAR_4 = { modelName: "Polestar 4", batteryCapacityKwh: 100, softwareVersion: "4.2.11", capabilities: POLESTAR_4_CAPABILITIES }
+
 /** The accounts that the simulator starts with. */
 export const TEST_ACCOUNTS: AccountDefinition[] = [
     {
@@ -90,7 +95,7 @@ export const TEST_ACCOUNTS: AccountDefinition[] = [
         cars: [
             {
                 vin: TEST_VINS.charging,
-                modelName: "Polestar 4",
+                ...POLESTAR_4,
                 registration: "KX24 URS",
                 paint: "white",
                 readings: {
@@ -104,7 +109,7 @@ export const TEST_ACCOUNTS: AccountDefinition[] = [
             },
             {
                 vin: TEST_VINS.parked,
-                modelName: "Polestar 3",
+                ...POLESTAR_3,
                 registration: "LR73 EVC",
                 paint: "blue",
                 readings: {
@@ -120,10 +125,9 @@ export const TEST_ACCOUNTS: AccountDefinition[] = [
             },
             {
                 vin: TEST_VINS.driving,
-                modelName: "Polestar 2",
+                ...POLESTAR_2,
                 registration: "WP22 ZEV",
                 paint: "gold",
-                hasSeatHeating: false,
                 readings: {
                     ...DEFAULT_READINGS,
                     ...calculateLevelReadings(77),
@@ -138,7 +142,7 @@ export const TEST_ACCOUNTS: AccountDefinition[] = [
     },
     {
         ...TEST_LOGINS.secondOwner,
-        cars: [{ vin: TEST_VINS.secondOwner, modelName: "Polestar 4", registration: "BD25 TWO", paint: "blue", readings: DEFAULT_READINGS }]
+        cars: [{ vin: TEST_VINS.secondOwner, ...POLESTAR_4, registration: "BD25 TWO", paint: "blue", readings: DEFAULT_READINGS }]
     },
     { ...TEST_LOGINS.noCars, cars: [] },
     { ...TEST_LOGINS.oneTimeCode, cars: [], requiredStep: "login-otp" }

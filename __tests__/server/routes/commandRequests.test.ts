@@ -1,5 +1,6 @@
 import { createCommand, matchError, startSignedIn } from "__tests__/support/backend"
 import { decodeHex, WIRE_VECTORS } from "__tests__/support/backendWireVectors"
+import { HORN_AND_LIGHTS_ONLY_TOGETHER } from "dev/car/capabilities"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
 import { toIsoTime } from "models/time"
 import { HeatingLevel } from "server/polestar/generated/common_pb"
@@ -91,7 +92,7 @@ describe("refusal before the maker", () => {
     it("refuses flash for a car that flashes only with the horn", async () => {
         const { owner, control } = await startSignedIn()
 
-        control.setAccount({ ...TEST_LOGINS.owner, cars: [{ vin: VIN, modelName: "Polestar 2", canFlashWithoutHorn: false }] })
+        control.setAccount({ ...TEST_LOGINS.owner, cars: [{ vin: VIN, modelName: "Polestar 2", capabilities: HORN_AND_LIGHTS_ONLY_TOGETHER }] })
 
         expect(await owner.sendCommand(VIN, createCommand("flash"))).toMatchObject(matchError(409, "commandUnsupported"))
         expect(control.commands).toEqual([])
