@@ -61,20 +61,24 @@ const decodeLockFeatures = (locks: LockFeatures): Partial<Capabilities> => ({
     ...UNLOCK_CAPABILITIES[locks.unlockSupport]
 })
 
-const decodeClimateFeatures = ({ temperature, timers, ...climate }: ClimateFeatures): Partial<Capabilities> => ({
-    ...CLIMATE_CAPABILITIES[climate.climateSupport],
-    canSetTemperature: temperature?.selectable ?? false,
-    tempRangeC: temperature?.minCelsius
-        ? createRange(Math.max(temperature.minCelsius, MIN_TEMP_C), Math.min(temperature.maxCelsius, MAX_TEMP_C))
-        : null,
-    canHeatFrontSeats: climate.frontSeatsSelectable,
-    canHeatRearSeats: climate.rearSeatsSelectable,
-    canHeatSteeringWheel: climate.steeringWheelSelectable,
-    canSetClimateTimers: timers !== undefined && (timers.supportsRepeat || timers.supportsOneOff),
-    canAddRepeatingTimer: timers?.supportsRepeat ?? false,
-    canAddOneOffTimer: timers?.supportsOneOff ?? false,
-    maxClimateTimerCount: timers && timers.maxTimerCount > 0 ? timers.maxTimerCount : null
-})
+const decodeClimateFeatures = (climate: ClimateFeatures): Partial<Capabilities> => {
+    const { temperature, timers } = climate
+
+    return {
+        ...CLIMATE_CAPABILITIES[climate.climateSupport],
+        canSetTemperature: temperature?.selectable ?? false,
+        tempRangeC: temperature?.minCelsius
+            ? createRange(Math.max(temperature.minCelsius, MIN_TEMP_C), Math.min(temperature.maxCelsius, MAX_TEMP_C))
+            : null,
+        canHeatFrontSeats: climate.frontSeatsSelectable,
+        canHeatRearSeats: climate.rearSeatsSelectable,
+        canHeatSteeringWheel: climate.steeringWheelSelectable,
+        canSetClimateTimers: timers !== undefined && (timers.supportsRepeat || timers.supportsOneOff),
+        canAddRepeatingTimer: timers?.supportsRepeat ?? false,
+        canAddOneOffTimer: timers?.supportsOneOff ?? false,
+        maxClimateTimerCount: timers && timers.maxTimerCount > 0 ? timers.maxTimerCount : null
+    }
+}
 
 const decodeChargingFeatures = ({
     ampLimit,
