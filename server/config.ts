@@ -28,11 +28,13 @@ export interface Config {
     port: number
     trustedProxies?: string[]
     stationsFile?: string
-    tokenEncryptionKey: Uint8Array
+    /** The first encrypts new tokens. */
+    tokenEncryptionKeys: [Uint8Array, ...Uint8Array[]]
     polestar: PolestarConfig
 }
 
 const textSchema = z.string("is required")
+const listSchema = textSchema.transform((text) => text.split(/\s*,\s*/))
 const urlSchema = textSchema.pipe(z.url("must be an absolute URL"))
 
 // Passwords and tokens travel to these addresses.
@@ -62,7 +64,7 @@ const imageVariablesSchema = z.object({
 })
 
 const variablesSchema = z.object({
-    TOKEN_ENCRYPTION_KEY: keySchema,
+    TOKEN_ENCRYPTION_KEY: listSchema.pipe(z.tuple([keySchema], keySchema)),
     POLESTAR_ISSUER_URL: makerUrlSchema,
     POLESTAR_LOGIN_URL: makerUrlSchema,
     POLESTAR_DISCOVERY_URL: makerUrlSchema,
@@ -74,10 +76,7 @@ const variablesSchema = z.object({
         .refine((text) => /^\d+$/.test(text) && Number(text) <= 65535, "must be an integer from 0 to 65535")
         .transform(Number)
         .default(4000),
-    TRUST_PROXY: textSchema
-        .transform((text) => text.split(/\s*,\s*/))
-        .pipe(z.array(proxySchema))
-        .optional(),
+    TRUST_PROXY: listSchema.pipe(z.array(proxySchema)).optional(),
     STATIONS_FILE: textSchema.optional()
 })
 
@@ -99,7 +98,7 @@ export const parseConfig = (environment: Record<string, string | undefined>): Co
         port: variables.PORT,
         trustedProxies: variables.TRUST_PROXY,
         stationsFile: variables.STATIONS_FILE,
-        tokenEncryptionKey: variables.TOKEN_ENCRYPTION_KEY,
+        tokenEncryptionKeys: variables.TOKEN_ENCRYPTION_KEY,
         polestar: {
             issuerUrl: variables.POLESTAR_ISSUER_URL,
             loginUrl: variables.POLESTAR_LOGIN_URL,

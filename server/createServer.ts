@@ -1,4 +1,3 @@
-import rateLimit from "@fastify/rate-limit"
 import websocket from "@fastify/websocket"
 import fastify, { FastifyInstance } from "fastify"
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod"
@@ -9,6 +8,7 @@ import { drainRequestsOnClose } from "server/drainRequestsOnClose"
 import { DEFAULT_TIMINGS, MAX_PAYLOAD_BYTES, Timings } from "server/limits"
 import { createLogOptions, logResponse, LogStream } from "server/logging"
 import { createPolestar } from "server/polestar/createPolestar"
+import { SignInLimiter } from "server/rateLimits/SignInLimiter"
 import { addAuthRoutes } from "server/routes/authRoutes"
 import { requireSession } from "server/routes/authentication"
 import { addCarRoutes } from "server/routes/carRoutes"
@@ -19,6 +19,7 @@ import { sendError } from "server/routes/sendError"
 import { ServerError } from "server/ServerError"
 import { SessionService } from "server/session/SessionService"
 import { TokenCipher } from "server/session/TokenCipher"
+import { MemoryState } from "server/sharedState/MemoryState"
 import { loadStationIndex } from "server/stations/loadStationIndex"
 
 const REQUEST_UPLOAD_TIMEOUT_MS = 15 * SECOND_MS
@@ -41,8 +42,11 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
         frameworkErrors: sendError
     })
     const polestar = createPolestar(config.polestar, timings, server.log)
-    const sessions = new SessionService(polestar.identity, new TokenCipher(config.tokenEncryptionKey), timings)
-    const dependencies: RouteDependencies = { polestar, sessions, commands: new CommandRegistry(polestar.commands), stationIndex, timings }
+    const sharedState = new MemoryState()
+    const sessions = new SessionService(polestar.identity, new TokenCipher(config.tokenEncryptionKeys), sharedState, timings, server.log)
+    const signInLimiter = new SignInLimiter(sharedState, config.tokenEncryptionKeys[0])
+    const commands = new CommandRegistry(polestar.commands)
+    const dependencies: RouteDependencies = { polestar, sessions, signInLimiter, sharedState, commands, stationIndex, timings }
 
     server.removeContentTypeParser("text/plain")
     server.setValidatorCompiler(validatorCompiler)
@@ -55,10 +59,13 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
     // Fastify's hooks do not run for a malformed URL or during a shutdown.
     server.server.prependListener("request", (_request, response) => response.setHeader("cache-control", "no-store"))
     server.addHook("onResponse", logResponse)
-    server.addHook("onClose", async () => polestar.close())
+    server.addHook("onClose", async () => {
+        await sessions.close()
+        polestar.close()
+        await sharedState.close()
+    })
     drainRequestsOnClose(server)
 
-    await server.register(rateLimit, { global: false })
     await server.register(websocket, WEBSOCKET_OPTIONS)
     await server.register(addLiveRoutes, dependencies)
     await server.register(addAuthRoutes, dependencies)

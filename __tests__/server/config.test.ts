@@ -39,7 +39,7 @@ describe("parseConfig", () => {
     })
 
     it("accepts a key in base64url", () => {
-        expect([...parseConfig({ ...ENVIRONMENT, TOKEN_ENCRYPTION_KEY: KEY.toString("base64url") }).tokenEncryptionKey]).toEqual([...KEY])
+        expect([...parseConfig({ ...ENVIRONMENT, TOKEN_ENCRYPTION_KEY: KEY.toString("base64url") }).tokenEncryptionKeys[0]]).toEqual([...KEY])
     })
 
     it.each(["0.0.0.0", "::", "localhost"])("accepts HOST=%s", (host) => {

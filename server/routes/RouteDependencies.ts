@@ -1,12 +1,16 @@
 import { CommandRegistry } from "server/commands/CommandRegistry"
 import { Timings } from "server/limits"
 import { Polestar } from "server/polestar/createPolestar"
+import { SignInLimiter } from "server/rateLimits/SignInLimiter"
 import { SessionService } from "server/session/SessionService"
+import { SharedState } from "server/sharedState/SharedState"
 import { StationIndex } from "server/stations/StationIndex"
 
 export interface RouteDependencies {
     polestar: Polestar
     sessions: SessionService
+    signInLimiter: SignInLimiter
+    sharedState: SharedState
     commands: CommandRegistry
     stationIndex: StationIndex | undefined
     timings: Timings

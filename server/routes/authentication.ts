@@ -8,6 +8,11 @@ declare module "fastify" {
         /** Set on the routes of a scope that `requireSession` guards. */
         session: Session
     }
+
+    interface FastifyContextConfig {
+        /** A route refuses a background token unless it sets this. */
+        allowsBackgroundToken?: boolean
+    }
 }
 
 /** Refuses every request to `scope` that has no valid access token. */
@@ -20,6 +25,6 @@ export const requireSession = (scope: FastifyInstance, sessions: SessionService)
             throw new ServerError("invalidToken", "The Authorization header holds no bearer token")
         }
 
-        request.session = await sessions.verifyAccessToken(accessToken)
+        request.session = await sessions.verifyAccessToken(accessToken, request.routeOptions.config)
     })
 }

@@ -7,11 +7,16 @@ import { RouteDependencies } from "server/routes/RouteDependencies"
 import { ServerError } from "server/ServerError"
 
 export const addCarRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, stationIndex }) => {
-    server.get("/cars", { schema: { response: { 200: carListSchema } } }, async ({ session }) => ({ cars: await polestar.cars.listCars(session) }))
+    server.get("/cars", { config: { allowsBackgroundToken: true }, schema: { response: { 200: carListSchema } } }, async ({ session }) => ({
+        cars: await polestar.cars.listCars(session)
+    }))
 
     server.get(
         "/cars/:vin/state",
-        { schema: { params: carParamsSchema, querystring: stateQuerySchema, response: { 200: carStateUpdateSchema } } },
+        {
+            config: { allowsBackgroundToken: true },
+            schema: { params: carParamsSchema, querystring: stateQuerySchema, response: { 200: carStateUpdateSchema } }
+        },
         ({ session, params, query }) => polestar.stateReader.readState(session, params.vin, query.groups)
     )
 

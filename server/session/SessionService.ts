@@ -1,98 +1,182 @@
-import { Credentials, Tokens } from "models/auth"
-import { SECOND_MS, toIsoTime } from "models/time"
-import { createHash, randomUUID } from "node:crypto"
-import { Timings } from "server/limits"
-import { Authorization, IdentityService } from "server/polestar/identity/IdentityService"
+import { FastifyBaseLogger } from "fastify"
+import { Credentials, RefreshRequest, Tokens, TokenScope } from "models/auth"
+import { EpochMs, toIsoTime } from "models/time"
+import { findNewestLink, planTokenRefresh } from "models/tokenChain"
+import { createHash, randomBytes, randomUUID } from "node:crypto"
+import { setTimeout as sleep } from "node:timers/promises"
+import { getRequestTimeoutMs, Timings, TOKEN_CALLS_PER_SESSION } from "server/limits"
+import { logFailure } from "server/logging"
+import { IdentityService } from "server/polestar/identity/IdentityService"
 import { runWithTimeout } from "server/polestar/runWithTimeout"
-import { RefreshClaims, Session, TokenCipher } from "server/session/TokenCipher"
+import { countRequest } from "server/rateLimits/countRequest"
+import { hasErrorCode, ServerError, toServerError } from "server/ServerError"
+import { ChainStore, StoredLink } from "server/session/ChainStore"
+import { EndedSessions } from "server/session/EndedSessions"
+import { RefreshClaims, Session, SessionClaims, TokenCipher } from "server/session/TokenCipher"
+import { ignoreOutage, SharedState } from "server/sharedState/SharedState"
 
-const REFRESH_RETENTION_MS = 60 * SECOND_MS
+const SESSION_SECRET_BYTES = 32
+/** The delay doubles from `signOutRetryDelayMs`, so the retries span about an hour. */
+const MAX_SIGN_OUT_RETRY_COUNT = 12
 
-interface Refresh {
-    sessionId: string
-    result: Promise<Tokens>
+interface PresentedTokens {
+    scope: TokenScope
+    link: RefreshClaims
+    backgroundLink: RefreshClaims | undefined
 }
 
+const createSignedOutError = (): ServerError => new ServerError("invalidToken", "The session was signed out")
+
 export class SessionService {
-    /** The maker's refresh token is single-use, so a concurrent or repeated refresh gets the result of the first. */
-    private readonly refreshesByTokenId = new Map<string, Refresh>()
+    private readonly chains: ChainStore
+    private readonly endedSessions: EndedSessions
+    private readonly pendingRefreshes = new Set<Promise<unknown>>()
+    private isClosed = false
 
     constructor(
         private readonly identity: IdentityService,
         private readonly cipher: TokenCipher,
-        private readonly timings: Timings
-    ) {}
-
-    verifyAccessToken(accessToken: string): Promise<Session> {
-        return this.cipher.decryptAccessToken(accessToken)
+        private readonly state: SharedState,
+        private readonly timings: Timings,
+        private readonly log: FastifyBaseLogger
+    ) {
+        this.chains = new ChainStore(state)
+        this.endedSessions = new EndedSessions(state, timings.heartbeatIntervalMs)
     }
 
-    async signIn(credentials: Credentials): Promise<Tokens> {
-        const authorization = await this.identity.signIn(credentials)
-        // No source confirms that the maker issues an ID token; without one, the email identifies the account.
-        const subject = authorization.app.subject ?? credentials.email
+    /** During an outage of the shared state, it refuses only the ended sessions that this process knows. */
+    async verifyAccessToken(accessToken: string, { allowsBackgroundToken = false } = {}): Promise<Session> {
+        const session = await this.cipher.decryptAccessToken(accessToken)
+
+        await this.assertNotEnded(session.sessionId).catch(ignoreOutage)
+
+        if (session.scope !== "full" && !allowsBackgroundToken) {
+            throw new ServerError("insufficientScope", "A background token reads only cars and their state")
+        }
+
+        return session
+    }
+
+    async assertNotEnded(sessionId: string): Promise<void> {
+        if (await this.endedSessions.hasEnded(sessionId)) {
+            throw createSignedOutError()
+        }
+    }
+
+    /** Returns a function that ends the subscription. */
+    subscribeToEnd(sessionId: string, listener: (error: ServerError) => void): () => void {
+        return this.endedSessions.subscribe(sessionId, () => listener(createSignedOutError()))
+    }
+
+    async signIn(credentials: Credentials, deadline: EpochMs): Promise<Tokens> {
+        // No source confirms that the maker always issues an ID token; without one, the username identifies the account.
+        const { subject = credentials.email, authorization } = await this.identity.signIn(credentials, deadline)
         const accountId = createHash("sha256").update(`ursa-account:${subject}`).digest("hex")
+        const sessionSecret = randomBytes(SESSION_SECRET_BYTES).toString("base64url")
 
-        return this.issueTokens(accountId, randomUUID(), authorization)
+        return this.issueTokens({ accountId, sessionId: randomUUID(), sessionSecret, generation: 0, minFullGeneration: 0, ...authorization }, "full")
     }
 
-    async refreshTokens(refreshToken: string): Promise<Tokens> {
-        const claims = await this.cipher.decryptRefreshToken(refreshToken)
-        const { result } = this.refreshesByTokenId.get(claims.tokenId) ?? this.startRefresh(claims)
+    async refreshTokens(request: RefreshRequest): Promise<Tokens> {
+        const tokens = await this.decryptRequest(request)
+        // A maker call that has started continues after this timeout, so the app's next attempt finds its result.
+        const refresh = runWithTimeout(getRequestTimeoutMs(this.timings), (signal) =>
+            this.chains.runExclusively(tokens.link, (storedLink) => this.advanceChain(tokens, storedLink), signal)
+        )
 
-        // The maker call continues after this timeout, so the app's next attempt receives its result.
-        return runWithTimeout(this.timings.makerCallTimeoutMs + this.timings.secondaryCallTimeoutMs, () => result)
+        this.pendingRefreshes.add(refresh)
+
+        return this.issueTokens(await refresh.finally(() => this.pendingRefreshes.delete(refresh)), tokens.scope)
     }
 
-    async signOut(refreshToken: string): Promise<void> {
-        const claims = await this.cipher.decryptRefreshToken(refreshToken)
+    /** Resolves once the session has ended here, whatever the maker answers. The app discards its tokens, so the retries are the server's. */
+    async signOut(request: RefreshRequest): Promise<void> {
+        const tokens = await this.decryptRequest(request)
 
-        await runWithTimeout(this.timings.makerCallTimeoutMs, async () => {
-            // The app may have missed a refresh, whose tokens are then the ones that the maker still accepts.
-            const results = await Promise.allSettled(this.removeRefreshes(claims.sessionId))
-            const latestTokens = results.findLast((result) => result.status === "fulfilled")?.value
+        await countRequest(this.state, TOKEN_CALLS_PER_SESSION, tokens.link.sessionId, "signOut")
 
-            await this.identity.revokeAuthorization(latestTokens ? await this.cipher.decryptRefreshToken(latestTokens.refreshToken) : claims)
+        const firstAttempt = this.endSession(tokens)
+
+        this.retrySignOut(tokens, firstAttempt)
+        await runWithTimeout(this.timings.makerCallTimeoutMs, () => firstAttempt).catch((error: unknown) => {
+            if (!hasErrorCode(error, "makerUnavailable", "makerTimeout", "makerRateLimited")) {
+                throw error
+            }
         })
     }
 
-    private startRefresh(claims: RefreshClaims): Refresh {
-        const { accountId, sessionId, tokenId } = claims
-        const result = this.identity.refreshAuthorization(claims).then((authorization) => this.issueTokens(accountId, sessionId, authorization))
-        const refresh = { sessionId, result }
-        const removeRefresh = (): boolean => this.refreshesByTokenId.delete(tokenId)
-
-        this.refreshesByTokenId.set(tokenId, refresh)
-        result.then(() => setTimeout(removeRefresh, REFRESH_RETENTION_MS).unref(), removeRefresh)
-
-        return refresh
+    /** Waits for the refreshes whose clients have disconnected, because their results are the only valid maker tokens. */
+    async close(): Promise<void> {
+        this.isClosed = true
+        await Promise.allSettled(this.pendingRefreshes)
     }
 
-    /** Returns the results of the removed refreshes, oldest first. */
-    private removeRefreshes(sessionId: string): Promise<Tokens>[] {
-        const entries = [...this.refreshesByTokenId].filter(([, refresh]) => refresh.sessionId === sessionId)
+    /** Ignores an unusable `backgroundRefreshToken`: a 401 for it would sign the owner out. */
+    private async decryptRequest({ refreshToken, backgroundRefreshToken = "" }: RefreshRequest): Promise<PresentedTokens> {
+        const { scope, claims: link } = await this.cipher.decryptRefreshToken(refreshToken)
+        const background = await this.cipher.decryptRefreshToken(backgroundRefreshToken).catch(() => undefined)
 
-        entries.forEach(([tokenId]) => this.refreshesByTokenId.delete(tokenId))
-
-        return entries.map(([, refresh]) => refresh.result)
+        return { scope, link, backgroundLink: background?.claims.sessionSecret === link.sessionSecret ? background.claims : undefined }
     }
 
-    private async issueTokens(accountId: string, sessionId: string, { app, image }: Authorization): Promise<Tokens> {
-        const { expiresAt } = app
-        const session: Session = { accountId, expiresAt, makerAccessToken: app.accessToken, imageAccessToken: image.accessToken }
-        const claims: RefreshClaims = {
-            accountId,
-            sessionId,
-            tokenId: randomUUID(),
-            makerRefreshToken: app.refreshToken,
-            imageRefreshToken: image.refreshToken
+    private async advanceChain(tokens: PresentedTokens, storedLink: StoredLink | undefined): Promise<StoredLink> {
+        await this.assertNotEnded(tokens.link.sessionId)
+
+        const { action, newestLink, minFullGeneration } = planTokenRefresh({ ...tokens, storedLink }, Date.now())
+
+        if (action === "refuse") {
+            throw new ServerError("invalidToken", "A newer refresh token of this session has been used")
         }
 
+        const link = action === "reuse" && storedLink ? storedLink : await this.rotateLink(newestLink, tokens.scope)
+        const nextLink = { ...link, minFullGeneration }
+
+        // The maker has spent the previous token, so the phone must receive this one even if it cannot be stored.
+        await this.chains.saveLink(nextLink).catch(ignoreOutage)
+
+        return nextLink
+    }
+
+    private async rotateLink(link: RefreshClaims, scope: TokenScope): Promise<StoredLink> {
+        await countRequest(this.state, TOKEN_CALLS_PER_SESSION, link.sessionId, scope)
+
+        const authorization = await this.identity.refreshAuthorization(link)
+
+        return { ...link, ...authorization, generation: link.generation + 1, refreshedAt: Date.now() }
+    }
+
+    private async endSession({ link, backgroundLink }: PresentedTokens): Promise<void> {
+        let storedLink: StoredLink | undefined
+
+        try {
+            // `accountId` stands for the session of an access token that names none.
+            await Promise.all([link.sessionId, link.accountId].map((sessionId) => this.endedSessions.endSession(sessionId)))
+            // The lock waits for a refresh in progress, whose tokens are then the ones that the maker accepts.
+            storedLink = await this.chains.runExclusively(link, async (newestLink) => newestLink)
+        } finally {
+            await this.identity.revokeAuthorization(findNewestLink(link, backgroundLink, storedLink))
+        }
+    }
+
+    private async retrySignOut(tokens: PresentedTokens, attempt: Promise<void>, retryCount = 0): Promise<void> {
+        try {
+            await attempt
+        } catch (error) {
+            logFailure(this.log, toServerError(error), "Sign-out incomplete")
+            await sleep(this.timings.signOutRetryDelayMs * 2 ** retryCount, undefined, { ref: false })
+
+            if (!this.isClosed && retryCount < MAX_SIGN_OUT_RETRY_COUNT) {
+                await this.retrySignOut(tokens, this.endSession(tokens), retryCount + 1)
+            }
+        }
+    }
+
+    private async issueTokens(claims: SessionClaims, scope: TokenScope): Promise<Tokens> {
         return {
-            accountId,
-            accessToken: await this.cipher.encryptAccessToken(session),
-            refreshToken: await this.cipher.encryptRefreshToken(claims),
-            expiresAt: toIsoTime(expiresAt)
+            accountId: claims.accountId,
+            ...(await this.cipher.encryptPair(claims, scope)),
+            expiresAt: toIsoTime(claims.expiresAt),
+            background: scope === "full" ? await this.cipher.encryptPair(claims, "background") : undefined
         }
     }
 }

@@ -90,11 +90,21 @@ describe("refresh", () => {
         }
     })
 
-    it("repeats its result for an app that lost the response", async () => {
-        const { owner } = await startSignedIn()
-        const { body } = await owner.refreshTokens()
+    it("repeats its result without a maker call for an app that lost the response", async () => {
+        const { owner, control } = await startSignedIn()
+        const { expiresAt } = (await owner.refreshTokens()).body
 
-        expect(await owner.refreshTokens()).toMatchObject({ status: 200, body })
+        expect(await owner.refreshTokens()).toMatchObject({ status: 200, body: { expiresAt } })
+        expect(control.countCalls("refresh")).toBe(1)
+    })
+
+    it.each([0, 1])("accepts the tokens of response %i of two concurrent requests", async (responseIndex) => {
+        const { serverUrl, owner } = await startSignedIn()
+        const responses = await Promise.all([owner.refreshTokens(), owner.refreshTokens()])
+        const client = createClient(serverUrl, responses[responseIndex].body)
+
+        expect((await client.getCars()).status).toBe(200)
+        expect((await client.refreshTokens()).status).toBe(200)
     })
 
     it("succeeds after a maker outage", async () => {

@@ -1,5 +1,6 @@
 import { FastifyBaseLogger } from "fastify"
 import { Credentials } from "models/auth"
+import { EpochMs } from "models/time"
 import { PolestarConfig } from "server/config"
 import { Timings } from "server/limits"
 import { logFailure } from "server/logging"
@@ -11,10 +12,21 @@ import { toServerError } from "server/ServerError"
 import { RefreshClaims } from "server/session/TokenCipher"
 
 /** The maker's app client covers everything except car images, which need the tokens of its web client. */
-export interface Authorization {
-    app: MakerTokens
-    image: Partial<MakerTokens>
+interface Authorization {
+    makerAccessToken: string
+    makerRefreshToken: string
+    expiresAt: EpochMs
+    imageAccessToken: string | undefined
+    imageRefreshToken: string | undefined
 }
+
+const toAuthorization = (app: MakerTokens, image: Partial<MakerTokens> = {}): Authorization => ({
+    makerAccessToken: app.accessToken,
+    makerRefreshToken: app.refreshToken,
+    expiresAt: app.expiresAt,
+    imageAccessToken: image.accessToken,
+    imageRefreshToken: image.refreshToken
+})
 
 export class IdentityService {
     private readonly appClient: OAuthClient
@@ -32,16 +44,19 @@ export class IdentityService {
         this.trustedOrigins = [config.issuerUrl, config.loginUrl].map((url) => new URL(url).origin)
     }
 
-    async signIn(credentials: Credentials): Promise<Authorization> {
+    /** The login takes about seven requests in sequence and may use all the time until `deadline`. The image authorization gets what is left. */
+    async signIn(credentials: Credentials, deadline: EpochMs): Promise<{ subject: string | undefined; authorization: Authorization }> {
         const flow = new LoginFlow(this.trustedOrigins)
+        const getRemainingMs = (): number => Math.max(deadline - Date.now(), 0)
         const app = await this.rateLimits.runUnlessRateLimited(credentials.email, () =>
-            runWithTimeout(this.timings.makerCallTimeoutMs, (signal) =>
-                this.appClient.requestTokens((url) => flow.fetchCallbackUrl(url, signal, credentials))
-            )
+            runWithTimeout(getRemainingMs(), (signal) => this.appClient.requestTokens((url) => flow.fetchCallbackUrl(url, signal, credentials)))
         )
-        const image = await this.callWebClient((client, signal) => client.requestTokens((url) => flow.fetchCallbackUrl(url, signal)))
+        const image = await this.callWebClient(
+            (client, signal) => client.requestTokens((url) => flow.fetchCallbackUrl(url, signal)),
+            Math.min(this.timings.secondaryCallTimeoutMs, getRemainingMs())
+        )
 
-        return { app, image: image ?? {} }
+        return { subject: app.subject, authorization: toAuthorization(app, image) }
     }
 
     async refreshAuthorization({ accountId, makerRefreshToken, imageRefreshToken }: RefreshClaims): Promise<Authorization> {
@@ -49,7 +64,7 @@ export class IdentityService {
         const app = await this.rateLimits.runUnlessRateLimited(accountId, () => this.appClient.refreshTokens(makerRefreshToken))
         const image = imageRefreshToken ? await this.callWebClient((client) => client.refreshTokens(imageRefreshToken)) : undefined
 
-        return { app, image: image ?? { refreshToken: imageRefreshToken } }
+        return toAuthorization(app, image ?? { refreshToken: imageRefreshToken })
     }
 
     /** A rate limit does not suspend this call, because the app discards its tokens and cannot repeat it. */
@@ -61,11 +76,14 @@ export class IdentityService {
     }
 
     /** A failure of the web client costs only the car images. */
-    private async callWebClient<Result>(call: (client: OAuthClient, signal: AbortSignal) => Promise<Result>): Promise<Result | undefined> {
+    private async callWebClient<Result>(
+        call: (client: OAuthClient, signal: AbortSignal) => Promise<Result>,
+        timeoutMs = this.timings.secondaryCallTimeoutMs
+    ): Promise<Result | undefined> {
         const { webClient } = this
 
         try {
-            return webClient && (await runWithTimeout(this.timings.secondaryCallTimeoutMs, (signal) => call(webClient, signal)))
+            return webClient && (await runWithTimeout(timeoutMs, (signal) => call(webClient, signal)))
         } catch (error) {
             logFailure(this.log, toServerError(error), "Car image authorization failed")
 

@@ -1,0 +1,16 @@
+import { SECOND_MS } from "models/time"
+import { RateLimit } from "server/limits"
+import { ServerError } from "server/ServerError"
+import { createKey, ignoreOutage, SharedState } from "server/sharedState/SharedState"
+
+export const createLimitError = ({ name, maxCount, windowMs, errorCode }: RateLimit, retryAfterMs: number): ServerError =>
+    new ServerError(errorCode, `The limit ${name} is ${maxCount} in ${windowMs / SECOND_MS} s`, { retryAfterMs })
+
+/** Rejects when the request exceeds `limit` for `identifiers`. During an outage of `state`, it is not counted. */
+export const countRequest = async (state: SharedState, limit: RateLimit, ...identifiers: string[]): Promise<void> => {
+    const counter = await state.addToCounter(createKey(limit.name, ...identifiers), 1, limit.windowMs).catch(ignoreOutage)
+
+    if (counter !== undefined && counter.count > limit.maxCount) {
+        throw createLimitError(limit, counter.remainingMs)
+    }
+}
