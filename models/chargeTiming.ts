@@ -1,27 +1,60 @@
-import { CarState } from "models/carState"
+import { CarReadings, CarState } from "models/carState"
 import { getReportedAt } from "models/carStatus"
 import { EpochMs, MINUTE_MS } from "models/time"
 
 const COMPLETE_AT_TOLERANCE_MS = 3 * MINUTE_MS
+/** For this long after a limit change, a car can still repeat its estimate for the old limit. */
+const ESTIMATE_LAG_MS = 3 * MINUTE_MS
 const REMINDER_LEAD_MS = 10 * MINUTE_MS
 const MAX_HOME_CHARGER_KW = 22
+/** A finished charge can report a level just below its limit. */
+const LIMIT_TOLERANCE_PCT = 2
 
-/** Returns the steady completion time: `storedCompleteAt` changes only when the estimate differs by more than 3 minutes. */
-export const calculateCompleteAt = (storedCompleteAt: EpochMs | null, state: CarState): EpochMs | null => {
+const getEstimatedEnd = (state: CarState): EpochMs | null => {
     const reportedAt = getReportedAt(state, "battery")
 
-    if (state.chargeState !== "charging" || reportedAt === null) {
+    return state.chargeState === "charging" && state.minutesToTarget && reportedAt !== null ? reportedAt + state.minutesToTarget * MINUTE_MS : null
+}
+
+const isSameEnd = (first: EpochMs | null, second: EpochMs | null): boolean =>
+    first !== null && second !== null && Math.abs(first - second) <= COMPLETE_AT_TOLERANCE_MS
+
+const getTimeSinceLimit = (batteryState: CarState, limitState: CarState): number =>
+    (getReportedAt(batteryState, "battery") ?? 0) - (getReportedAt(limitState, "chargeLimit") ?? 0)
+
+/** Whether the limit changed during the charge, after the battery reading that gave the stored time. */
+const hasLimitChanged = (previousState: CarState, state: CarState): boolean =>
+    previousState.chargeState === "charging" &&
+    previousState.targetPct !== null &&
+    state.targetPct !== null &&
+    previousState.targetPct !== state.targetPct &&
+    getTimeSinceLimit(previousState, state) <= 0
+
+/** Whether the limit has changed and the car has not yet estimated the time to the new one. */
+const isAwaitingEstimate = (storedCompleteAt: EpochMs | null, state: CarState, previousState: CarState): boolean => {
+    const estimate = getEstimatedEnd(state)
+    const previousEstimate = getEstimatedEnd(previousState)
+    const wasAwaitingEstimate = storedCompleteAt === null && previousEstimate !== null
+    const isEstimateNew = estimate !== null && getTimeSinceLimit(state, state) >= (isSameEnd(estimate, previousEstimate) ? ESTIMATE_LAG_MS : 0)
+
+    return (hasLimitChanged(previousState, state) || wasAwaitingEstimate) && !isEstimateNew
+}
+
+/** Returns the steady completion time: `storedCompleteAt` changes only when the estimate differs by more than 3 minutes. */
+export const calculateCompleteAt = (storedCompleteAt: EpochMs | null, state: CarState, previousState?: CarState): EpochMs | null => {
+    const reportedAt = getReportedAt(state, "battery")
+    const estimate = getEstimatedEnd(state)
+
+    if (state.chargeState !== "charging" || reportedAt === null || (previousState && isAwaitingEstimate(storedCompleteAt, state, previousState))) {
         return null
     }
 
     // Cars report a transient 0 or no estimate during a charge. A stored time that has already passed may belong to an earlier charge.
-    if (!state.minutesToTarget) {
+    if (estimate === null) {
         return storedCompleteAt !== null && storedCompleteAt >= reportedAt ? storedCompleteAt : null
     }
 
-    const estimate = reportedAt + state.minutesToTarget * MINUTE_MS
-
-    return storedCompleteAt !== null && Math.abs(estimate - storedCompleteAt) <= COMPLETE_AT_TOLERANCE_MS ? storedCompleteAt : estimate
+    return isSameEnd(estimate, storedCompleteAt) ? storedCompleteAt : estimate
 }
 
 export const calculateReminderTime = (completeAt: EpochMs): EpochMs => completeAt - REMINDER_LEAD_MS

@@ -26,3 +26,29 @@ test("a door event does not move the time", () => {
 
     expect(calculateCompleteAt(getTimeAfter(40), state)).toBe(getTimeAfter(40))
 })
+
+describe("a limit that goes from 80% to 100% at minute 5", () => {
+    const chargingState = createState({ ...CHARGING, targetPct: 80 })
+    const changedState = createState({ targetPct: 100 }, getTimeAfter(5), chargingState)
+
+    test("clears the stored time", () => {
+        expect(calculateCompleteAt(getTimeAfter(40), changedState, chargingState)).toBeNull()
+    })
+
+    test.each([
+        { title: "ignores the old estimate a minute later", reported: 6, estimate: 34, expected: null },
+        { title: "takes a different estimate a minute later", reported: 6, estimate: 70, expected: 76 },
+        { title: "takes an unchanged estimate after 3 minutes", reported: 8, estimate: 32, expected: 40 }
+    ])("$title", ({ reported, estimate, expected }) => {
+        const state = createState({ ...CHARGING, minutesToTarget: estimate }, getTimeAfter(reported), changedState)
+
+        expect(calculateCompleteAt(null, state, changedState)).toBe(expected && getTimeAfter(expected))
+    })
+
+    test("keeps a time that the car estimated after the change, when the limit is read late", () => {
+        const estimatedState = createState({ ...CHARGING, minutesToTarget: 70 }, getTimeAfter(6), chargingState)
+        const state = createState({ targetPct: 100 }, getTimeAfter(5), estimatedState)
+
+        expect(calculateCompleteAt(getTimeAfter(76), state, estimatedState)).toBe(getTimeAfter(76))
+    })
+})

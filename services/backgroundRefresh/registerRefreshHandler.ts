@@ -1,3 +1,4 @@
+import { SECOND_MS } from "models/time"
 import { AppRegistry, Platform } from "react-native"
 import BackgroundFetch, { BackgroundFetchConfig } from "react-native-background-fetch"
 import { deviceAppLifecycle } from "services/lifecycle/deviceAppLifecycle"
@@ -6,6 +7,9 @@ import PlatformBridge from "services/platformBridge/NativePlatformBridge"
 
 /** Syncs the car without the user interface. It never rejects. */
 export type RefreshHandler = () => Promise<void>
+
+/** Leaves 8 of the 25 seconds of background time for the read and the reminder. */
+const FINAL_READ_DELAY_MS = 17 * SECOND_MS
 
 const FETCH_CONFIG: BackgroundFetchConfig = {
     // In minutes; the shortest interval that either system allows.
@@ -75,7 +79,25 @@ const registerCarDisplayRefresh = (refresh: RefreshHandler): void => {
     })
 }
 
+/** iOS cannot wake Ursa at a chosen time, so the time that is left after the owner leaves the app is used for one more read. */
+const registerFinalRead = (refresh: RefreshHandler): void => {
+    let timer: ReturnType<typeof setTimeout> | undefined
+
+    deviceAppLifecycle.subscribe((isForeground) => {
+        clearTimeout(timer)
+
+        if (!isForeground) {
+            PlatformBridge.extendBackgroundTime()
+            timer = setTimeout(refresh, FINAL_READ_DELAY_MS)
+        }
+    })
+}
+
 export const registerRefreshHandler = (refresh: RefreshHandler): void => {
     registerPeriodicRefresh(refresh)
     registerCarDisplayRefresh(refresh)
+
+    if (Platform.OS === "ios") {
+        registerFinalRead(refresh)
+    }
 }

@@ -7,6 +7,9 @@ export interface Spec extends TurboModule {
     sendWatchReply(nodeId: string, replyJson: string): void
     /** Keeps JavaScript and its timers running for up to 25 s in the background: a background task on iOS, a headless task on Android. */
     extendBackgroundTime(): void
+    /** Android only: replaces the alarm that runs the refresh task. `refreshAt` is in epoch milliseconds. */
+    setRefreshAlarm(refreshAt: number): void
+    cancelRefreshAlarm(): void
     setAppSwitcherPrivacy(isEnabled: boolean): void
     /** Whether the phone shows the app: its window scene on iOS, a started activity on Android. A car display does not count. */
     isPhoneSceneForeground(): boolean

@@ -39,3 +39,34 @@ describe("a background launch", () => {
         })
     })
 })
+
+describeOnPlatform("ios", () => {
+    const leaveApp = () => {
+        const refresh = jest.fn()
+
+        jest.useFakeTimers()
+        jest.clearAllMocks()
+        registerRefreshHandler(refresh)
+        emitNativeEvent("phoneSceneBackground")
+
+        return refresh
+    }
+
+    test("leaving the app makes one more read, within the background time that it holds", () => {
+        const refresh = leaveApp()
+
+        jest.advanceTimersByTime(20_000)
+
+        expect(platformBridge.extendBackgroundTime).toHaveBeenCalledTimes(1)
+        expect(refresh).toHaveBeenCalledTimes(1)
+    })
+
+    test("returning to the app cancels that read", () => {
+        const refresh = leaveApp()
+
+        emitNativeEvent("phoneSceneActive")
+        jest.advanceTimersByTime(20_000)
+
+        expect(refresh).not.toHaveBeenCalled()
+    })
+})

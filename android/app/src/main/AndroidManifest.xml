@@ -68,6 +68,17 @@
                 android:resource="@xml/widget_medium" />
         </receiver>
 
+        <receiver
+            android:name=".refresh.RefreshAlarmReceiver"
+            android:exported="false">
+            <intent-filter>
+                <action android:name="android.intent.action.BOOT_COMPLETED" />
+                <action android:name="android.intent.action.MY_PACKAGE_REPLACED" />
+                <action android:name="android.intent.action.TIME_SET" />
+                <action android:name="android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED" />
+            </intent-filter>
+        </receiver>
+
         <service
             android:name=".watch.WatchRequestService"
             android:exported="true">
