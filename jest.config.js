@@ -31,7 +31,7 @@ const createPlatformProject = (platform) => ({
 const nodeProject = {
     displayName: "node",
     modulePaths: ["<rootDir>"],
-    testRegex: `/__tests__/(?!(${REACT_NATIVE_TEST_DIRECTORIES}|e2e)/).*\\.test\\.ts$`,
+    testRegex: `/__tests__/(?!(${REACT_NATIVE_TEST_DIRECTORIES}|cluster|e2e)/).*\\.test\\.ts$`,
     transform: {
         "\\.m?[jt]s$": [
             "babel-jest",
