@@ -1,5 +1,9 @@
 import { vinSchema } from "models/car"
+import { healthWarningSchema, lightSchema } from "models/carHealth"
+import { chargeScheduleSchema } from "models/chargeSchedule"
+import { climateTimerSchema } from "models/climateTimer"
 import { positionSchema } from "models/position"
+import { softwareUpdateSchema } from "models/softwareUpdate"
 import { isoTimeSchema } from "models/time"
 import { tyresSchema } from "models/tyres"
 import { z } from "zod"
@@ -8,6 +12,10 @@ const booleanReadingSchema = z.boolean().nullable()
 const percentageReadingSchema = z.int().min(0).max(100).nullable()
 const quantityReadingSchema = z.number().nonnegative().nullable()
 const temperatureReadingSchema = z.number().nullable()
+const healthReadingSchema = healthWarningSchema.nullable()
+
+/** 0 is off and 3 is the highest. */
+export const seatLevelSchema = z.literal([0, 1, 2, 3])
 
 /** The car reports each group of readings separately. `null` means that the car has no plausible reading. */
 export const READING_SCHEMAS_BY_GROUP = {
@@ -18,9 +26,14 @@ export const READING_SCHEMAS_BY_GROUP = {
         chargeAmps: quantityReadingSchema,
         chargeKw: quantityReadingSchema,
         minutesToTarget: z.int().nonnegative().nullable(),
-        isChargeScheduled: booleanReadingSchema
+        isChargeScheduled: booleanReadingSchema,
+        /** The car expects its schedule to end before it reaches the charge limit. */
+        isScheduleTooShort: booleanReadingSchema,
+        chargingType: z.enum(["ac", "dc", "wireless"]).nullable(),
+        manualTripKwhPer100Km: quantityReadingSchema,
+        automaticTripKwhPer100Km: quantityReadingSchema
     },
-    chargeLimit: { targetPct: percentageReadingSchema },
+    chargeLimit: { targetPct: percentageReadingSchema, pendingTargetPct: percentageReadingSchema },
     exterior: {
         locked: booleanReadingSchema,
         bootLocked: booleanReadingSchema,
@@ -42,31 +55,75 @@ export const READING_SCHEMAS_BY_GROUP = {
         frontLeftSeatHeated: booleanReadingSchema,
         frontRightSeatHeated: booleanReadingSchema,
         rearLeftSeatHeated: booleanReadingSchema,
-        rearRightSeatHeated: booleanReadingSchema
+        rearRightSeatHeated: booleanReadingSchema,
+        frontLeftSeatLevel: seatLevelSchema.nullable(),
+        frontRightSeatLevel: seatLevelSchema.nullable(),
+        rearLeftSeatLevel: seatLevelSchema.nullable(),
+        rearRightSeatLevel: seatLevelSchema.nullable(),
+        steeringWheelHeated: booleanReadingSchema,
+        climateMode: z.enum(["heating", "cooling", "ventilating"]).nullable(),
+        /** Counted from the group's timestamp. */
+        climateMinutesLeft: quantityReadingSchema
     },
-    health: { tyres: tyresSchema.nullable(), isServiceDue: booleanReadingSchema },
-    odometer: { odometerKm: quantityReadingSchema },
+    health: {
+        tyres: tyresSchema.nullable(),
+        isServiceDueSoon: booleanReadingSchema,
+        /** Also true when the service is overdue. */
+        isServiceDue: booleanReadingSchema,
+        isServiceOverdue: booleanReadingSchema,
+        /** Both can be negative when the service is overdue. */
+        daysToService: z.int().nullable(),
+        kmToService: z.int().nullable(),
+        brakeFluidWarning: healthReadingSchema,
+        coolantWarning: healthReadingSchema,
+        washerFluidWarning: healthReadingSchema,
+        oilWarning: healthReadingSchema,
+        lowVoltageBatteryWarning: healthReadingSchema,
+        /** Empty when every light that the car monitors works. */
+        failedLights: z.array(lightSchema).nullable()
+    },
+    odometer: { odometerKm: quantityReadingSchema, manualTripKm: quantityReadingSchema, automaticTripKm: quantityReadingSchema },
     location: { lat: positionSchema.shape.lat.nullable(), lon: positionSchema.shape.lon.nullable() },
-    availability: { isDriving: booleanReadingSchema }
+    availability: { isDriving: booleanReadingSchema },
+    chargeSchedule: { chargeSchedule: chargeScheduleSchema.nullable(), pendingChargeSchedule: chargeScheduleSchema.nullable() },
+    currentLimit: { currentLimitAmps: quantityReadingSchema, pendingCurrentLimitAmps: quantityReadingSchema },
+    /** `pendingClimateTimers` is the whole list as it will be once the car has accepted the changes. */
+    climateTimers: { climateTimers: z.array(climateTimerSchema).nullable(), pendingClimateTimers: z.array(climateTimerSchema).nullable() },
+    /** `null` in a reported group means that no update is on offer. */
+    software: { softwareUpdate: softwareUpdateSchema.nullable() }
 }
 
 export type StateGroup = keyof typeof READING_SCHEMAS_BY_GROUP
-export const STATE_GROUPS = Object.keys(READING_SCHEMAS_BY_GROUP) as StateGroup[]
-export const stateGroupSchema = z.enum(STATE_GROUPS)
+export const ALL_GROUPS = Object.keys(READING_SCHEMAS_BY_GROUP) as StateGroup[]
+export const stateGroupSchema = z.enum(ALL_GROUPS)
 
-const { battery, chargeLimit, exterior, climate, health, odometer, location, availability } = READING_SCHEMAS_BY_GROUP
+/** The groups that are read only when a request names them. */
+export const ON_REQUEST_GROUPS = ["chargeSchedule", "currentLimit", "climateTimers", "software"] as const satisfies StateGroup[]
+export type OnRequestGroup = (typeof ON_REQUEST_GROUPS)[number]
+
+export const isOnRequestGroup = (group: StateGroup): boolean => ON_REQUEST_GROUPS.some((onRequestGroup) => onRequestGroup === group)
+
+/** The groups that a sync and the live stream carry. */
+export const STATE_GROUPS = ALL_GROUPS.filter((group) => !isOnRequestGroup(group))
+
 export const carReadingsSchema = z.object({
-    ...battery,
-    ...chargeLimit,
-    ...exterior,
-    ...climate,
-    ...health,
-    ...odometer,
-    ...location,
-    ...availability
+    ...READING_SCHEMAS_BY_GROUP.battery,
+    ...READING_SCHEMAS_BY_GROUP.chargeLimit,
+    ...READING_SCHEMAS_BY_GROUP.exterior,
+    ...READING_SCHEMAS_BY_GROUP.climate,
+    ...READING_SCHEMAS_BY_GROUP.health,
+    ...READING_SCHEMAS_BY_GROUP.odometer,
+    ...READING_SCHEMAS_BY_GROUP.location,
+    ...READING_SCHEMAS_BY_GROUP.availability,
+    ...READING_SCHEMAS_BY_GROUP.chargeSchedule,
+    ...READING_SCHEMAS_BY_GROUP.currentLimit,
+    ...READING_SCHEMAS_BY_GROUP.climateTimers,
+    ...READING_SCHEMAS_BY_GROUP.software
 })
 export type CarReadings = z.infer<typeof carReadingsSchema>
 export type ChargeState = NonNullable<CarReadings["chargeState"]>
+
+export const UNKNOWN_READINGS = Object.fromEntries(Object.keys(carReadingsSchema.shape).map((field) => [field, null])) as CarReadings
 
 const metadataShape = {
     vin: vinSchema,
@@ -85,6 +142,6 @@ export const carStateUpdateSchema = carReadingsSchema.partial().extend({
 })
 export type CarStateUpdate = z.infer<typeof carStateUpdateSchema>
 
-/** The result of merging updates. A reading that no update has carried is `null`. */
-export const carStateSchema = carReadingsSchema.extend(metadataShape)
+/** The result of merging updates. A reading that no update has carried, or that a stored state lacks, is `null`. */
+export const carStateSchema = z.preprocess((state) => Object.assign({}, UNKNOWN_READINGS, state), carReadingsSchema.extend(metadataShape))
 export type CarState = z.infer<typeof carStateSchema>

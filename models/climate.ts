@@ -1,5 +1,5 @@
 import { Capabilities, Car } from "models/car"
-import { CarReadings } from "models/carState"
+import { CarReadings, seatLevelSchema } from "models/carState"
 import { z } from "zod"
 
 export const MIN_TEMP_C = 15
@@ -9,6 +9,8 @@ export const QUICK_COOL_TEMP_C = 18
 
 export const SEATS = ["frontLeft", "frontRight", "rearLeft", "rearRight"] as const
 export type Seat = (typeof SEATS)[number]
+
+export type SeatLevel = z.infer<typeof seatLevelSchema>
 
 /** The seats to heat; every other seat is switched off. */
 export const heatedSeatsSchema = z.array(z.enum(SEATS)).max(SEATS.length)

@@ -3,7 +3,7 @@ import { waitForAssertion, waitUntil } from "__tests__/support/backend"
 import { HORN_AND_LIGHTS_ONLY_TOGETHER, POLESTAR_2_CAPABILITIES, POLESTAR_3_CAPABILITIES, POLESTAR_4_CAPABILITIES } from "dev/car/capabilities"
 import { DEFAULT_READINGS, TWO_CAR_ACCOUNT } from "dev/car/fixtures"
 import { CAR_A, CAR_B, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
-import { STATE_GROUPS } from "models/carState"
+import { ALL_GROUPS, STATE_GROUPS } from "models/carState"
 
 describe.each(BACKENDS)("%s", (_name, startBackend) => {
     describe("session", () => {
@@ -67,11 +67,38 @@ describe.each(BACKENDS)("%s", (_name, startBackend) => {
     })
 
     describe("state", () => {
-        it("carries every reading in a full sync", async () => {
+        it("carries every reading when all groups are requested", async () => {
             const readings = { ...DEFAULT_READINGS, chargeState: "charging", minutesToTarget: 40 }
             const { getState } = await startSession(startBackend, { readings })
 
-            expect(await getState()).toMatchObject({ ...readings, vin: VIN, source: "sync" })
+            expect(await getState(ALL_GROUPS)).toMatchObject({ ...readings, vin: VIN, source: "sync" })
+        })
+
+        it("leaves the groups on request out of a full sync", async () => {
+            const { getState } = await startSession(startBackend)
+
+            expect(new Set(Object.keys((await getState()).reportedAtByGroup))).toEqual(new Set(STATE_GROUPS))
+        })
+
+        it("leaves out a group that the car does not support, without a failure", async () => {
+            const { getState } = await startSession(startBackend, { capabilities: POLESTAR_4_CAPABILITIES })
+            const state = await getState(["currentLimit"])
+
+            expect(state.reportedAtByGroup).toEqual({})
+            expect(state.failedGroups).toEqual([])
+        })
+
+        it.each([
+            { chargeState: "connected", isChargeScheduled: true, isScheduleTooShort: true, chargingType: "ac" },
+            { isServiceDueSoon: true, isServiceDue: false, daysToService: 0 },
+            { isServiceOverdue: true, isServiceDue: true, daysToService: -12 },
+            { brakeFluidWarning: "veryLow", coolantWarning: null, failedLights: [{ type: "brake", position: "center" }] },
+            { failedLights: null },
+            { softwareUpdate: { status: "scheduled", version: "4.3.0", scheduledAt: "2027-01-02T01:00:00.000Z" } }
+        ])("carries %j", async (readings) => {
+            const { getState } = await startSession(startBackend, { readings })
+
+            expect(await getState(ALL_GROUPS)).toMatchObject(readings)
         })
 
         it("carries only the requested group, with the time of the car's report", async () => {
@@ -81,6 +108,8 @@ describe.each(BACKENDS)("%s", (_name, startBackend) => {
             reportReadings({ odometerKm: 20_000 }, Date.parse(reportedAt))
 
             expect(await getState(["odometer"])).toEqual({
+                manualTripKm: 312,
+                automaticTripKm: 24.5,
                 vin: VIN,
                 source: "sync",
                 failedGroups: [],

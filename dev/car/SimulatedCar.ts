@@ -1,6 +1,8 @@
+import { getCapabilities } from "dev/car/capabilities"
 import { Acknowledgement, CarCommand, getCommandEffect } from "dev/car/commandEffects"
 import { CarDefinition } from "dev/car/definitions"
-import { CarReadings, READING_SCHEMAS_BY_GROUP, STATE_GROUPS, StateGroup } from "models/carState"
+import { getSupportedGroups } from "models/capabilities"
+import { ALL_GROUPS, CarReadings, READING_SCHEMAS_BY_GROUP, StateGroup } from "models/carState"
 import { EpochMs } from "models/time"
 import { Disposer } from "utils/types"
 
@@ -32,7 +34,7 @@ export class SimulatedCar {
 
     /** Applies `changes`, then reports and returns the groups that they belong to. */
     reportReadings(changes: Partial<CarReadings>, reportedAt: EpochMs = this.getTime() + this.clockErrorMs): StateGroup[] {
-        const groups = STATE_GROUPS.filter((group) => Object.keys(changes).some((field) => field in READING_SCHEMAS_BY_GROUP[group]))
+        const groups = ALL_GROUPS.filter((group) => Object.keys(changes).some((field) => field in READING_SCHEMAS_BY_GROUP[group]))
 
         Object.assign(this.readings, changes)
 
@@ -44,12 +46,16 @@ export class SimulatedCar {
         return groups
     }
 
+    supportsGroup(group: StateGroup): boolean {
+        return getSupportedGroups(getCapabilities(this.definition)).includes(group)
+    }
+
     /** Returns a copy of the readings of `group`, or undefined if the car has not reported it. */
     getReport(group: StateGroup): CarReport | undefined {
         const reportedAt = this.reportedAtByGroup[group]
         const entries = Object.entries(this.readings).filter(([field]) => field in READING_SCHEMAS_BY_GROUP[group])
 
-        return reportedAt === undefined ? undefined : { reportedAt, readings: Object.fromEntries(entries) }
+        return reportedAt === undefined || !this.supportsGroup(group) ? undefined : { reportedAt, readings: Object.fromEntries(entries) }
     }
 
     subscribe(listener: ReportListener): Disposer {

@@ -21,7 +21,12 @@ export const DEFAULT_READINGS: CarReadings = {
     chargeKw: 11,
     minutesToTarget: null,
     isChargeScheduled: false,
+    isScheduleTooShort: false,
+    chargingType: null,
+    manualTripKwhPer100Km: 19.4,
+    automaticTripKwhPer100Km: null,
     targetPct: 90,
+    pendingTargetPct: null,
     locked: true,
     bootLocked: true,
     bootOpen: false,
@@ -41,12 +46,51 @@ export const DEFAULT_READINGS: CarReadings = {
     frontRightSeatHeated: false,
     rearLeftSeatHeated: false,
     rearRightSeatHeated: false,
+    frontLeftSeatLevel: 0,
+    frontRightSeatLevel: 0,
+    rearLeftSeatLevel: 0,
+    rearRightSeatLevel: 0,
+    steeringWheelHeated: false,
+    climateMode: null,
+    climateMinutesLeft: null,
     tyres: NORMAL_TYRES,
+    isServiceDueSoon: false,
     isServiceDue: false,
+    isServiceOverdue: false,
+    daysToService: 196,
+    kmToService: 11580,
+    brakeFluidWarning: "none",
+    coolantWarning: "none",
+    washerFluidWarning: "none",
+    oilWarning: "none",
+    lowVoltageBatteryWarning: "none",
+    failedLights: [],
     odometerKm: 18420,
+    manualTripKm: 312,
+    automaticTripKm: 24.5,
     lat: 51.4584,
     lon: -2.603,
-    isDriving: false
+    isDriving: false,
+    chargeSchedule: { isOn: false, start: "00:00", stop: "00:00" },
+    pendingChargeSchedule: null,
+    currentLimitAmps: 16,
+    pendingCurrentLimitAmps: null,
+    climateTimers: [],
+    pendingClimateTimers: null,
+    softwareUpdate: null
+}
+
+/** Of its fluids, a Polestar 4 reports only the brake fluid, and of its consumption only that of the automatic trip. */
+const POLESTAR_4_READINGS: CarReadings = {
+    ...DEFAULT_READINGS,
+    coolantWarning: null,
+    washerFluidWarning: null,
+    oilWarning: null,
+    lowVoltageBatteryWarning: null,
+    failedLights: null,
+    manualTripKwhPer100Km: null,
+    automaticTripKwhPer100Km: 19.4,
+    currentLimitAmps: null
 }
 
 /** Parked, unplugged and unlocked. */
@@ -99,10 +143,23 @@ export const TEST_ACCOUNTS: AccountDefinition[] = [
                 registration: "KX24 URS",
                 paint: "white",
                 readings: {
-                    ...DEFAULT_READINGS,
+                    ...POLESTAR_4_READINGS,
                     ...calculateLevelReadings(64),
                     ...calculateChargeProgress(64, 80, 11),
                     targetPct: 80,
+                    chargingType: "ac",
+                    chargeSchedule: { isOn: false, start: "00:30", stop: "04:30" },
+                    climateTimers: [
+                        {
+                            timerId: "6f1c2a90-0000-4000-8000-000000000001",
+                            readyAt: "07:30",
+                            weekdays: [1, 2, 3, 4, 5],
+                            isRepeating: true,
+                            isOn: true
+                        }
+                    ],
+                    daysToService: 41,
+                    softwareUpdate: { status: "announced", version: "4.3.0", scheduledAt: null },
                     lat: 51.4545,
                     lon: -2.5879
                 }
@@ -118,6 +175,7 @@ export const TEST_ACCOUNTS: AccountDefinition[] = [
                     locked: false,
                     bootLocked: false,
                     tyres: { ...NORMAL_TYRES, rl: { kpa: 210, warning: "low" } },
+                    washerFluidWarning: "low",
                     odometerKm: 32175,
                     lat: 51.3811,
                     lon: -2.359
@@ -142,7 +200,7 @@ export const TEST_ACCOUNTS: AccountDefinition[] = [
     },
     {
         ...TEST_LOGINS.secondOwner,
-        cars: [{ vin: TEST_VINS.secondOwner, ...POLESTAR_4, registration: "BD25 TWO", paint: "blue", readings: DEFAULT_READINGS }]
+        cars: [{ vin: TEST_VINS.secondOwner, ...POLESTAR_4, registration: "BD25 TWO", paint: "blue", readings: POLESTAR_4_READINGS }]
     },
     { ...TEST_LOGINS.noCars, cars: [] },
     { ...TEST_LOGINS.oneTimeCode, cars: [], requiredStep: "login-otp" }

@@ -1,5 +1,5 @@
 import { SimulatedCar } from "dev/car/SimulatedCar"
-import { CarReadings, CarStateUpdate, StateGroup } from "models/carState"
+import { CarReadings, CarStateUpdate, isOnRequestGroup, StateGroup } from "models/carState"
 import { buildReportTimes, GroupTimestamp } from "models/reportTimes"
 
 /** Returns the server's message for those of `groups` that `car` has reported. */
@@ -12,7 +12,8 @@ export const createStateUpdate = (car: SimulatedCar, groups: StateGroup[], sourc
 
         if (report) {
             Object.assign(readings, report.readings)
-            timestamps.push({ group, carTime: report.reportedAt })
+            // The maker's cloud holds the groups on request, so they have no timestamp of the car.
+            timestamps.push({ group, carTime: isOnRequestGroup(group) ? null : report.reportedAt })
         }
     }
 

@@ -1,9 +1,9 @@
-import { STATE_GROUPS } from "models/carState"
+import { ALL_GROUPS } from "models/carState"
 import { setTimeout as sleep } from "node:timers/promises"
 import { z } from "zod"
 
 /** What a maker call is for. A group covers its read and its stream. */
-const callTargetSchema = z.enum(["discovery", "signIn", "refresh", "revoke", "images", "cars", "command", ...STATE_GROUPS])
+const callTargetSchema = z.enum(["discovery", "signIn", "refresh", "revoke", "images", "cars", "command", ...ALL_GROUPS])
 export type CallTarget = z.infer<typeof callTargetSchema>
 
 export const faultSchema = z.strictObject({

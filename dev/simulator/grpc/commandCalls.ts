@@ -10,7 +10,7 @@ import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { once } from "node:events"
 import { setTimeout as sleep } from "node:timers/promises"
 import { InvocationResponseSchema, InvocationStatus, LockResponseSchema } from "server/polestar/generated/invocation_pb"
-import { SetterStatus } from "server/polestar/generated/target_soc_pb"
+import { SetterStatus } from "server/polestar/generated/chronos_pb"
 
 const NON_REJECTING_STATUSES: SimulatedCommandStatus[] = ["accepted", "delivered", "success", "responseTimeout"]
 

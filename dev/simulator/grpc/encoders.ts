@@ -1,15 +1,25 @@
 import { create, setExtension } from "@bufbuild/protobuf"
 import { timestampFromMs } from "@bufbuild/protobuf/wkt"
 import { CarReport } from "dev/car/SimulatedCar"
+import { findEnumValue, setMeasurement } from "dev/simulator/grpc/encodeFields"
+import { Seat } from "models/climate"
+import { MINUTE_MS } from "models/time"
 import { Availability, AvailabilitySchema, UsageMode } from "server/polestar/generated/availability_pb"
-import { Battery, BatterySchema, ChargingStatusV2, ConnectionStatus } from "server/polestar/generated/battery_pb"
-import { cabin_celsius, Climate, ClimateSchema, RunningStatus } from "server/polestar/generated/climate_pb"
+import {
+    automatic_kwh_per_100_km,
+    Battery,
+    BatterySchema,
+    ChargingStatusV2,
+    ChargingType,
+    ConnectionStatus,
+    manual_kwh_per_100_km
+} from "server/polestar/generated/battery_pb"
+import { cabin_celsius, Climate, ClimateSchema, ending_at, RunningStatus, Ventilation } from "server/polestar/generated/climate_pb"
 import { HeatingLevel } from "server/polestar/generated/common_pb"
 import { Exterior, ExteriorSchema, LockStatus, OpeningStatus } from "server/polestar/generated/exterior_pb"
-import * as health from "server/polestar/generated/health_pb"
 import { Position, PositionSchema } from "server/polestar/generated/location_pb"
-import { Odometer, odometer_meters, OdometerSchema } from "server/polestar/generated/odometer_pb"
-import { TargetSoc, TargetSocSchema } from "server/polestar/generated/target_soc_pb"
+import { automatic_trip_km, manual_trip_km, Odometer, odometer_meters, OdometerSchema } from "server/polestar/generated/odometer_pb"
+import { SEAT_LEVEL_BY_HEATING_LEVEL } from "server/polestar/state/decoders/decodeClimate"
 
 const STATUSES_BY_CHARGE_STATE = {
     disconnected: { connectionStatus: ConnectionStatus.DISCONNECTED, chargingStatusV2: ChargingStatusV2.IDLE },
@@ -19,20 +29,8 @@ const STATUSES_BY_CHARGE_STATE = {
     fault: { connectionStatus: ConnectionStatus.CONNECTED, chargingStatusV2: ChargingStatusV2.ERROR }
 }
 
-const TYRE_WARNINGS = {
-    none: health.TyreWarning.NONE,
-    low: health.TyreWarning.LOW,
-    veryLow: health.TyreWarning.VERY_LOW,
-    high: health.TyreWarning.HIGH,
-    unknown: undefined
-}
-
-const TYRE_FIELDS = [
-    ["fl", "frontLeftWarning", health.front_left_kpa],
-    ["fr", "frontRightWarning", health.front_right_kpa],
-    ["rl", "rearLeftWarning", health.rear_left_kpa],
-    ["rr", "rearRightWarning", health.rear_right_kpa]
-] as const
+const CHARGING_TYPES = { ac: ChargingType.AC, dc: ChargingType.DC, wireless: ChargingType.WIRELESS }
+const VENTILATION_BY_MODE = { heating: Ventilation.HEATING, cooling: Ventilation.COOLING, ventilating: Ventilation.NEUTRAL }
 
 const createBooleanEncoder =
     <Value extends number>(trueValue: Value, falseValue: Value) =>
@@ -46,25 +44,30 @@ const createBooleanEncoder =
 
 const encodeLock = createBooleanEncoder(LockStatus.LOCKED, LockStatus.UNLOCKED)
 const encodeOpening = createBooleanEncoder(OpeningStatus.OPEN, OpeningStatus.CLOSED)
-const encodeSeat = createBooleanEncoder(HeatingLevel.HIGH, HeatingLevel.OFF)
+const encodeHeating = createBooleanEncoder(HeatingLevel.HIGH, HeatingLevel.OFF)
 const encodeRunningStatus = createBooleanEncoder(RunningStatus.ON, RunningStatus.OFF)
-const encodeServiceWarning = createBooleanEncoder(health.ServiceWarning.REQUIRED, health.ServiceWarning.NONE)
 const encodeUsageMode = createBooleanEncoder(UsageMode.DRIVING, UsageMode.INACTIVE)
 
 /** Like the maker's, the battery message omits zeros and keeps the figures of the last charge. */
-export const encodeBattery = ({ readings, reportedAt }: CarReport): Battery =>
-    create(BatterySchema, {
+export const encodeBattery = ({ readings, reportedAt }: CarReport): Battery => {
+    const scheduledStatus = readings.isScheduleTooShort ? ChargingStatusV2.SCHEDULE_CANNOT_COMPLETE : ChargingStatusV2.SCHEDULED
+    const message = create(BatterySchema, {
         timestamp: timestampFromMs(reportedAt),
         levelPercent: readings.batteryPct || undefined,
         rangeKm: Math.round(readings.rangeKm ?? 0) || undefined,
         minutesToFull: readings.minutesToTarget || undefined,
         powerWatts: Math.round((readings.chargeKw ?? 0) * 1000) || undefined,
         currentAmps: Math.round(readings.chargeAmps ?? 0) || undefined,
+        chargingType: readings.chargingType ? CHARGING_TYPES[readings.chargingType] : undefined,
         ...(readings.chargeState && STATUSES_BY_CHARGE_STATE[readings.chargeState]),
-        ...(readings.chargeState === "connected" && readings.isChargeScheduled && { chargingStatusV2: ChargingStatusV2.SCHEDULED })
+        ...(readings.chargeState === "connected" && readings.isChargeScheduled && { chargingStatusV2: scheduledStatus })
     })
 
-export const encodeChargeLimit = ({ readings }: CarReport): TargetSoc => create(TargetSocSchema, { level: readings.targetPct ?? undefined })
+    setMeasurement(message, manual_kwh_per_100_km, readings.manualTripKwhPer100Km)
+    setMeasurement(message, automatic_kwh_per_100_km, readings.automaticTripKwhPer100Km)
+
+    return message
+}
 
 export const encodeExterior = ({ readings, reportedAt }: CarReport): Exterior =>
     create(ExteriorSchema, {
@@ -84,40 +87,25 @@ export const encodeExterior = ({ readings, reportedAt }: CarReport): Exterior =>
     })
 
 export const encodeClimate = ({ readings, reportedAt }: CarReport): Climate => {
+    // A heated seat without a level is on high.
+    const encodeSeat = (seat: Seat): HeatingLevel | undefined =>
+        findEnumValue(SEAT_LEVEL_BY_HEATING_LEVEL, readings[`${seat}SeatLevel`] || null) ?? encodeHeating(readings[`${seat}SeatHeated`])
     const message = create(ClimateSchema, {
         timestamp: timestampFromMs(reportedAt),
         runningStatus: encodeRunningStatus(readings.climateOn),
+        ventilation: readings.climateMode ? VENTILATION_BY_MODE[readings.climateMode] : undefined,
         requestedCelsius: readings.requestedTempC ?? undefined,
-        frontLeftSeat: encodeSeat(readings.frontLeftSeatHeated),
-        frontRightSeat: encodeSeat(readings.frontRightSeatHeated),
-        rearLeftSeat: encodeSeat(readings.rearLeftSeatHeated),
-        rearRightSeat: encodeSeat(readings.rearRightSeatHeated)
+        frontLeftSeat: encodeSeat("frontLeft"),
+        frontRightSeat: encodeSeat("frontRight"),
+        rearLeftSeat: encodeSeat("rearLeft"),
+        rearRightSeat: encodeSeat("rearRight"),
+        steeringWheel: encodeHeating(readings.steeringWheelHeated)
     })
 
-    if (readings.cabinTempC != null) {
-        setExtension(message, cabin_celsius, readings.cabinTempC)
-    }
+    setMeasurement(message, cabin_celsius, readings.cabinTempC)
 
-    return message
-}
-
-export const encodeHealth = ({ readings, reportedAt }: CarReport): health.Health => {
-    const message = create(health.HealthSchema, {
-        timestamp: timestampFromMs(reportedAt),
-        serviceWarning: encodeServiceWarning(readings.isServiceDue)
-    })
-
-    for (const [wheel, warningField, pressureField] of TYRE_FIELDS) {
-        const tyre = readings.tyres?.[wheel]
-        const warning = tyre && TYRE_WARNINGS[tyre.warning]
-
-        if (warning) {
-            message[warningField] = warning
-        }
-
-        if (tyre?.kpa) {
-            setExtension(message, pressureField, tyre.kpa)
-        }
+    if (readings.climateMinutesLeft != null) {
+        setExtension(message, ending_at, timestampFromMs(Math.round(reportedAt + readings.climateMinutesLeft * MINUTE_MS)))
     }
 
     return message
@@ -126,9 +114,9 @@ export const encodeHealth = ({ readings, reportedAt }: CarReport): health.Health
 export const encodeOdometer = ({ readings, reportedAt }: CarReport): Odometer => {
     const message = create(OdometerSchema, { timestamp: timestampFromMs(reportedAt) })
 
-    if (readings.odometerKm) {
-        setExtension(message, odometer_meters, Math.round(readings.odometerKm * 1000))
-    }
+    setMeasurement(message, odometer_meters, readings.odometerKm ? Math.round(readings.odometerKm * 1000) : null)
+    setMeasurement(message, manual_trip_km, readings.manualTripKm)
+    setMeasurement(message, automatic_trip_km, readings.automaticTripKm)
 
     return message
 }

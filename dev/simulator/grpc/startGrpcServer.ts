@@ -5,7 +5,7 @@ import { addCarListService } from "dev/simulator/grpc/carListService"
 import { addCommandServices } from "dev/simulator/grpc/commandServices"
 import { addStateService } from "dev/simulator/grpc/stateServices"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
-import { STATE_GROUPS } from "models/carState"
+import { ALL_GROUPS } from "models/carState"
 import { once } from "node:events"
 import {
     constants,
@@ -60,7 +60,7 @@ export const startGrpcServer = async (host: string, control: SimulatorControl, t
     const routes = [
         ...createRoutes("cars", (router) => addCarListService(router, control)),
         ...createRoutes("command", (router) => addCommandServices(router, control)),
-        ...STATE_GROUPS.flatMap((group) => createRoutes(group, (router) => addStateService(router, control, group)))
+        ...ALL_GROUPS.flatMap((group) => createRoutes(group, (router) => addStateService(router, control, group)))
     ]
 
     /** A delay applies to the response, as network latency does: the maker has already read the state or started the command. */

@@ -1,17 +1,23 @@
-import { ConnectRouter, HandlerContext } from "@connectrpc/connect"
+import { Code, ConnectError, ConnectRouter, HandlerContext } from "@connectrpc/connect"
 import { CarReport } from "dev/car/SimulatedCar"
 import { authorizeCar } from "dev/simulator/grpc/authorization"
+import { encodeHealth } from "dev/simulator/grpc/encodeHealth"
 import * as encoders from "dev/simulator/grpc/encoders"
+import * as settingEncoders from "dev/simulator/grpc/settingEncoders"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { StateGroup } from "models/carState"
 import { EventEmitter, on } from "node:events"
+import { AmpLimitService } from "server/polestar/generated/amp_limit_pb"
 import { AvailabilityService } from "server/polestar/generated/availability_pb"
 import { BatteryService } from "server/polestar/generated/battery_pb"
+import { GlobalChargeTimerService } from "server/polestar/generated/charge_timer_pb"
 import { ParkingClimatizationService } from "server/polestar/generated/climate_pb"
+import { ParkingClimateTimerService } from "server/polestar/generated/climate_timer_pb"
 import { ExteriorService } from "server/polestar/generated/exterior_pb"
 import { HealthService } from "server/polestar/generated/health_pb"
 import { DtlInternetService } from "server/polestar/generated/location_pb"
 import { OdometerService } from "server/polestar/generated/odometer_pb"
+import { OtaDiscoveryService } from "server/polestar/generated/software_pb"
 import { TargetSocService } from "server/polestar/generated/target_soc_pb"
 
 interface GroupHandlers<Response> {
@@ -39,6 +45,11 @@ const createHandlers = <Response>({ control, group }: GroupContext, encodeRespon
     },
     async *streamReports({ vin }, context) {
         const car = authorizeCar(control, vin, context)
+
+        if (!car.supportsGroup(group)) {
+            throw new ConnectError("Functionality not supported", Code.Unimplemented)
+        }
+
         const reports = new EventEmitter()
         const laterReports = on(reports, group, { signal: context.signal })
         const unsubscribe = car.subscribe((reportedGroup) => reportedGroup === group && reports.emit(group, car.getReport(group)))
@@ -61,9 +72,31 @@ const ROUTES_BY_GROUP: Record<StateGroup, (router: ConnectRouter, groupContext: 
         router.service(BatteryService, { getLatestBattery: readReport, getBattery: streamReports })
     },
     chargeLimit: (router, groupContext) => {
-        const { streamReports } = createHandlers(groupContext, wrapInEnvelope(encoders.encodeChargeLimit))
+        const { streamReports } = createHandlers(groupContext, settingEncoders.encodeChargeLimit)
 
         router.rpc(TargetSocService.method.getTargetSoc, ({ request }, context) => streamReports({ vin: request?.vin }, context))
+    },
+    chargeSchedule: (router, groupContext) => {
+        const { streamReports } = createHandlers(groupContext, settingEncoders.encodeChargeSchedule)
+
+        router.rpc(GlobalChargeTimerService.method.getGlobalChargeTimerStream, ({ request }, context) =>
+            streamReports({ vin: request?.vin }, context)
+        )
+    },
+    currentLimit: (router, groupContext) => {
+        const { streamReports } = createHandlers(groupContext, settingEncoders.encodeCurrentLimit)
+
+        router.rpc(AmpLimitService.method.getAmpLimit, ({ request }, context) => streamReports({ vin: request?.vin }, context))
+    },
+    climateTimers: (router, groupContext) => {
+        const { streamReports } = createHandlers(groupContext, settingEncoders.encodeClimateTimers)
+
+        router.rpc(ParkingClimateTimerService.method.getTimers, ({ request }, context) => streamReports({ vin: request?.vin }, context))
+    },
+    software: (router, groupContext) => {
+        const { streamReports } = createHandlers(groupContext, settingEncoders.encodeSoftware)
+
+        router.service(OtaDiscoveryService, { getSoftwareInfo: streamReports })
     },
     exterior: (router, groupContext) => {
         const { readReport, streamReports } = createHandlers(groupContext, wrapInEnvelope(encoders.encodeExterior))
@@ -76,7 +109,7 @@ const ROUTES_BY_GROUP: Record<StateGroup, (router: ConnectRouter, groupContext: 
         router.service(ParkingClimatizationService, { getLatestParkingClimatization: readReport, getParkingClimatization: streamReports })
     },
     health: (router, groupContext) => {
-        const { streamReports } = createHandlers(groupContext, wrapInEnvelope(encoders.encodeHealth))
+        const { streamReports } = createHandlers(groupContext, wrapInEnvelope(encodeHealth))
 
         router.service(HealthService, { getHealth: streamReports })
     },

@@ -1,6 +1,5 @@
 import { Capabilities, capabilitiesSchema, NumberRange } from "models/car"
 import { MAX_TEMP_C, MIN_TEMP_C } from "models/climate"
-import { readFeatures } from "server/polestar/cars/readFeatures"
 import {
     CarDetails,
     charging_features,
@@ -20,7 +19,7 @@ import {
     reports_software_status,
     UnlockSupport
 } from "server/polestar/generated/car_information_pb"
-import { EnumMapping, readMeasurement } from "server/polestar/state/decoders/fields"
+import { EnumMapping, readMeasurement, readNestedMessage } from "server/polestar/state/decoders/fields"
 
 type CapabilityMapping = EnumMapping<Partial<Capabilities>>
 
@@ -95,9 +94,9 @@ const decodeChargingFeatures = ({
 
 /** The maker omits false flags. A flag that is absent from a present message is therefore false, and only those of an absent message are unknown. */
 export const decodeCapabilities = (details: CarDetails): Capabilities => {
-    const locks = readFeatures(details, lock_features, LockFeaturesSchema)
-    const climate = readFeatures(details, climate_features, ClimateFeaturesSchema)
-    const charging = readFeatures(details, charging_features, ChargingFeaturesSchema)
+    const locks = readNestedMessage(details, lock_features, LockFeaturesSchema)
+    const climate = readNestedMessage(details, climate_features, ClimateFeaturesSchema)
+    const charging = readNestedMessage(details, charging_features, ChargingFeaturesSchema)
 
     return {
         ...UNKNOWN_CAPABILITIES,

@@ -1,8 +1,7 @@
 import { Car } from "models/car"
 import { decodeCapabilities } from "server/polestar/cars/decodeCapabilities"
-import { readFeatures } from "server/polestar/cars/readFeatures"
 import { CarDetails, driver_side, DriverSide, propulsion_features, PropulsionFeaturesSchema } from "server/polestar/generated/car_information_pb"
-import { EnumMapping, readMeasurement, sanitizeNumber } from "server/polestar/state/decoders/fields"
+import { EnumMapping, readMeasurement, readNestedMessage, sanitizeNumber } from "server/polestar/state/decoders/fields"
 
 const CAPACITY_RANGE_KWH = [10, 300] as const
 
@@ -12,7 +11,7 @@ const STEERING_SIDES: EnumMapping<Car["steeringSide"]> = { [DriverSide.LEFT]: "l
 const normalizeModelName = (modelName: string): string => modelName.trim().replace(/^Polestar(?=\d)/, "Polestar ") || "Polestar"
 
 export const decodeCar = (details: CarDetails, registrationPlate: string): Car => {
-    const propulsion = readFeatures(details, propulsion_features, PropulsionFeaturesSchema)
+    const propulsion = readNestedMessage(details, propulsion_features, PropulsionFeaturesSchema)
 
     return {
         vin: details.vin,

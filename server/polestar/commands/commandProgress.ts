@@ -2,8 +2,9 @@ import { isMessage } from "@bufbuild/protobuf"
 import { CommandResult } from "models/command"
 import { CommandRejectionCode } from "models/errorCode"
 import { CommandResponse } from "server/polestar/commands/callCommand"
+import { SetterStatus } from "server/polestar/generated/chronos_pb"
 import { InvocationStatus, LockError, LockResponseSchema } from "server/polestar/generated/invocation_pb"
-import { SetTargetSocResponseSchema, SetterStatus } from "server/polestar/generated/target_soc_pb"
+import { SetTargetSocResponseSchema } from "server/polestar/generated/target_soc_pb"
 
 /** The change that one status of the maker makes to a command's result. */
 export interface CommandProgress {

@@ -1,7 +1,7 @@
 import { DescField, DescMessage, fromBinary, MessageShape, ScalarType } from "@bufbuild/protobuf"
 import { BinaryReader, WireType } from "@bufbuild/protobuf/wire"
 
-/** The other scalars and the enums are varints. The .proto files declare no packed field, whose wire type would differ. */
+/** The other scalars and the enums are varints. */
 const WIRE_TYPE_BY_SCALAR: Partial<Record<ScalarType, WireType>> = {
     [ScalarType.DOUBLE]: WireType.Bit64,
     [ScalarType.FIXED64]: WireType.Bit64,
@@ -22,8 +22,9 @@ const assertWireTypes = (schema: DescMessage, bytes: Uint8Array): void => {
     while (reader.pos < reader.len) {
         const [fieldNumber, wireType] = reader.tag()
         const field = schema.fields.find(({ number }) => number === fieldNumber)
+        const isPacked = field?.fieldKind === "list" && wireType === WireType.LengthDelimited
 
-        if (field && wireType !== getWireType(field)) {
+        if (field && !isPacked && wireType !== getWireType(field)) {
             throw new TypeError(`${schema.name}.${field.name} has wire type ${WireType[wireType]}, expected ${WireType[getWireType(field)]}`)
         }
 

@@ -15,7 +15,11 @@ interface GroupRead {
 
 const createRead = (group: StateGroup): GroupRead => ({ group, readReport: STATE_SOURCES[group].readReport })
 
-const FULL_SYNC_READS: GroupRead[] = [...STATE_GROUPS.map(createRead), { group: "location", readReport: readParkedPosition }]
+/** A full sync also reads the parked position. */
+const createReads = (groups: StateGroup[]): GroupRead[] =>
+    STATE_GROUPS.every((group) => groups.includes(group))
+        ? [...groups.map(createRead), { group: "location", readReport: readParkedPosition }]
+        : groups.map(createRead)
 
 /** A refusal means that the car does not have the group. */
 const isFailure = (result: PromiseSettledResult<unknown> | undefined): result is PromiseRejectedResult =>
@@ -29,11 +33,11 @@ export class StateReader {
     ) {}
 
     /**
-     * Reads `groups`, or all of them, in parallel, and names those that fail in `failedGroups`.
+     * Reads `groups` in parallel, and names those that fail in `failedGroups`.
      * Each call carries the account's own token, so the maker enforces ownership without an extra round trip.
      */
-    async readState(session: Session, vin: string, groups?: StateGroup[]): Promise<CarStateUpdate> {
-        const reads = groups?.map(createRead) ?? FULL_SYNC_READS
+    async readState(session: Session, vin: string, groups = STATE_GROUPS): Promise<CarStateUpdate> {
+        const reads = createReads(groups)
         const results = await Promise.allSettled(
             reads.map(({ readReport }) =>
                 runWithTimeout(this.timings.makerCallTimeoutMs, (signal) => readReport(this.grpc, { session, vin, signal }))

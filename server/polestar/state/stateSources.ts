@@ -2,24 +2,30 @@ import { DescMessage, Message, MessageInitShape, MessageShape } from "@bufbuild/
 import { Timestamp } from "@bufbuild/protobuf/wkt"
 import { StateGroup } from "models/carState"
 import { randomUUID } from "node:crypto"
+import { AmpLimitService } from "server/polestar/generated/amp_limit_pb"
 import { AvailabilityService } from "server/polestar/generated/availability_pb"
 import { BatteryService } from "server/polestar/generated/battery_pb"
+import { GlobalChargeTimerService } from "server/polestar/generated/charge_timer_pb"
+import { EnvelopeRequestSchema } from "server/polestar/generated/chronos_pb"
 import { ParkingClimatizationService } from "server/polestar/generated/climate_pb"
+import { ParkingClimateTimerService } from "server/polestar/generated/climate_timer_pb"
 import { ExteriorService } from "server/polestar/generated/exterior_pb"
 import { HealthService } from "server/polestar/generated/health_pb"
 import { DtlInternetService } from "server/polestar/generated/location_pb"
 import { OdometerService } from "server/polestar/generated/odometer_pb"
+import { OtaDiscoveryService } from "server/polestar/generated/software_pb"
 import { TargetSocService } from "server/polestar/generated/target_soc_pb"
 import { createChronosRequest } from "server/polestar/grpc/createChronosRequest"
 import { CallContext, GrpcClient, GrpcMethod } from "server/polestar/grpc/GrpcClient"
 import { decodeAvailability } from "server/polestar/state/decoders/decodeAvailability"
 import { decodeBattery } from "server/polestar/state/decoders/decodeBattery"
-import { decodeChargeLimit } from "server/polestar/state/decoders/decodeChargeLimit"
 import { decodeClimate } from "server/polestar/state/decoders/decodeClimate"
 import { decodeExterior } from "server/polestar/state/decoders/decodeExterior"
 import { decodeHealth } from "server/polestar/state/decoders/decodeHealth"
 import { decodeOdometer } from "server/polestar/state/decoders/decodeOdometer"
 import { decodePosition, selectLastKnownPosition, selectParkedPosition } from "server/polestar/state/decoders/decodePosition"
+import { decodeChargeLimit, decodeChargeSchedule, decodeClimateTimers, decodeCurrentLimit } from "server/polestar/state/decoders/decodeSettings"
+import { decodeSoftware } from "server/polestar/state/decoders/decodeSoftware"
 import { decodeCarTime, GroupReport, Readings } from "server/polestar/state/GroupReport"
 
 export type ReportReader = (grpc: GrpcClient, context: Required<CallContext>) => Promise<GroupReport | undefined>
@@ -67,6 +73,7 @@ const defineSource = <Input extends DescMessage, Output extends DescMessage>({
 })
 
 const createVehicleRequest = (vin: string): { id: string; vin: string } => ({ id: randomUUID(), vin })
+const createEnvelopeRequest = (vin: string): MessageInitShape<typeof EnvelopeRequestSchema> => ({ request: createChronosRequest(vin) })
 
 export const STATE_SOURCES: Record<StateGroup, StateSource> = {
     battery: defineSource({
@@ -77,8 +84,9 @@ export const STATE_SOURCES: Record<StateGroup, StateSource> = {
     }),
     chargeLimit: defineSource({
         streamMethod: TargetSocService.method.getTargetSoc,
-        createRequest: (vin) => ({ request: createChronosRequest(vin) }),
-        decodeResponse: (response, vin) => createReport("chargeLimit", decodeChargeLimit, response, vin)
+        createRequest: createEnvelopeRequest,
+        decodeResponse: (response, vin) =>
+            createReport("chargeLimit", decodeChargeLimit, { vin: response.vin, payload: response.targetSoc && response }, vin)
     }),
     exterior: defineSource({
         readMethod: ExteriorService.method.getLatestExterior,
@@ -113,6 +121,26 @@ export const STATE_SOURCES: Record<StateGroup, StateSource> = {
         streamMethod: AvailabilityService.method.getAvailability,
         createRequest: createVehicleRequest,
         decodeResponse: (response, vin) => createReport("availability", decodeAvailability, response, vin)
+    }),
+    chargeSchedule: defineSource({
+        streamMethod: GlobalChargeTimerService.method.getGlobalChargeTimerStream,
+        createRequest: createEnvelopeRequest,
+        decodeResponse: (payload, vin) => createReport("chargeSchedule", decodeChargeSchedule, { payload }, vin)
+    }),
+    currentLimit: defineSource({
+        streamMethod: AmpLimitService.method.getAmpLimit,
+        createRequest: createEnvelopeRequest,
+        decodeResponse: (payload, vin) => createReport("currentLimit", decodeCurrentLimit, { vin: payload.vin, payload }, vin)
+    }),
+    climateTimers: defineSource({
+        streamMethod: ParkingClimateTimerService.method.getTimers,
+        createRequest: createEnvelopeRequest,
+        decodeResponse: (payload, vin) => createReport("climateTimers", decodeClimateTimers, { vin: payload.vin, payload }, vin)
+    }),
+    software: defineSource({
+        streamMethod: OtaDiscoveryService.method.getSoftwareInfo,
+        createRequest: (vin) => ({ vin, locale: "en" }),
+        decodeResponse: (payload, vin) => createReport("software", decodeSoftware, { payload }, vin)
     })
 }
 

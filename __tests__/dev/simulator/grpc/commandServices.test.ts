@@ -6,7 +6,8 @@ import { APP_CLIENT, GRPC_USER_AGENT } from "dev/simulator/clients"
 import { startSimulator } from "dev/simulator/startSimulator"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
 import { promisify } from "node:util"
-import { SetterStatus, SettingType, TargetSocService } from "server/polestar/generated/target_soc_pb"
+import { SetterStatus } from "server/polestar/generated/chronos_pb"
+import { SettingType, TargetSocService } from "server/polestar/generated/target_soc_pb"
 
 const VIN = TEST_VINS.parked
 const CALL_TIMEOUT_MS = 10_000

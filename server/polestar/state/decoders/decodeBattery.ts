@@ -1,13 +1,39 @@
 import { isFieldSet } from "@bufbuild/protobuf"
-import { ChargeState } from "models/carState"
-import { Battery, BatterySchema, ChargingStatus, ChargingStatusV2, ConnectionStatus } from "server/polestar/generated/battery_pb"
-import { sanitizeNumber, EnumMapping } from "server/polestar/state/decoders/fields"
+import { CarReadings, ChargeState } from "models/carState"
+import {
+    automatic_kwh_per_100_km,
+    Battery,
+    BatterySchema,
+    ChargingStatus,
+    ChargingStatusV2,
+    ChargingType,
+    ConnectionStatus,
+    manual_kwh_per_100_km
+} from "server/polestar/generated/battery_pb"
+import { sanitizeNumber, EnumMapping, readMeasurement } from "server/polestar/state/decoders/fields"
 import { Readings } from "server/polestar/state/GroupReport"
 
 const MAX_RANGE_KM = 2000
 const MAX_CURRENT_AMPS = 2000
 const MAX_POWER_WATTS = 1_000_000
 const MAX_CHARGE_MINUTES = 7 * 24 * 60
+const CONSUMPTION_RANGE_KWH_PER_100_KM = [0.1, 200] as const
+
+const CHARGING_TYPES: EnumMapping<CarReadings["chargingType"]> = {
+    [ChargingType.AC]: "ac",
+    [ChargingType.DC]: "dc",
+    [ChargingType.WIRELESS]: "wireless"
+}
+
+const UNKNOWN_CHARGE: Readings = {
+    chargeState: null,
+    isChargeScheduled: null,
+    isScheduleTooShort: null,
+    chargingType: null,
+    chargeAmps: null,
+    chargeKw: null,
+    minutesToTarget: null
+}
 
 type Activity = ChargeState | "idle" | "scheduled"
 
@@ -80,7 +106,9 @@ export const decodeBattery = (battery: Battery): Readings => {
         rangeKm: sanitizeNumber(readNumber("rangeKm"), 0, MAX_RANGE_KM),
         chargeAmps: sanitizeNumber(readNumber("currentAmps"), 0, MAX_CURRENT_AMPS),
         chargeKw: powerWatts && powerWatts / 1000,
-        minutesToTarget: sanitizeNumber(readNumber("minutesToFull"), 1, MAX_CHARGE_MINUTES)
+        minutesToTarget: sanitizeNumber(readNumber("minutesToFull"), 1, MAX_CHARGE_MINUTES),
+        manualTripKwhPer100Km: sanitizeNumber(readMeasurement(battery, manual_kwh_per_100_km), ...CONSUMPTION_RANGE_KWH_PER_100_KM, 1),
+        automaticTripKwhPer100Km: sanitizeNumber(readMeasurement(battery, automatic_kwh_per_100_km), ...CONSUMPTION_RANGE_KWH_PER_100_KM, 1)
     }
 
     if (!isComplete) {
@@ -89,24 +117,20 @@ export const decodeBattery = (battery: Battery): Readings => {
 
     const activity = decodeActivity(battery)
 
-    if (activity === "charging") {
-        // Older car software reports no power or current.
-        const { chargeAmps, chargeKw } = measurements
-
-        return { ...measurements, chargeState: activity, isChargeScheduled: false, chargeAmps: chargeAmps || null, chargeKw: chargeKw || null }
-    }
-
     if (activity === null) {
-        return { ...measurements, chargeState: null, isChargeScheduled: null, chargeAmps: null, chargeKw: null, minutesToTarget: null }
+        return { ...measurements, ...UNKNOWN_CHARGE }
     }
 
-    // The car keeps reporting the figures of its last charge.
-    return {
-        ...measurements,
+    const status: Readings = {
         chargeState: activity === "scheduled" ? "connected" : activity,
         isChargeScheduled: activity === "scheduled",
-        chargeAmps: 0,
-        chargeKw: 0,
-        minutesToTarget: null
+        isScheduleTooShort: activity === "scheduled" && battery.chargingStatusV2 === ChargingStatusV2.SCHEDULE_CANNOT_COMPLETE,
+        // The type can stay AC after an unplug.
+        chargingType: activity === "disconnected" ? null : (CHARGING_TYPES[battery.chargingType] ?? null)
     }
+
+    // Older car software reports no power or current, and a car that is not charging keeps reporting the figures of its last charge.
+    return activity === "charging"
+        ? { ...measurements, ...status, chargeAmps: measurements.chargeAmps || null, chargeKw: measurements.chargeKw || null }
+        : { ...measurements, ...status, chargeAmps: 0, chargeKw: 0, minutesToTarget: null }
 }

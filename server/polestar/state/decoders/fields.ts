@@ -1,5 +1,6 @@
-import { DescExtension, Message } from "@bufbuild/protobuf"
+import { DescExtension, DescMessage, Message, MessageShape } from "@bufbuild/protobuf"
 import { BinaryReader, WireType } from "@bufbuild/protobuf/wire"
+import { decodeMessage } from "server/polestar/grpc/decodeMessage"
 
 export type EnumMapping<Value> = Partial<Record<number, Value>>
 
@@ -17,7 +18,7 @@ export const sanitizeNumber = (value: number | undefined, min: number, max: numb
 }
 
 /** Decodes a number by the wire type that it arrives in, because no capture confirms the declared type of `extension`. */
-export const readMeasurement = (message: Message, extension: DescExtension): number | undefined => {
+export const readMeasurement = (message: Message, extension: Pick<DescExtension, "number">): number | undefined => {
     const field = message.$unknown?.findLast(({ no }) => no === extension.number)
 
     switch (field?.wireType) {
@@ -29,5 +30,20 @@ export const readMeasurement = (message: Message, extension: DescExtension): num
             return new BinaryReader(field.data).double()
         default:
             return undefined
+    }
+}
+
+/** Returns undefined when the nested message is absent or its layout differs from `schema`, so that it cannot fail the whole response. */
+export const readNestedMessage = <Schema extends DescMessage>(
+    message: Message,
+    extension: DescExtension,
+    schema: Schema
+): MessageShape<Schema> | undefined => {
+    const field = message.$unknown?.findLast(({ no, wireType }) => no === extension.number && wireType === WireType.LengthDelimited)
+
+    try {
+        return field && decodeMessage(schema, new BinaryReader(field.data).bytes())
+    } catch {
+        return undefined
     }
 }
