@@ -35,12 +35,15 @@ export default {
     AppLock_PasscodeRequired: "Set a passcode on your phone first.",
     AppLock_ChangeFailed: "Could not change the lock. Try again.",
 
-    OptIn_OfferTitle: "Ursa from your pocket",
-    OptIn_OfferHint: "Allow widget refresh and watch actions",
-    OptIn_OfferText:
-        "The biometric lock cannot ask who you are while your phone is in your pocket. These options let Ursa reach your car without asking. You can change them in Settings.",
-    OptInTitle_backgroundRefresh: "Background refresh",
-    OptInHint_backgroundRefresh: "Keeps widgets, reminders and alerts current",
-    OptInTitle_watchActions: "Watch actions",
-    OptInHint_watchActions: "Your watch's passcode stands in for the lock"
+    BackgroundRefresh_Title: "Background refresh",
+    BackgroundRefreshHint_on: "Keeps reminders, alerts and widgets current. Cannot unlock the car",
+    BackgroundRefreshHint_off: "Reminders, alerts and widgets update only while Ursa is open",
+    BackgroundRefreshHint_paused: "Paused until Ursa has renewed its access",
+    BackgroundRefresh_NoticeTitle: "Background refresh is now on",
+    BackgroundRefresh_NoticeText: "Reminders arrive with Ursa closed. It can read your car but never unlock it. You can turn it off in Settings.",
+    BackgroundRefresh_PausedTitle: "Reminders and alerts are paused",
+    BackgroundRefresh_PausedBody: "Open Ursa to start them again.",
+
+    WatchActions_Title: "Watch actions",
+    WatchActions_Hint: "Your watch's passcode stands in for the lock"
 }

@@ -1,7 +1,23 @@
 import { makeAutoObservable, runInAction } from "mobx"
+import PQueue from "p-queue"
 import { RecordStorage } from "services/storage/RecordStorage"
 import { defineRecord } from "services/storage/StoredRecord"
 import { z } from "zod"
+
+/** In version 1, `backgroundRefresh` was an opt-in that kept an unprotected copy of the key. */
+const turnOnBackgroundRefresh = (data: unknown): unknown => {
+    const { biometricLock, backgroundRefresh, watchActions } = z
+        .object({ biometricLock: z.boolean(), backgroundRefresh: z.boolean(), watchActions: z.boolean() })
+        .parse(data)
+
+    return {
+        biometricLock,
+        watchActions,
+        backgroundRefresh: true,
+        isBackgroundRefreshNoticeVisible: !backgroundRefresh,
+        isKeyExposed: !biometricLock || backgroundRefresh || watchActions
+    }
+}
 
 const LOCK_SETTINGS_RECORD = defineRecord({
     key: "lockSettings",
@@ -9,42 +25,41 @@ const LOCK_SETTINGS_RECORD = defineRecord({
     schema: z
         .object({
             biometricLock: z.boolean().default(true),
-            backgroundRefresh: z.boolean().default(false),
             watchActions: z.boolean().default(false),
-            isOptInOfferDismissed: z.boolean().default(false)
+            backgroundRefresh: z.boolean().default(true),
+            isBackgroundRefreshNoticeVisible: z.boolean().default(false),
+            /** Whether the current token key has ever had an unprotected copy. */
+            isKeyExposed: z.boolean().default(false)
         })
-        .prefault({})
+        .prefault({}),
+    migrations: [turnOnBackgroundRefresh]
 })
 export type LockSettings = typeof LOCK_SETTINGS_RECORD.defaults
-
-export const LOCK_OPT_INS = ["backgroundRefresh", "watchActions"] as const
-export type LockOptIn = (typeof LOCK_OPT_INS)[number]
 
 interface LockSettingsStoreDependencies {
     recordStorage: RecordStorage
 }
 
-/** The biometric lock's settings. Only `TokenKeyStore` changes them, because each change moves the token key. */
+/** The settings that decide which tokens need the prompt. Only `TokenKeyStore` and `BackgroundRefreshStore` change them, with the keychain. */
 export class LockSettingsStore implements LockSettings {
     biometricLock = LOCK_SETTINGS_RECORD.defaults.biometricLock
-    backgroundRefresh = LOCK_SETTINGS_RECORD.defaults.backgroundRefresh
     watchActions = LOCK_SETTINGS_RECORD.defaults.watchActions
-    isOptInOfferDismissed = LOCK_SETTINGS_RECORD.defaults.isOptInOfferDismissed
+    backgroundRefresh = LOCK_SETTINGS_RECORD.defaults.backgroundRefresh
+    isBackgroundRefreshNoticeVisible = LOCK_SETTINGS_RECORD.defaults.isBackgroundRefreshNoticeVisible
+    isKeyExposed = LOCK_SETTINGS_RECORD.defaults.isKeyExposed
+    private readonly queue = new PQueue({ concurrency: 1 })
 
     constructor(private readonly dependencies: LockSettingsStoreDependencies) {
         makeAutoObservable<this, "dependencies">(this, { dependencies: false })
     }
 
     get needsUnprotectedKey(): boolean {
-        return !this.biometricLock || this.backgroundRefresh || this.watchActions
-    }
-
-    get areWatchActionsAllowed(): boolean {
         return !this.biometricLock || this.watchActions
     }
 
-    get shouldOfferOptIns(): boolean {
-        return this.biometricLock && !this.isOptInOfferDismissed
+    /** A watch request cannot show the phone's prompt. */
+    get areWatchActionsAllowed(): boolean {
+        return this.needsUnprotectedKey
     }
 
     async load(): Promise<void> {
@@ -54,9 +69,11 @@ export class LockSettingsStore implements LockSettings {
     }
 
     /** Applies `changes` only once they are stored, because the next launch looks for the key where the stored settings say. */
-    async saveSettings(changes: Partial<LockSettings>): Promise<void> {
-        await this.dependencies.recordStorage.write(LOCK_SETTINGS_RECORD, { ...LOCK_SETTINGS_RECORD.schema.parse(this), ...changes })
+    saveSettings(changes: Partial<LockSettings>): Promise<void> {
+        return this.queue.add(async () => {
+            await this.dependencies.recordStorage.write(LOCK_SETTINGS_RECORD, { ...LOCK_SETTINGS_RECORD.schema.parse(this), ...changes })
 
-        runInAction(() => Object.assign(this, changes))
+            runInAction(() => Object.assign(this, changes))
+        })
     }
 }
