@@ -1,3 +1,4 @@
+import { AppLifecycle } from "services/lifecycle/AppLifecycle"
 import { KeyValueStorage } from "services/storage/KeyValueStorage"
 import { Keychain, KeychainItem } from "services/tokens/Keychain"
 
@@ -6,9 +7,13 @@ export class FakeKeychain implements Keychain {
     isPromptAccepted = true
     promptCount = 0
 
-    constructor(readonly storage: KeyValueStorage) {}
+    constructor(
+        readonly storage: KeyValueStorage,
+        private readonly lifecycle: Pick<AppLifecycle, "isForeground"> = { isForeground: () => true }
+    ) {}
 
     async read(item: KeychainItem): Promise<string | null> {
+        this.assertAccessible(item)
         const value = await this.storage.getItem(item)
 
         if (item === "protectedKey" && value !== null) {
@@ -23,6 +28,8 @@ export class FakeKeychain implements Keychain {
     }
 
     async write(item: KeychainItem, value: string): Promise<void> {
+        this.assertAccessible(item)
+
         if (item === "protectedKey" && !this.hasPasscode) {
             throw new Error("protectedKey needs a device passcode")
         }
@@ -36,5 +43,11 @@ export class FakeKeychain implements Keychain {
 
     async isPasscodeSet(): Promise<boolean> {
         return this.hasPasscode
+    }
+
+    private assertAccessible(item: KeychainItem): void {
+        if (item === "protectedKey" && !this.lifecycle.isForeground()) {
+            throw new Error("protectedKey is not accessible in the background")
+        }
     }
 }

@@ -1,22 +1,26 @@
 import { Tokens, TokenScope } from "models/auth"
-import { DAY_MS, EpochMs, HOUR_MS, toIsoTime } from "models/time"
+import { EpochMs, HOUR_MS, toIsoTime } from "models/time"
+import { ChainLink, planTokenRefresh, STORED_LINK_TTL_MS } from "models/tokenChain"
 import { ApiError } from "services/api/ApiError"
 
 const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS
-const RECORD_LIFETIME_MS = 7 * DAY_MS
+
+interface Link extends ChainLink {
+    refreshedAt: EpochMs
+}
 
 interface Session {
     /** The generation of the one refresh token that the maker accepts. */
     makerGeneration: number
     /** What the server remembers of the latest refresh. */
-    record: { presentedFullGeneration: number; expiresAt: EpochMs } | null
+    storedLink: Link | undefined
     isEnded: boolean
 }
 
 interface TokenClaims {
     session: Session
     scope: TokenScope
-    generation: number
+    link: Link
 }
 
 /** `FakeApi`'s sessions, by the server's rules. The nth response holds `access-n` and `refresh-n`, or those names after `background-`. */
@@ -28,7 +32,11 @@ export class FakeSessions {
     constructor(private readonly server: { getAccountId(): string; getTime(): EpochMs }) {}
 
     startSession(): Tokens {
-        return this.issueTokens({ makerGeneration: 0, record: null, isEnded: false }, "full")
+        return this.issueTokens({
+            session: { makerGeneration: 0, storedLink: undefined, isEnded: false },
+            scope: "full",
+            link: { generation: 0, minFullGeneration: 0, refreshedAt: this.server.getTime() }
+        })
     }
 
     /** Returns `null` for a token that the server rejects. */
@@ -45,24 +53,25 @@ export class FakeSessions {
             return new ApiError("invalidToken")
         }
 
-        const { session, scope, generation } = claims
-        const record = session.record && session.record.expiresAt > this.server.getTime() ? session.record : null
-        const presentedFullGeneration = record?.presentedFullGeneration ?? 0
-        const isMakerTokenPresented = [claims, this.claimsByRefreshToken.get(backgroundRefreshToken)].some(
-            (presented) => presented?.session === session && presented.generation === session.makerGeneration
-        )
+        const { session, scope, link } = claims
+        const now = this.server.getTime()
+        const backgroundClaims = this.claimsByRefreshToken.get(backgroundRefreshToken)
+        const backgroundLink = backgroundClaims?.session === session ? backgroundClaims.link : undefined
+        const storedLink = session.storedLink && now - session.storedLink.refreshedAt < STORED_LINK_TTL_MS ? session.storedLink : undefined
+        const { action, newestLink, minFullGeneration } = planTokenRefresh({ scope, link, backgroundLink, storedLink }, now)
 
-        if ((record === null && !isMakerTokenPresented) || (scope === "full" && generation < presentedFullGeneration)) {
+        if (action === "refuse" || newestLink.generation !== session.makerGeneration) {
             return new ApiError("invalidToken")
         }
 
-        session.makerGeneration += 1
-        session.record = {
-            presentedFullGeneration: scope === "full" ? generation : presentedFullGeneration,
-            expiresAt: this.server.getTime() + RECORD_LIFETIME_MS
+        if (action === "rotate") {
+            session.makerGeneration += 1
+            session.storedLink = { generation: session.makerGeneration, minFullGeneration, refreshedAt: now }
+        } else {
+            session.storedLink = { ...newestLink, minFullGeneration }
         }
 
-        return this.issueTokens(session, scope)
+        return this.issueTokens({ session, scope, link: session.storedLink })
     }
 
     endSession(refreshToken: string): void {
@@ -82,17 +91,17 @@ export class FakeSessions {
     }
 
     /** Acts as a restart of a server without Redis. */
-    clearRecords(): void {
-        this.claimsByRefreshToken.forEach(({ session }) => (session.record = null))
+    clearStoredLinks(): void {
+        this.claimsByRefreshToken.forEach(({ session }) => (session.storedLink = undefined))
     }
 
-    private issueTokens(session: Session, scope: TokenScope): Tokens {
-        const expiresAt = this.server.getTime() + ACCESS_TOKEN_LIFETIME_MS
+    private issueTokens({ session, scope, link }: TokenClaims): Tokens {
+        const expiresAt = link.refreshedAt + ACCESS_TOKEN_LIFETIME_MS
 
         const issuePair = (pairScope: TokenScope): Pick<Tokens, "accessToken" | "refreshToken"> => {
             const prefix = pairScope === "background" ? "background-" : ""
             const [accessToken, refreshToken] = [`${prefix}access-${this.responseCount}`, `${prefix}refresh-${this.responseCount}`]
-            const claims = { session, scope: pairScope, generation: session.makerGeneration }
+            const claims = { session, scope: pairScope, link }
 
             this.claimsByAccessToken.set(accessToken, { ...claims, expiresAt })
             this.claimsByRefreshToken.set(refreshToken, claims)

@@ -5,7 +5,7 @@ import { ApiError, getErrorCode } from "services/api/ApiError"
 import { assertSessionActive } from "services/api/assertSessionActive"
 import { Services } from "services/Services"
 import { RefreshBackoff } from "services/tokens/RefreshBackoff"
-import { TokenPair } from "services/tokens/tokenCipher"
+import { StoredTokens } from "services/tokens/tokenCipher"
 import { TokenVault } from "services/tokens/TokenVault"
 import { createErrorLogger } from "utils/logging"
 
@@ -134,13 +134,13 @@ export class TokenRefresher {
         return vault.saveFullTokens(isBackgroundRefreshOn() ? tokens : { ...tokens, background: undefined })
     }
 
-    private loadTokens(scope: TokenScope): Promise<TokenPair | null> {
+    private loadTokens(scope: TokenScope): Promise<StoredTokens | null> {
         const { vault } = this.dependencies
 
         return scope === "full" ? vault.loadFullTokens() : vault.loadBackgroundTokens()
     }
 
-    private async requireTokens(scope: TokenScope): Promise<TokenPair> {
+    private async requireTokens(scope: TokenScope): Promise<StoredTokens> {
         const tokens = await this.loadTokens(scope)
         assertSessionActive(this.dependencies.signal)
 

@@ -2,7 +2,7 @@ import { Tokens } from "models/auth"
 import PQueue from "p-queue"
 import { CachedKeychainItem } from "services/tokens/CachedKeychainItem"
 import { Keychain, KeychainItem } from "services/tokens/Keychain"
-import { decryptTokens, encryptTokens, FullTokens, generateKey, TokenPair, tokenPairSchema } from "services/tokens/tokenCipher"
+import { decryptTokens, encryptTokens, FullTokens, generateKey, StoredTokens, storedTokensSchema } from "services/tokens/tokenCipher"
 import { parseJson } from "utils/parseJson"
 
 type KeyItem = Extract<KeychainItem, "protectedKey" | "unprotectedKey">
@@ -92,7 +92,7 @@ export class TokenVault {
         return this.queue.add(() => this.readStoredFullTokens())
     }
 
-    loadBackgroundTokens(): Promise<TokenPair | null> {
+    loadBackgroundTokens(): Promise<StoredTokens | null> {
         return this.queue.add(() => this.readBackgroundTokens())
     }
 
@@ -104,7 +104,7 @@ export class TokenVault {
     /** Also saves `tokens.background`, if present. */
     saveFullTokens(tokens: Tokens): Promise<void> {
         return this.queue.add(async () => {
-            this.setFullTokens(tokenPairSchema.parse(tokens), [await this.requireKey()])
+            this.setFullTokens(storedTokensSchema.parse(tokens), [await this.requireKey()])
 
             if (tokens.background) {
                 this.setBackgroundTokens({ ...tokens.background, expiresAt: tokens.expiresAt })
@@ -114,7 +114,7 @@ export class TokenVault {
         })
     }
 
-    saveBackgroundTokens(tokens: TokenPair | null): Promise<void> {
+    saveBackgroundTokens(tokens: StoredTokens | null): Promise<void> {
         return this.queue.add(() => {
             this.setBackgroundTokens(tokens)
 
@@ -167,8 +167,8 @@ export class TokenVault {
         this.fullItem.setValue(encryptTokens(tokens, keys))
     }
 
-    private setBackgroundTokens(tokens: TokenPair | null): void {
-        this.backgroundItem.setValue(tokens && JSON.stringify(tokenPairSchema.parse(tokens)))
+    private setBackgroundTokens(tokens: StoredTokens | null): void {
+        this.backgroundItem.setValue(tokens && JSON.stringify(storedTokensSchema.parse(tokens)))
     }
 
     private async readFullTokens(): Promise<FullTokens | null> {
@@ -182,10 +182,10 @@ export class TokenVault {
         return key && encryptedTokens ? decryptTokens(encryptedTokens, key) : null
     }
 
-    private async readBackgroundTokens(): Promise<TokenPair | null> {
+    private async readBackgroundTokens(): Promise<StoredTokens | null> {
         const json = await this.backgroundItem.readValue()
 
-        return json === null ? null : parseJson(json, tokenPairSchema)
+        return json === null ? null : parseJson(json, storedTokensSchema)
     }
 
     private async loadKey(): Promise<string | null> {

@@ -1,3 +1,4 @@
+import { Platform } from "react-native"
 import {
     ACCESS_CONTROL,
     ACCESSIBLE,
@@ -9,6 +10,7 @@ import {
     STORAGE_TYPE
 } from "react-native-keychain"
 import { Keychain, KeychainItem } from "services/tokens/Keychain"
+import { runKeychainPrompt } from "services/tokens/runKeychainPrompt"
 import { translate } from "utils/i18n"
 
 const getServiceName = (item: KeychainItem): string => `app.ursa.companion.${item}`
@@ -30,19 +32,36 @@ const getItemOptions = (item: KeychainItem): SetOptions => {
     }
 }
 
-export const deviceKeychain: Keychain = {
-    read: async (item) => {
-        const credentials = await getGenericPassword(getItemOptions(item))
+const readItem = async (item: KeychainItem): Promise<string | null> => {
+    const credentials = await getGenericPassword(getItemOptions(item))
 
-        return credentials === false ? null : credentials.password
-    },
-    write: async (item, value) => {
-        const result = await setGenericPassword(item, value, getItemOptions(item))
+    return credentials === false ? null : credentials.password
+}
 
-        if (result === false) {
-            throw new Error(`setGenericPassword returned false for item "${item}"`)
+const writeItem = async (item: KeychainItem, value: string): Promise<void> => {
+    const result = await setGenericPassword(item, value, getItemOptions(item))
+
+    if (result === false) {
+        throw new Error(`setGenericPassword returned false for item "${item}"`)
+    }
+}
+
+/** Removing the passcode destroys the key. iOS then reports the item as absent, and Android rejects the read. */
+const readProtectedKey = async (): Promise<string | null> => {
+    try {
+        return await runKeychainPrompt(() => readItem("protectedKey"))
+    } catch (error) {
+        if (Platform.OS === "android" && !(await isPasscodeAuthAvailable())) {
+            return null
         }
-    },
+
+        throw error
+    }
+}
+
+export const deviceKeychain: Keychain = {
+    read: (item) => (item === "protectedKey" ? readProtectedKey() : readItem(item)),
+    write: (item, value) => (item === "protectedKey" ? runKeychainPrompt(() => writeItem(item, value)) : writeItem(item, value)),
     remove: async (item) => {
         await resetGenericPassword({ service: getServiceName(item) })
     },

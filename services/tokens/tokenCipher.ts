@@ -6,11 +6,11 @@ import { z } from "zod"
 const KEY_BYTE_COUNT = 32
 const CIPHERTEXT_SEPARATOR = ","
 
-export const tokenPairSchema = tokensSchema.pick({ accessToken: true, refreshToken: true, expiresAt: true })
-export type TokenPair = z.infer<typeof tokenPairSchema>
+export const storedTokensSchema = tokensSchema.pick({ accessToken: true, refreshToken: true, expiresAt: true })
+export type StoredTokens = z.infer<typeof storedTokensSchema>
 
 /** `backgroundRefreshToken` is present from turning Background refresh off until the next refresh. */
-const fullTokensSchema = tokenPairSchema.extend({ backgroundRefreshToken: z.string().optional() })
+const fullTokensSchema = storedTokensSchema.extend({ backgroundRefreshToken: z.string().optional() })
 export type FullTokens = z.infer<typeof fullTokensSchema>
 
 const createCipher = managedNonce(gcm)
