@@ -1,10 +1,10 @@
 import CarScreen from "components/car/CarScreen"
 import DashboardMap from "components/location/DashboardMap"
 import AttentionNotice from "components/overview/AttentionNotice"
+import BackgroundRefreshNotice from "components/overview/BackgroundRefreshNotice"
 import BatteryCard from "components/overview/BatteryCard"
 import DashboardControls from "components/overview/DashboardControls"
 import HorizontalSwipeArea from "components/overview/HorizontalSwipeArea"
-import OptInOffer from "components/overview/OptInOffer"
 import PhoneControls from "components/overview/PhoneControls"
 import TyrePanel from "components/overview/TyrePanel"
 import { StateGroup } from "models/carState"
@@ -33,7 +33,7 @@ const Overview = (): ReactElement => {
                     ) : (
                         <Controls state={state} onOpenTyres={() => setIsTyrePanelOpen(true)} />
                     )}
-                    <OptInOffer />
+                    <BackgroundRefreshNotice />
                 </>
             )}
         </CarScreen>

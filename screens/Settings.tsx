@@ -11,7 +11,8 @@ import ReminderSwitch from "components/charging/ReminderSwitch"
 import Footnote from "components/Footnote"
 import LinkRow from "components/LinkRow"
 import ScrollScreen from "components/ScrollScreen"
-import OptInSwitches from "components/settings/OptInSwitches"
+import BackgroundRefreshSwitch from "components/settings/BackgroundRefreshSwitch"
+import WatchActionsSwitch from "components/settings/WatchActionsSwitch"
 import SignOutButton from "components/SignOutButton"
 import SwitchRow from "components/SwitchRow"
 import { useAccountStore, useStore } from "hooks/useStore"
@@ -69,7 +70,8 @@ const Settings = (): ReactElement => {
                 isOn={lockSettingsStore.biometricLock}
                 onChange={(isOn) => tokenKeyStore.setBiometricLock(isOn)}
             />
-            {lockSettingsStore.biometricLock && <OptInSwitches />}
+            <BackgroundRefreshSwitch />
+            {lockSettingsStore.biometricLock && <WatchActionsSwitch />}
 
             <Footnote isHeading text={translate("Settings_App")} />
             <LinkRow icon={faCirclePlay} title={translate("Settings_ReplayIntro")} onPress={() => navigation.navigate("SettingsIntro")} />

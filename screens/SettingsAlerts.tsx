@@ -15,7 +15,7 @@ const ICON_BY_ALERT_TYPE = { chargeFault: faPlugCircleExclamation, unsecured: fa
 
 const SettingsAlerts = (): ReactElement => {
     const { notificationPermissionStore, settingsStore } = useStore()
-    const { lockSettingsStore, tokenKeyStore } = useAccountStore()
+    const { backgroundRefreshStore } = useAccountStore()
 
     return (
         <ScrollScreen placement="stack">
@@ -36,10 +36,10 @@ const SettingsAlerts = (): ReactElement => {
                 />
             ))}
             <Footnote text={translate("Alerts_Footer")} />
-            {!lockSettingsStore.needsUnprotectedKey && (
+            {backgroundRefreshStore.status === "off" && (
                 <Notice
                     text={translate("Alerts_NeedsBackgroundRefresh")}
-                    action={{ title: translate("Alerts_TurnOn"), onPress: () => tokenKeyStore.setOptIn("backgroundRefresh", true) }}
+                    action={{ title: translate("Alerts_TurnOn"), onPress: () => backgroundRefreshStore.setEnabled(true) }}
                 />
             )}
         </ScrollScreen>

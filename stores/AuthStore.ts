@@ -34,6 +34,7 @@ export class AuthStore {
         const [identity, isWipePending] = await Promise.all([recordStorage.read(IDENTITY_RECORD), this.isWipePending()])
 
         if (isWipePending) {
+            await this.startRevocation().catch(logError)
             await this.wipeAccount().catch(logError)
         } else if (identity === null) {
             // Keychain items outlive an uninstall.
@@ -48,7 +49,9 @@ export class AuthStore {
 
     /** Rejects with an `ApiError` when the server refuses `credentials` or cannot be reached. */
     async signIn(credentials: Credentials): Promise<void> {
-        const { api, recordStorage, vault } = this.dependencies
+        const { api, lifecycle, vault } = this.dependencies
+
+        lifecycle.extendBackgroundTime()
         const tokens = await api.signIn(credentials)
 
         await this.queue.add(async () => {
@@ -58,10 +61,7 @@ export class AuthStore {
             if (await this.isWipePending()) {
                 await this.wipeAccount()
             } else if (tokens.accountId !== this.identity?.id) {
-                const accountKeys = await recordStorage.listKeys(ACCOUNTS_KEY_PREFIX)
-
-                await recordStorage.remove(accountKeys.filter((key) => !key.startsWith(getAccountKeyPrefix(tokens.accountId))))
-                await this.clearNotifications().catch(logError)
+                await this.removeOtherAccounts(tokens.accountId)
             }
 
             try {
@@ -114,7 +114,7 @@ export class AuthStore {
             await accountStore.load()
 
             if (newTokens) {
-                await vault.create(newTokens)
+                await vault.create(accountStore.lockSettingsStore.backgroundRefresh ? newTokens : { ...newTokens, background: undefined })
                 await accountStore.tokenKeyStore.saveNewKey()
                 await recordStorage.write(IDENTITY_RECORD, identity)
             }
@@ -142,12 +142,15 @@ export class AuthStore {
         this.accountStore = accountStore
     }
 
-    /** Does not wait for the response. Offline, the token is left to expire at the maker. */
+    /** Does not wait for the response. Behind the lock, the background token alone ends the session. Offline, the session is left to expire. */
     private async startRevocation(): Promise<void> {
-        const tokens = await this.dependencies.vault.loadTokens()
+        const { api, lifecycle, vault } = this.dependencies
+        const backgroundRefreshToken = await vault.loadBackgroundRefreshToken()
+        const refreshToken = (await vault.loadFullTokens())?.refreshToken ?? backgroundRefreshToken
 
-        if (tokens) {
-            this.dependencies.api.signOut(tokens.refreshToken).catch(logError)
+        if (refreshToken !== undefined) {
+            lifecycle.extendBackgroundTime()
+            api.signOut(refreshToken, backgroundRefreshToken).catch(logError)
         }
     }
 
@@ -155,8 +158,23 @@ export class AuthStore {
         return (await this.dependencies.keychain.read("pendingWipe")) !== null
     }
 
+    /** An expired session leaves its data on the phone, which a different account must not inherit. */
+    private async removeOtherAccounts(accountId: string): Promise<void> {
+        const { recordStorage, settingsStore } = this.dependencies
+        const accountKeys = await recordStorage.listKeys(ACCOUNTS_KEY_PREFIX)
+
+        if (this.identity) {
+            settingsStore.resetAccountSwitches()
+        }
+
+        await recordStorage.remove(accountKeys.filter((key) => !key.startsWith(getAccountKeyPrefix(accountId))))
+        await this.clearNotifications().catch(logError)
+    }
+
     private async wipeAccount(): Promise<void> {
-        const { keychain, recordStorage, vault } = this.dependencies
+        const { keychain, recordStorage, settingsStore, vault } = this.dependencies
+
+        settingsStore.resetAccountSwitches()
 
         try {
             const accountKeys = await recordStorage.listKeys(ACCOUNTS_KEY_PREFIX)

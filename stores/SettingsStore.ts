@@ -24,7 +24,7 @@ interface SettingsStoreDependencies extends PersistenceDependencies {
     deviceStore: DeviceStore
 }
 
-/** The settings of this phone. They hold nothing about an account, so they outlive a sign-out. */
+/** The settings of this phone. They outlive a sign-out, except for the switches that `resetAccountSwitches` names. */
 export class SettingsStore {
     introSeen = SETTINGS_RECORD.defaults.introSeen
     liveUpdates = SETTINGS_RECORD.defaults.liveUpdates
@@ -59,6 +59,13 @@ export class SettingsStore {
 
     setAlertOn(type: AlertType, isOn: boolean): void {
         this.isAlertOnByType[type] = isOn
+    }
+
+    /** The next owner to sign in must not inherit reminders and alerts that are off. */
+    resetAccountSwitches(): void {
+        this.liveUpdates = SETTINGS_RECORD.defaults.liveUpdates
+        this.reminderOn = SETTINGS_RECORD.defaults.reminderOn
+        this.isAlertOnByType = SETTINGS_RECORD.defaults.isAlertOnByType
     }
 
     setUnit<Quantity extends keyof Units>(quantity: Quantity, unit: Units[Quantity]): void {

@@ -4,6 +4,7 @@ import { SimulatedCar } from "dev/car/SimulatedCar"
 import { STATION_LIST } from "dev/fakes/cannedData"
 import { createCarListEntry } from "dev/fakes/createCarListEntry"
 import { createStateUpdate } from "dev/fakes/createStateUpdate"
+import { FakeSessions } from "dev/fakes/FakeSessions"
 import { ApiCall, FakeTransport } from "dev/fakes/FakeTransport"
 import { Credentials, Tokens } from "models/auth"
 import { Car } from "models/car"
@@ -13,7 +14,7 @@ import { isCommandSupported } from "models/commandDefinitions"
 import { CommandRejectionCode } from "models/errorCode"
 import { Position } from "models/position"
 import { StationList } from "models/station"
-import { EpochMs, HOUR_MS, SECOND_MS, toIsoTime } from "models/time"
+import { EpochMs, SECOND_MS, toIsoTime } from "models/time"
 import { Api, LiveStreamListener } from "services/api/Api"
 import { ApiError, ApiErrorCode } from "services/api/ApiError"
 
@@ -48,14 +49,12 @@ export class FakeApi extends FakeTransport implements Api {
     failingGroups: StateGroup[] = []
     commandOutcome: CommandOutcome = "applied"
     commandDelayMs = 2 * SECOND_MS
-    readonly streams = new Set<{ vin: string; listener: LiveStreamListener }>()
+    readonly sessions = new FakeSessions(this)
+    readonly streams = new Set<{ token: string; vin: string; listener: LiveStreamListener }>()
 
     private readonly carsByVin = new Map<string, SimulatedCar>()
     private readonly resultById = new Map<string, CommandResult>()
-    private readonly accessTokens = new Set<string>()
-    private readonly unusedRefreshTokens = new Set<string>()
     private streamingGroups: StateGroup[] = STATE_GROUPS
-    private tokenCount = 0
 
     constructor(
         network: { isOnline: boolean },
@@ -88,20 +87,18 @@ export class FakeApi extends FakeTransport implements Api {
     }
 
     expireAccessTokens(): void {
-        this.accessTokens.clear()
+        this.sessions.expireAccessTokens()
         this.dropStreams("invalidToken")
     }
 
     /** Ends the session: the next refresh is rejected too. */
     revokeTokens(): void {
-        this.unusedRefreshTokens.clear()
+        this.sessions.endAllSessions()
         this.expireAccessTokens()
     }
 
-    dropStreams(code: ApiErrorCode = "noConnection"): void {
-        const streams = [...this.streams]
-
-        this.streams.clear()
+    dropStreams(code: ApiErrorCode = "noConnection", streams = [...this.streams]): void {
+        streams.forEach((stream) => this.streams.delete(stream))
         streams.forEach(({ listener }) => listener.onClose(new ApiError(code)))
     }
 
@@ -111,18 +108,19 @@ export class FakeApi extends FakeTransport implements Api {
                 return new ApiError("invalidCredentials")
             }
 
-            return this.accountDefinition.requiredStep ? new ApiError("accountActionRequired") : this.issueTokens()
+            return this.accountDefinition.requiredStep ? new ApiError("accountActionRequired") : this.sessions.startSession()
         })
     }
 
-    refreshTokens(token: string): Promise<Tokens> {
-        return this.handleCall({ method: "refreshTokens", token }, () =>
-            this.unusedRefreshTokens.delete(token) ? this.issueTokens() : new ApiError("invalidToken")
-        )
+    refreshTokens(token: string, backgroundRefreshToken?: string): Promise<Tokens> {
+        return this.handleCall({ method: "refreshTokens", token }, () => this.sessions.refreshTokens(token, backgroundRefreshToken))
     }
 
     async signOut(token: string): Promise<void> {
-        await this.handleCall({ method: "signOut", token }, () => this.unusedRefreshTokens.delete(token))
+        await this.handleCall({ method: "signOut", token }, () => this.sessions.endSession(token))
+        const refusedStreams = [...this.streams].filter((stream) => this.sessions.findRefusal(stream.token, "openLiveStream"))
+
+        this.dropStreams("invalidToken", refusedStreams)
     }
 
     getCars(token: string): Promise<Car[]> {
@@ -152,7 +150,7 @@ export class FakeApi extends FakeTransport implements Api {
     }
 
     async openLiveStream(token: string, vin: string, listener: LiveStreamListener, signal: AbortSignal): Promise<void> {
-        const stream = { vin, listener }
+        const stream = { token, vin, listener }
 
         await this.handleAuthorizedCall({ method: "openLiveStream", token, vin }, () => {
             // The client reports every close code except that of a rejected token as `noConnection`.
@@ -194,23 +192,13 @@ export class FakeApi extends FakeTransport implements Api {
     }
 
     private handleAuthorizedCall<Result>(call: ApiCall & { token: string }, respond: () => Result | ApiError): Promise<Result> {
-        return this.handleCall(call, () => (this.accessTokens.has(call.token) ? respond() : new ApiError("invalidToken")))
+        return this.handleCall(call, () => this.sessions.findRefusal(call.token, call.method) ?? respond())
     }
 
     private handleCarCall<Result>(call: ApiCall & { token: string; vin: string }, respond: (listedCar: Car) => Result | ApiError): Promise<Result> {
         const listedCar = this.cars.find(({ vin }) => vin === call.vin)
 
         return this.handleAuthorizedCall(call, () => (listedCar ? respond(listedCar) : new ApiError("carNotFound")))
-    }
-
-    private issueTokens(): Tokens {
-        this.tokenCount += 1
-        const [accessToken, refreshToken] = [`access-${this.tokenCount}`, `refresh-${this.tokenCount}`]
-
-        this.accessTokens.add(accessToken)
-        this.unusedRefreshTokens.add(refreshToken)
-
-        return { accountId: this.accountId, accessToken, refreshToken, expiresAt: toIsoTime(this.getServerTime() + HOUR_MS) }
     }
 
     private startCommand({ vin, capabilities }: Car, request: CommandRequest): CommandResult | ApiError {

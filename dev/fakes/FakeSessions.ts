@@ -1,9 +1,11 @@
 import { Tokens, TokenScope } from "models/auth"
 import { EpochMs, HOUR_MS, toIsoTime } from "models/time"
 import { ChainLink, planTokenRefresh, STORED_LINK_TTL_MS } from "models/tokenChain"
+import { Api } from "services/api/Api"
 import { ApiError } from "services/api/ApiError"
 
 const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS
+const BACKGROUND_METHODS: (keyof Api)[] = ["getCars", "getCarState"]
 
 interface Link extends ChainLink {
     refreshedAt: EpochMs
@@ -29,21 +31,24 @@ export class FakeSessions {
     private readonly claimsByRefreshToken = new Map<string, TokenClaims>()
     private responseCount = 0
 
-    constructor(private readonly server: { getAccountId(): string; getTime(): EpochMs }) {}
+    constructor(private readonly server: { accountId: string; getServerTime(): EpochMs }) {}
 
     startSession(): Tokens {
         return this.issueTokens({
             session: { makerGeneration: 0, storedLink: undefined, isEnded: false },
             scope: "full",
-            link: { generation: 0, minFullGeneration: 0, refreshedAt: this.server.getTime() }
+            link: { generation: 0, minFullGeneration: 0, refreshedAt: this.server.getServerTime() }
         })
     }
 
-    /** Returns `null` for a token that the server rejects. */
-    getScope(accessToken: string): TokenScope | null {
+    findRefusal(accessToken: string, method: keyof Api): ApiError | null {
         const claims = this.claimsByAccessToken.get(accessToken)
 
-        return claims && !claims.session.isEnded && claims.expiresAt > this.server.getTime() ? claims.scope : null
+        if (claims === undefined || claims.session.isEnded || claims.expiresAt <= this.server.getServerTime()) {
+            return new ApiError("invalidToken")
+        }
+
+        return claims.scope === "full" || BACKGROUND_METHODS.includes(method) ? null : new ApiError("insufficientScope")
     }
 
     refreshTokens(refreshToken: string, backgroundRefreshToken = ""): Tokens | ApiError {
@@ -54,7 +59,7 @@ export class FakeSessions {
         }
 
         const { session, scope, link } = claims
-        const now = this.server.getTime()
+        const now = this.server.getServerTime()
         const backgroundClaims = this.claimsByRefreshToken.get(backgroundRefreshToken)
         const backgroundLink = backgroundClaims?.session === session ? backgroundClaims.link : undefined
         const storedLink = session.storedLink && now - session.storedLink.refreshedAt < STORED_LINK_TTL_MS ? session.storedLink : undefined
@@ -112,7 +117,7 @@ export class FakeSessions {
         this.responseCount += 1
 
         return {
-            accountId: this.server.getAccountId(),
+            accountId: this.server.accountId,
             expiresAt: toIsoTime(expiresAt),
             ...issuePair(scope),
             ...(scope === "full" && { background: issuePair("background") })

@@ -33,11 +33,12 @@ export interface FakeServices extends Omit<Services, "api"> {
 /** Creates an in-memory phone. The caller adds the `api`. */
 export const createFakeServices = (): FakeServices => {
     const recorded: RecordedOutput = { alerts: [], destinations: [], hapticEffects: [], snapshots: [], toasts: [] }
+    const lifecycle = new FakeLifecycle()
 
     return {
         recorded,
-        keychain: new FakeKeychain(new FakeStorage()),
-        lifecycle: new FakeLifecycle(),
+        keychain: new FakeKeychain(new FakeStorage(), lifecycle),
+        lifecycle,
         location: new FakeLocation(),
         network: new FakeNetwork(),
         reminderScheduler: new FakeReminderScheduler(),

@@ -22,8 +22,9 @@ export interface LiveStreamListener {
 /** Ursa's backend. Every call rejects with an `ApiError`; a rejected token has the code `invalidToken`. */
 export interface Api {
     signIn(credentials: Credentials): Promise<Tokens>
-    refreshTokens(refreshToken: string): Promise<Tokens>
-    signOut(refreshToken: string): Promise<void>
+    /** The scope is that of `refreshToken`. `backgroundRefreshToken` accompanies a full token, because it may hold a newer maker token. */
+    refreshTokens(refreshToken: string, backgroundRefreshToken?: string): Promise<Tokens>
+    signOut(refreshToken: string, backgroundRefreshToken?: string): Promise<void>
     getCars(accessToken: string): Promise<Car[]>
     /** A full sync, or with `groups` a targeted refresh. */
     getCarState(accessToken: string, vin: string, groups?: StateGroup[]): Promise<CarStateUpdate>

@@ -63,11 +63,7 @@ export class ApiSession {
     private async chooseReadScope(): Promise<TokenScope> {
         const { lifecycle, tokenRefresher } = this.dependencies
 
-        if (lifecycle.isForeground()) {
-            return (await tokenRefresher.hasTokens("full")) ? "full" : "background"
-        }
-
-        return (await tokenRefresher.hasTokens("background")) ? "background" : "full"
+        return !lifecycle.isForeground() && (await tokenRefresher.hasTokens("background")) ? "background" : "full"
     }
 
     private async callWithRetry<Result>(request: AuthorizedRequest<Result>, scope: TokenScope): Promise<Result> {

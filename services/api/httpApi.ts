@@ -19,10 +19,11 @@ export const createHttpApi = (baseUrl: string, WebSocketClass: typeof WebSocket,
                 throw getErrorCode(error) === "invalidToken" ? new ApiError("invalidCredentials") : error
             }),
 
-        refreshTokens: (refreshToken) => requestJson("/auth/refresh", tokensSchema, { body: { refreshToken } }),
+        refreshTokens: (refreshToken, backgroundRefreshToken) =>
+            requestJson("/auth/refresh", tokensSchema, { body: { refreshToken, backgroundRefreshToken } }),
 
-        signOut: async (refreshToken) => {
-            await requestText("/auth/sign-out", { body: { refreshToken } })
+        signOut: async (refreshToken, backgroundRefreshToken) => {
+            await requestText("/auth/sign-out", { body: { refreshToken, backgroundRefreshToken } })
         },
 
         getCars: async (accessToken) => (await requestJson("/cars", tolerantCarListSchema, { accessToken })).cars,

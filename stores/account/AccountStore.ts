@@ -1,10 +1,13 @@
+import { EpochMs } from "models/time"
 import { ApiSession } from "services/api/ApiSession"
 import { Services } from "services/Services"
 import { getAccountKeyPrefix } from "services/storage/keyPrefixes"
 import { RecordStorage } from "services/storage/RecordStorage"
 import { splitRecordsByCar } from "services/storage/splitRecordsByCar"
+import { TokenRefresher } from "services/tokens/TokenRefresher"
 import { TokenVault } from "services/tokens/TokenVault"
 import { AppLockStore } from "stores/account/AppLockStore"
+import { BackgroundRefreshStore } from "stores/account/BackgroundRefreshStore"
 import { CarListStore } from "stores/account/CarListStore"
 import { LocationStore } from "stores/account/LocationStore"
 import { LockSettingsStore } from "stores/account/LockSettingsStore"
@@ -35,6 +38,7 @@ export interface AccountStoreDependencies extends Services {
 export class AccountStore {
     readonly apiSession: ApiSession
     readonly appLockStore: AppLockStore
+    readonly backgroundRefreshStore: BackgroundRefreshStore
     readonly carListStore: CarListStore
     readonly locationStore: LocationStore
     readonly lockSettingsStore: LockSettingsStore
@@ -44,6 +48,7 @@ export class AccountStore {
 
     private readonly abortController: AbortController
     private readonly recordStorage: RecordStorage
+    private readonly tokenRefresher: TokenRefresher
 
     constructor(
         accountId: string,
@@ -51,17 +56,34 @@ export class AccountStore {
     ) {
         this.abortController = createChildController(dependencies.signal)
         const { signal } = this.abortController
+        const getTime = (): EpochMs => dependencies.clockStore.getTime()
 
         this.recordStorage = dependencies.recordStorage.createScope(getAccountKeyPrefix(accountId), signal)
-        this.apiSession = new ApiSession(dependencies.api, dependencies.vault, signal, dependencies.onSessionExpired)
+        this.tokenRefresher = new TokenRefresher({
+            ...dependencies,
+            signal,
+            getTime,
+            isBackgroundRefreshOn: () => this.lockSettingsStore.backgroundRefresh,
+            onRefreshRejected: (scope) => this.backgroundRefreshStore.handleRejectedRefresh(scope)
+        })
+        this.apiSession = new ApiSession({ ...dependencies, signal, getTime, tokenRefresher: this.tokenRefresher })
 
         const shared = { ...dependencies, signal, recordStorage: this.recordStorage, apiSession: this.apiSession }
 
         this.locationStore = new LocationStore(shared)
         this.lockSettingsStore = new LockSettingsStore(shared)
         this.appLockStore = new AppLockStore({ ...shared, lockSettingsStore: this.lockSettingsStore })
-        this.tokenKeyStore = new TokenKeyStore({ ...shared, appLockStore: this.appLockStore, lockSettingsStore: this.lockSettingsStore })
         this.visibilityStore = new VisibilityStore({ ...shared, appLockStore: this.appLockStore })
+
+        const lockStores = { appLockStore: this.appLockStore, lockSettingsStore: this.lockSettingsStore, visibilityStore: this.visibilityStore }
+
+        this.tokenKeyStore = new TokenKeyStore({ ...shared, ...lockStores })
+        this.backgroundRefreshStore = new BackgroundRefreshStore({
+            ...shared,
+            ...lockStores,
+            tokenKeyStore: this.tokenKeyStore,
+            tokenRefresher: this.tokenRefresher
+        })
         this.carListStore = new CarListStore({ ...shared, appLockStore: this.appLockStore, visibilityStore: this.visibilityStore })
         this.reminderStore = new ReminderStore({ ...shared, carListStore: this.carListStore, visibilityStore: this.visibilityStore })
     }
@@ -74,20 +96,21 @@ export class AccountStore {
     start(): void {
         this.tokenKeyStore.start()
         this.appLockStore.start()
+        this.backgroundRefreshStore.start()
         this.carListStore.start()
         this.reminderStore.start()
     }
 
-    /** Refreshes every visible car, unless that would need the biometric prompt. */
+    /** Refreshes every visible car, unless Background refresh is off or paused. */
     async refreshInBackground(): Promise<void> {
-        if (this.dependencies.vault.isKeyLoaded || this.lockSettingsStore.needsUnprotectedKey) {
+        if (await this.backgroundRefreshStore.prepareRefresh()) {
             await this.carListStore.refreshInBackground()
         }
     }
 
     /** Resolves when the pending notifications are done and every pending write is queued. */
     async flush(): Promise<void> {
-        await Promise.all([this.carListStore.flush(), this.reminderStore.flush()])
+        await Promise.all([this.carListStore.flush(), this.reminderStore.flush(), this.tokenRefresher.flush()])
     }
 
     dispose(): void {

@@ -68,7 +68,7 @@ export class CommandTracker {
                         throw error
                     }
                 }
-            })
+            }, "command")
             this.startPolling()
         } catch (error) {
             this.markFailed(getErrorCode(error))
@@ -149,7 +149,7 @@ export class CommandTracker {
 
         this.isPolling = true
         // A failed query is no evidence: the server forgets its results when it restarts.
-        const resultQuery = apiSession.call((api, accessToken) => api.getCommandResult(accessToken, vin, id)).catch(() => null)
+        const resultQuery = apiSession.call((api, accessToken) => api.getCommandResult(accessToken, vin, id), "command").catch(() => null)
         const [result] = await Promise.all([resultQuery, this.refreshAffectedGroups()])
         this.isPolling = false
 

@@ -115,7 +115,7 @@ test("a command with the watch origin is refused without its opt-in, even while 
 
 test("a command with the watch origin and its opt-in is sent without a prompt", async () => {
     const { phone, api, account, car } = await startWithLock()
-    await account.tokenKeyStore.setOptIn("watchActions", true)
+    await account.tokenKeyStore.setWatchActions(true)
     phone.keychain.promptCount = 0
 
     await car.commandStore.submitCommand({ type: "unlock" }, "watch")
@@ -160,7 +160,7 @@ test("leaving the app from an action's prompt locks it", async () => {
 test("a prompt that is passed after sign-out stores no key", async () => {
     const { phone, root, account } = await startWithLock()
     delayNextPrompt(phone, 1000)
-    account.tokenKeyStore.setOptIn("watchActions", true)
+    account.tokenKeyStore.setWatchActions(true)
     await advanceTime()
 
     await root.authStore.signOut()
