@@ -11,7 +11,7 @@ export const useNearbyStations = (carPosition: Position): void => {
 
     useEffect(() => {
         if (shouldLoad) {
-            stationStore.loadStations(carPosition)
+            stationStore.loadStationsNearCar()
         }
     }, [shouldLoad, stationStore, carPosition])
 }

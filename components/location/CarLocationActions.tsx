@@ -1,6 +1,7 @@
 import { faDiamondTurnRight } from "@fortawesome/free-solid-svg-icons/faDiamondTurnRight"
 import HoldPill from "components/actions/HoldPill"
 import { CarLocationProps } from "components/location/CarLocationProps"
+import { getCarDestination } from "components/location/getCarDestination"
 import PillButton from "components/PillButton"
 import { useAccountStore } from "hooks/useStore"
 import { ReactElement } from "react"
@@ -20,7 +21,7 @@ interface CarLocationActionsProps extends CarLocationProps {
 }
 
 /** Flash and Navigate to car. */
-const CarLocationActions = ({ car, carPosition, isFloating = false }: CarLocationActionsProps): ReactElement => {
+const CarLocationActions = ({ isFloating = false, ...locationProps }: CarLocationActionsProps): ReactElement => {
     const { locationStore } = useAccountStore()
     const itemStyle = isFloating ? styles.toolbarItem : styles.menuItem
 
@@ -34,7 +35,7 @@ const CarLocationActions = ({ car, carPosition, isFloating = false }: CarLocatio
                     icon={faDiamondTurnRight}
                     title={translate("Location_NavigateToCar")}
                     variant={isFloating ? "floating" : "primary"}
-                    onPress={() => locationStore.openDirections({ ...carPosition, name: car.nickname, travelMode: "walking" })}
+                    onPress={() => locationStore.openDirections(getCarDestination(locationProps))}
                 />
             </View>
         </View>

@@ -1,22 +1,28 @@
-import { faChargingStation } from "@fortawesome/free-solid-svg-icons/faChargingStation"
-import { faLocationCrosshairs } from "@fortawesome/free-solid-svg-icons/faLocationCrosshairs"
+import { faCar } from "@fortawesome/free-solid-svg-icons/faCar"
+import { faMagnifyingGlass } from "@fortawesome/free-solid-svg-icons/faMagnifyingGlass"
 import CarLocationActions from "components/location/CarLocationActions"
 import { CarLocationProps } from "components/location/CarLocationProps"
-import CarPin from "components/location/CarPin"
+import CarPanel from "components/location/CarPanel"
+import { getListTitle } from "components/location/describeSearch"
+import { getStationName } from "components/location/describeStation"
+import LocateButton from "components/location/LocateButton"
 import MapPanel from "components/location/MapPanel"
+import NavigateButton from "components/location/NavigateButton"
+import StationDetails from "components/location/StationDetails"
+import StationFilterRow from "components/location/StationFilterRow"
 import StationList from "components/location/StationList"
 import StationNotice from "components/location/StationNotice"
-import StationPanel from "components/location/StationPanel"
 import ModalSheet from "components/ModalSheet"
-import SymbolButton from "components/SymbolButton"
+import PillButton from "components/PillButton"
+import { useMapArea } from "hooks/useMapArea"
 import { useNearbyStations } from "hooks/useNearbyStations"
-import { useAccountStore, useSelectedCar } from "hooks/useStore"
+import { useSelectedCar } from "hooks/useStore"
 import { useUserPosition } from "hooks/useUserPosition"
 import { observer } from "mobx-react"
-import { ComponentType, ReactElement, ReactNode, useRef, useState } from "react"
+import { ComponentType, ReactElement, ReactNode, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { MapViewHandle, MapViewProps } from "services/map/MapViewProps"
+import { MapViewProps } from "services/map/MapViewProps"
 import { translate } from "utils/i18n"
 import { spacing } from "utils/theme"
 
@@ -24,44 +30,45 @@ const styles = StyleSheet.create({
     container: { flex: 1, overflow: "hidden" },
     overlay: { position: "absolute", top: 0, bottom: 0, pointerEvents: "box-none" },
     top: { gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: "box-none" },
-    buttons: { flexGrow: 1, alignItems: "flex-end", justifyContent: "flex-end", gap: spacing.sm, padding: spacing.lg, pointerEvents: "box-none" },
+    middle: { flexGrow: 1, alignItems: "center", paddingHorizontal: spacing.lg, paddingVertical: spacing.md, pointerEvents: "box-none" },
+    locate: { marginTop: "auto", alignSelf: "flex-end" },
     bottom: { flexShrink: 1, pointerEvents: "box-none" }
 })
 
+type Selection = { kind: "car" | "list" } | { kind: "station"; stationId: string } | null
+
 interface CarMapProps extends CarLocationProps {
     MapView: ComponentType<MapViewProps>
+    /** Whether `children` include Navigate to car. */
+    hasToolbar?: boolean
     /** The header or toolbar that floats at the top. */
     children: ReactNode
 }
 
 /** The full-bleed map with the car, the owner and the stations, under floating controls. */
-const CarMap = ({ MapView, children, ...locationProps }: CarMapProps): ReactElement => {
+const CarMap = ({ MapView, hasToolbar = false, children, ...locationProps }: CarMapProps): ReactElement => {
     const { car, carPosition } = locationProps
-    const { locationStore } = useAccountStore()
     const { stationStore } = useSelectedCar()
-    const { selectedStation } = stationStore
     const insets = useSafeAreaInsets()
     const userPosition = useUserPosition()
-    const mapRef = useRef<MapViewHandle>(null)
-    const [openMenu, setOpenMenu] = useState<"car" | "stationList" | null>(null)
+    const { mapRef, canSearchArea, handleMove, searchArea, panTo, showCar } = useMapArea(carPosition)
+    const [selection, setSelection] = useState<Selection>(null)
     const [topHeight, setTopHeight] = useState(0)
     const [panelHeight, setPanelHeight] = useState(0)
+    const station = selection?.kind === "station" ? stationStore.findStation(selection.stationId) : null
+    const isCarPanelShown = station === null && selection?.kind !== "car"
 
     useNearbyStations(carPosition)
 
-    const setSelection = (menu: typeof openMenu, stationId: string | null): void => {
-        setOpenMenu(menu)
-        stationStore.selectStation(stationId)
-    }
+    const clearSelection = (): void => setSelection(null)
+    const selectCar = (): void => setSelection({ kind: "car" })
 
-    const clearSelection = (): void => setSelection(null, null)
+    const selectStation = (stationId: string): void => {
+        const position = stationStore.findStation(stationId)
 
-    const showUserAndCar = async (): Promise<void> => {
-        mapRef.current?.showPositions([carPosition])
-        await locationStore.locateUser()
-
-        if (locationStore.userPosition) {
-            mapRef.current?.showPositions([carPosition, locationStore.userPosition])
+        if (position) {
+            setSelection({ kind: "station", stationId })
+            panTo(position)
         }
     }
 
@@ -70,12 +77,13 @@ const CarMap = ({ MapView, children, ...locationProps }: CarMapProps): ReactElem
             <MapView
                 ref={mapRef}
                 carPosition={carPosition}
-                carPin={<CarPin onPress={() => setSelection("car", null)} />}
                 userPosition={userPosition}
                 stations={stationStore.stations}
-                selectedStationId={selectedStation?.id ?? null}
+                selectedStation={station}
                 contentInsets={{ ...insets, top: topHeight, bottom: panelHeight }}
-                onStationPress={(stationId) => setSelection(null, stationId)}
+                onMove={handleMove}
+                onCarPress={selectCar}
+                onStationPress={selectStation}
                 onBackgroundPress={clearSelection}
             />
             <View style={[styles.overlay, { left: insets.left, right: insets.right }]}>
@@ -84,31 +92,46 @@ const CarMap = ({ MapView, children, ...locationProps }: CarMapProps): ReactElem
                     onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
                 >
                     {children}
-                    <StationNotice {...locationProps} />
+                    <StationFilterRow />
+                    <StationNotice />
                 </View>
-                <View style={styles.buttons}>
-                    {openMenu === null && selectedStation === null && (
-                        <SymbolButton
-                            isFloating
-                            icon={faChargingStation}
-                            label={translate("Station_ListTitle")}
-                            onPress={() => setOpenMenu("stationList")}
-                        />
+                <View style={styles.middle}>
+                    {isCarPanelShown && (
+                        <>
+                            {canSearchArea && <PillButton icon={faMagnifyingGlass} title={translate("Station_SearchArea")} onPress={searchArea} />}
+                            {!canSearchArea && stationStore.hasArea && (
+                                <PillButton variant="floating" icon={faCar} title={translate("Station_BackToCar")} onPress={() => showCar()} />
+                            )}
+                            <View style={styles.locate}>
+                                <LocateButton label={translate("Location_Locate")} onPress={showCar} onLocate={showCar} />
+                            </View>
+                        </>
                     )}
-                    <SymbolButton isFloating icon={faLocationCrosshairs} label={translate("Location_Locate")} onPress={showUserAndCar} />
                 </View>
                 <View style={styles.bottom} onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
-                    {selectedStation && <StationPanel station={selectedStation} onClose={clearSelection} />}
-                    {openMenu === "car" && (
+                    {isCarPanelShown && (
+                        <CarPanel
+                            {...locationProps}
+                            hasNavigateButton={!hasToolbar}
+                            onCarPress={selectCar}
+                            onStationsPress={() => setSelection({ kind: "list" })}
+                        />
+                    )}
+                    {station && (
+                        <MapPanel title={getStationName(station)} footer={<NavigateButton station={station} />} onClose={clearSelection}>
+                            <StationDetails station={station} />
+                        </MapPanel>
+                    )}
+                    {selection?.kind === "car" && (
                         <MapPanel title={car.nickname} onClose={clearSelection}>
                             <CarLocationActions {...locationProps} />
                         </MapPanel>
                     )}
                 </View>
             </View>
-            {openMenu === "stationList" && (
-                <ModalSheet title={translate("Station_ListTitle")} onClose={clearSelection}>
-                    <StationList {...locationProps} />
+            {selection?.kind === "list" && (
+                <ModalSheet title={getListTitle(stationStore)} onClose={clearSelection}>
+                    <StationList onStationPress={selectStation} />
                 </ModalSheet>
             )}
         </View>

@@ -31,7 +31,7 @@ const DashboardMap = (): ReactElement | null => {
     }
 
     return (
-        <CarMap key={profile.vin} MapView={MapView} car={profile} carPosition={position}>
+        <CarMap key={profile.vin} hasToolbar MapView={MapView} car={profile} carPosition={position}>
             <CarLocationActions isFloating car={profile} carPosition={position} />
             <ReadingAge state={state} group="location" color="text" />
         </CarMap>

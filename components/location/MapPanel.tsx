@@ -1,3 +1,4 @@
+import { panelStyles } from "components/location/panelStyles"
 import PanelHeader from "components/PanelHeader"
 import { useBackHandler } from "hooks/useBackHandler"
 import { ReactElement, ReactNode } from "react"
@@ -5,25 +6,25 @@ import { ScrollView, StyleSheet, View } from "react-native"
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler"
 import Animated, { SlideInDown, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
-import { colors, radii, sizes, spacing } from "utils/theme"
+import { colors, radii, spacing } from "utils/theme"
 
 const MIN_DISMISS_DISTANCE = 60
 
 const styles = StyleSheet.create({
-    frame: { flexShrink: 1, width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
-    panel: { flexShrink: 1, borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel, backgroundColor: colors.surface },
     dragHandle: { width: 40, height: 4, marginTop: spacing.sm, alignSelf: "center", borderRadius: radii.round, backgroundColor: colors.outline },
-    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg }
+    content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md }
 })
 
 interface MapPanelProps {
     title: string
+    /** Stays in view while `children` scroll. */
+    footer?: ReactElement
     onClose: () => void
     children: ReactNode
 }
 
 /** Slides up over the map. Dragging its header down closes it. */
-const MapPanel = ({ title, onClose, children }: MapPanelProps): ReactElement => {
+const MapPanel = ({ title, footer, onClose, children }: MapPanelProps): ReactElement => {
     const dragOffset = useSharedValue(0)
     const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }))
 
@@ -36,8 +37,8 @@ const MapPanel = ({ title, onClose, children }: MapPanelProps): ReactElement => 
     useBackHandler(onClose)
 
     return (
-        <Animated.View entering={SlideInDown.duration(220)} style={styles.frame}>
-            <Animated.View style={[styles.panel, dragStyle]}>
+        <Animated.View entering={SlideInDown.duration(220)} style={panelStyles.frame}>
+            <Animated.View style={[panelStyles.surface, dragStyle]}>
                 <GestureDetector gesture={gesture}>
                     <View>
                         <View style={styles.dragHandle} />
@@ -45,6 +46,7 @@ const MapPanel = ({ title, onClose, children }: MapPanelProps): ReactElement => 
                     </View>
                 </GestureDetector>
                 <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+                {footer && <View style={styles.content}>{footer}</View>}
             </Animated.View>
         </Animated.View>
     )

@@ -1,30 +1,28 @@
-import { CarLocationProps } from "components/location/CarLocationProps"
 import Notice from "components/Notice"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { translate } from "utils/i18n"
 
-/** Says why there are no stations to show. */
-const StationNotice = ({ carPosition }: Pick<CarLocationProps, "carPosition">): ReactElement | null => {
+/** Says why the stations could not be loaded. */
+const StationNotice = (): ReactElement | null => {
     const { stationStore, syncStore } = useSelectedCar()
-    const { result, errorCode, isLoading } = stationStore.query
-
-    if (isLoading || stationStore.stations.length > 0) {
-        return null
-    }
+    const { list, errorCode, isLoading } = stationStore
 
     if (errorCode === "stationsNotConfigured") {
         return <Notice text={translate("Error_stationsNotConfigured")} />
     }
 
-    if (errorCode || syncStore.isOffline) {
-        const retryAction = { title: translate("Button_Retry"), onPress: () => stationStore.loadStations(carPosition) }
-
-        return <Notice text={translate("Station_LoadFailed")} action={retryAction} />
+    if (errorCode !== null || (syncStore.isOffline && list === null && !isLoading)) {
+        return (
+            <Notice
+                text={translate("Station_LoadFailed")}
+                action={{ title: translate("Button_Retry"), onPress: () => stationStore.loadStations() }}
+            />
+        )
     }
 
-    return result && <Notice text={translate("Station_None")} />
+    return null
 }
 
 export default observer(StationNotice)

@@ -4,6 +4,7 @@ import { LocationService } from "services/location/LocationService"
 export class FakeLocation implements LocationService {
     isGranted = false
     isGrantedOnRequest = true
+    openSettingsCount = 0
     position: Position = { lat: 51.4523, lon: -2.5914 }
 
     async requestPermission(): Promise<boolean> {
@@ -18,5 +19,9 @@ export class FakeLocation implements LocationService {
         }
 
         return this.position
+    }
+
+    async openSettings(): Promise<void> {
+        this.openSettingsCount++
     }
 }

@@ -1,31 +1,39 @@
-import { around, distance } from "geokdbush"
-import KDBush from "kdbush"
-import type { Position } from "models/position"
-import type { StationList } from "models/station"
+import { around } from "geokdbush"
+import type KDBush from "kdbush"
+import { calculateDistanceM, type Position } from "models/position"
+import { getStationRankKw, MAX_STATION_COUNT, MAX_STATION_DISTANCE_KM, type StationList } from "models/station"
+import { buildTree } from "server/stations/buildTree"
 import type { Site } from "server/stations/Site"
 
-const MAX_STATION_COUNT = 50
-const MAX_DISTANCE_KM = 50
 const ATTRIBUTION = "© OpenStreetMap contributors"
+const TREE_SIZE_RATIO = 4
 
-const calculateDistanceM = (from: Position, to: Position): number => Math.round(distance(from.lon, from.lat, to.lon, to.lat) * 1000)
-
+/**
+ * A search visits every nearer site that its filter rejects, so one tree would be slow for a rare power. The sites are
+ * sorted by power instead, and each further tree holds the fastest quarter of the previous one. A search takes the
+ * smallest tree that holds all of its matches.
+ */
 export class StationIndex {
-    private readonly tree: KDBush
+    /** Fastest first. */
+    private readonly entries: { site: Site; rankKw: number }[]
+    /** Smallest first. Each indexes a prefix of `entries`. */
+    private readonly trees: KDBush[] = []
 
-    constructor(private readonly sites: readonly Site[]) {
-        this.tree = new KDBush(sites.length)
-        for (const site of sites) {
-            this.tree.add(site.lon, site.lat)
+    constructor(sites: readonly Site[]) {
+        this.entries = sites.map((site) => ({ site, rankKw: getStationRankKw(site) })).sort((first, second) => second.rankKw - first.rankKw)
+        for (let size = sites.length; size > 0; size = Math.floor(size / TREE_SIZE_RATIO)) {
+            this.trees.unshift(buildTree(this.entries.slice(0, size).map(({ site }) => site)))
         }
-        this.tree.finish()
     }
 
-    /** Returns the stations in range of `position`, nearest first. */
-    findNearestStations(position: Position): StationList {
-        const stations = around(this.tree, position.lon, position.lat, MAX_STATION_COUNT, MAX_DISTANCE_KM)
-            .flatMap((siteIndex) => this.sites[siteIndex] ?? [])
-            .map((site) => ({ ...site, distanceM: calculateDistanceM(position, site) }))
+    /** Returns the stations of at least `minPowerKw` in range of `position`, nearest first. */
+    findNearestStations(position: Position, minPowerKw = 0): StationList {
+        const isMatch = (index: number): boolean => (this.entries[index]?.rankKw ?? -Infinity) >= minPowerKw
+        const tree = this.trees.find(({ numItems }) => !isMatch(numItems))
+        const indexes = tree ? around(tree, position.lon, position.lat, MAX_STATION_COUNT, MAX_STATION_DISTANCE_KM, isMatch) : []
+        const stations = indexes
+            .flatMap((index) => this.entries[index]?.site ?? [])
+            .map((site) => ({ ...site, distanceM: Math.round(calculateDistanceM(position, site)) }))
         return { stations, attribution: ATTRIBUTION }
     }
 }

@@ -1,4 +1,4 @@
-import { CAR_SOCKET_KEY_PATTERN, hasSocket, LOW_POWER_SOCKET_KEY_PATTERN } from "server/stations/sockets"
+import type { Sockets } from "server/stations/readSockets"
 import { hasTagValue, type Tags } from "server/stations/tags"
 
 const RESTRICTED_ACCESS_VALUES = ["no", "private", "permit", "employees", "staff", "residents", "delivery"]
@@ -9,7 +9,7 @@ const HEAVY_VEHICLE_KEYS = ["bus", "hgv", "truck", "boat"]
 const OTHER_VEHICLE_KEYS = ["bicycle", "electric_bicycle", "scooter", "moped", "motorcycle", ...HEAVY_VEHICLE_KEYS]
 
 // Most sites name no vehicle and are for cars, so only evidence to the contrary excludes one.
-const isForCars = (tags: Tags): boolean => {
+const isForCars = (tags: Tags, sockets: Sockets): boolean => {
     const carKey = CAR_KEYS.find((key) => tags.has(key))
     if (carKey) {
         return !hasTagValue(tags, carKey, RESTRICTED_ACCESS_VALUES)
@@ -18,15 +18,15 @@ const isForCars = (tags: Tags): boolean => {
     if (HEAVY_VEHICLE_KEYS.some((key) => hasTagValue(tags, key, ["designated", "only"]))) {
         return false
     }
-    if (hasSocket(tags, CAR_SOCKET_KEY_PATTERN)) {
+    if (sockets.connectors.length > 0 || sockets.hasIncompatibleSocket) {
         return true
     }
     const isForOtherVehicles = OTHER_VEHICLE_KEYS.some((key) => hasTagValue(tags, key, ["yes", "designated", "only"]))
-    return !isForOtherVehicles && !hasSocket(tags, LOW_POWER_SOCKET_KEY_PATTERN)
+    return !isForOtherVehicles && !sockets.hasLowPowerSocket
 }
 
-/** Returns why a feature with these tags is left out, or `null` for a public charging station for cars. */
-export const findExclusionReason = (tags: Tags): string | null => {
+/** Returns why a feature is left out, or `null` for a public charging station that a Polestar may be able to use. */
+export const findExclusionReason = (tags: Tags, sockets: Sockets): string | null => {
     const amenities = tags.get("amenity")?.split(/\s*;\s*/)
     if (!amenities?.includes("charging_station")) {
         return "not tagged amenity=charging_station"
@@ -37,5 +37,8 @@ export const findExclusionReason = (tags: Tags): string | null => {
     if (LIFECYCLE_KEYS.some((key) => hasTagValue(tags, key, ["yes"]))) {
         return "not in service"
     }
-    return isForCars(tags) ? null : "not for cars"
+    if (!isForCars(tags, sockets)) {
+        return "not for cars"
+    }
+    return sockets.hasIncompatibleSocket && sockets.connectors.length === 0 ? "without a connector for a Polestar" : null
 }

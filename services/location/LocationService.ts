@@ -6,4 +6,6 @@ export interface LocationService {
     requestPermission(): Promise<boolean>
     /** Rejects without permission or without a position fix. */
     getPosition(): Promise<Position>
+    /** Opens the app's page in the system settings, where a denied permission can be granted. */
+    openSettings(): Promise<void>
 }

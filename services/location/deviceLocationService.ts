@@ -1,5 +1,5 @@
 import { SECOND_MS } from "models/time"
-import { PermissionsAndroid, Platform } from "react-native"
+import { Linking, PermissionsAndroid, Platform } from "react-native"
 import Geolocation, { GeoOptions } from "react-native-geolocation-service"
 import { LocationService } from "services/location/LocationService"
 
@@ -36,5 +36,6 @@ export const deviceLocationService: LocationService = {
                 ({ code, message }) => reject(new Error(`getCurrentPosition failed with code ${code}: ${message}`)),
                 POSITION_OPTIONS
             )
-        })
+        }),
+    openSettings: () => Linking.openSettings()
 }

@@ -1,73 +1,22 @@
-import { Camera, CameraPadding, CameraStop, MapState, MapView, MarkerView, StyleURL } from "@rnmapbox/maps"
-import { Position } from "models/position"
-import { ReactElement, useEffect, useImperativeHandle, useRef, useState } from "react"
-import { StyleSheet, View } from "react-native"
-import { calculateBounds, toCoordinates } from "services/map/geometry"
+import { Camera, Images, MapView, ShapeSource, StyleURL, SymbolLayer, SymbolLayerStyle } from "@rnmapbox/maps"
+import { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { toPoint } from "services/map/geometry"
 import { MapViewProps } from "services/map/MapViewProps"
+import { PIN_IMAGES } from "services/map/pinImages"
 import StationLayers from "services/map/StationLayers"
+import { useMapCamera } from "services/map/useMapCamera"
 import UserPositionLayers from "services/map/UserPositionLayers"
 import { spacing } from "utils/theme"
 
-const STREET_ZOOM_LEVEL = 14
-const MAX_ZOOM_LEVEL = 18
-const CAMERA_ANIMATION_MS = 600
-/** Keeps a whole pin inside the uncovered area. */
-const PIN_MARGIN = 48
+const MAX_ZOOM_LEVEL = 20
 const MAPBOX_LOGO_WIDTH = 92
+const CAR_STYLE: SymbolLayerStyle = { iconImage: "carPin", iconAllowOverlap: true }
 
-const getCenteredStop = (position: Position): CameraStop => ({ centerCoordinate: toCoordinates(position), zoomLevel: STREET_ZOOM_LEVEL })
-
-const getCameraPadding = ({ top, right, bottom, left }: MapViewProps["contentInsets"]): CameraPadding => ({
-    paddingTop: top + PIN_MARGIN,
-    paddingRight: right + PIN_MARGIN,
-    paddingBottom: bottom + PIN_MARGIN,
-    paddingLeft: left + PIN_MARGIN
-})
-
-const MapboxMapView = ({
-    ref,
-    carPosition,
-    carPin,
-    userPosition,
-    stations,
-    selectedStationId,
-    contentInsets,
-    onStationPress,
-    onBackgroundPress
-}: MapViewProps): ReactElement => {
-    const { lat, lon } = carPosition
-    const padding = getCameraPadding(contentInsets)
+const MapboxMapView = (props: MapViewProps): ReactElement => {
+    const { carPosition, userPosition, stations, selectedStation, contentInsets, onCarPress, onStationPress, onBackgroundPress } = props
+    const { cameraRef, initialStop, expandCluster, handleCameraChange } = useMapCamera(props)
     const logoPosition = { left: contentInsets.left + spacing.sm, bottom: contentInsets.bottom + spacing.sm }
-
-    const cameraRef = useRef<Camera>(null)
-    const isFollowingCarRef = useRef(true)
-    const [initialCameraStop] = useState({ ...getCenteredStop(carPosition), padding })
-
-    const moveCamera = (stop: CameraStop): void => cameraRef.current?.setCamera({ ...stop, padding, animationDuration: CAMERA_ANIMATION_MS })
-
-    const showPositions = (positions: Position[]): void => {
-        isFollowingCarRef.current = positions.every((position) => position.lat === lat && position.lon === lon)
-        moveCamera(positions.length > 1 ? { bounds: calculateBounds(positions) } : getCenteredStop(positions[0] ?? carPosition))
-    }
-
-    const expandCluster = (centerCoordinate: GeoJSON.Position, zoomLevel: number): void => {
-        isFollowingCarRef.current = false
-        moveCamera({ centerCoordinate, zoomLevel })
-    }
-
-    const handleCameraChange = ({ gestures }: MapState): void => {
-        if (gestures.isGestureActive) {
-            isFollowingCarRef.current = false
-        }
-    }
-
-    useImperativeHandle(ref, () => ({ showPositions }))
-
-    useEffect(() => {
-        if (isFollowingCarRef.current) {
-            cameraRef.current?.setCamera({ ...getCenteredStop({ lat, lon }), animationDuration: CAMERA_ANIMATION_MS })
-        }
-    }, [lat, lon])
 
     return (
         <MapView
@@ -83,12 +32,14 @@ const MapboxMapView = ({
             onPress={onBackgroundPress}
             style={StyleSheet.absoluteFill}
         >
-            <Camera ref={cameraRef} defaultSettings={initialCameraStop} maxZoomLevel={MAX_ZOOM_LEVEL} />
-            <StationLayers stations={stations} selectedStationId={selectedStationId} onStationPress={onStationPress} onClusterPress={expandCluster} />
-            {userPosition && <UserPositionLayers position={userPosition} />}
-            <MarkerView coordinate={toCoordinates(carPosition)} allowOverlap>
-                <View collapsable={false}>{carPin}</View>
-            </MarkerView>
+            <Camera ref={cameraRef} defaultSettings={initialStop} maxZoomLevel={MAX_ZOOM_LEVEL} />
+            <Images images={PIN_IMAGES} />
+            {/* Layers stack in the order of mounting and the top one takes a press, so an empty source stays mounted. */}
+            <StationLayers stations={stations} selectedStation={selectedStation} onStationPress={onStationPress} onClusterPress={expandCluster} />
+            <UserPositionLayers position={userPosition} />
+            <ShapeSource id="carPosition" shape={toPoint(carPosition)} onPress={onCarPress}>
+                <SymbolLayer id="carPin" style={CAR_STYLE} />
+            </ShapeSource>
         </MapView>
     )
 }

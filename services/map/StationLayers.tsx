@@ -1,52 +1,69 @@
-import { CircleLayer, CircleLayerStyle, Images, ShapeSource, SymbolLayer, SymbolLayerStyle } from "@rnmapbox/maps"
-import stationBolt from "assets/stationBolt.png"
-import { ChargingStation } from "models/station"
+import { ShapeSource, SymbolLayer, SymbolLayerStyle } from "@rnmapbox/maps"
+import { getStationRankKw, MeasuredStation } from "models/station"
 import { ReactElement, useMemo, useRef } from "react"
-import { toPoint } from "services/map/geometry"
+import { toFeature, toFeatureCollection } from "services/map/geometry"
+import { getStationPin } from "services/map/getStationPin"
+import { translate } from "utils/i18n"
 import { colors } from "utils/theme"
 
-const IMAGES = { stationBolt }
-const CLUSTER_RADIUS = 36
-const CLUSTER_MAX_ZOOM_LEVEL = 15
+/** The width of a labelled pin. */
+const CLUSTER_RADIUS = 64
+/** One below the source's default `maxZoomLevel`, so that every cluster can split. */
+const CLUSTER_MAX_ZOOM_LEVEL = 17
+const CLUSTER_PROPERTIES = {
+    rapidCount: [
+        ["+", ["accumulated"], ["get", "rapidCount"]],
+        ["get", "rapidCount"]
+    ]
+}
+const TEXT_SIZE = 14
+const SELECTED_SCALE = 1.3
 
-const IS_SELECTED = ["==", ["get", "isSelected"], true] as const
 const IS_CLUSTER = ["has", "point_count"] as const
 const IS_STATION = ["!", IS_CLUSTER] as const
 
-const PIN_STYLE: CircleLayerStyle = {
-    circleRadius: ["case", IS_SELECTED, 21, 16],
-    circleColor: colors.station,
-    circleStrokeWidth: 2,
-    circleStrokeColor: colors.text
-}
-const ICON_STYLE: SymbolLayerStyle = { iconImage: "stationBolt", iconSize: ["case", IS_SELECTED, 1, 0.75], iconAllowOverlap: true }
-const COUNT_STYLE: SymbolLayerStyle = {
-    textField: ["to-string", ["get", "point_count"]],
-    textSize: 15,
+const SYMBOL_STYLE: SymbolLayerStyle = {
+    iconAllowOverlap: true,
+    textAllowOverlap: true,
     textColor: colors.textOnPrimary,
-    textAllowOverlap: true
+    // Without "literal", Android parses a list of strings as an expression.
+    textFont: ["literal", ["DIN Pro Bold", "Arial Unicode MS Bold"]],
+    textSize: TEXT_SIZE
+}
+// With a sort key, Mapbox draws each label with its own image. Without one, it draws all labels above all images.
+const STATION_STYLE: SymbolLayerStyle = {
+    ...SYMBOL_STYLE,
+    iconImage: ["get", "image"],
+    symbolSortKey: ["get", "rankKw"],
+    textField: ["get", "label"],
+    textOffset: [0.5, 0]
+}
+const SELECTED_STATION_STYLE: SymbolLayerStyle = { ...STATION_STYLE, iconSize: SELECTED_SCALE, textSize: TEXT_SIZE * SELECTED_SCALE }
+const CLUSTER_STYLE: SymbolLayerStyle = {
+    ...SYMBOL_STYLE,
+    iconImage: ["case", [">", ["get", "rapidCount"], 0], "rapidCluster", "cluster"],
+    symbolSortKey: ["get", "point_count"],
+    textField: ["concat", ["to-string", ["get", "point_count"]], translate("Station_ClusterSuffix")]
 }
 
-const buildStationFeatures = (stations: ChargingStation[], selectedStationId: string | null): GeoJSON.FeatureCollection => ({
-    type: "FeatureCollection",
-    features: stations.map((station) => ({
-        type: "Feature",
-        geometry: toPoint(station),
-        properties: { stationId: station.id, isSelected: station.id === selectedStationId }
-    }))
-})
+const toStationFeature = (station: MeasuredStation): GeoJSON.Feature => {
+    const pin = getStationPin(station)
+
+    return toFeature(station, { ...pin, stationId: station.id, rankKw: getStationRankKw(station), rapidCount: pin.image === "rapid" ? 1 : 0 })
+}
 
 interface StationLayersProps {
-    stations: ChargingStation[]
-    selectedStationId: string | null
+    stations: MeasuredStation[]
+    selectedStation: MeasuredStation | null
     onStationPress(stationId: string): void
     /** `zoomLevel` is the level at which the cluster splits. */
     onClusterPress(coordinates: GeoJSON.Position, zoomLevel: number): void
 }
 
-const StationLayers = ({ stations, selectedStationId, onStationPress, onClusterPress }: StationLayersProps): ReactElement => {
+const StationLayers = ({ stations, selectedStation, onStationPress, onClusterPress }: StationLayersProps): ReactElement => {
     const sourceRef = useRef<ShapeSource>(null)
-    const shape = useMemo(() => buildStationFeatures(stations, selectedStationId), [stations, selectedStationId])
+    const selectedId = selectedStation?.id
+    const shape = useMemo(() => toFeatureCollection(stations.filter(({ id }) => id !== selectedId).map(toStationFeature)), [stations, selectedId])
 
     const handlePress = async ({ features: [feature] }: { features: GeoJSON.Feature[] }): Promise<void> => {
         const stationId: string | undefined = feature?.properties?.stationId
@@ -60,7 +77,6 @@ const StationLayers = ({ stations, selectedStationId, onStationPress, onClusterP
 
     return (
         <>
-            <Images images={IMAGES} />
             <ShapeSource
                 ref={sourceRef}
                 id="stations"
@@ -68,11 +84,18 @@ const StationLayers = ({ stations, selectedStationId, onStationPress, onClusterP
                 cluster
                 clusterRadius={CLUSTER_RADIUS}
                 clusterMaxZoomLevel={CLUSTER_MAX_ZOOM_LEVEL}
+                clusterProperties={CLUSTER_PROPERTIES}
                 onPress={handlePress}
             >
-                <CircleLayer id="stationPins" style={PIN_STYLE} />
-                <SymbolLayer id="stationIcons" filter={IS_STATION} style={ICON_STYLE} />
-                <SymbolLayer id="clusterCounts" filter={IS_CLUSTER} style={COUNT_STYLE} />
+                <SymbolLayer id="stationPins" filter={IS_STATION} style={STATION_STYLE} />
+                <SymbolLayer id="clusterPins" filter={IS_CLUSTER} style={CLUSTER_STYLE} />
+            </ShapeSource>
+            <ShapeSource
+                id="selectedStation"
+                shape={toFeatureCollection(selectedStation ? [toStationFeature(selectedStation)] : [])}
+                onPress={handlePress}
+            >
+                <SymbolLayer id="selectedStationPin" style={SELECTED_STATION_STYLE} />
             </ShapeSource>
         </>
     )

@@ -24,16 +24,22 @@ export class LocationStore {
         runInAction(() => (this.userPosition = position))
     }
 
-    /** Asks for permission if needed, and says why when there is no position. */
-    async locateUser(): Promise<void> {
+    /** Asks for permission if needed. Resolves whether it is granted, and shows a toast when there is no position despite that. */
+    async locateUser(): Promise<boolean> {
         const { deviceStore, location, toaster } = this.dependencies
         const isGranted = await deviceStore.runSystemPrompt(() => location.requestPermission()).catch(() => false)
 
         await this.refreshUserPosition()
 
-        if (this.userPosition === null) {
-            toaster.show({ type: "info", title: translate(isGranted ? "Location_NoFix" : "Location_PermissionDenied") })
+        if (isGranted && this.userPosition === null) {
+            toaster.show({ type: "info", title: translate("Location_NoFix") })
         }
+
+        return isGranted
+    }
+
+    openSettings(): Promise<void> {
+        return this.dependencies.location.openSettings()
     }
 
     async openDirections(destination: Destination): Promise<void> {

@@ -1,87 +1,137 @@
-import { distance as calculateDistanceKm } from "geokdbush"
 import { makeAutoObservable, observableRef } from "mobx"
-import { Position } from "models/position"
-import { ChargingStation, StationList } from "models/station"
-import { EpochMs, MINUTE_MS } from "models/time"
-import { ApiErrorCode, getErrorCode } from "services/api/ApiError"
-import { ApiSession } from "services/api/ApiSession"
+import { calculateDistanceM, Position } from "models/position"
+import { getStationRankKw, MeasuredStation, MIN_POWER_KW_BY_FILTER, StationFilter, StationList } from "models/station"
+import { ApiErrorCode } from "services/api/ApiError"
 import { CarStateStore } from "stores/car/CarStateStore"
-import { ClockStore } from "stores/ClockStore"
+import { StationQuery, StationQueryDependencies } from "stores/car/StationQuery"
+import { SettingsStore } from "stores/SettingsStore"
 
-const CACHE_DURATION_MS = 15 * MINUTE_MS
-/** A car that has moved further than this has other stations nearest to it. */
-const CACHE_RADIUS_M = 2000
+/** 0.01° is at most 1.1 km. */
+const AREA_CENTER_DECIMALS = 2
+/** Just above the largest rounding error of an area's centre. */
+const MIN_AREA_DISTANCE_M = 800
 
-interface StationQuery {
-    result: (StationList & { centre: Position; fetchedAt: EpochMs }) | null
-    isLoading: boolean
-    errorCode: ApiErrorCode | null
-}
+const roundDegrees = (degrees: number): number => Number(degrees.toFixed(AREA_CENTER_DECIMALS))
 
-const calculateDistanceM = (from: Position, to: Position): number => calculateDistanceKm(from.lon, from.lat, to.lon, to.lat) * 1000
+type QueriesByFilter = Record<StationFilter, StationQuery>
 
-interface StationStoreDependencies {
-    apiSession: ApiSession
-    clockStore: ClockStore
+const createQueries = (dependencies: StationQueryDependencies): QueriesByFilter => ({
+    all: new StationQuery("all", dependencies),
+    rapid: new StationQuery("rapid", dependencies),
+    ultraRapid: new StationQuery("ultraRapid", dependencies)
+})
+
+interface StationStoreDependencies extends StationQueryDependencies {
+    settingsStore: SettingsStore
     stateStore: CarStateStore
-    vin: string
 }
 
-/** The charging stations around a car. */
+/** The charging stations around a car, or in an area that the owner chose on the map. */
 export class StationStore {
-    query: StationQuery = { result: null, isLoading: false, errorCode: null }
-    private selectedStationId: string | null = null
+    private area: { center: Position; queries: QueriesByFilter } | null = null
+    private readonly carQueries: QueriesByFilter
 
     constructor(private readonly dependencies: StationStoreDependencies) {
-        makeAutoObservable<this, "dependencies">(this, { dependencies: false, query: observableRef })
+        this.carQueries = createQueries(dependencies)
+
+        makeAutoObservable<this, "area" | "carQueries" | "dependencies">(this, { area: observableRef, carQueries: false, dependencies: false })
     }
 
-    /** Nearest first, with distances from where the car is now. */
-    get stations(): ChargingStation[] {
+    get filter(): StationFilter {
+        return this.dependencies.settingsStore.stationFilter
+    }
+
+    get hasArea(): boolean {
+        return this.area !== null
+    }
+
+    get isLoading(): boolean {
+        return this.query.isLoading
+    }
+
+    get errorCode(): ApiErrorCode | null {
+        return this.query.errorCode ?? this.carQueries.rapid.errorCode
+    }
+
+    /** The response behind `stations`; `null` until there is one for the area or the car's position. */
+    get list(): StationList | null {
+        return this.query.getListNear(this.center)
+    }
+
+    /** Nearest to the car first. */
+    get stations(): MeasuredStation[] {
+        return this.measureStations(this.list, this.filter)
+    }
+
+    /** Has its own query, because the 50 nearest stations of a city may include no rapid one. */
+    get nearestRapidStation(): MeasuredStation | null {
+        return this.measureStations(this.carQueries.rapid.getListNear(this.dependencies.stateStore.position), "rapid")[0] ?? null
+    }
+
+    private get center(): Position | null {
+        return this.area?.center ?? this.dependencies.stateStore.position
+    }
+
+    private get query(): StationQuery {
+        return (this.area?.queries ?? this.carQueries)[this.filter]
+    }
+
+    /** Whether a search at `mapCenter` would differ from the current one. */
+    isOtherArea(mapCenter: Position): boolean {
+        return this.center !== null && calculateDistanceM(this.center, mapCenter) > MIN_AREA_DISTANCE_M
+    }
+
+    findStation(stationId: string | null): MeasuredStation | null {
+        return [...this.stations, this.nearestRapidStation].find((station) => station?.id === stationId) ?? null
+    }
+
+    setFilter(filter: StationFilter): Promise<void> {
+        this.dependencies.settingsStore.setStationFilter(filter)
+
+        return this.loadStations()
+    }
+
+    /** Only the rounded `mapCenter` is kept and sent, because the map may be centred on the owner. */
+    searchArea(mapCenter: Position): Promise<void> {
+        this.area = { center: { lat: roundDegrees(mapCenter.lat), lon: roundDegrees(mapCenter.lon) }, queries: createQueries(this.dependencies) }
+
+        return this.loadStations()
+    }
+
+    clearArea(): void {
+        this.area = null
+    }
+
+    /** Also sends the area's centre, so only the owner's taps call it. */
+    async loadStations(): Promise<void> {
+        await Promise.all([this.loadStationsNearCar(), this.area?.queries[this.filter].load(this.area.center)])
+    }
+
+    async loadStationsNearCar(): Promise<void> {
         const { position } = this.dependencies.stateStore
 
-        if (position === null || this.query.result === null) {
+        if (position !== null) {
+            await Promise.all([this.carQueries[this.filter].load(position), this.carQueries.rapid.load(position)])
+        }
+    }
+
+    private measureStations(list: StationList | null, filter: StationFilter): MeasuredStation[] {
+        const { position, state } = this.dependencies.stateStore
+        const rangeM = (state?.rangeKm ?? Infinity) * 1000
+
+        if (position === null || list === null) {
             return []
         }
 
-        return this.query.result.stations
-            .map((station) => ({ ...station, distanceM: calculateDistanceM(position, station) }))
+        // An older server ignores `minPowerKw`.
+        const matches = list.stations.filter((station) => getStationRankKw(station) >= MIN_POWER_KW_BY_FILTER[filter])
+
+        return matches
+            .map((station) => {
+                const distanceM = calculateDistanceM(position, station)
+
+                return { ...station, distanceM, isBeyondRange: distanceM > rangeM }
+            })
             .sort((first, second) => first.distanceM - second.distanceM)
-    }
-
-    get selectedStation(): ChargingStation | null {
-        return this.stations.find(({ id }) => id === this.selectedStationId) ?? null
-    }
-
-    selectStation(stationId: string | null): void {
-        this.selectedStationId = stationId
-    }
-
-    /** Fetches the stations around `carPosition`, unless the cached ones still apply. */
-    async loadStations(carPosition: Position): Promise<void> {
-        const { apiSession, clockStore, vin } = this.dependencies
-        const { result, isLoading, errorCode } = this.query
-        const isCached =
-            result !== null &&
-            clockStore.getTime() - result.fetchedAt < CACHE_DURATION_MS &&
-            calculateDistanceM(result.centre, carPosition) < CACHE_RADIUS_M
-
-        if (isLoading || isCached) {
-            return
-        }
-
-        this.setQuery({ result, isLoading: true, errorCode })
-
-        try {
-            const stationList = await apiSession.call((api, accessToken) => api.getStations(accessToken, vin, carPosition))
-
-            this.setQuery({ result: { ...stationList, centre: carPosition, fetchedAt: clockStore.getTime() }, isLoading: false, errorCode: null })
-        } catch (error) {
-            this.setQuery({ result, isLoading: false, errorCode: getErrorCode(error) })
-        }
-    }
-
-    private setQuery(query: StationQuery): void {
-        this.query = query
     }
 }

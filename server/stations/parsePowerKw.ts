@@ -1,10 +1,6 @@
-import { CAR_SOCKET_KEY_PATTERN, LOW_POWER_SOCKET_KEY_PATTERN } from "server/stations/sockets"
-import type { Tags } from "server/stations/tags"
-
 const MIN_PLAUSIBLE_KW = 1.4
 const MAX_PLAUSIBLE_KW = 1500
 
-const POWER_KEY_PATTERN = /^(socket:(.+:)?|charging_station:)?(output|power|max_?power)$/
 const NUMBER_PATTERN = /\d+(?:[.,]\d+)?/g
 // A multiplication sign counts as a unit, which discards the count in "24 × 7 kW".
 const UNIT_PATTERN = /\p{L}+|[×*]/u
@@ -22,7 +18,11 @@ const WATTS_PER_UNIT = new Map([
 
 const inferUnit = (amount: number): string => (amount > MAX_PLAUSIBLE_KW ? "w" : "kw")
 
-const parsePowersKw = (value: string): number[] => {
+export const findMaxPowerKw = (powersKw: (number | null)[]): number | null =>
+    powersKw.reduce<number>((maxKw, powerKw) => Math.max(maxKw, powerKw ?? 0), 0) || null
+
+/** Returns the highest plausible power in a tag's `value`. */
+export const parsePowerKw = (value: string): number | null => {
     const text = value.toLowerCase().replace(WATT_THOUSANDS_SEPARATOR_PATTERN, "")
     const powersKw: number[] = []
     for (const match of text.matchAll(NUMBER_PATTERN)) {
@@ -34,24 +34,5 @@ const parsePowersKw = (value: string): number[] => {
             powersKw.push(Math.round(amount * wattsPerUnit) / 1000)
         }
     }
-    return powersKw.filter((powerKw) => powerKw >= MIN_PLAUSIBLE_KW && powerKw <= MAX_PLAUSIBLE_KW)
-}
-
-const isCarPowerTag = (key: string, value: string): boolean => {
-    if (POWER_KEY_PATTERN.test(key)) {
-        // A household socket's power would understate a site whose car sockets give none.
-        return !LOW_POWER_SOCKET_KEY_PATTERN.test(key)
-    }
-    // Some mappers write the power where the socket count belongs: socket:type2_combo=60 kW.
-    return CAR_SOCKET_KEY_PATTERN.test(key) && UNIT_PATTERN.test(value)
-}
-
-export const findMaxPowerKw = (tags: Tags): number | null => {
-    const powersKw: number[] = []
-    for (const [key, value] of tags) {
-        if (isCarPowerTag(key, value)) {
-            powersKw.push(...parsePowersKw(value))
-        }
-    }
-    return powersKw.length > 0 ? Math.max(...powersKw) : null
+    return findMaxPowerKw(powersKw.filter((powerKw) => powerKw >= MIN_PLAUSIBLE_KW && powerKw <= MAX_PLAUSIBLE_KW))
 }

@@ -1,0 +1,42 @@
+import AppText from "components/AppText"
+import { CarLocationProps } from "components/location/CarLocationProps"
+import { joinFacts } from "components/location/describeStation"
+import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { getReportedAt } from "models/carStatus"
+import { calculateDistanceM } from "models/position"
+import { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { formatShortDistance } from "utils/formatMeasurement"
+import { formatTime } from "utils/formatTime"
+import { translate } from "utils/i18n"
+
+const styles = StyleSheet.create({ summary: { flexShrink: 1 } })
+
+/** The car's name, when it reported its position, and its distance from the owner. */
+const CarPositionSummary = ({ car, carPosition }: CarLocationProps): ReactElement => {
+    const { clockStore, settingsStore } = useStore()
+    const { userPosition } = useAccountStore().locationStore
+    const { state } = useSelectedCar().stateStore
+    const { units } = settingsStore
+    const reportedAt = state && getReportedAt(state, "location")
+
+    return (
+        <View style={styles.summary}>
+            <AppText variant="title" numberOfLines={1}>
+                {car.nickname}
+            </AppText>
+            <AppText color="textSecondary">
+                {joinFacts([
+                    reportedAt !== null && translate("Location_PositionTime", { time: formatTime(reportedAt, clockStore.now, units) }),
+                    userPosition &&
+                        translate("Location_DistanceFromUser", {
+                            distance: formatShortDistance(calculateDistanceM(userPosition, carPosition), units)
+                        })
+                ])}
+            </AppText>
+        </View>
+    )
+}
+
+export default observer(CarPositionSummary)
