@@ -1,5 +1,6 @@
 import { computedStruct, makeAutoObservable } from "mobx"
 import { ALERT_TYPES, AlertType } from "models/carAlert"
+import { STATION_FILTERS, StationFilter } from "models/station"
 import { Units, unitsSchema } from "models/units"
 import { defineRecord } from "services/storage/StoredRecord"
 import { DeviceStore } from "stores/DeviceStore"
@@ -15,6 +16,7 @@ const SETTINGS_RECORD = defineRecord({
             liveUpdates: z.boolean().default(false),
             reminderOn: z.boolean().default(true),
             isAlertOnByType: z.record(z.enum(ALERT_TYPES), z.boolean().default(true)).prefault({}),
+            stationFilter: z.enum(STATION_FILTERS).default("all"),
             chosenUnits: unitsSchema.partial().default({})
         })
         .prefault({})
@@ -30,6 +32,7 @@ export class SettingsStore {
     liveUpdates = SETTINGS_RECORD.defaults.liveUpdates
     reminderOn = SETTINGS_RECORD.defaults.reminderOn
     isAlertOnByType = SETTINGS_RECORD.defaults.isAlertOnByType
+    stationFilter = SETTINGS_RECORD.defaults.stationFilter
     chosenUnits = SETTINGS_RECORD.defaults.chosenUnits
 
     constructor(private readonly dependencies: SettingsStoreDependencies) {
@@ -66,6 +69,10 @@ export class SettingsStore {
         this.liveUpdates = SETTINGS_RECORD.defaults.liveUpdates
         this.reminderOn = SETTINGS_RECORD.defaults.reminderOn
         this.isAlertOnByType = SETTINGS_RECORD.defaults.isAlertOnByType
+    }
+
+    setStationFilter(filter: StationFilter): void {
+        this.stationFilter = filter
     }
 
     setUnit<Quantity extends keyof Units>(quantity: Quantity, unit: Units[Quantity]): void {

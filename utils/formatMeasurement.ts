@@ -40,7 +40,9 @@ export const formatTemperature = (celsius: number | null, units: Units): string 
 export const formatCurrent = (amps: number | null): string => joinFigure(createFigure(amps, "A"))
 
 /** Keeps one decimal below 10 kW, where 3.7 and 7.4 kW chargers are. */
-export const formatPower = (kw: number | null): string => (kw === null ? UNKNOWN_VALUE : `${Number(kw.toFixed(kw < 10 ? 1 : 0))} kW`)
+export const roundPowerKw = (kw: number): number => Number(kw.toFixed(kw < 10 ? 1 : 0))
+
+export const formatPower = (kw: number | null): string => (kw === null ? UNKNOWN_VALUE : `${roundPowerKw(kw)} kW`)
 
 const convertDistance = (km: number, { distance }: Units): number => (distance === "mi" ? km / KM_PER_MILE : km)
 

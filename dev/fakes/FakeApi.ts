@@ -12,8 +12,7 @@ import { CarReadings, CarStateUpdate, STATE_GROUPS, StateGroup } from "models/ca
 import { CommandRequest, CommandResult } from "models/command"
 import { isCommandSupported } from "models/commandDefinitions"
 import { CommandRejectionCode } from "models/errorCode"
-import { Position } from "models/position"
-import { StationList } from "models/station"
+import { getStationRankKw, MAX_STATION_COUNT, StationList, StationSearch } from "models/station"
 import { EpochMs, SECOND_MS, toIsoTime } from "models/time"
 import { Api, LiveStreamListener } from "services/api/Api"
 import { ApiError, ApiErrorCode } from "services/api/ApiError"
@@ -145,8 +144,11 @@ export class FakeApi extends FakeTransport implements Api {
         )
     }
 
-    getStations(token: string, vin: string, position: Position): Promise<StationList> {
-        return this.handleAuthorizedCall({ method: "getStations", token, vin, position }, () => this.stationList)
+    getStations(token: string, vin: string, search: StationSearch): Promise<StationList> {
+        return this.handleAuthorizedCall({ method: "getStations", token, vin, search }, () => ({
+            ...this.stationList,
+            stations: this.stationList.stations.filter((station) => getStationRankKw(station) >= search.minPowerKw).slice(0, MAX_STATION_COUNT)
+        }))
     }
 
     async openLiveStream(token: string, vin: string, listener: LiveStreamListener, signal: AbortSignal): Promise<void> {

@@ -1,6 +1,6 @@
 import { StateGroup } from "models/carState"
 import { CommandRequest } from "models/command"
-import { Position } from "models/position"
+import { StationSearch } from "models/station"
 import { EpochMs, SECOND_MS } from "models/time"
 import { Api, ServerTimeListener } from "services/api/Api"
 import { ApiError, ApiErrorCode } from "services/api/ApiError"
@@ -16,7 +16,7 @@ export interface ApiCall {
     /** Absent in a full sync. */
     groups?: StateGroup[]
     request?: CommandRequest
-    position?: Position
+    search?: StationSearch
 }
 
 type RecordedCall = ApiCall & { time: EpochMs; isAccepted: boolean }

@@ -2,7 +2,7 @@ import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
 import { carListSchema } from "models/car"
 import { carStateUpdateSchema } from "models/carState"
 import { stationListSchema } from "models/station"
-import { carParamsSchema, positionQuerySchema, stateQuerySchema } from "server/routes/parameters"
+import { carParamsSchema, stateQuerySchema, stationQuerySchema } from "server/routes/parameters"
 import { RouteDependencies } from "server/routes/RouteDependencies"
 import { ServerError } from "server/ServerError"
 
@@ -23,13 +23,13 @@ export const addCarRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (ser
     // Stations are public data, so this route makes no maker call to check that the car is the account's.
     server.get(
         "/cars/:vin/stations",
-        { schema: { params: carParamsSchema, querystring: positionQuerySchema, response: { 200: stationListSchema } } },
+        { schema: { params: carParamsSchema, querystring: stationQuerySchema, response: { 200: stationListSchema } } },
         async ({ query }) => {
             if (stationIndex === undefined) {
                 throw new ServerError("stationsNotConfigured", "STATIONS_FILE is not set")
             }
 
-            return stationIndex.findNearestStations(query)
+            return stationIndex.findNearestStations(query, query.minPowerKw)
         }
     )
 }

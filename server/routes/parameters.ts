@@ -1,7 +1,7 @@
 import { vinSchema } from "models/car"
 import { stateGroupSchema } from "models/carState"
 import { commandResultSchema } from "models/command"
-import { positionSchema } from "models/position"
+import { stationSearchSchema } from "models/station"
 import { z } from "zod"
 
 export const carParamsSchema = z.object({ vin: vinSchema })
@@ -18,6 +18,8 @@ export const stateQuerySchema = z.object({
 })
 
 // `Number("")` is 0, so blank text is refused before the conversion.
-const coordinateSchema = z.string().trim().min(1, "Expected a number").transform(Number)
+const numberTextSchema = z.string().trim().min(1, "Expected a number").transform(Number)
 
-export const positionQuerySchema = z.object({ lat: coordinateSchema, lon: coordinateSchema }).pipe(positionSchema)
+export const stationQuerySchema = z
+    .object({ lat: numberTextSchema, lon: numberTextSchema, minPowerKw: numberTextSchema.default(0) })
+    .pipe(stationSearchSchema)

@@ -3,8 +3,7 @@ import { Car } from "models/car"
 import { CarStateUpdate, StateGroup } from "models/carState"
 import { ServerTimeSample } from "models/clockOffset"
 import { CommandRequest, CommandResult } from "models/command"
-import { Position } from "models/position"
-import { StationList } from "models/station"
+import { StationList, StationSearch } from "models/station"
 import { ApiError } from "services/api/ApiError"
 import { Disposer } from "utils/types"
 
@@ -30,7 +29,7 @@ export interface Api {
     getCarState(accessToken: string, vin: string, groups?: StateGroup[]): Promise<CarStateUpdate>
     sendCommand(accessToken: string, vin: string, request: CommandRequest): Promise<CommandResult>
     getCommandResult(accessToken: string, vin: string, commandId: string): Promise<CommandResult>
-    getStations(accessToken: string, vin: string, carPosition: Position): Promise<StationList>
+    getStations(accessToken: string, vin: string, search: StationSearch): Promise<StationList>
     /** Resolves when the server is ready to stream. Aborting `signal` closes the stream. */
     openLiveStream(accessToken: string, vin: string, listener: LiveStreamListener, signal: AbortSignal): Promise<void>
     /** Calls `listener` with the `Date` header of each response, before its call settles. */

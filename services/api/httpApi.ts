@@ -1,10 +1,14 @@
 import { tokensSchema } from "models/auth"
-import { stationListSchema } from "models/station"
 import { Api } from "services/api/Api"
 import { ApiError, getErrorCode } from "services/api/ApiError"
 import { createHttpClient, FetchFunction } from "services/api/httpClient"
 import { readLiveStream } from "services/api/liveStream"
-import { tolerantCarListSchema, tolerantCommandResultSchema, tolerantStateUpdateSchema } from "services/api/responseSchemas"
+import {
+    tolerantCarListSchema,
+    tolerantCommandResultSchema,
+    tolerantStateUpdateSchema,
+    tolerantStationListSchema
+} from "services/api/responseSchemas"
 
 /** `baseUrl` has no trailing slash. */
 export const createHttpApi = (baseUrl: string, WebSocketClass: typeof WebSocket, fetchFunction: FetchFunction = fetch): Api => {
@@ -36,8 +40,8 @@ export const createHttpApi = (baseUrl: string, WebSocketClass: typeof WebSocket,
         getCommandResult: (accessToken, vin, commandId) =>
             requestJson(`/cars/${vin}/commands/${commandId}`, tolerantCommandResultSchema, { accessToken }),
 
-        getStations: (accessToken, vin, { lat, lon }) =>
-            requestJson(`/cars/${vin}/stations?lat=${lat}&lon=${lon}`, stationListSchema, { accessToken }),
+        getStations: (accessToken, vin, { lat, lon, minPowerKw }) =>
+            requestJson(`/cars/${vin}/stations?lat=${lat}&lon=${lon}&minPowerKw=${minPowerKw}`, tolerantStationListSchema, { accessToken }),
 
         openLiveStream: async (accessToken, vin, listener, signal) => {
             if (!signal.aborted) {

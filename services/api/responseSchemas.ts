@@ -5,6 +5,7 @@
 import { carListSchema, carSchema } from "models/car"
 import { carReadingsSchema, carStateUpdateSchema, stateGroupSchema } from "models/carState"
 import { commandResultSchema } from "models/command"
+import { chargingStationSchema, connectorSchema, stationListSchema } from "models/station"
 import { isoTimeSchema } from "models/time"
 import { tyreSchema } from "models/tyres"
 import { z } from "zod"
@@ -40,6 +41,20 @@ export const tolerantCommandResultSchema = commandResultSchema.extend({
     status: commandResultSchema.shape.status.catch("pending"),
     error: commandResultSchema.shape.error.catch("internalError")
 })
+
+/** An older server sends none of these fields. A connector of an unknown type is left out. */
+const tolerantStationSchema = chargingStationSchema.extend({
+    connectors: z
+        .array(connectorSchema.nullable().catch(null))
+        .transform((connectors) => connectors.filter((connector) => connector !== null))
+        .default([]),
+    operator: chargingStationSchema.shape.operator.default(null),
+    fee: chargingStationSchema.shape.fee.default(null).catch(null),
+    openingHours: chargingStationSchema.shape.openingHours.default(null),
+    access: chargingStationSchema.shape.access.default(null).catch(null)
+})
+
+export const tolerantStationListSchema = stationListSchema.extend({ stations: z.array(tolerantStationSchema) })
 
 /** The messages that the app acts on. Any other message only proves that the connection is open. */
 export const tolerantLiveMessageSchema = z.discriminatedUnion("type", [

@@ -91,11 +91,21 @@ describe("GET /cars/:vin/stations", () => {
         ["lat=91&lon=0", "lat"],
         ["lat=&lon=0", "lat"],
         ["lat=51&lon=west", "lon"],
-        ["lat=51", "lon"]
+        ["lat=51", "lon"],
+        ["lat=51&lon=-2&minPowerKw=fast", "minPowerKw"],
+        ["lat=51&lon=-2&minPowerKw=-1", "minPowerKw"]
     ])("refuses %s and names %s", async (query, parameter) => {
         const { owner } = await startSignedIn()
 
         expect(await getStations(owner, query)).toMatchObject({ status: 400, body: { message: expect.stringMatching(`^${parameter}: `) } })
+    })
+
+    it("leaves out stations below minPowerKw", async () => {
+        const { owner } = await startSignedIn()
+
+        const { body } = await getStations(owner, "lat=51.4545&lon=-2.5879&minPowerKw=350")
+
+        expect(body.stations.map(({ name }) => name)).toEqual(["Northgate Park and Ride", "Ring Road charging hub"])
     })
 
     it("reports that no station data is set up", async () => {

@@ -1,5 +1,5 @@
 import { createTyres, createUpdate } from "__tests__/support/carState"
-import { CAR_A, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
+import { CAR_A, FAKE_CREDENTIALS, STATION_LIST, UNDESCRIBED_STATION } from "dev/fakes/cannedData"
 import { carStateUpdateSchema } from "models/carState"
 import { commandResultSchema } from "models/command"
 import { createHttpApi } from "services/api/httpApi"
@@ -103,8 +103,22 @@ test("an unknown field beside the tokens is ignored", async () => {
     expect(await createApi({ ...tokens, region: "eu" }).signIn(FAKE_CREDENTIALS)).toEqual(tokens)
 })
 
+test("a station's unknown connector type, fee and access read as not stated", async () => {
+    const unknownValues = { connectors: [{ type: "wireless", count: 1, maxPowerKw: 11 }], fee: "subscription", access: "members" }
+    const api = createApi({ stations: [{ ...UNDESCRIBED_STATION, ...unknownValues }], attribution: "" })
+
+    expect((await api.getStations("token-1", CAR_A.vin, UNDESCRIBED_STATION)).stations).toEqual([UNDESCRIBED_STATION])
+})
+
+test("an older server's station has no connectors or terms", async () => {
+    const { id, name, lat, lon, distanceM, maxPowerKw } = UNDESCRIBED_STATION
+    const api = createApi({ stations: [{ id, name, lat, lon, distanceM, maxPowerKw }], attribution: "" })
+
+    expect((await api.getStations("token-1", CAR_A.vin, UNDESCRIBED_STATION)).stations).toEqual([UNDESCRIBED_STATION])
+})
+
 test("a station's unknown field is ignored", async () => {
-    const station = { id: "a", name: null, lat: 51.5, lon: -0.1, distanceM: 450, maxPowerKw: 50 }
+    const [station] = STATION_LIST.stations
     const api = createApi({ stations: [{ ...station, hasRoof: true }], attribution: "" })
 
     expect(await api.getStations("token-1", CAR_A.vin, station)).toEqual({ stations: [station], attribution: "" })
