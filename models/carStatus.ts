@@ -1,11 +1,11 @@
-import { CarReadings, CarStateUpdate, StateGroup } from "models/carState"
+import { CarReadings, CarState, CarStateUpdate, StateGroup } from "models/carState"
 import { Position } from "models/position"
 import { EpochMs, MINUTE_MS } from "models/time"
 
 /** A charging car reports about every 5 minutes, with gaps of up to 30. */
 export const STALE_AGE_MS = 30 * MINUTE_MS
 
-const OPENING_FIELDS = [
+export const OPENING_FIELDS = [
     "frontLeftDoorOpen",
     "frontRightDoorOpen",
     "rearLeftDoorOpen",
@@ -20,14 +20,6 @@ const OPENING_FIELDS = [
 type OpeningField = (typeof OPENING_FIELDS)[number]
 
 export type Motion = "driving" | "parked" | "charging"
-
-export const getMotion = (readings: CarReadings): Motion => {
-    if (readings.chargeState === "charging") {
-        return "charging"
-    }
-
-    return readings.isDriving ? "driving" : "parked"
-}
 
 export const isPluggedIn = ({ chargeState }: CarReadings): boolean => chargeState !== null && chargeState !== "disconnected"
 
@@ -45,9 +37,19 @@ export const getReportedAt = (state: CarStateUpdate, group: StateGroup): EpochMs
 
 export const isStale = (reportedAt: EpochMs, now: EpochMs): boolean => now - reportedAt >= STALE_AGE_MS
 
-/** Returns the time of the lock reading if `updatedAt` would misrepresent its age, and otherwise `null`. */
-export const getOutdatedLockTime = (state: CarStateUpdate, now: EpochMs): EpochMs | null => {
-    const reportedAt = getReportedAt(state, "exterior")
+/** A car cannot drive while it is plugged in, so where the two groups disagree the newer one decides. */
+export const getMotion = (state: CarState): Motion => {
+    const isCharging = state.chargeState === "charging"
 
-    return reportedAt !== null && isStale(reportedAt, now) && Date.parse(state.updatedAt) - reportedAt >= MINUTE_MS ? reportedAt : null
+    if (!state.isDriving) {
+        return isCharging ? "charging" : "parked"
+    }
+
+    const batteryLeadMs = (getReportedAt(state, "battery") ?? 0) - (getReportedAt(state, "availability") ?? 0)
+
+    if (isCharging && batteryLeadMs >= 0) {
+        return "charging"
+    }
+
+    return isPluggedIn(state) && batteryLeadMs > 0 ? "parked" : "driving"
 }

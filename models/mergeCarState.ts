@@ -23,12 +23,14 @@ export const getCurrentGroups = (stored: CarState | undefined, update: CarStateU
 export const mergeCarState = (stored: CarState | undefined, update: CarStateUpdate): CarState => {
     const readings: Partial<CarReadings> = {}
     const reportedAtByGroup = { ...stored?.reportedAtByGroup }
+    const carTimeByGroup = { ...stored?.carTimeByGroup }
 
     for (const group of getCurrentGroups(stored, update)) {
         const groupEntries = Object.entries(update).filter(([field, value]) => field in READING_SCHEMAS_BY_GROUP[group] && value !== undefined)
 
         Object.assign(readings, Object.fromEntries(groupEntries))
         reportedAtByGroup[group] = update.reportedAtByGroup[group]
+        carTimeByGroup[group] = update.carTimeByGroup?.[group]
     }
 
     return {
@@ -37,6 +39,7 @@ export const mergeCarState = (stored: CarState | undefined, update: CarStateUpda
         vin: update.vin,
         source: update.source,
         updatedAt: selectUpdatedAt(reportedAtByGroup) ?? update.updatedAt,
-        reportedAtByGroup
+        reportedAtByGroup,
+        carTimeByGroup: Object.fromEntries(Object.entries(carTimeByGroup).filter(([, carTime]) => carTime !== undefined))
     }
 }

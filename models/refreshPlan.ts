@@ -12,6 +12,7 @@ const UNPLUGGED_BATTERY_INTERVAL_MS = 30 * SECOND_MS
 const DISPLAYED_INTERVAL_MS = MINUTE_MS
 const UNDISPLAYED_INTERVAL_MS = 5 * MINUTE_MS
 const BACKGROUND_INTERVAL_MS = 6 * HOUR_MS
+const FAILED_GROUP_INTERVAL_MS = 30 * SECOND_MS
 const FIRST_RETRY_DELAY_MS = 10 * SECOND_MS
 /** A group that falls due this soon after another joins its request. */
 const BATCH_WINDOW_MS = 5 * SECOND_MS
@@ -34,6 +35,7 @@ export interface RefreshSituation {
     /** The groups that the visible screen shows of the selected car. */
     displayedGroups: StateGroup[]
     streamingGroups: StateGroup[]
+    /** When each group was last requested, whether or not the read succeeded. */
     readAtByGroup: Partial<Record<StateGroup, EpochMs>>
     /** The groups whose last request failed. */
     failedGroups: StateGroup[]
@@ -51,12 +53,8 @@ export const hasActivity = (previous: CarReadings, current: CarReadings): boolea
     ACTIVITY_FIELDS.some((field) => previous[field] !== current[field]) || getOpenParts(previous).join() !== getOpenParts(current).join()
 
 /** Returns `Infinity` for a group that is not polled. */
-const getPollInterval = (group: StateGroup, situation: RefreshSituation): number => {
-    const { displayedGroups, failedGroups, isPluggedIn, isSelected, mayHaveMoved, streamingGroups } = situation
-
-    if (failedGroups.includes(group)) {
-        return 0
-    }
+const getRegularInterval = (group: StateGroup, situation: RefreshSituation): number => {
+    const { displayedGroups, isPluggedIn, isSelected, mayHaveMoved, streamingGroups } = situation
 
     if (streamingGroups.includes(group)) {
         return Infinity
@@ -71,6 +69,18 @@ const getPollInterval = (group: StateGroup, situation: RefreshSituation): number
     }
 
     return isMonitored(group, mayHaveMoved) ? UNDISPLAYED_INTERVAL_MS : Infinity
+}
+
+/** After a failed request, its groups wait only for the retry time. A group that failed within a successful request is retried at a steady pace. */
+const getPollInterval = (group: StateGroup, situation: RefreshSituation): number => {
+    const { failedGroups, failure, isSelected } = situation
+    const intervalMs = getRegularInterval(group, situation)
+
+    if (!failedGroups.includes(group)) {
+        return intervalMs
+    }
+
+    return failure ? 0 : Math.min(intervalMs, isSelected ? FAILED_GROUP_INTERVAL_MS : UNDISPLAYED_INTERVAL_MS)
 }
 
 const isMonitored = (group: StateGroup, mayHaveMoved: boolean): boolean =>
@@ -101,7 +111,7 @@ const planPoll = (situation: RefreshSituation): RefreshPlan | null => {
 
 /** Decides which groups of a car to read next, and when. Returns `null` while a live stream delivers all that is needed. */
 export const planRefresh = (situation: RefreshSituation): RefreshPlan | null => {
-    const { isSelected, mayHaveMoved, now } = situation
+    const { failedGroups, isSelected, mayHaveMoved, now } = situation
 
     switch (situation.trigger) {
         case "open":
@@ -111,7 +121,10 @@ export const planRefresh = (situation: RefreshSituation): RefreshPlan | null => 
         case "background":
             return {
                 groups: STATE_GROUPS.filter(
-                    (group) => isMonitored(group, mayHaveMoved) || getDueTime(group, BACKGROUND_INTERVAL_MS, situation) <= now
+                    (group) =>
+                        isMonitored(group, mayHaveMoved) ||
+                        failedGroups.includes(group) ||
+                        getDueTime(group, BACKGROUND_INTERVAL_MS, situation) <= now
                 ),
                 refreshAt: now
             }

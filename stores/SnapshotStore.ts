@@ -52,7 +52,7 @@ export class SnapshotStore {
     }
 
     private buildSnapshot(now: EpochMs): DisplaySnapshot {
-        const { authStore, settingsStore, watchRelayStore } = this.dependencies
+        const { authStore, clockStore, settingsStore, watchRelayStore } = this.dependencies
 
         if (authStore.accountStore === null) {
             return buildMessageSnapshot(translate("Snapshot_SignedOut"))
@@ -61,17 +61,17 @@ export class SnapshotStore {
         const { carListStore, lockSettingsStore } = authStore.accountStore
         const { selectedCar } = carListStore
 
-        if (!selectedCar?.stateStore.state) {
+        if (!selectedCar?.freshnessStore.knowledge) {
             return buildMessageSnapshot(translate("Snapshot_NoData"))
         }
 
         const source = {
+            ...selectedCar.freshnessStore.knowledge,
             car: selectedCar.profile,
-            state: selectedCar.stateStore.state,
-            completeAt: selectedCar.stateStore.completeAt,
             units: settingsStore.units,
             areWatchActionsAllowed: lockSettingsStore.areWatchActionsAllowed,
-            watchCommand: watchRelayStore.latestCommand
+            watchCommand: watchRelayStore.latestCommand,
+            toDeviceTime: (time: EpochMs) => clockStore.toDeviceTime(time)
         }
 
         return buildDisplaySnapshot(source, now)

@@ -1,6 +1,7 @@
 import { CarState } from "models/carState"
-import { getMotion } from "models/carStatus"
+import { getReportedAt, isPluggedIn } from "models/carStatus"
 import { Command } from "models/command"
+import { CarKnowledge, getActivity, getOutdatedTime, GROUP_BY_MOTION } from "models/freshness"
 import { EpochMs } from "models/time"
 import { Units } from "models/units"
 import { UNKNOWN_VALUE } from "utils/formatMeasurement"
@@ -15,17 +16,30 @@ export const describeChargeState = ({ chargeState, isChargeScheduled }: CarState
     return translate(chargeState === "connected" && isChargeScheduled ? "ChargeState_scheduled" : `ChargeState_${chargeState}`)
 }
 
-/** Says in one line what the car is doing: "Parked" or "Charging · complete at 15:40". */
-export const describeCarStatus = (state: CarState, completeAt: EpochMs | null, now: EpochMs, units: Units): string => {
+/** Says in one line what the car is doing: "Parked", "Charging · complete at 15:40" or "Was charging · Friday 10:00". */
+export const describeCarStatus = (knowledge: CarKnowledge, now: EpochMs, units: Units): string => {
+    const { state } = knowledge
+    const { motion, isCurrent, completeAt } = getActivity(knowledge, now)
+
     if (completeAt !== null) {
-        return translate("CarStatus_ChargingUntil", { time: formatTime(completeAt, now, units) })
+        return translate(isCurrent ? "CarStatus_ChargingUntil" : "CarStatus_ChargeExpected", { time: formatTime(completeAt, now, units) })
     }
 
-    if (getMotion(state) === "driving") {
-        return translate("CarStatus_Driving")
+    const reportedAt = getReportedAt(state, GROUP_BY_MOTION[motion])
+
+    if (reportedAt === null) {
+        return translate("CarStatus_Unknown")
     }
 
-    return state.chargeState === null || state.chargeState === "disconnected" ? translate("CarStatus_Parked") : describeChargeState(state)
+    const time = formatTime(reportedAt, now, units)
+
+    if (motion !== "parked") {
+        return isCurrent ? translate(`CarStatus_${motion}`) : translate(`CarStatus_Was_${motion}`, { time })
+    }
+
+    const status = isPluggedIn(state) ? describeChargeState(state) : translate("CarStatus_Parked")
+
+    return getOutdatedTime(knowledge, "battery", now) === null ? status : translate("Summary_AsOf", { status, time })
 }
 
 /** `outdatedAt` is the time of the lock reading, when that is older than the rest of the state. */

@@ -1,8 +1,8 @@
 import CarSwitcher from "components/car/CarSwitcher"
 import LastUpdated from "components/car/LastUpdated"
 import LiveBadge from "components/car/LiveBadge"
-import Notice from "components/Notice"
-import { useSelectedCar, useStore } from "hooks/useStore"
+import ReadFailureNotice from "components/car/ReadFailureNotice"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -15,9 +15,7 @@ const styles = StyleSheet.create({
 })
 
 const CarHeader = (): ReactElement => {
-    const { deviceStore } = useStore()
-    const { profile, refreshStore, stateStore, syncStore } = useSelectedCar()
-    const retryAction = { title: translate("Button_Retry"), onPress: () => refreshStore.refreshNow() }
+    const { profile } = useSelectedCar()
 
     return (
         <>
@@ -28,9 +26,7 @@ const CarHeader = (): ReactElement => {
                     <LastUpdated />
                 </View>
             </View>
-            {stateStore.state && syncStore.errorCode && (
-                <Notice text={translate(`Error_${syncStore.errorCode}`)} action={deviceStore.isOnline ? retryAction : undefined} />
-            )}
+            <ReadFailureNotice />
         </>
     )
 }

@@ -1,5 +1,5 @@
 import AppText from "components/AppText"
-import { summarizeCar } from "components/car/summarizeCar"
+import { summarizeCar, SUMMARY_GROUPS } from "components/car/summarizeCar"
 import CarImage from "components/overview/CarImage"
 import Touchable from "components/Touchable"
 import { useStore } from "hooks/useStore"
@@ -38,11 +38,15 @@ interface CarOptionProps {
 /** One car in the switcher. */
 const CarOption = ({ car, isSelected, onPress }: CarOptionProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
-    const { profile, stateStore, syncStore } = car
-    const { state, completeAt } = stateStore
+    const { freshnessStore, profile, stateStore, syncStore } = car
+    const { state } = stateStore
     const batteryPct = state?.batteryPct ?? null
-    const hasReadFailed = syncStore.errorCode !== null
-    const summary = summarizeCar({ state, completeAt, hasReadFailed, isReading: syncStore.isReading }, clockStore.now, settingsStore.units)
+    const hasReadFailed = syncStore.errorCode !== null || SUMMARY_GROUPS.some((group) => freshnessStore.getFreshness(group).status === "failed")
+    const summary = summarizeCar(
+        { knowledge: freshnessStore.knowledge, hasReadFailed, isReading: syncStore.isReading },
+        clockStore.now,
+        settingsStore.units
+    )
 
     return (
         <Touchable role="radio" aria-checked={isSelected} style={[styles.option, isSelected && styles.selected]} onPress={onPress}>

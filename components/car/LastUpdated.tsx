@@ -1,7 +1,6 @@
 import AppText from "components/AppText"
 import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
-import { isStale } from "models/carStatus"
 import { ReactElement } from "react"
 import { ActivityIndicator, StyleSheet, View } from "react-native"
 import { formatTime } from "utils/formatTime"
@@ -17,16 +16,15 @@ const styles = StyleSheet.create({
 /** The time of the car's own report. The Live badge replaces it only while that report is recent. */
 const LastUpdated = (): ReactElement | null => {
     const { clockStore, settingsStore } = useStore()
-    const { stateStore, liveStreamStore, syncStore } = useSelectedCar()
+    const { freshnessStore, stateStore, syncStore } = useSelectedCar()
 
     if (stateStore.state === null) {
         return null
     }
 
     const updatedAt = Date.parse(stateStore.state.updatedAt)
-    const isOld = isStale(updatedAt, clockStore.now)
 
-    if (liveStreamStore.status === "connected" && !isOld) {
+    if (freshnessStore.isLive && freshnessStore.getFreshness("battery").status === "current") {
         return null
     }
 
@@ -35,7 +33,7 @@ const LastUpdated = (): ReactElement | null => {
             {syncStore.isSyncing && (
                 <ActivityIndicator aria-label={translate("Header_Updating")} color={colors.textSecondary} style={styles.spinner} />
             )}
-            <AppText variant="caption" color={isOld ? "warning" : "textSecondary"} style={styles.text}>
+            <AppText variant="caption" color="textSecondary" style={styles.text}>
                 {translate("Header_LastUpdated", { time: formatTime(updatedAt, clockStore.now, settingsStore.units) })}
             </AppText>
         </View>

@@ -17,9 +17,10 @@ const styles = StyleSheet.create({
 })
 
 const LiveBadge = (): ReactElement | null => {
-    const { status } = useSelectedCar().liveStreamStore
+    const { freshnessStore, liveStreamStore } = useSelectedCar()
+    const { status } = liveStreamStore
 
-    if (status === "disconnected") {
+    if (status === "disconnected" || (status === "connected" && !freshnessStore.isLive)) {
         return null
     }
 
@@ -29,7 +30,7 @@ const LiveBadge = (): ReactElement | null => {
         <View accessible aria-label={translate(labelKey)} style={[styles.badge, { backgroundColor }]}>
             <View style={[styles.dot, { backgroundColor: colors[color] }]} />
             <AppText variant="captionBold" color={color}>
-                {translate("Header_Live")}
+                {translate(labelKey)}
             </AppText>
         </View>
     )

@@ -1,14 +1,17 @@
 import { CarState, StateGroup } from "models/carState"
-import { getMotion, getReportedAt, isStale } from "models/carStatus"
+import { Motion } from "models/carStatus"
+import { CarKnowledge, getActivity, getFreshness } from "models/freshness"
 import { EpochMs } from "models/time"
 import { Units } from "models/units"
+import { describeCarStatus } from "utils/describeCar"
 import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 import { ColorName } from "utils/theme"
 
+export const SUMMARY_GROUPS: StateGroup[] = ["battery", "exterior"]
+
 interface SummaryInput {
-    state: CarState | null
-    completeAt: EpochMs | null
+    knowledge: CarKnowledge | null
     isReading: boolean
     hasReadFailed: boolean
 }
@@ -24,9 +27,7 @@ interface Headline extends CarSummary {
 }
 
 /** Returns the most important fact about the car. */
-const getHeadline = (state: CarState): Headline => {
-    const motion = getMotion(state)
-
+const getHeadline = (state: CarState, motion: Motion): Headline => {
     if (state.chargeState === "fault") {
         return { text: translate("ChargeState_fault"), color: "warning", group: "battery" }
     }
@@ -36,7 +37,7 @@ const getHeadline = (state: CarState): Headline => {
     }
 
     if (motion === "driving") {
-        return { text: translate("CarStatus_Driving"), color: "textSecondary", group: "availability" }
+        return { text: translate("CarStatus_driving"), color: "textSecondary", group: "availability" }
     }
 
     if (state.locked === null) {
@@ -58,18 +59,24 @@ const summarizeMissingState = ({ hasReadFailed, isReading }: SummaryInput): CarS
 
 /** Returns a car's status line in the switcher. Readings that may no longer hold carry their report time. */
 export const summarizeCar = (input: SummaryInput, now: EpochMs, units: Units): CarSummary => {
-    const { completeAt, hasReadFailed, state } = input
+    const { hasReadFailed, knowledge } = input
 
-    if (state === null) {
+    if (knowledge === null) {
         return summarizeMissingState(input)
     }
 
-    const { text, color, group } = getHeadline(state)
+    const { state } = knowledge
+    const { motion, isCurrent, completeAt } = getActivity(knowledge, now)
+    const { text, color, group } = getHeadline(state, motion)
     // The row also shows the battery level, so the older of the two reports dates it.
-    const reportedAt = Math.min(getReportedAt(state, group) ?? Date.parse(state.updatedAt), getReportedAt(state, "battery") ?? Infinity)
-    const hasEstimatePassed = completeAt !== null && completeAt <= now
+    const reports = [group, "battery" as const].map((shownGroup) => getFreshness(knowledge, shownGroup, now))
+    const reportedAt = Math.min(...reports.map((report) => report.reportedAt ?? Date.parse(state.updatedAt)))
 
-    if (hasReadFailed || hasEstimatePassed || isStale(reportedAt, now)) {
+    if (!isCurrent) {
+        return { text: describeCarStatus(knowledge, now, units), color: "textSecondary" }
+    }
+
+    if (hasReadFailed || reports.some(({ status }) => status === "old" || status === "failed")) {
         return {
             text: translate("Summary_AsOf", { status: text, time: formatTime(reportedAt, now, units) }),
             color: color === "warning" ? "warning" : "textSecondary"
@@ -80,5 +87,5 @@ export const summarizeCar = (input: SummaryInput, now: EpochMs, units: Units): C
         return { text: translate("Summary_ChargingUntil", { time: formatTime(completeAt, now, units) }), color }
     }
 
-    return { text: getMotion(state) === "driving" ? text : appendChargeState(text, state), color }
+    return { text: motion === "driving" ? text : appendChargeState(text, state), color }
 }

@@ -26,12 +26,15 @@ const describeRemainingTime = (remainingMs: number, targetPct: number | null): s
 /** Shows the completion time during a charge, and the battery level otherwise. */
 const ChargingCard = ({ state }: CarStateProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
-    const { completeAt } = useSelectedCar().stateStore
+    const { activity, currentMotion } = useSelectedCar().freshnessStore
+    const { completeAt } = activity
     const { batteryPct, targetPct, chargeState } = state
     const { units } = settingsStore
-    const badge = <CardBadge icon={chargeState === "charging" ? faBolt : faPlug} text={describeChargeState(state)} />
+    const isCharging = currentMotion === "charging"
+    const status = chargeState === "charging" && !isCharging ? translate("ChargeState_WasCharging") : describeChargeState(state)
+    const badge = <CardBadge icon={isCharging ? faBolt : faPlug} text={status} />
 
-    if (chargeState !== "charging") {
+    if (!isCharging && completeAt === null) {
         return (
             <FigureCard label={translate("Charging_Battery")} figure={getPercentFigure(batteryPct)} badge={badge}>
                 <BatteryBar batteryPct={batteryPct} targetPct={targetPct} title={formatDistance(state.rangeKm, units)} />

@@ -1,10 +1,10 @@
 import { faFan } from "@fortawesome/free-solid-svg-icons/faFan"
 import AppText from "components/AppText"
 import { CarStateProps } from "components/car/CarStateProps"
-import ReadingAge from "components/car/ReadingAge"
+import GroupAge from "components/car/GroupAge"
 import CardBadge from "components/CardBadge"
 import FigureCard from "components/FigureCard"
-import { useStore } from "hooks/useStore"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { formatTemperature, getTemperatureFigure, UNKNOWN_VALUE } from "utils/formatMeasurement"
@@ -13,7 +13,9 @@ import { translate } from "utils/i18n"
 const ClimateCard = ({ state }: CarStateProps): ReactElement => {
     const { units } = useStore().settingsStore
     const { cabinTempC, climateOn, requestedTempC } = state
-    const status = translate(climateOn ? "Climate_Running" : "Climate_Off")
+    const { isClimateRunning } = useSelectedCar().freshnessStore
+    const runningKey = isClimateRunning ? "Climate_Running" : "ClimateState_WasRunning"
+    const status = translate(climateOn ? runningKey : "Climate_Off")
 
     return (
         <FigureCard
@@ -22,10 +24,10 @@ const ClimateCard = ({ state }: CarStateProps): ReactElement => {
             badge={<CardBadge icon={faFan} text={climateOn === null ? UNKNOWN_VALUE : status} />}
         >
             {cabinTempC === null && <AppText color="textOnPrimary">{translate("Climate_NoTemperature")}</AppText>}
-            {climateOn && requestedTempC !== null && (
+            {isClimateRunning && requestedTempC !== null && (
                 <AppText color="textOnPrimary">{translate("Climate_SetTo", { temperature: formatTemperature(requestedTempC, units) })}</AppText>
             )}
-            <ReadingAge state={state} group="climate" color="textOnPrimary" />
+            <GroupAge group="climate" color="textOnPrimary" />
         </FigureCard>
     )
 }

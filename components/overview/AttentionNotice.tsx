@@ -10,6 +10,7 @@ const AttentionNotice = ({ state }: CarStateProps): ReactElement | null => {
     const items = [
         ...(state.chargeState === "fault" ? [translate("Attention_ChargeFault")] : []),
         ...getOpenParts(state).map((field) => translate(`Attention_${field}`)),
+        ...(state.locked && state.bootLocked === false && !state.bootOpen ? [translate("Attention_BootUnlocked")] : []),
         ...(state.isServiceDue ? [translate("Attention_ServiceDue")] : [])
     ]
 

@@ -10,7 +10,7 @@ import { formatDistance, getPercentFigure } from "utils/formatMeasurement"
 
 const BatteryCard = ({ state }: CarStateProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
-    const { completeAt } = useSelectedCar().stateStore
+    const { knowledge } = useSelectedCar().freshnessStore
 
     return (
         <FigureCard figure={getPercentFigure(state.batteryPct)} badge={<LockBadge state={state} />}>
@@ -18,7 +18,7 @@ const BatteryCard = ({ state }: CarStateProps): ReactElement => {
                 batteryPct={state.batteryPct}
                 targetPct={state.targetPct}
                 title={formatDistance(state.rangeKm, settingsStore.units)}
-                detail={describeCarStatus(state, completeAt, clockStore.now, settingsStore.units)}
+                detail={knowledge ? describeCarStatus(knowledge, clockStore.now, settingsStore.units) : undefined}
             />
         </FigureCard>
     )

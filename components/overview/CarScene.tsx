@@ -35,8 +35,9 @@ interface CarSceneProps {
 
 const CarScene = ({ children }: CarSceneProps): ReactElement => {
     const { GradientView } = useNativeViews()
-    const { profile, stateStore } = useSelectedCar()
-    const { motion, state } = stateStore
+    const { freshnessStore, profile, stateStore } = useSelectedCar()
+    const { state } = stateStore
+    const motion = freshnessStore.currentMotion
     const isAtCharger = motion !== "driving" && state !== null && isPluggedIn(state)
 
     return (

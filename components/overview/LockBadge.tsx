@@ -10,7 +10,7 @@ import { describeLock } from "utils/describeCar"
 
 const LockBadge = ({ state }: CarStateProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
-    const { outdatedLockTime } = useSelectedCar().stateStore
+    const { outdatedLockTime } = useSelectedCar().freshnessStore
     const lockIcon = state.locked ? faLock : faLockOpen
 
     return (

@@ -4,9 +4,10 @@ import { CarStateProps } from "components/car/CarStateProps"
 import Notice from "components/Notice"
 import TyreColumn from "components/overview/TyreColumn"
 import TyreDiagram from "components/overview/TyreDiagram"
-import ReadingAge from "components/car/ReadingAge"
+import GroupAge from "components/car/GroupAge"
 import SymbolButton from "components/SymbolButton"
 import { useBackHandler } from "hooks/useBackHandler"
+import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { getFlaggedWheels, Tyres, WHEELS } from "models/tyres"
 import { ReactElement } from "react"
@@ -44,6 +45,7 @@ interface TyrePanelProps extends CarStateProps {
 
 const TyrePanel = ({ state, onClose }: TyrePanelProps): ReactElement => {
     const { tyres } = state
+    const { status } = useSelectedCar().freshnessStore.getFreshness("health")
     const flaggedWheels = getFlaggedWheels(tyres)
 
     useBackHandler(onClose)
@@ -55,14 +57,14 @@ const TyrePanel = ({ state, onClose }: TyrePanelProps): ReactElement => {
                     <AppText role="heading" variant="heading">
                         {translate("Tyres_Title")}
                     </AppText>
-                    <ReadingAge state={state} group="health" />
+                    <GroupAge group="health" />
                 </View>
                 <SymbolButton icon={faChevronRight} label={translate("Tyres_Close")} onPress={onClose} />
             </View>
             <View style={styles.body}>
                 {tyres === null && (
                     <AppText color="textSecondary" isCentered>
-                        {translate("Tyres_NotReported")}
+                        {translate(status === "failed" ? "Tyres_ReadFailed" : "Tyres_NotReported")}
                     </AppText>
                 )}
                 <View style={styles.readings}>

@@ -3,7 +3,7 @@ export default {
     Header_LastUpdated: "Last updated {{time}}",
     Header_Updating: "Updating",
     Header_Live: "Live",
-    Header_LiveReconnecting: "Live, reconnecting",
+    Header_LiveReconnecting: "Reconnecting",
 
     CarList_Loading: "Finding your cars…",
     CarList_FailedTitle: "Could not load your cars",
@@ -12,18 +12,39 @@ export default {
 
     CarState_Loading: "Asking your car…",
     CarState_AsOf: "As of {{time}}",
+    CarState_PositionAsOf: "Position from {{time}}",
+    CarState_GroupsFailed: "Could not update {{names}}.",
     CarState_FailedTitle: "Could not reach this car",
     CarState_EmptyTitle: "No data from this car yet",
     CarState_EmptyText: "A car on order starts reporting once it is delivered.",
 
+    Group_battery: "the battery",
+    Group_chargeLimit: "the charge limit",
+    Group_exterior: "the locks",
+    Group_climate: "the climate",
+    Group_health: "the tyres",
+    Group_odometer: "the odometer",
+    Group_location: "the position",
+    Group_availability: "the driving status",
+    Group_chargeSchedule: "the charge schedule",
+    Group_currentLimit: "the current limit",
+    Group_climateTimers: "the climate timers",
+    Group_software: "the software version",
+
+    CarStatus_Unknown: "Status unknown",
     CarStatus_Parked: "Parked",
-    CarStatus_Driving: "Driving",
+    CarStatus_charging: "Charging",
+    CarStatus_driving: "Driving",
+    CarStatus_Was_charging: "Was charging · {{time}}",
+    CarStatus_Was_driving: "Was driving · {{time}}",
+    CarStatus_ChargeExpected: "Expected to finish {{time}}",
     CarStatus_ChargingUntil: "Charging · complete at {{time}}",
 
     ChargeState_disconnected: "Not plugged in.",
     ChargeState_connected: "Plugged in · not charging",
     ChargeState_scheduled: "Waiting for schedule",
     ChargeState_charging: "Charging",
+    ChargeState_WasCharging: "Was charging",
     ChargeState_done: "Charging complete",
     ChargeState_fault: "Charging fault",
 
@@ -34,6 +55,8 @@ export default {
     Summary_ChargingUntil: "Charging until {{time}}",
     Summary_LockUnknown: "Lock unknown",
     Summary_UpdateFailed: "Could not update",
+
+    ClimateState_WasRunning: "Was running",
 
     Lock_Locked: "Locked",
     Lock_Unlocked: "Unlocked",

@@ -16,6 +16,7 @@ export default {
     Attention_rearRightWindowOpen: "Rear right window open",
     Attention_bonnetOpen: "Bonnet open",
     Attention_bootOpen: "Boot open",
+    Attention_BootUnlocked: "Boot unlocked",
     Attention_ServiceDue: "Service due",
     Attention_ChargeFault: "Charging stopped by a fault",
 
@@ -23,6 +24,7 @@ export default {
     Tyres_HandleWithWarning: "Tyres, warning",
     Tyres_Title: "Tyre pressure",
     Tyres_Close: "Close tyre pressure",
+    Tyres_ReadFailed: "The tyres could not be read.",
     Tyres_NotReported: "This car has not reported any tyre data.",
     Tyres_Check: "Check",
 

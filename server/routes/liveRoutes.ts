@@ -1,7 +1,7 @@
 import { WebsocketPluginOptions } from "@fastify/websocket"
 import { FastifyRequest } from "fastify"
 import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
-import { CarStateUpdate } from "models/carState"
+import { CarStateUpdate, StateGroup } from "models/carState"
 import { MAX_LIVE_CONNECTIONS_PER_ACCOUNT, MAX_PAYLOAD_BYTES } from "server/limits"
 import { createTimeoutError } from "server/polestar/runWithTimeout"
 import { LiveConnection } from "server/routes/LiveConnection"
@@ -63,8 +63,9 @@ export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (se
             connection.onClose(commands.subscribe(session.accountId, vin, (command) => connection.sendMessage({ type: "command", command })))
         }
         const onUpdate = (state: CarStateUpdate): void => connection.sendMessage({ type: "state", state })
+        const onStreamingGroups = (groups: StateGroup[]): void => connection.sendMessage({ type: "streaming", groups })
 
-        await polestar.stateStreamer.streamState(session, vin, { onConnect, onUpdate }, connection.signal)
+        await polestar.stateStreamer.streamState(session, vin, { onConnect, onUpdate, onStreamingGroups }, connection.signal)
     }
 
     server.get("/cars/:vin/live", { websocket: true, preHandler: requireUpgrade, schema: { params: carParamsSchema } }, async (socket, request) => {

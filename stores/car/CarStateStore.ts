@@ -1,30 +1,35 @@
 import { computedStruct, makeAutoObservable, observableShallow } from "mobx"
 import { CarState, carStateSchema, CarStateUpdate } from "models/carState"
-import { getMotion, getOutdatedLockTime, getPosition, Motion } from "models/carStatus"
+import { getPosition } from "models/carStatus"
 import { calculateCompleteAt } from "models/chargeTiming"
-import { getCurrentGroups, mergeCarState } from "models/mergeCarState"
+import { filterUpdate } from "models/filterUpdate"
+import { mergeCarState } from "models/mergeCarState"
 import { Position } from "models/position"
-import { EpochMs } from "models/time"
 import { defineRecord } from "services/storage/StoredRecord"
-import { ClockStore } from "stores/ClockStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { z } from "zod"
 
 const STATE_RECORD = defineRecord({
     key: "cache/state",
     kind: "cache",
-    schema: z.object({ state: carStateSchema.nullable().default(null), completeAt: z.number().nullable().default(null) }).prefault({})
+    schema: z
+        .object({
+            state: carStateSchema.nullable().default(null),
+            completeAt: z.number().nullable().default(null),
+            withheldReport: z.object({ carTime: z.number().nullable() }).nullable().default(null)
+        })
+        .prefault({})
 })
 
 /** The states are plain objects that never change. */
 export interface CarStateChange {
     previousState: CarState | undefined
     state: CarState
+    /** Only the accepted groups, each with the time that `state` has for it. */
     update: CarStateUpdate
 }
 
 interface CarStateStoreDependencies extends PersistenceDependencies {
-    clockStore: ClockStore
     vin: string
 }
 
@@ -33,6 +38,7 @@ export class CarStateStore {
     /** Observable field by field, so that an update renders only the components whose readings changed. */
     state = STATE_RECORD.defaults.state
     completeAt = STATE_RECORD.defaults.completeAt
+    withheldReport = STATE_RECORD.defaults.withheldReport
     /** `false` while the battery readings come from the cache. */
     hasReceivedBattery = false
     private readonly listeners: ((change: CarStateChange) => void)[] = []
@@ -46,16 +52,8 @@ export class CarStateStore {
         })
     }
 
-    get motion(): Motion {
-        return this.state ? getMotion(this.state) : "parked"
-    }
-
     get position(): Position | null {
         return this.state && getPosition(this.state)
-    }
-
-    get outdatedLockTime(): EpochMs | null {
-        return this.state && getOutdatedLockTime(this.state, this.dependencies.clockStore.now)
     }
 
     load(): Promise<void> {
@@ -68,11 +66,17 @@ export class CarStateStore {
     }
 
     /** The one path for every sync, targeted refresh and live event. An update for another car is discarded. */
-    applyUpdate(update: CarStateUpdate): void {
-        const previousState = this.state ? { ...this.state } : undefined
-        const currentGroups = getCurrentGroups(previousState, update)
+    applyUpdate(receivedUpdate: CarStateUpdate): void {
+        if (receivedUpdate.vin !== this.dependencies.vin) {
+            return
+        }
 
-        if (update.vin !== this.dependencies.vin || currentGroups.length === 0) {
+        const previousState = this.state ? { ...this.state } : undefined
+        const { update, withheldReport } = filterUpdate(previousState, receivedUpdate, this.withheldReport)
+
+        this.withheldReport = withheldReport
+
+        if (update === null) {
             return
         }
 
@@ -80,7 +84,7 @@ export class CarStateStore {
 
         this.state = Object.assign(this.state ?? {}, state)
         this.completeAt = calculateCompleteAt(this.completeAt, state)
-        this.hasReceivedBattery ||= currentGroups.includes("battery")
+        this.hasReceivedBattery ||= "battery" in update.reportedAtByGroup
         this.listeners.forEach((listener) => listener({ previousState, state, update }))
     }
 }

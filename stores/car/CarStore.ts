@@ -13,6 +13,7 @@ import { CarStateStore } from "stores/car/CarStateStore"
 import { ChargeHistoryStore } from "stores/car/ChargeHistoryStore"
 import { ClimateStore } from "stores/car/ClimateStore"
 import { CommandStore } from "stores/car/CommandStore"
+import { FreshnessStore } from "stores/car/FreshnessStore"
 import { LiveStreamStore } from "stores/car/LiveStreamStore"
 import { RefreshStore } from "stores/car/RefreshStore"
 import { StationStore } from "stores/car/StationStore"
@@ -46,6 +47,7 @@ export class CarStore {
     readonly chargeHistoryStore: ChargeHistoryStore
     readonly climateStore: ClimateStore
     readonly commandStore: CommandStore
+    readonly freshnessStore: FreshnessStore
     readonly liveStreamStore: LiveStreamStore
     readonly profileStore: CarProfileStore
     readonly refreshStore: RefreshStore
@@ -76,6 +78,7 @@ export class CarStore {
         this.stationStore = new StationStore(shared)
         this.syncStore = new SyncStore(shared)
         this.liveStreamStore = new LiveStreamStore(shared)
+        this.freshnessStore = new FreshnessStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
         this.alertStore = new AlertStore({ ...shared, syncStore: this.syncStore })
         this.refreshStore = new RefreshStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
         this.commandStore = new CommandStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })

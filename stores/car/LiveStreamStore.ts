@@ -6,15 +6,18 @@ import { LiveStreamListener } from "services/api/Api"
 import { ApiSession } from "services/api/ApiSession"
 import { VisibilityStore } from "stores/account/VisibilityStore"
 import { CarStateStore } from "stores/car/CarStateStore"
+import { ClockStore } from "stores/ClockStore"
 import { SettingsStore } from "stores/SettingsStore"
 
 const RETRY_DELAYS_MS = [2, 4, 8, 16].map((seconds) => seconds * SECOND_MS)
+/** A connection that ends sooner continues the retries instead of restarting them, so a stream that keeps closing is given up. */
+const STABLE_CONNECTION_MS = 30 * SECOND_MS
 
-/** The badge shows while `connected`, and dimmed while `retrying`. */
 type LiveStatus = "disconnected" | "connected" | "retrying"
 
 interface LiveStreamStoreDependencies {
     apiSession: ApiSession
+    clockStore: ClockStore
     settingsStore: SettingsStore
     signal: AbortSignal
     stateStore: CarStateStore
@@ -46,6 +49,10 @@ export class LiveStreamStore {
 
     get streamingGroups(): StateGroup[] {
         return this.isConnected ? this.announcedGroups : []
+    }
+
+    get interruptedGroups(): StateGroup[] {
+        return STATE_GROUPS.filter((group) => !this.streamingGroups.includes(group))
     }
 
     private get shouldStream(): boolean {
@@ -96,15 +103,16 @@ export class LiveStreamStore {
 
         this.setAnnouncedGroups(STATE_GROUPS)
         apiSession
-            .call((api, accessToken) => api.openLiveStream(accessToken, vin, this.createListener(accessToken, signal), signal))
+            .call((api, accessToken) => api.openLiveStream(accessToken, vin, this.createListener(accessToken, signal, nextRetryIndex), signal))
             .then(
                 () => this.markConnected(signal),
                 () => this.scheduleRetry(signal, nextRetryIndex)
             )
     }
 
-    private createListener(accessToken: string, signal: AbortSignal): LiveStreamListener {
-        const { apiSession, stateStore } = this.dependencies
+    private createListener(accessToken: string, signal: AbortSignal, nextRetryIndex: number): LiveStreamListener {
+        const { apiSession, clockStore, stateStore } = this.dependencies
+        const openedAt = clockStore.getTime()
 
         return {
             onState: (update) => stateStore.applyUpdate(update),
@@ -115,7 +123,7 @@ export class LiveStreamStore {
                     apiSession.markTokenRejected(accessToken)
                 }
 
-                this.scheduleRetry(signal, 0)
+                this.scheduleRetry(signal, clockStore.getTime() - openedAt >= STABLE_CONNECTION_MS ? 0 : nextRetryIndex)
             }
         }
     }

@@ -101,7 +101,7 @@ export class RefreshStore {
             mayHaveMoved: syncStore.mayHaveMoved,
             displayedGroups: visibilityStore.displayedGroups,
             streamingGroups: liveStreamStore.streamingGroups,
-            readAtByGroup: syncStore.readAtByGroup,
+            readAtByGroup: { ...syncStore.readAtByGroup, ...syncStore.failedAtByGroup },
             failedGroups: syncStore.failedGroups,
             failure: syncStore.failure
         })

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, observableShallow } from "mobx"
+import { computedStruct, makeAutoObservable, observableRef, observableShallow } from "mobx"
 import { CarStateUpdate, STATE_GROUPS, StateGroup, stateGroupSchema } from "models/carState"
 import { hasActivity, MOVEMENT_GROUPS, RefreshFailure } from "models/refreshPlan"
 import { EpochMs } from "models/time"
@@ -12,12 +12,12 @@ import { DeviceStore } from "stores/DeviceStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { z } from "zod"
 
+const timeByGroupSchema = z.partialRecord(stateGroupSchema, z.number()).default({})
+
 const SYNC_RECORD = defineRecord({
     key: "cache/sync",
     kind: "cache",
-    schema: z
-        .object({ readAtByGroup: z.partialRecord(stateGroupSchema, z.number()).default({}), mayHaveMoved: z.boolean().default(false) })
-        .prefault({})
+    schema: z.object({ readAtByGroup: timeByGroupSchema, failedAtByGroup: timeByGroupSchema, mayHaveMoved: z.boolean().default(false) }).prefault({})
 })
 
 interface StateRequest {
@@ -38,9 +38,13 @@ interface SyncStoreDependencies extends PersistenceDependencies {
 
 /** Requests a car's state, and records when each group was read and why a request failed. `RefreshStore` decides when. */
 export class SyncStore {
+    /** When the latest successful read of each group started. */
     readAtByGroup = SYNC_RECORD.defaults.readAtByGroup
+    /** When the latest read started, for the groups that it failed to deliver. */
+    failedAtByGroup = SYNC_RECORD.defaults.failedAtByGroup
     mayHaveMoved = SYNC_RECORD.defaults.mayHaveMoved
-    failedGroups: StateGroup[] = []
+    /** `false` from `clearFailure` until a request ends. Until then, `failedGroups` may be hours old. */
+    hasFinishedRequest = false
     failure: (RefreshFailure & { errorCode: ApiErrorCode }) | null = null
     /** Oldest first. A request leaves the list when it or a later one ends. */
     private pendingRequests: StateRequest[] = []
@@ -48,10 +52,14 @@ export class SyncStore {
     constructor(private readonly dependencies: SyncStoreDependencies) {
         makeAutoObservable<this, "dependencies" | "pendingRequests">(this, {
             dependencies: false,
-            failedGroups: observableRef,
+            failedGroups: computedStruct,
             failure: observableRef,
             pendingRequests: observableShallow
         })
+    }
+
+    get failedGroups(): StateGroup[] {
+        return stateGroupSchema.options.filter((group) => group in this.failedAtByGroup)
     }
 
     get isReading(): boolean {
@@ -96,7 +104,7 @@ export class SyncStore {
 
     clearFailure(): void {
         this.failure = null
-        this.failedGroups = []
+        this.hasFinishedRequest = false
     }
 
     private async fetchState(request: StateRequest): Promise<CarStateUpdate> {
@@ -113,9 +121,8 @@ export class SyncStore {
     }
 
     private handleResponse(request: StateRequest, update: CarStateUpdate): void {
+        request.groups.forEach((group) => (update.failedGroups?.includes(group) ? this.markFailed(group, request) : this.markRead(group, request)))
         this.dependencies.stateStore.applyUpdate(update)
-        request.groups.forEach((group) => (this.readAtByGroup[group] = request.startedAt))
-        this.failedGroups = this.failedGroups.filter((group) => !request.groups.includes(group))
 
         if (MOVEMENT_GROUPS.every((group) => update.reportedAtByGroup[group] !== undefined)) {
             this.mayHaveMoved = false
@@ -125,12 +132,25 @@ export class SyncStore {
     }
 
     private handleFailure(request: StateRequest, errorCode: ApiErrorCode): void {
-        this.failedGroups = [...new Set([...this.failedGroups, ...request.groups])]
+        request.groups.forEach((group) => this.markFailed(group, request))
         this.finishRequest(request, {
             errorCode,
             failureCount: (this.failure?.failureCount ?? 0) + 1,
             failedAt: this.dependencies.clockStore.getTime()
         })
+    }
+
+    private markRead(group: StateGroup, { startedAt }: StateRequest): void {
+        this.readAtByGroup[group] = startedAt
+        delete this.failedAtByGroup[group]
+    }
+
+    private markFailed(group: StateGroup, request: StateRequest): void {
+        const isReadSince = !this.pendingRequests.includes(request) && (this.readAtByGroup[group] ?? 0) >= request.startedAt
+
+        if (!isReadSince) {
+            this.failedAtByGroup[group] = request.startedAt
+        }
     }
 
     /** A request that ends after a later one says nothing about the connection, so it leaves `failure` as it is. */
@@ -140,15 +160,17 @@ export class SyncStore {
         if (requestIndex !== -1) {
             this.pendingRequests = this.pendingRequests.slice(requestIndex + 1)
             this.failure = failure
+            this.hasFinishedRequest = true
         }
     }
 
     private handleStateChange({ previousState, state, update }: CarStateChange): void {
         this.mayHaveMoved ||= previousState !== undefined && hasActivity(previousState, state)
 
-        // A live event proves that the connection works again.
+        // A live event proves that the connection works again, and brings its own groups up to date.
         if (update.source === "live") {
-            this.clearFailure()
+            this.failure = null
+            this.failedGroups.filter((group) => group in update.reportedAtByGroup).forEach((group) => delete this.failedAtByGroup[group])
         }
     }
 }

@@ -4,24 +4,27 @@ import { setTimeout as sleep } from "node:timers/promises"
 import { Timings } from "server/limits"
 import { CallContext, GrpcClient } from "server/polestar/grpc/GrpcClient"
 import { isTransientError, MakerRefusalError } from "server/polestar/grpc/grpcErrors"
+import { createTimeoutError } from "server/polestar/runWithTimeout"
 import { buildStateUpdate, GroupReport } from "server/polestar/state/GroupReport"
 import { STATE_SOURCES } from "server/polestar/state/stateSources"
-import { ServerError } from "server/ServerError"
+import { StreamStatus, StreamStatusTracker } from "server/polestar/state/StreamStatusTracker"
+import { hasErrorCode } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
 
 const MAX_RESUBSCRIBE_DELAY_MS = MINUTE_MS
 
 interface StateListener {
-    /** Called once, at the maker's first message and before any update. */
+    /** Called once, at the maker's first message and before any other call. */
     onConnect(): void
     onUpdate(update: CarStateUpdate): void
+    /** Until the first call, every group counts as streaming. */
+    onStreamingGroups(groups: StateGroup[]): void
 }
 
 interface Subscription {
     context: Required<CallContext>
+    statusTracker: StreamStatusTracker
     onMessage(report: GroupReport | undefined): void
-    /** The groups whose latest stream ended without a message. */
-    unavailableGroups: Set<StateGroup>
 }
 
 /** A message without any reading would only make the app's stored readings look newer. */
@@ -53,7 +56,9 @@ export class StateStreamer {
                 listener.onUpdate(buildStateUpdate(vin, "live", [report]))
             }
         }
-        const subscription: Subscription = { context: { session, vin, signal }, onMessage, unavailableGroups: new Set() }
+        // A stream whose first resubscription succeeds is not announced as interrupted.
+        const statusTracker = new StreamStatusTracker(2 * this.timings.resubscribeDelayMs, listener.onStreamingGroups, signal)
+        const subscription: Subscription = { context: { session, vin, signal }, statusTracker, onMessage }
 
         try {
             await Promise.all(STATE_GROUPS.map((group) => this.maintainStream(group, subscription)))
@@ -68,13 +73,12 @@ export class StateStreamer {
     private async maintainStream(group: StateGroup, subscription: Subscription): Promise<void> {
         for (let attemptIndex = 0; ; attemptIndex++) {
             const startedAt = Date.now()
-            const outcome = await this.relayStream(group, subscription)
+            const status = await this.relayStream(group, subscription)
 
-            if (subscription.unavailableGroups.size === STATE_GROUPS.length) {
-                throw new ServerError("makerUnavailable", "No state stream of the maker is available")
-            }
+            subscription.statusTracker.setStatus(group, status)
+            subscription.statusTracker.assertAvailable()
 
-            if (outcome === "refused") {
+            if (status === "refused") {
                 return
             }
 
@@ -89,31 +93,37 @@ export class StateStreamer {
         }
     }
 
-    private async relayStream(group: StateGroup, { context, onMessage, unavailableGroups }: Subscription): Promise<"ended" | "refused"> {
+    /** Relays one subscription and returns how it ended. The maker starts each with a message, so one without a message in time is cancelled. */
+    private async relayStream(group: StateGroup, { context, onMessage, statusTracker }: Subscription): Promise<StreamStatus> {
+        const { makerCallTimeoutMs } = this.timings
+        const timeoutController = new AbortController()
+        const firstMessageTimer = setTimeout(() => timeoutController.abort(createTimeoutError(makerCallTimeoutMs)), makerCallTimeoutMs)
+        const signal = AbortSignal.any([context.signal, timeoutController.signal])
         let hasReceivedMessage = false
 
         try {
-            await STATE_SOURCES[group].streamReports(this.grpc, context, (report) => {
+            await STATE_SOURCES[group].streamReports(this.grpc, { ...context, signal }, (report) => {
                 hasReceivedMessage = true
-                unavailableGroups.delete(group)
+                clearTimeout(firstMessageTimer)
                 onMessage(report)
+                statusTracker.setStatus(group, "streaming")
             })
         } catch (error) {
             if (error instanceof MakerRefusalError) {
-                unavailableGroups.add(group)
-
                 return "refused"
+            }
+
+            if (hasErrorCode(error, "invalidToken")) {
+                return "unauthenticated"
             }
 
             if (!isTransientError(error)) {
                 throw error
             }
+        } finally {
+            clearTimeout(firstMessageTimer)
         }
 
-        if (!hasReceivedMessage) {
-            unavailableGroups.add(group)
-        }
-
-        return "ended"
+        return hasReceivedMessage ? "connecting" : "failed"
     }
 }

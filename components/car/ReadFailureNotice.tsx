@@ -1,0 +1,34 @@
+import Notice from "components/Notice"
+import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { StateGroup } from "models/carState"
+import { ReactElement } from "react"
+import { ApiErrorCode } from "services/api/ApiError"
+import { i18n, translate } from "utils/i18n"
+
+/** The maker's services fail one by one, so these codes concern only the groups of the failed request. */
+const GROUP_ERROR_CODES: ApiErrorCode[] = ["makerUnavailable", "makerTimeout"]
+
+const describeFailure = (errorCode: ApiErrorCode | null, failedGroups: StateGroup[], displayedCount: number): string | null => {
+    if (errorCode && (!GROUP_ERROR_CODES.includes(errorCode) || failedGroups.length === displayedCount)) {
+        return translate(`Error_${errorCode}`)
+    }
+
+    const names = failedGroups.map((group) => translate(`Group_${group}`))
+
+    return names.length === 0 ? null : translate("CarState_GroupsFailed", { names: i18n.toSentence(names, { lastWordConnector: " and " }) })
+}
+
+/** Says which of the selected car's displayed readings could not be updated, and offers Retry. */
+const ReadFailureNotice = (): ReactElement | null => {
+    const { deviceStore } = useStore()
+    const { visibilityStore } = useAccountStore()
+    const { freshnessStore, refreshStore, stateStore, syncStore } = useSelectedCar()
+    const failedGroups = syncStore.hasFinishedRequest ? freshnessStore.failedDisplayedGroups : []
+    const text = stateStore.state && describeFailure(syncStore.errorCode, failedGroups, visibilityStore.displayedGroups.length)
+    const retryAction = { title: translate("Button_Retry"), onPress: () => refreshStore.refreshNow() }
+
+    return text ? <Notice text={text} action={deviceStore.isOnline ? retryAction : undefined} /> : null
+}
+
+export default observer(ReadFailureNotice)
