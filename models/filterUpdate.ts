@@ -1,9 +1,10 @@
-import { CarReadings, CarState, CarStateUpdate, READING_SCHEMAS_BY_GROUP, StateGroup } from "models/carState"
+import { CarReadings, CarState, CarStateUpdate, ON_REQUEST_GROUPS, READING_SCHEMAS_BY_GROUP, StateGroup } from "models/carState"
 import { getReportedAt, isStale } from "models/carStatus"
 import { getCurrentGroups, selectUpdatedAt } from "models/mergeCarState"
 import { getCarTime } from "models/reportTimes"
 import { EpochMs, MINUTE_MS } from "models/time"
 
+const SETTING_GROUPS: StateGroup[] = ["chargeLimit", ...ON_REQUEST_GROUPS]
 /** From above this level, a reading of 0% is more often a sensor that has not started than a flat battery. */
 const NEARLY_EMPTY_PCT = 5
 /** More than any drive uses before a report becomes old. */
@@ -25,11 +26,11 @@ const listFields = (group: StateGroup): (keyof CarReadings)[] => Object.keys(REA
 const hasSameReadings = (stored: CarState, update: CarStateUpdate, group: StateGroup): boolean =>
     listFields(group).every((field) => update[field] === undefined || JSON.stringify(update[field]) === JSON.stringify(stored[field]))
 
-/** A report without a timestamp is identified by its readings. */
+/** A report without a timestamp is identified by its readings. A setting is held by the maker, so each read of it is new. */
 const isRepeated = (stored: CarState, update: CarStateUpdate, group: StateGroup): boolean => {
     const carTime = getCarTime(update, group)
 
-    return carTime === null ? hasSameReadings(stored, update, group) : carTime === getCarTime(stored, group)
+    return carTime === null ? !SETTING_GROUPS.includes(group) && hasSameReadings(stored, update, group) : carTime === getCarTime(stored, group)
 }
 
 /** Times of receipt do not order the reports of a car whose clock is far ahead; its own timestamps do. */

@@ -1,7 +1,14 @@
-import { CarReadings, carReadingsSchema, CarState, CarStateUpdate, READING_SCHEMAS_BY_GROUP, STATE_GROUPS, StateGroup } from "models/carState"
+import {
+    ALL_GROUPS,
+    CarReadings,
+    CarState,
+    CarStateUpdate,
+    READING_SCHEMAS_BY_GROUP,
+    STATE_GROUPS,
+    StateGroup,
+    UNKNOWN_READINGS
+} from "models/carState"
 import { IsoTime } from "models/time"
-
-const UNKNOWN_READINGS = Object.fromEntries(Object.keys(carReadingsSchema.shape).map((field) => [field, null])) as CarReadings
 
 /**
  * Selects a state's `updatedAt`: the battery's timestamp, or that of the first other group.
@@ -12,7 +19,7 @@ export const selectUpdatedAt = (reportedAtByGroup: CarState["reportedAtByGroup"]
 
 /** Returns the groups that `update` carries, except those that are older than in `stored`. */
 export const getCurrentGroups = (stored: CarState | undefined, update: CarStateUpdate): StateGroup[] =>
-    STATE_GROUPS.filter((group) => {
+    ALL_GROUPS.filter((group) => {
         const reportedAt = update.reportedAtByGroup[group]
         const storedReportedAt = stored?.reportedAtByGroup[group]
 

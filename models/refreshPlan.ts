@@ -12,7 +12,6 @@ const UNPLUGGED_BATTERY_INTERVAL_MS = 30 * SECOND_MS
 const DISPLAYED_INTERVAL_MS = MINUTE_MS
 const UNDISPLAYED_INTERVAL_MS = 5 * MINUTE_MS
 const BACKGROUND_INTERVAL_MS = 6 * HOUR_MS
-const FAILED_GROUP_INTERVAL_MS = 30 * SECOND_MS
 const FIRST_RETRY_DELAY_MS = 10 * SECOND_MS
 /** A group that falls due this soon after another joins its request. */
 const BATCH_WINDOW_MS = 5 * SECOND_MS
@@ -39,6 +38,8 @@ export interface RefreshSituation {
     readAtByGroup: Partial<Record<StateGroup, EpochMs>>
     /** The groups whose last request failed. */
     failedGroups: StateGroup[]
+    /** The number of requests that have failed in whole or in part since no group was failed. */
+    incompleteCount: number
     failure: RefreshFailure | null
 }
 
@@ -71,16 +72,16 @@ const getRegularInterval = (group: StateGroup, situation: RefreshSituation): num
     return isMonitored(group, mayHaveMoved) ? UNDISPLAYED_INTERVAL_MS : Infinity
 }
 
-/** After a failed request, its groups wait only for the retry time. A group that failed within a successful request is retried at a steady pace. */
+/** After a failed request, its groups wait only for the retry time. A group that failed within a successful request backs off alone. */
 const getPollInterval = (group: StateGroup, situation: RefreshSituation): number => {
-    const { failedGroups, failure, isSelected } = situation
+    const { failedGroups, failure, incompleteCount } = situation
     const intervalMs = getRegularInterval(group, situation)
 
     if (!failedGroups.includes(group)) {
         return intervalMs
     }
 
-    return failure ? 0 : Math.min(intervalMs, isSelected ? FAILED_GROUP_INTERVAL_MS : UNDISPLAYED_INTERVAL_MS)
+    return failure ? 0 : Math.min(intervalMs, getRetryDelay(incompleteCount, situation))
 }
 
 const isMonitored = (group: StateGroup, mayHaveMoved: boolean): boolean =>
@@ -93,9 +94,12 @@ const getDueTime = (group: StateGroup, intervalMs: number, { now, readAtByGroup 
     return readAt === undefined || readAt > now ? now : readAt + intervalMs
 }
 
+const getRetryDelay = (failureCount: number, { isSelected }: RefreshSituation): number =>
+    Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), isSelected ? DISPLAYED_INTERVAL_MS : UNDISPLAYED_INTERVAL_MS)
+
 /** `failedAt` is later than `now` after the clock was set back. */
-const getRetryTime = ({ failedAt, failureCount }: RefreshFailure, { isSelected, now }: RefreshSituation): EpochMs =>
-    Math.min(failedAt, now) + Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), isSelected ? DISPLAYED_INTERVAL_MS : UNDISPLAYED_INTERVAL_MS)
+const getRetryTime = ({ failedAt, failureCount }: RefreshFailure, situation: RefreshSituation): EpochMs =>
+    Math.min(failedAt, situation.now) + getRetryDelay(failureCount, situation)
 
 const planPoll = (situation: RefreshSituation): RefreshPlan | null => {
     const { failure, now } = situation

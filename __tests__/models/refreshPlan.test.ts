@@ -20,6 +20,7 @@ const createPlan = (changes) =>
         streamingGroups: [],
         readAtByGroup: createReadTimes(START_TIME),
         failedGroups: [],
+        incompleteCount: 0,
         failure: null,
         ...changes
     })

@@ -19,7 +19,23 @@ test.each([
     ["Driving", { chargeState: "disconnected", isDriving: true }, null],
     ["Parked", { chargeState: "disconnected" }, null]
 ])("the status reads %j", (expected, readings, completeAt) => {
-    expect(describeCarStatus(createState(readings), completeAt, START_TIME, UNITS)).toBe(expected)
+    expect(describeCarStatus({ state: createState(readings), completeAt, failedGroups: [] }, START_TIME, UNITS)).toBe(expected)
+})
+
+test.each([
+    ["Expected to finish 12:00", { chargeState: "charging" }, getTimeAfter(120)],
+    ["Was charging · 10:00", { chargeState: "charging" }, getTimeAfter(40)],
+    ["Was driving · 10:00", { chargeState: "disconnected", isDriving: true }, null],
+    ["Parked", { chargeState: "disconnected" }, null]
+])("an hour after the report, the status reads %j", (expected, readings, completeAt) => {
+    expect(describeCarStatus({ state: createState(readings), completeAt, failedGroups: [] }, getTimeAfter(60), UNITS)).toBe(expected)
+})
+
+test.each([
+    ["Parked · as of 10:00", { chargeState: "disconnected" }],
+    ["Status unknown", { locked: true }]
+])("after a failed battery read, the status reads %j", (expected, readings) => {
+    expect(describeCarStatus({ state: createState(readings), completeAt: null, failedGroups: ["battery"] }, START_TIME, UNITS)).toBe(expected)
 })
 
 test.each([

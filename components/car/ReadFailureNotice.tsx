@@ -24,7 +24,7 @@ const ReadFailureNotice = (): ReactElement | null => {
     const { deviceStore } = useStore()
     const { visibilityStore } = useAccountStore()
     const { freshnessStore, refreshStore, stateStore, syncStore } = useSelectedCar()
-    const failedGroups = syncStore.hasFinishedRequest ? freshnessStore.failedDisplayedGroups : []
+    const failedGroups = syncStore.incompleteCount > 0 ? freshnessStore.failedDisplayedGroups : []
     const text = stateStore.state && describeFailure(syncStore.errorCode, failedGroups, visibilityStore.displayedGroups.length)
     const retryAction = { title: translate("Button_Retry"), onPress: () => refreshStore.refreshNow() }
 

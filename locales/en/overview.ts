@@ -17,7 +17,9 @@ export default {
     Attention_bonnetOpen: "Bonnet open",
     Attention_bootOpen: "Boot open",
     Attention_BootUnlocked: "Boot unlocked",
-    Attention_ServiceDue: "Service due",
+    Attention_Service_dueSoon: "Service due soon",
+    Attention_Service_due: "Service due",
+    Attention_Service_overdue: "Service overdue",
     Attention_ChargeFault: "Charging stopped by a fault",
 
     Tyres_Handle: "Tyres",

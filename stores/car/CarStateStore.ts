@@ -83,7 +83,7 @@ export class CarStateStore {
         const state = mergeCarState(previousState, update)
 
         this.state = Object.assign(this.state ?? {}, state)
-        this.completeAt = calculateCompleteAt(this.completeAt, state)
+        this.completeAt = calculateCompleteAt(this.completeAt, state, previousState)
         this.hasReceivedBattery ||= "battery" in update.reportedAtByGroup
         this.listeners.forEach((listener) => listener({ previousState, state, update }))
     }

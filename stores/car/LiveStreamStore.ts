@@ -10,8 +10,8 @@ import { ClockStore } from "stores/ClockStore"
 import { SettingsStore } from "stores/SettingsStore"
 
 const RETRY_DELAYS_MS = [2, 4, 8, 16].map((seconds) => seconds * SECOND_MS)
-/** A connection that ends sooner continues the retries instead of restarting them, so a stream that keeps closing is given up. */
-const STABLE_CONNECTION_MS = 30 * SECOND_MS
+/** A token that is rejected sooner continues the retries instead of restarting them, because each such retry costs a token refresh. */
+const EARLY_REJECTION_MS = 30 * SECOND_MS
 
 type LiveStatus = "disconnected" | "connected" | "retrying"
 
@@ -103,7 +103,10 @@ export class LiveStreamStore {
 
         this.setAnnouncedGroups(STATE_GROUPS)
         apiSession
-            .call((api, accessToken) => api.openLiveStream(accessToken, vin, this.createListener(accessToken, signal, nextRetryIndex), signal))
+            .call(
+                (api, accessToken) => api.openLiveStream(accessToken, vin, this.createListener(accessToken, signal, nextRetryIndex), signal),
+                "live"
+            )
             .then(
                 () => this.markConnected(signal),
                 () => this.scheduleRetry(signal, nextRetryIndex)
@@ -119,11 +122,13 @@ export class LiveStreamStore {
             onStreamingGroups: (groups) => this.setAnnouncedGroups(groups),
             onCommandResult: (result) => this.resultListeners.forEach((listener) => listener(result)),
             onClose: ({ code }) => {
+                const isRejectedEarly = code === "invalidToken" && clockStore.getTime() - openedAt < EARLY_REJECTION_MS
+
                 if (code === "invalidToken") {
                     apiSession.markTokenRejected(accessToken)
                 }
 
-                this.scheduleRetry(signal, clockStore.getTime() - openedAt >= STABLE_CONNECTION_MS ? 0 : nextRetryIndex)
+                this.scheduleRetry(signal, isRejectedEarly ? nextRetryIndex : 0)
             }
         }
     }

@@ -103,6 +103,7 @@ export class RefreshStore {
             streamingGroups: liveStreamStore.streamingGroups,
             readAtByGroup: { ...syncStore.readAtByGroup, ...syncStore.failedAtByGroup },
             failedGroups: syncStore.failedGroups,
+            incompleteCount: syncStore.incompleteCount,
             failure: syncStore.failure
         })
     }

@@ -43,8 +43,8 @@ export class SyncStore {
     /** When the latest read started, for the groups that it failed to deliver. */
     failedAtByGroup = SYNC_RECORD.defaults.failedAtByGroup
     mayHaveMoved = SYNC_RECORD.defaults.mayHaveMoved
-    /** `false` from `clearFailure` until a request ends. Until then, `failedGroups` may be hours old. */
-    hasFinishedRequest = false
+    /** The number of requests that have failed in whole or in part since no group was failed. While it is 0, `failedGroups` may be hours old. */
+    incompleteCount = 0
     failure: (RefreshFailure & { errorCode: ApiErrorCode }) | null = null
     /** Oldest first. A request leaves the list when it or a later one ends. */
     private pendingRequests: StateRequest[] = []
@@ -104,7 +104,7 @@ export class SyncStore {
 
     clearFailure(): void {
         this.failure = null
-        this.hasFinishedRequest = false
+        this.incompleteCount = 0
     }
 
     private async fetchState(request: StateRequest): Promise<CarStateUpdate> {
@@ -160,7 +160,12 @@ export class SyncStore {
         if (requestIndex !== -1) {
             this.pendingRequests = this.pendingRequests.slice(requestIndex + 1)
             this.failure = failure
-            this.hasFinishedRequest = true
+        }
+
+        if (this.failedGroups.length === 0) {
+            this.incompleteCount = 0
+        } else if (request.groups.some((group) => this.failedGroups.includes(group))) {
+            this.incompleteCount += 1
         }
     }
 

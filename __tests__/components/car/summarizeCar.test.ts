@@ -15,7 +15,8 @@ const createState = (readings, reportedAtByGroup = {}) => ({
     reportedAtByGroup: { battery: TODAY, exterior: TODAY, availability: TODAY, ...reportedAtByGroup }
 })
 
-const getSummary = (input) => summarizeCar({ state: null, completeAt: null, isReading: false, hasReadFailed: false, ...input }, NOW, { clock: "24h" })
+const getSummary = ({ state = null, completeAt = null, failedGroups = [], ...input }) =>
+    summarizeCar({ knowledge: state && { state, completeAt, failedGroups }, isReading: false, hasReadFailed: false, ...input }, NOW, { clock: "24h" })
 
 test.each([
     [{ locked: false }, { text: "Unlocked · not plugged in", color: "warning" }],
@@ -58,10 +59,11 @@ test("an old lock report does not date a current charge", () => {
 })
 
 test.each([
-    ["whose estimate has passed", { completeAt: NOW - MINUTE_MS }],
-    ["after a failed read", { completeAt: NOW + MINUTE_MS, hasReadFailed: true }]
-])("a charge %s is not shown as current", (_condition, input) => {
+    ["whose estimate has passed", { completeAt: NOW - MINUTE_MS }, "Was charging · 09:55"],
+    ["after a failed read", { completeAt: NOW + MINUTE_MS, hasReadFailed: true }, "Charging · as of 09:55"],
+    ["whose own group failed", { completeAt: NOW + MINUTE_MS, failedGroups: ["battery"] }, "Charging · as of 09:55"]
+])("a charge %s is not shown as current", (_condition, input, text) => {
     const state = createState({ chargeState: "charging" })
 
-    expect(getSummary({ state, ...input })).toEqual({ text: "Charging · as of 09:55", color: "textSecondary" })
+    expect(getSummary({ state, ...input })).toEqual({ text, color: "textSecondary" })
 })

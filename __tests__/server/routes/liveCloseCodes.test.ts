@@ -28,7 +28,7 @@ describe("close codes", () => {
         const live = await owner.openLiveStream(VIN)
 
         control.expireTokens("access")
-        control.dropStreams("battery")
+        control.dropStreams()
 
         expect((await live.closeEvent).code).toBe(4401)
     })

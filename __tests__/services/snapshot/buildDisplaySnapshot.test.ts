@@ -10,7 +10,9 @@ const SOURCE = {
     completeAt: Date.parse("2027-01-09T07:00"),
     units: { distance: "mi", clock: "24h" },
     areWatchActionsAllowed: true,
-    watchCommand: null
+    watchCommand: null,
+    failedGroups: [],
+    toDeviceTime: (time) => time
 }
 
 const buildCar = (changes = {}) => buildDisplaySnapshot({ ...SOURCE, ...changes }, START_TIME).car
@@ -33,10 +35,10 @@ test("unknown readings are dashes", () => {
 test.each([
     ["2027-01-08T10:29", { isStale: false, updatedText: "Updated 10:00", completeAtText: "Saturday 07:00" }],
     ["2027-01-08T10:30", { isStale: true, updatedText: "Updated 10:00" }],
-    ["2027-01-09T00:00", { updatedText: "Updated Friday 10:00", completeAtText: "07:00", statusText: "Charging · complete at 07:00" }],
-    ["2027-01-10T00:00", { completeAtText: "Saturday 07:00" }],
+    ["2027-01-09T00:00", { updatedText: "Updated Friday 10:00", completeAtText: "07:00", statusText: "Expected to finish 07:00" }],
+    ["2027-01-09T07:00", { completeAtText: "–", statusText: "Was charging · Friday 10:00" }],
     ["2027-01-15T00:00", { updatedText: "Updated 8 Jan 10:00" }],
-    ["2027-01-16T00:00", { completeAtText: "9 Jan 07:00" }]
+    ["2027-01-16T00:00", { statusText: "Was charging · 8 Jan 10:00" }]
 ])("without a new snapshot, the entry for %s is %j", (time, expected) => {
     expect(selectSnapshotEntry(buildCar().timeline, Date.parse(time))).toMatchObject(expected)
 })
