@@ -28,6 +28,7 @@ export interface Config {
     port: number
     trustedProxies?: string[]
     stationsFile?: string
+    redisUrl?: string
     /** The first encrypts new tokens. */
     tokenEncryptionKeys: [Uint8Array, ...Uint8Array[]]
     polestar: PolestarConfig
@@ -77,7 +78,8 @@ const variablesSchema = z.object({
         .transform(Number)
         .default(4000),
     TRUST_PROXY: listSchema.pipe(z.array(proxySchema)).optional(),
-    STATIONS_FILE: textSchema.optional()
+    STATIONS_FILE: textSchema.optional(),
+    REDIS_URL: z.url({ protocol: /^rediss?$/, hostname: /./, error: "must be a redis:// or rediss:// URL" }).optional()
 })
 
 /** Throws an error that names each bad variable. A blank variable counts as unset. The image variables are set together or not at all. */
@@ -98,6 +100,7 @@ export const parseConfig = (environment: Record<string, string | undefined>): Co
         port: variables.PORT,
         trustedProxies: variables.TRUST_PROXY,
         stationsFile: variables.STATIONS_FILE,
+        redisUrl: variables.REDIS_URL,
         tokenEncryptionKeys: variables.TOKEN_ENCRYPTION_KEY,
         polestar: {
             issuerUrl: variables.POLESTAR_ISSUER_URL,

@@ -5,7 +5,7 @@ import { SECOND_MS } from "models/time"
 import { CommandRegistry } from "server/commands/CommandRegistry"
 import { Config } from "server/config"
 import { drainRequestsOnClose } from "server/drainRequestsOnClose"
-import { DEFAULT_TIMINGS, MAX_PAYLOAD_BYTES, Timings } from "server/limits"
+import { DEFAULT_TIMINGS, getRequestTimeoutMs, MAX_PAYLOAD_BYTES, Timings } from "server/limits"
 import { createLogOptions, logResponse, LogStream } from "server/logging"
 import { createPolestar } from "server/polestar/createPolestar"
 import { SignInLimiter } from "server/rateLimits/SignInLimiter"
@@ -20,6 +20,7 @@ import { ServerError } from "server/ServerError"
 import { SessionService } from "server/session/SessionService"
 import { TokenCipher } from "server/session/TokenCipher"
 import { MemoryState } from "server/sharedState/MemoryState"
+import { RedisState } from "server/sharedState/RedisState"
 import { loadStationIndex } from "server/stations/loadStationIndex"
 
 const REQUEST_UPLOAD_TIMEOUT_MS = 15 * SECOND_MS
@@ -28,6 +29,26 @@ export interface ServerOptions {
     timings?: Partial<Timings>
     /** Defaults to standard output. */
     logStream?: LogStream
+}
+
+const closeDependenciesOnClose = (server: FastifyInstance, config: Config, dependencies: RouteDependencies): void => {
+    const { polestar, sessions, commands, sharedState, timings } = dependencies
+    let deadline = 0
+
+    server.addHook("preClose", async () => {
+        deadline = Date.now() + getRequestTimeoutMs(timings)
+    })
+    server.addHook("onClose", async () => {
+        await sessions.close()
+
+        // Without Redis, no process could read the results afterwards.
+        if (config.redisUrl !== undefined) {
+            await commands.waitForFollowedCommands(deadline)
+        }
+
+        polestar.close()
+        await sharedState.close()
+    })
 }
 
 /** Builds the server without listening. Rejects when `config.stationsFile` is not a usable export. */
@@ -41,11 +62,11 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
         trustProxy: config.trustedProxies,
         frameworkErrors: sendError
     })
-    const polestar = createPolestar(config.polestar, timings, server.log)
-    const sharedState = new MemoryState()
+    const sharedState = config.redisUrl === undefined ? new MemoryState() : await RedisState.connect(config.redisUrl, server.log)
+    const polestar = createPolestar(config.polestar, sharedState, timings, server.log)
     const sessions = new SessionService(polestar.identity, new TokenCipher(config.tokenEncryptionKeys), sharedState, timings, server.log)
     const signInLimiter = new SignInLimiter(sharedState, config.tokenEncryptionKeys[0])
-    const commands = new CommandRegistry(polestar.commands)
+    const commands = new CommandRegistry(polestar.commands, sharedState, timings)
     const dependencies: RouteDependencies = { polestar, sessions, signInLimiter, sharedState, commands, stationIndex, timings }
 
     server.removeContentTypeParser("text/plain")
@@ -59,11 +80,7 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
     // Fastify's hooks do not run for a malformed URL or during a shutdown.
     server.server.prependListener("request", (_request, response) => response.setHeader("cache-control", "no-store"))
     server.addHook("onResponse", logResponse)
-    server.addHook("onClose", async () => {
-        await sessions.close()
-        polestar.close()
-        await sharedState.close()
-    })
+    closeDependenciesOnClose(server, config, dependencies)
     drainRequestsOnClose(server)
 
     await server.register(websocket, WEBSOCKET_OPTIONS)

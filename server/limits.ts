@@ -24,6 +24,8 @@ export const FAILED_SIGN_INS_PER_ACCOUNT: RateLimit = { ...SIGN_IN_LIMIT, name: 
 export const FAILED_SIGN_INS_PER_ADDRESS: RateLimit = { ...SIGN_IN_LIMIT, name: "failedSignInsPerAddress", maxCount: 200 }
 export const COMMANDS_PER_CAR: RateLimit = { ...COMMAND_LIMIT, name: "commandsPerCar", maxCount: 20 }
 export const COMMANDS_PER_ACCOUNT: RateLimit = { ...COMMAND_LIMIT, name: "commandsPerAccount", maxCount: 40 }
+/** Full and background tokens each have a counter. */
+export const READS_PER_ACCOUNT: RateLimit = { ...REQUEST_LIMIT, name: "readsPerAccount", maxCount: 120 }
 /** Full refreshes, background refreshes and sign-outs each have a counter. */
 export const TOKEN_CALLS_PER_SESSION: RateLimit = { ...REQUEST_LIMIT, name: "tokenCallsPerSession", maxCount: 60 }
 

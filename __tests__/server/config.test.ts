@@ -57,6 +57,9 @@ describe("parseConfig", () => {
         ["POLESTAR_USER_AGENT", "agent\n1", "must be printable ASCII"],
         ["HOST", "127.0.0.1:4000", "must be an IP address or a host name"],
         ["PORT", "65536", "must be an integer"],
+        ["TOKEN_ENCRYPTION_KEY", `${KEY.toString("base64")},short`, "must be 32 bytes"],
+        ["REDIS_URL", "localhost:6379", "must be a redis:// or rediss:// URL"],
+        ["REDIS_URL", "redis:6379", "must be a redis:// or rediss:// URL"],
         ["TRUST_PROXY", "true", "must be the proxies' IP addresses"]
     ])("refuses %s=%j", (name, value, expectedMessage) => {
         expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(`${name} ${expectedMessage}`)

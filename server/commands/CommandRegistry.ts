@@ -1,24 +1,26 @@
 import { LRUCache } from "lru-cache"
-import { CommandRequest, CommandResult, MAX_COMMAND_AGE_MS, RESULT_RETENTION_MS } from "models/command"
+import { COMMAND_TIMEOUT_MS, CommandRequest, CommandResult, MAX_COMMAND_AGE_MS } from "models/command"
 import { isResultReady } from "models/commandDefinitions"
-import { SECOND_MS, toIsoTime } from "models/time"
-import { EventEmitter, once } from "node:events"
+import { EpochMs, SECOND_MS, toIsoTime } from "models/time"
+import { CommandRecord, CommandRecordStore, getRecordKey } from "server/commands/CommandRecordStore"
+import { COMMANDS_PER_ACCOUNT, COMMANDS_PER_CAR, getRequestTimeoutMs, Timings } from "server/limits"
 import { CommandSender } from "server/polestar/commands/CommandSender"
+import { countRequest } from "server/rateLimits/countRequest"
 import { hasErrorCode, ServerError, toServerError } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
+import { createKey, hashValues, SharedState, StateKey } from "server/sharedState/SharedState"
 
-interface CommandRecord {
-    accountId: string
-    vin: string
-    request: CommandRequest
-    result: CommandResult
-    /** Settles with the maker's first answer. Every POST with this id waits for it. */
-    acceptance?: Promise<void>
-}
+const MAX_FOLLOWED_KEY_COUNT = 10_000
 
-const getRecordKey = (accountId: string, commandId: string): string => `${accountId}:${commandId.toLowerCase()}`
-const getEventName = (accountId: string, vin: string): string => `${accountId}:${vin}`
-const serializeCommand = (vin: string, { type, params = {} }: CommandRequest): string => JSON.stringify([vin, type, params])
+const getCarKey = (accountId: string, vin: string): StateKey => createKey("car", accountId, vin)
+const hasReadyResult = ({ type, result }: CommandRecord): boolean => isResultReady(type, result)
+
+const createRecord = (carKey: StateKey, { id, type, params = {} }: CommandRequest): CommandRecord => ({
+    carKey,
+    fingerprint: hashValues(carKey, type, params),
+    type,
+    result: { id, status: "pending", sentAt: toIsoTime(Date.now()), isDelivered: false, error: null }
+})
 
 const assertNotExpired = ({ createdAt }: CommandRequest): void => {
     const now = Date.now()
@@ -31,99 +33,134 @@ const assertNotExpired = ({ createdAt }: CommandRequest): void => {
     }
 }
 
-/** Sends each command at most once and keeps its result, by account. */
+/** Sends each command at most once, from any process, and keeps its result, by account. */
 export class CommandRegistry {
-    private readonly records = new LRUCache<string, CommandRecord>({ ttl: RESULT_RETENTION_MS, ttlAutopurge: true })
-    /** Has a listener for each live stream and each waiting query. */
-    private readonly events = new EventEmitter().setMaxListeners(Infinity)
-    private readonly startedAt = Date.now()
+    private readonly records: CommandRecordStore
+    /** The records whose results can arrive only on this process's maker calls. */
+    private readonly followedKeys = new LRUCache<StateKey, true>({ max: MAX_FOLLOWED_KEY_COUNT, ttl: COMMAND_TIMEOUT_MS })
 
-    constructor(private readonly sender: CommandSender) {}
+    constructor(
+        private readonly sender: CommandSender,
+        private readonly state: SharedState,
+        private readonly timings: Timings
+    ) {
+        this.records = new CommandRecordStore(state)
+    }
 
     /** Resolves when the maker accepts the command. After `makerTimeout` the result stays `pending`, and a late answer updates it. */
     async submitCommand(session: Session, vin: string, request: CommandRequest): Promise<CommandResult> {
-        const record = this.records.get(getRecordKey(session.accountId, request.id)) ?? this.startCommand(session, vin, request)
+        const key = getRecordKey(session.accountId, request.id)
+        const record = createRecord(getCarKey(session.accountId, vin), request)
+        const earlierResult = await this.repeatResponse(key, record.fingerprint)
 
-        if (serializeCommand(vin, request) !== serializeCommand(record.vin, record.request)) {
-            throw new ServerError("invalidRequest", "id: Already used for a different command")
+        if (earlierResult !== undefined) {
+            return earlierResult
         }
 
-        await record.acceptance
+        assertNotExpired(request)
 
-        return record.result
-    }
+        const recordsStartedAt = await this.state.getStartTime()
 
-    findResult(accountId: string, vin: string, commandId: string): CommandResult | undefined {
-        const record = this.records.get(getRecordKey(accountId, commandId))
-
-        return record?.vin === vin ? record.result : undefined
+        // A request that loses the claim is a repeat of the one that won it.
+        return (await this.records.claimRecord(key, record))
+            ? this.sendCommand({ ...session, isForCommand: true }, vin, request, record, recordsStartedAt)
+            : this.submitCommand(session, vin, request)
     }
 
     /** Resolves as soon as the result is ready, and otherwise after `waitMs`, with the result so far. */
     async waitForResult(accountId: string, vin: string, commandId: string, waitMs: number): Promise<CommandResult | undefined> {
-        const record = this.records.get(getRecordKey(accountId, commandId))
+        const carKey = getCarKey(accountId, vin)
+        const isAnswerKnown = (record: CommandRecord): boolean => record.carKey !== carKey || hasReadyResult(record)
+        const record = await this.records.waitForRecord(getRecordKey(accountId, commandId), isAnswerKnown, waitMs)
 
-        if (record?.vin !== vin) {
+        return record?.carKey === carKey ? record.result : undefined
+    }
+
+    /** Reports each change to the account's commands for one car. Returns a function that ends the subscription. */
+    subscribe(accountId: string, vin: string, listener: (result: CommandResult) => void): () => void {
+        return this.state.subscribe(getCarKey(accountId, vin), (text) => listener(JSON.parse(text)))
+    }
+
+    /** Lets this process's unfinished commands store their results before it stops. */
+    async waitForFollowedCommands(deadline: EpochMs): Promise<void> {
+        const timeoutMs = Math.max(deadline - Date.now(), 0)
+
+        await Promise.allSettled([...this.followedKeys.keys()].map((key) => this.records.waitForRecord(key, hasReadyResult, timeoutMs)))
+    }
+
+    /** Answers as the first request with this key was answered, but with the current result. Resolves with `undefined` if there was none. */
+    private async repeatResponse(key: StateKey, fingerprint: string): Promise<CommandResult | undefined> {
+        const isAnswerKnown = (record: CommandRecord): boolean => record.fingerprint !== fingerprint || record.response !== undefined
+        const record = await this.records.waitForRecord(key, isAnswerKnown, getRequestTimeoutMs(this.timings))
+
+        if (record === undefined) {
             return undefined
         }
 
-        const signal = AbortSignal.timeout(waitMs)
+        if (record.fingerprint !== fingerprint) {
+            throw new ServerError("invalidRequest", "id: Already used for a different command")
+        }
 
-        while (!signal.aborted && !isResultReady(record.request.type, record.result)) {
-            // Rejects only when `signal` aborts.
-            await once(this.events, getEventName(accountId, vin), { signal }).catch(() => undefined)
+        if (record.response === undefined) {
+            throw new ServerError("makerTimeout", "The first request with this id has not been answered, so its outcome is unknown")
+        }
+
+        if (record.response !== "accepted") {
+            throw new ServerError(record.response.code, record.response.message, { retryAfterMs: record.response.retryAfterMs })
         }
 
         return record.result
     }
 
-    /** Reports each change to the account's commands for one car. Returns a function that ends the subscription. */
-    subscribe(accountId: string, vin: string, listener: (result: CommandResult) => void): () => void {
-        const eventName = getEventName(accountId, vin)
-
-        this.events.on(eventName, listener)
-
-        return () => this.events.off(eventName, listener)
-    }
-
-    private startCommand(session: Session, vin: string, request: CommandRequest): CommandRecord {
-        assertNotExpired(request)
-
-        const result: CommandResult = { id: request.id, status: "pending", sentAt: toIsoTime(Date.now()), isDelivered: false, error: null }
-        const record: CommandRecord = { accountId: session.accountId, vin, request, result }
-
-        this.records.set(getRecordKey(session.accountId, request.id), record)
-        record.acceptance = this.sendCommand(session, record)
-
-        return record
-    }
-
-    private async sendCommand(session: Session, record: CommandRecord): Promise<void> {
-        const { accountId, vin, request } = record
-
-        // Records do not survive a restart, and an HTTP client can repeat a POST whose connection broke.
-        if (Date.parse(request.createdAt) < this.startedAt) {
-            throw new ServerError("makerTimeout", "createdAt precedes the server's start, so an earlier process may have sent the command")
-        }
+    private async sendCommand(
+        session: Session,
+        vin: string,
+        request: CommandRequest,
+        claimedRecord: CommandRecord,
+        recordsStartedAt: EpochMs
+    ): Promise<CommandResult> {
+        const key = getRecordKey(session.accountId, request.id)
+        const record = { ...claimedRecord }
 
         try {
+            // Only a new id is counted: a 429 for a repeat would tell the app that the command was not sent.
+            await countRequest(this.state, COMMANDS_PER_ACCOUNT, session.accountId)
+            await countRequest(this.state, COMMANDS_PER_CAR, record.carKey)
+
+            // A restart can lose records, and an HTTP client can repeat a POST whose connection broke.
+            if (Date.parse(request.createdAt) < recordsStartedAt) {
+                throw new ServerError("makerTimeout", "createdAt precedes a restart, so the command may have been sent before it")
+            }
+
             await this.sender.validateCommand(session, vin, request.type)
             record.result = { ...record.result, sentAt: toIsoTime(Date.now()) }
-            await this.sender.sendCommand(session, vin, request, (progress) => this.updateResult(record, progress))
+            this.followedKeys.set(key, true)
+            await this.sender.sendCommand(session, vin, request, (progress) => this.updateResult(key, record, progress))
+            record.response = "accepted"
+            await this.records.saveRecord(key, record)
+
+            return record.result
         } catch (error) {
-            if (hasErrorCode(error, "invalidToken")) {
-                // The app repeats the command, with the same id, after it refreshes the token.
-                this.records.delete(getRecordKey(accountId, request.id))
-            } else if (!hasErrorCode(error, "makerTimeout")) {
-                this.updateResult(record, { status: "failed", error: toServerError(error).code })
+            const { code, message, retryAfterMs } = toServerError(error)
+
+            record.response = { code, message, retryAfterMs }
+
+            if (hasErrorCode(error, "invalidToken", "tooManyCommands")) {
+                // The app can repeat the command, with the same id, after it has refreshed the token or waited.
+                await this.records.releaseRecord(key, claimedRecord, record.response)
+            } else if (code === "makerTimeout") {
+                await this.records.saveRecord(key, record)
+            } else {
+                await this.updateResult(key, record, { status: "failed", error: code })
             }
 
             throw error
         }
     }
 
-    private updateResult(record: CommandRecord, changes: Partial<CommandResult>): void {
+    private async updateResult(key: StateKey, record: CommandRecord, changes: Partial<CommandResult>): Promise<void> {
         record.result = { ...record.result, ...changes }
-        this.events.emit(getEventName(record.accountId, record.vin), record.result)
+        this.state.publishEvent(record.carKey, JSON.stringify(record.result))
+        await this.records.saveRecord(key, record)
     }
 }

@@ -1,9 +1,12 @@
 import { LRUCache } from "lru-cache"
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "models/time"
 import { ServerError } from "server/ServerError"
+import { createKey, SharedState } from "server/sharedState/SharedState"
 
 const DEFAULT_RETRY_AFTER_MS = MINUTE_MS
 const MAX_RETRY_AFTER_MS = HOUR_MS
+const MAX_SUSPENDED_KEY_COUNT = 10_000
+const SUSPENSION_TOPIC = "makerRateLimited"
 
 const createRateLimitError = (retryAfterMs: number): ServerError =>
     new ServerError("makerRateLimited", "The maker is rate limiting requests", { retryAfterMs })
@@ -15,18 +18,38 @@ export const toRateLimitError = (retryAfter: string): ServerError => {
     return createRateLimitError(Number.isNaN(delayMs) ? DEFAULT_RETRY_AFTER_MS : Math.min(Math.max(delayMs, SECOND_MS), MAX_RETRY_AFTER_MS))
 }
 
-/** Suspends an account's maker calls from a 429 until its `Retry-After` has elapsed. */
-export class RateLimitTracker {
-    private readonly limitedAccounts = new LRUCache<string, true>({ ttl: DEFAULT_RETRY_AFTER_MS, ttlAutopurge: true })
+interface Suspension {
+    key: string
+    durationMs: number
+}
 
-    recordFailure(accountKey: string, error: unknown): void {
+type CallKind = "signIn" | "refresh" | "read" | "command"
+
+/**
+ * Suspends one kind of an account's maker calls from a 429 until its `Retry-After` has elapsed, in every running process.
+ * The other kinds continue, so that a limit on reads never keeps the owner from locking the car.
+ */
+export class RateLimitTracker {
+    private readonly suspendedKeys = new LRUCache<string, true>({ max: MAX_SUSPENDED_KEY_COUNT, ttl: DEFAULT_RETRY_AFTER_MS })
+
+    constructor(private readonly state: SharedState) {
+        state.subscribe(SUSPENSION_TOPIC, (text) => {
+            const { key, durationMs }: Suspension = JSON.parse(text)
+
+            this.suspendedKeys.set(key, true, { ttl: durationMs })
+        })
+    }
+
+    recordFailure(kind: CallKind, accountKey: string, error: unknown): void {
         if (error instanceof ServerError && error.retryAfterMs !== undefined) {
-            this.limitedAccounts.set(accountKey, true, { ttl: Math.ceil(error.retryAfterMs) })
+            const suspension: Suspension = { key: createKey(kind, accountKey), durationMs: Math.ceil(error.retryAfterMs) }
+
+            this.state.publishEvent(SUSPENSION_TOPIC, JSON.stringify(suspension))
         }
     }
 
-    async runUnlessRateLimited<Result>(accountKey: string, callMaker: () => Promise<Result>): Promise<Result> {
-        const remainingMs = this.limitedAccounts.getRemainingTTL(accountKey)
+    async runUnlessRateLimited<Result>(kind: CallKind, accountKey: string, callMaker: () => Promise<Result>): Promise<Result> {
+        const remainingMs = this.suspendedKeys.getRemainingTTL(createKey(kind, accountKey))
 
         if (remainingMs > 0) {
             throw createRateLimitError(remainingMs)
@@ -35,7 +58,7 @@ export class RateLimitTracker {
         try {
             return await callMaker()
         } catch (error) {
-            this.recordFailure(accountKey, error)
+            this.recordFailure(kind, accountKey, error)
             throw error
         }
     }

@@ -9,6 +9,7 @@ import { IdentityService } from "server/polestar/identity/IdentityService"
 import { RateLimitTracker } from "server/polestar/RateLimitTracker"
 import { StateReader } from "server/polestar/state/StateReader"
 import { StateStreamer } from "server/polestar/state/StateStreamer"
+import { SharedState } from "server/sharedState/SharedState"
 
 /** The adapter for the maker's cloud. Its methods reject with a `ServerError`. */
 export interface Polestar {
@@ -20,8 +21,8 @@ export interface Polestar {
     close(): void
 }
 
-export const createPolestar = (config: PolestarConfig, timings: Timings, log: FastifyBaseLogger): Polestar => {
-    const rateLimits = new RateLimitTracker()
+export const createPolestar = (config: PolestarConfig, sharedState: SharedState, timings: Timings, log: FastifyBaseLogger): Polestar => {
+    const rateLimits = new RateLimitTracker(sharedState)
     const grpc = new GrpcClient(new ConnectionPool(config.discoveryUrl, config.userAgent), rateLimits, log)
     const cars = new CarService(grpc, config.images, timings, log)
 

@@ -1,6 +1,7 @@
 import { SECOND_MS } from "models/time"
-import { RateLimit } from "server/limits"
+import { RateLimit, READS_PER_ACCOUNT } from "server/limits"
 import { ServerError } from "server/ServerError"
+import { Session } from "server/session/TokenCipher"
 import { createKey, ignoreOutage, SharedState } from "server/sharedState/SharedState"
 
 export const createLimitError = ({ name, maxCount, windowMs, errorCode }: RateLimit, retryAfterMs: number): ServerError =>
@@ -14,3 +15,7 @@ export const countRequest = async (state: SharedState, limit: RateLimit, ...iden
         throw createLimitError(limit, counter.remainingMs)
     }
 }
+
+/** For each request that reads from the maker. */
+export const countRead = (state: SharedState, { accountId, scope }: Session): Promise<void> =>
+    countRequest(state, READS_PER_ACCOUNT, accountId, scope)

@@ -1,22 +1,23 @@
+import { FastifyRequest } from "fastify"
 import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
 import { carListSchema } from "models/car"
 import { carStateUpdateSchema } from "models/carState"
 import { stationListSchema } from "models/station"
+import { countRead } from "server/rateLimits/countRequest"
 import { carParamsSchema, stateQuerySchema, stationQuerySchema } from "server/routes/parameters"
 import { RouteDependencies } from "server/routes/RouteDependencies"
 import { ServerError } from "server/ServerError"
 
-export const addCarRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, stationIndex }) => {
-    server.get("/cars", { config: { allowsBackgroundToken: true }, schema: { response: { 200: carListSchema } } }, async ({ session }) => ({
+export const addCarRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, sharedState, stationIndex }) => {
+    const makerReadOptions = { config: { allowsBackgroundToken: true }, preHandler: ({ session }: FastifyRequest) => countRead(sharedState, session) }
+
+    server.get("/cars", { ...makerReadOptions, schema: { response: { 200: carListSchema } } }, async ({ session }) => ({
         cars: await polestar.cars.listCars(session)
     }))
 
     server.get(
         "/cars/:vin/state",
-        {
-            config: { allowsBackgroundToken: true },
-            schema: { params: carParamsSchema, querystring: stateQuerySchema, response: { 200: carStateUpdateSchema } }
-        },
+        { ...makerReadOptions, schema: { params: carParamsSchema, querystring: stateQuerySchema, response: { 200: carStateUpdateSchema } } },
         ({ session, params, query }) => polestar.stateReader.readState(session, params.vin, query.groups)
     )
 

@@ -1,7 +1,5 @@
 import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
 import { commandRequestSchema, commandResultSchema, MAX_RESULT_WAIT_MS } from "models/command"
-import { COMMANDS_PER_ACCOUNT, COMMANDS_PER_CAR } from "server/limits"
-import { countRequest } from "server/rateLimits/countRequest"
 import { carParamsSchema, commandParamsSchema } from "server/routes/parameters"
 import { RouteDependencies } from "server/routes/RouteDependencies"
 import { ServerError } from "server/ServerError"
@@ -9,7 +7,7 @@ import { z } from "zod"
 
 const resultQuerySchema = z.object({ waitMs: z.coerce.number().int().min(0).max(MAX_RESULT_WAIT_MS).default(0) })
 
-export const addCommandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { commands, sessions, sharedState }) => {
+export const addCommandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { commands, sessions }) => {
     server.post(
         "/cars/:vin/commands",
         { schema: { params: carParamsSchema, body: commandRequestSchema, response: { 202: commandResultSchema } } },
@@ -18,13 +16,6 @@ export const addCommandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async 
 
             // Unlike a read, a command does not proceed while the session's end cannot be checked.
             await sessions.assertNotEnded(session.sessionId)
-
-            // A 429 for a repeated id would tell the app that the command was not sent.
-            if (commands.findResult(session.accountId, params.vin, body.id) === undefined) {
-                // The key includes the account, so another account cannot use up a car's limit.
-                await countRequest(sharedState, COMMANDS_PER_CAR, session.accountId, params.vin)
-                await countRequest(sharedState, COMMANDS_PER_ACCOUNT, session.accountId)
-            }
 
             const result = await commands.submitCommand(session, params.vin, body)
 

@@ -146,16 +146,22 @@ export class SessionService {
     }
 
     private async endSession({ link, backgroundLink }: PresentedTokens): Promise<void> {
-        let storedLink: StoredLink | undefined
+        const storedLink = this.markAsEnded(link)
+        const revocation = storedLink
+            .catch(ignoreOutage)
+            .then((knownLink) => this.identity.revokeAuthorization(findNewestLink(link, backgroundLink, knownLink)))
 
-        try {
-            // `accountId` stands for the session of an access token that names none.
-            await Promise.all([link.sessionId, link.accountId].map((sessionId) => this.endedSessions.endSession(sessionId)))
-            // The lock waits for a refresh in progress, whose tokens are then the ones that the maker accepts.
-            storedLink = await this.chains.runExclusively(link, async (newestLink) => newestLink)
-        } finally {
-            await this.identity.revokeAuthorization(findNewestLink(link, backgroundLink, storedLink))
-        }
+        // An outage of the shared state rejects at once, and the revocation continues with the presented tokens.
+        await Promise.all([storedLink, revocation])
+    }
+
+    /** Returns the session's final stored link. */
+    private async markAsEnded(link: RefreshClaims): Promise<StoredLink | undefined> {
+        // `accountId` stands for the session of an access token that names none.
+        await Promise.all([link.sessionId, link.accountId].map((sessionId) => this.endedSessions.endSession(sessionId)))
+
+        // The lock waits for a refresh in progress, whose tokens are then the ones that the maker accepts.
+        return this.chains.runExclusively(link, async (storedLink) => storedLink)
     }
 
     private async retrySignOut(tokens: PresentedTokens, attempt: Promise<void>, retryCount = 0): Promise<void> {

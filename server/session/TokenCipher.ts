@@ -22,7 +22,12 @@ const accessClaimsSchema = z.object({
     imageAccessToken: z.string().optional(),
     expiresAt: z.number()
 })
-export type Session = z.infer<typeof accessClaimsSchema> & { scope: TokenScope }
+
+export interface Session extends z.infer<typeof accessClaimsSchema> {
+    scope: TokenScope
+    /** Marks the maker calls that a command needs, which a rate limit on reads does not suspend. */
+    isForCommand?: boolean
+}
 
 /** A refresh token lasts as long as its session's maker chain. `sessionId` and `sessionSecret` survive each rotation. */
 const refreshClaimsSchema = z.object({

@@ -1,4 +1,5 @@
 import { LRUCache } from "lru-cache"
+import { EpochMs } from "models/time"
 import { EventEmitter } from "node:events"
 import { Counter, SharedState, StateKey } from "server/sharedState/SharedState"
 
@@ -10,6 +11,7 @@ const ENTRY_OVERHEAD_SIZE = 200
 export class MemoryState implements SharedState {
     private readonly cachesByNamespace = new Map<string, LRUCache<StateKey, string>>()
     private readonly events = new EventEmitter().setMaxListeners(0)
+    private readonly startedAt = Date.now()
 
     async getValue(key: StateKey): Promise<string | undefined> {
         return this.getCache(key).get(key)
@@ -52,6 +54,10 @@ export class MemoryState implements SharedState {
         cache.set(key, String(count), { ttl: windowMs, noUpdateTTL: true })
 
         return { count, remainingMs: cache.getRemainingTTL(key) }
+    }
+
+    async getStartTime(): Promise<EpochMs> {
+        return this.startedAt
     }
 
     publishEvent(topic: string, message: string): void {

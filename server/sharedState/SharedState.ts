@@ -1,3 +1,4 @@
+import { EpochMs } from "models/time"
 import { createHash } from "node:crypto"
 import { hasErrorCode } from "server/ServerError"
 
@@ -20,6 +21,8 @@ export interface SharedState {
     releaseKey(key: StateKey, value: string): Promise<void>
     /** Adds `amount`, which can be 0 or negative. A window starts when the count rises above 0, and the count never falls below 0. */
     addToCounter(key: StateKey, amount: number, windowMs: number): Promise<Counter>
+    /** Values written before this time may have been lost in a restart. */
+    getStartTime(): Promise<EpochMs>
     /** Reaches this process's listeners at once. Other processes miss an event that is published during an outage. */
     publishEvent(topic: string, message: string): void
     /** Returns a function that ends the subscription. */

@@ -1,4 +1,4 @@
-import { createCommand, matchError, signIn, startSignedIn, waitForAssertion } from "__tests__/support/backend"
+import { createClient, createCommand, matchError, signIn, startSignedIn, waitForAssertion } from "__tests__/support/backend"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
 
 const VIN = TEST_VINS.charging
@@ -19,17 +19,38 @@ describe("maker rate limit", () => {
         expect(response.headers.get("retry-after")).toBe("120")
     })
 
-    it("makes no maker call for the account while it lasts", async () => {
+    it("makes no read for the account while it lasts", async () => {
         const { owner, control } = await startWithMakerRateLimit(120)
         const callCount = control.countCalls()
         const syncs = Array.from({ length: 10 }, () => owner.getState(VIN))
-        const responses = await Promise.all([...syncs, owner.getCars(), owner.refreshTokens(), owner.sendCommand(VIN, createCommand("lock"))])
+        const responses = await Promise.all([...syncs, owner.getCars()])
 
         for (const response of responses) {
             expect(response).toMatchObject(matchError(429, "makerRateLimited"))
         }
 
         expect(control.countCalls()).toBe(callCount)
+    })
+
+    it("on a background read leaves the owner able to refresh the token and lock the car", async () => {
+        const { serverUrl, owner, control } = await startSignedIn()
+
+        control.addFault({ targets: ["odometer"], response: "rateLimit", retryAfterS: 3600, count: 1 })
+        await createClient(serverUrl, owner.tokens.background).getState(TEST_VINS.parked, "?groups=odometer")
+
+        const refreshedOwner = createClient(serverUrl, (await owner.refreshTokens()).body)
+
+        expect((await refreshedOwner.sendCommand(TEST_VINS.parked, createCommand("lock"))).status).toBe(202)
+    })
+
+    it("on a command suspends the account's commands", async () => {
+        const { owner, control } = await startSignedIn()
+
+        control.addFault({ targets: ["command"], response: "rateLimit", count: 1 })
+        await owner.sendCommand(VIN, createCommand("lock"))
+
+        expect(await owner.sendCommand(VIN, createCommand("lock"))).toMatchObject(matchError(429, "makerRateLimited"))
+        expect(control.countCalls("command")).toBe(1)
     })
 
     it("also suspends the discovery of the gRPC host", async () => {

@@ -36,7 +36,8 @@ export class GrpcClient {
         request: MessageInitShape<Input>,
         { session, vin, signal }: CallContext
     ): AsyncGenerator<MessageShape<Output>> {
-        const { client, releaseLease } = await this.rateLimits.runUnlessRateLimited(session.accountId, () => this.connectionPool.acquireLease())
+        const kind = session.isForCommand ? "command" : "read"
+        const { client, releaseLease } = await this.rateLimits.runUnlessRateLimited(kind, session.accountId, () => this.connectionPool.acquireLease())
 
         if (signal.aborted) {
             releaseLease()
@@ -70,7 +71,7 @@ export class GrpcClient {
         } catch (reason) {
             const error = convertGrpcError(reason as ServiceError, responseHeaders)
 
-            this.rateLimits.recordFailure(session.accountId, error)
+            this.rateLimits.recordFailure(kind, session.accountId, error)
             this.logCallFailure(method.name, signal.aborted ? signal.reason : error)
             throw error
         } finally {

@@ -48,7 +48,7 @@ export class IdentityService {
     async signIn(credentials: Credentials, deadline: EpochMs): Promise<{ subject: string | undefined; authorization: Authorization }> {
         const flow = new LoginFlow(this.trustedOrigins)
         const getRemainingMs = (): number => Math.max(deadline - Date.now(), 0)
-        const app = await this.rateLimits.runUnlessRateLimited(credentials.email, () =>
+        const app = await this.rateLimits.runUnlessRateLimited("signIn", credentials.email, () =>
             runWithTimeout(getRemainingMs(), (signal) => this.appClient.requestTokens((url) => flow.fetchCallbackUrl(url, signal, credentials)))
         )
         const image = await this.callWebClient(
@@ -61,7 +61,7 @@ export class IdentityService {
 
     async refreshAuthorization({ accountId, makerRefreshToken, imageRefreshToken }: RefreshClaims): Promise<Authorization> {
         // In sequence: if the first refresh fails, the app keeps a token in which the second is still unused.
-        const app = await this.rateLimits.runUnlessRateLimited(accountId, () => this.appClient.refreshTokens(makerRefreshToken))
+        const app = await this.rateLimits.runUnlessRateLimited("refresh", accountId, () => this.appClient.refreshTokens(makerRefreshToken))
         const image = imageRefreshToken ? await this.callWebClient((client) => client.refreshTokens(imageRefreshToken)) : undefined
 
         return toAuthorization(app, image ?? { refreshToken: imageRefreshToken })
