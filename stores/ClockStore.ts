@@ -49,7 +49,7 @@ export class ClockStore {
 
     /** The observable time for displayed texts. It advances only in the foreground. */
     get now(): EpochMs {
-        return this.tickedAt + this.offsetMs
+        return this.toServerTime(this.tickedAt)
     }
 
     load(): Promise<void> {
@@ -57,7 +57,11 @@ export class ClockStore {
     }
 
     getTime(): EpochMs {
-        return Date.now() + this.offsetMs
+        return this.toServerTime(Date.now())
+    }
+
+    toServerTime(deviceTime: EpochMs): EpochMs {
+        return deviceTime + this.offsetMs
     }
 
     /** Converts `time` for the operating system, which compares it with the device's clock. A reaction that calls this follows the offset. */

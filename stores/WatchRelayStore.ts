@@ -6,6 +6,7 @@ import { WatchReply, WatchRequest, watchRequestSchema } from "models/watchMessag
 import { Services } from "services/Services"
 import { AuthStore } from "stores/AuthStore"
 import { CommandStore } from "stores/car/CommandStore"
+import { ClockStore } from "stores/ClockStore"
 import { describeCommand } from "utils/describeCar"
 import { translate, TranslationKey } from "utils/i18n"
 import { parseJson } from "utils/parseJson"
@@ -24,6 +25,7 @@ const describeForWatch = (command: Command): SnapshotCommand => ({
 
 interface WatchRelayStoreDependencies extends Pick<Services, "network"> {
     authStore: AuthStore
+    clockStore: ClockStore
     /** A request can be what starts the process. */
     initializeStores(): Promise<void>
     flushStores(): Promise<void>
@@ -71,7 +73,7 @@ export class WatchRelayStore {
     }
 
     private async relayRequest({ requestId, type, carId, sentAt }: WatchRequest): Promise<WatchReply> {
-        const { authStore, initializeStores, network } = this.dependencies
+        const { authStore, clockStore, initializeStores, network } = this.dependencies
 
         if (this.seenRequestIds.has(requestId)) {
             return createRefusal(requestId, "Watch_DuplicateRequest")
@@ -93,6 +95,7 @@ export class WatchRelayStore {
 
         const { selectedCar } = accountStore.carListStore
 
+        // A watch takes its time from the phone, so `sentAt` is a device time.
         if (Math.abs(Date.now() - sentAt) > MAX_REQUEST_AGE_MS) {
             return createRefusal(requestId, "Watch_LateRequest")
         }
@@ -102,7 +105,10 @@ export class WatchRelayStore {
         }
 
         // With the watch's id and time, the server also refuses a request that is repeated or delayed from here on.
-        const submission = await selectedCar.commandStore.submitCommand({ type }, "watch", { id: requestId, createdAt: toIsoTime(sentAt) })
+        const submission = await selectedCar.commandStore.submitCommand({ type }, "watch", {
+            id: requestId,
+            createdAt: toIsoTime(clockStore.toServerTime(sentAt))
+        })
 
         if (submission.refusal) {
             return createRefusal(

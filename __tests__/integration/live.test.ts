@@ -1,4 +1,4 @@
-import { openCar, waitUntil } from "__tests__/support/connectedApp"
+import { openCar, startConnectedApp, waitUntil } from "__tests__/support/connectedApp"
 import { TEST_VINS } from "dev/testLogins"
 
 const reportLevel = async ({ control, vin, state }, batteryPct) => {
@@ -27,6 +27,17 @@ test("an expired token causes one refresh, and the stream resumes", async () => 
     await reportLevel(app, 39)
 
     expect(app.control.countCalls("refresh")).toBe(1)
+})
+
+test("the app learns which groups have stopped streaming", async () => {
+    const app = await startConnectedApp({ timings: { resubscribeDelayMs: 10 } })
+    const { control, car } = await openCar(TEST_VINS.parked, { isLive: true, app })
+
+    control.addFault({ targets: ["battery", "exterior"], response: "ignore" })
+    control.dropStreams()
+    await waitUntil(() => car.liveStreamStore.interruptedGroups.join() === "battery,exterior")
+
+    expect(car.liveStreamStore.isConnected).toBe(true)
 })
 
 test("the stream resumes after a server restart, with the same session", async () => {

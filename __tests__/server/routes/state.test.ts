@@ -64,6 +64,15 @@ describe("full sync", () => {
         expect(Date.parse((await owner.getState(VIN)).body.reportedAtByGroup.exterior)).toBeLessThanOrEqual(Date.now())
     })
 
+    it("also returns the car's own timestamp when it is in the future", async () => {
+        const { owner, control } = await startSignedIn()
+        const carTime = "2999-01-01T00:00:00.000Z"
+
+        control.updateCar(VIN, { locked: false }, Date.parse(carTime))
+
+        expect((await owner.getState(VIN)).body.carTimeByGroup.exterior).toBe(carTime)
+    })
+
     it("returns no position for latitude 0 and longitude 0", async () => {
         const { owner, control } = await startSignedIn()
 

@@ -30,6 +30,16 @@ describe("partial failure", () => {
         expect(getMissingGroups(response)).toEqual(["chargeLimit", "odometer"])
     })
 
+    it("names the groups that fail, and not those that the car lacks", async () => {
+        const { owner, control } = await startSignedIn()
+
+        control.removePayload(VIN, "odometer")
+        control.addFault({ targets: ["chargeLimit"], response: "refuse" })
+        control.addFault({ targets: ["exterior", "location"], response: "unavailable" })
+
+        expect((await owner.getState(VIN)).body.failedGroups).toEqual(["exterior", "location"])
+    })
+
     it("leaves out a group that never answers", async () => {
         const { owner, control } = await startSignedIn({ timings: { makerCallTimeoutMs: 2000 } })
 

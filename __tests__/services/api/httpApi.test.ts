@@ -26,6 +26,17 @@ test("a targeted refresh is a GET with its groups and the bearer token", async (
     )
 })
 
+test.each([200, 502])("the Date header of a %d response reaches the clock's listener", async (status) => {
+    const listener = jest.fn()
+    const unsubscribe = api.subscribeToServerTime(listener)
+    setResponse(status, { cars: [] }, { Date: "Fri, 08 Jan 2027 10:00:00 GMT" })
+
+    await Promise.allSettled([api.getCars("token-1")])
+    unsubscribe()
+
+    expect(listener).toHaveBeenCalledWith({ serverTime: Date.parse("2027-01-08T10:00:00Z"), requestedAt: Date.now(), respondedAt: Date.now() })
+})
+
 test("credentials travel only in the body of a POST", async () => {
     setResponse(200, TOKENS)
 
