@@ -1,5 +1,7 @@
 import { CarReadings } from "models/carState"
-import { heatedSeatsSchema } from "models/climate"
+import { chargeScheduleParamsSchema } from "models/chargeSchedule"
+import { climateParamsSchema } from "models/climate"
+import { climateTimerParamsSchema, timerIdSchema } from "models/climateTimer"
 import { errorCodeSchema } from "models/errorCode"
 import { IsoTime, isoTimeSchema, MINUTE_MS, SECOND_MS } from "models/time"
 import { z } from "zod"
@@ -23,13 +25,24 @@ export type QuickActionType = (typeof QUICK_ACTION_TYPES)[number]
 const identityShape = { id: z.guid(), createdAt: isoTimeSchema }
 
 export const commandRequestSchema = z.discriminatedUnion("type", [
-    z.object({ ...identityShape, type: z.enum([...QUICK_ACTION_TYPES, "cool", "stopClimate"]), params: z.strictObject({}).optional() }),
-    z.object({ ...identityShape, type: z.literal("heat"), params: z.strictObject({ heatedSeats: heatedSeatsSchema.default([]) }).prefault({}) }),
+    z.object({
+        ...identityShape,
+        type: z.enum([...QUICK_ACTION_TYPES, "honk", "closeWindows", "stopClimate", "chargeNow", "resumeSchedule"]),
+        params: z.strictObject({}).optional()
+    }),
+    z.object({ ...identityShape, type: z.enum(["heat", "cool"]), params: climateParamsSchema.optional() }),
     z.object({
         ...identityShape,
         type: z.literal("seatToggle"),
-        params: z.strictObject({ heatedSeats: heatedSeatsSchema, tempC: z.number().min(15).max(32) })
+        params: climateParamsSchema.refine(({ heatedSeats, seatLevels }) => heatedSeats ?? seatLevels, {
+            path: ["heatedSeats"],
+            error: "Required without seatLevels"
+        })
     }),
+    z.object({ ...identityShape, type: z.literal("saveClimateTimer"), params: climateTimerParamsSchema }),
+    z.object({ ...identityShape, type: z.literal("deleteClimateTimer"), params: z.strictObject({ timerId: timerIdSchema }) }),
+    z.object({ ...identityShape, type: z.literal("setChargeSchedule"), params: chargeScheduleParamsSchema }),
+    z.object({ ...identityShape, type: z.literal("setCurrentLimit"), params: z.strictObject({ amps: z.int().positive() }) }),
     z.object({ ...identityShape, type: z.literal("setChargeLimit"), params: z.strictObject({ targetPct: z.literal(CHARGE_LIMITS_PCT) }) })
 ])
 export type CommandRequest = z.infer<typeof commandRequestSchema>

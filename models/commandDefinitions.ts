@@ -1,6 +1,8 @@
 import { Capabilities } from "models/car"
 import { CarReadings, StateGroup } from "models/carState"
-import { getHeatedSeats, QUICK_COOL_TEMP_C, QUICK_HEAT_TEMP_C, SEATS } from "models/climate"
+import { isSameSchedule } from "models/chargeSchedule"
+import { ClimateAction, getClimateSettings, getSeatLevels, SEATS } from "models/climate"
+import { hasSameTimerValues, includesTimerId } from "models/climateTimer"
 import { Command, CommandResult, CommandType, isCommandUnfinished } from "models/command"
 
 type CommandOfType<Type extends CommandType> = Command & { type: Type }
@@ -23,9 +25,33 @@ interface CommandDefinition<Type extends CommandType> {
     showsEffect(readings: Partial<CarReadings>, command: CommandOfType<Type>): boolean
 }
 
-/** Some cars choose their own temperature, so it is compared only when the climate was already running. */
-const showsClimateRun = (readings: Partial<CarReadings>, { initialReadings }: Command, tempC: number): boolean =>
-    readings.climateOn === true && (!initialReadings.climateOn || readings.requestedTempC === tempC)
+const showsSeatAndWheelHeating = (readings: Partial<CarReadings>, action: ClimateAction): boolean => {
+    const { seatLevels, isSteeringWheelHeated } = getClimateSettings(action)
+
+    return (
+        SEATS.every((seat) => getSeatLevels(readings)[seat] === seatLevels[seat]) && Boolean(readings.steeringWheelHeated) === isSteeringWheelHeated
+    )
+}
+
+/** Some cars choose their own settings, so those are compared only when the climate was already running. */
+const showsClimateRun = (readings: Partial<CarReadings>, command: Command & ClimateAction): boolean =>
+    readings.climateOn === true &&
+    (!command.initialReadings.climateOn ||
+        (readings.requestedTempC === getClimateSettings(command).tempC && showsSeatAndWheelHeating(readings, command)))
+
+/** A car that reports no temperature shows the change by its seats and steering wheel alone. */
+const showsClimateChange = (readings: Partial<CarReadings>, action: ClimateAction): boolean =>
+    readings.climateOn === true &&
+    (readings.requestedTempC == null || readings.requestedTempC === getClimateSettings(action).tempC) &&
+    showsSeatAndWheelHeating(readings, action)
+
+/** The maker chooses the id of an added timer, so that is any timer which the car did not have before. */
+const showsSavedTimer = ({ climateTimers }: Partial<CarReadings>, { params, initialReadings }: CommandOfType<"saveClimateTimer">): boolean => {
+    const initialTimers = [...(initialReadings.climateTimers ?? []), ...(initialReadings.pendingClimateTimers ?? [])]
+    const isSavedId = (timerId: string): boolean => (params.timerId ? timerId === params.timerId : !includesTimerId(initialTimers, timerId))
+
+    return (climateTimers ?? []).some((timer) => isSavedId(timer.timerId) && hasSameTimerValues(timer, params))
+}
 
 const COMMAND_DEFINITIONS: { [Type in CommandType]: CommandDefinition<Type> } = {
     lock: { kind: "state", capability: "canLock", affectedGroups: ["exterior"], showsEffect: ({ locked }) => locked === true },
@@ -38,26 +64,48 @@ const COMMAND_DEFINITIONS: { [Type in CommandType]: CommandDefinition<Type> } = 
         showsEffect: ({ locked, bootLocked, bootOpen }) => locked === true && (bootLocked === false || bootOpen === true)
     },
     flash: { kind: "signal", capability: "canFlash", affectedGroups: [], showsEffect: () => false },
-    heat: {
+    honk: { kind: "signal", capability: "canHonk", affectedGroups: [], showsEffect: () => false },
+    closeWindows: {
         kind: "state",
-        capability: "canHeat",
-        affectedGroups: ["climate"],
-        showsEffect: (readings, command) => showsClimateRun(readings, command, QUICK_HEAT_TEMP_C)
+        capability: "canCloseWindows",
+        affectedGroups: ["exterior"],
+        showsEffect: (readings) => SEATS.every((position) => readings[`${position}WindowOpen`] === false)
     },
-    cool: {
-        kind: "state",
-        capability: "canCool",
-        affectedGroups: ["climate"],
-        showsEffect: (readings, command) => showsClimateRun(readings, command, QUICK_COOL_TEMP_C)
-    },
-    seatToggle: {
-        kind: "state",
-        capability: null,
-        affectedGroups: ["climate"],
-        showsEffect: (readings, { params }) =>
-            readings.climateOn === true && SEATS.every((seat) => getHeatedSeats(readings).includes(seat) === params.heatedSeats.includes(seat))
-    },
+    heat: { kind: "state", capability: "canHeat", affectedGroups: ["climate"], showsEffect: showsClimateRun },
+    cool: { kind: "state", capability: "canCool", affectedGroups: ["climate"], showsEffect: showsClimateRun },
+    seatToggle: { kind: "state", capability: null, affectedGroups: ["climate"], showsEffect: showsClimateChange },
     stopClimate: { kind: "state", capability: "canHeat", affectedGroups: ["climate"], showsEffect: ({ climateOn }) => climateOn === false },
+    saveClimateTimer: { kind: "setting", capability: "canSetClimateTimers", affectedGroups: ["climateTimers"], showsEffect: showsSavedTimer },
+    deleteClimateTimer: {
+        kind: "setting",
+        capability: "canSetClimateTimers",
+        affectedGroups: ["climateTimers"],
+        showsEffect: ({ climateTimers }, { params }) => climateTimers != null && !includesTimerId(climateTimers, params.timerId)
+    },
+    chargeNow: {
+        kind: "action",
+        capability: "canChargeNow",
+        affectedGroups: ["battery"],
+        showsEffect: ({ chargeState }) => chargeState === "charging"
+    },
+    resumeSchedule: {
+        kind: "action",
+        capability: "canChargeNow",
+        affectedGroups: ["battery"],
+        showsEffect: ({ isChargeScheduled }) => isChargeScheduled === true
+    },
+    setChargeSchedule: {
+        kind: "setting",
+        capability: "canScheduleCharge",
+        affectedGroups: ["chargeSchedule", "battery"],
+        showsEffect: ({ chargeSchedule }, { params }) => chargeSchedule != null && isSameSchedule(chargeSchedule, params)
+    },
+    setCurrentLimit: {
+        kind: "setting",
+        capability: "canSetCurrentLimit",
+        affectedGroups: ["currentLimit", "battery"],
+        showsEffect: ({ currentLimitAmps }, { params }) => currentLimitAmps === params.amps
+    },
     setChargeLimit: {
         kind: "setting",
         capability: null,

@@ -15,6 +15,7 @@ const startFakeApi = async (accountDefinition) => {
 
     return {
         api,
+        getCar: () => api.getCar(VIN),
         reportReadings: (readings, reportedAt) => api.reportReadings(VIN, readings, reportedAt),
         expireAccessTokens: () => api.expireAccessTokens(),
         failGroup: (group) => api.failingGroups.push(group),
@@ -33,6 +34,7 @@ const startHttpApi = async (accountDefinition) => {
 
     return {
         api: createHttpApi(serverUrl, WebSocket),
+        getCar: () => control.getCar(VIN),
         reportReadings: (readings, reportedAt) => control.updateCar(VIN, readings, reportedAt),
         expireAccessTokens: () => control.expireTokens("access"),
         failGroup: (group) => control.addFault({ targets: [group], response: "unavailable" }),

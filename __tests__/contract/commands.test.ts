@@ -1,6 +1,8 @@
 import { BACKENDS, startSession, UNKNOWN_VIN } from "__tests__/contract/backends"
-import { createCommand, waitUntil } from "__tests__/support/backend"
+import { createCommand, waitForAssertion, waitUntil } from "__tests__/support/backend"
+import { addUtcOffset, NIGHT_SCHEDULE, SUNDAY_TIMER, WORKDAY_TIMER, WORKDAY_VALUES } from "__tests__/support/carSettings"
 import { HORN_AND_LIGHTS_ONLY_TOGETHER, NO_SEAT_HEATING } from "dev/car/capabilities"
+import { ALL_GROUPS } from "models/carState"
 import { commandRequestSchema } from "models/command"
 
 const UNLOCKED = { locked: false, bootLocked: false }
@@ -13,6 +15,23 @@ const INVOCATION_CASES = [
     { type: "unlock", expected: UNLOCKED },
     { type: "boot", expected: { locked: true, bootLocked: false, bootOpen: false } },
     { type: "flash", expected: { locked: true, climateOn: false } },
+    { type: "honk", expected: { locked: true } },
+    {
+        type: "closeWindows",
+        readings: { frontLeftWindowOpen: true, rearRightWindowOpen: true },
+        expected: { frontLeftWindowOpen: false, rearRightWindowOpen: false }
+    },
+    {
+        type: "heat",
+        params: { tempC: 21.5, seatLevels: { frontLeft: 1, frontRight: 2 }, isSteeringWheelHeated: true },
+        expected: { requestedTempC: 21.5, frontLeftSeatLevel: 1, frontRightSeatLevel: 2, rearLeftSeatLevel: 0, steeringWheelHeated: true }
+    },
+    {
+        type: "cool",
+        params: { seatLevels: { rearLeft: 3 } },
+        readings: { cabinTempC: 30 },
+        expected: { climateMode: "cooling", climateMinutesLeft: 30, rearLeftSeatHeated: true }
+    },
     { type: "heat", params: { heatedSeats: ["frontLeft"] }, expected: { ...HEATING, frontRightSeatHeated: false } },
     { type: "cool", readings: HEATING, expected: { climateOn: true, requestedTempC: 18, frontLeftSeatHeated: false } },
     {
@@ -26,6 +45,31 @@ const INVOCATION_CASES = [
 
 /** The commands that only a new reading confirms. */
 const SETTER_CASES = [
+    { type: "setChargeSchedule", params: addUtcOffset(NIGHT_SCHEDULE), expected: { chargeSchedule: NIGHT_SCHEDULE, pendingChargeSchedule: null } },
+    {
+        type: "setCurrentLimit",
+        params: { amps: 8 },
+        readings: CHARGING_TO_80,
+        expected: { currentLimitAmps: 8, pendingCurrentLimitAmps: null, chargeKw: 5.5 }
+    },
+    {
+        type: "saveClimateTimer",
+        params: addUtcOffset(WORKDAY_VALUES),
+        readings: { climateTimers: [SUNDAY_TIMER] },
+        expected: { climateTimers: [SUNDAY_TIMER, WORKDAY_VALUES] }
+    },
+    {
+        type: "saveClimateTimer",
+        params: addUtcOffset({ ...WORKDAY_TIMER, weekdays: [6, 1, 6] }),
+        readings: { climateTimers: [WORKDAY_TIMER, SUNDAY_TIMER] },
+        expected: { climateTimers: [{ ...WORKDAY_TIMER, weekdays: [1, 6] }, SUNDAY_TIMER] }
+    },
+    {
+        type: "deleteClimateTimer",
+        params: { timerId: WORKDAY_TIMER.timerId },
+        readings: { climateTimers: [WORKDAY_TIMER, SUNDAY_TIMER] },
+        expected: { climateTimers: [SUNDAY_TIMER] }
+    },
     { type: "setChargeLimit", params: { targetPct: 70 }, expected: { targetPct: 70, chargeState: "disconnected" } },
     { type: "setChargeLimit", params: { targetPct: 100 }, readings: CHARGING_TO_80, expected: { targetPct: 100, minutesToTarget: 156 } },
     {
@@ -36,12 +80,24 @@ const SETTER_CASES = [
     }
 ]
 
+/** The commands that the maker only accepts. A window of equal times never opens, so these cases do not depend on the time of day. */
+const CLOSED_WINDOW = { chargeSchedule: { isOn: true, start: "03:00", stop: "03:00" } }
+const WAITING = { chargeState: "connected", isChargeScheduled: true }
+const OVERRIDE_CASES = [
+    {
+        type: "chargeNow",
+        readings: { ...CHARGING_TO_80, ...CLOSED_WINDOW, ...WAITING },
+        expected: { chargeState: "charging", isChargeScheduled: false }
+    },
+    { type: "resumeSchedule", readings: { ...CHARGING_TO_80, ...CLOSED_WINDOW }, expected: WAITING }
+]
+
 const isDelivered = (result) => result.isDelivered
 const isFinished = ({ status }) => status === "confirmed" || status === "failed"
 
 test("every command type has a contract case", () => {
     const commandTypes = commandRequestSchema.options.flatMap(({ shape }) => shape.type.options ?? shape.type.value)
-    const coveredTypes = [...INVOCATION_CASES, ...SETTER_CASES].map(({ type }) => type)
+    const coveredTypes = [...INVOCATION_CASES, ...SETTER_CASES, ...OVERRIDE_CASES].map(({ type }) => type)
 
     expect(new Set(coveredTypes)).toEqual(new Set(commandTypes))
 })
@@ -64,8 +120,18 @@ describe.each(BACKENDS)("%s", (_name, startBackend) => {
         await sendCommand(command)
         await waitForResult(command, isDelivered)
 
-        expect(await getState()).toMatchObject(expected)
+        expect(await getState(ALL_GROUPS)).toMatchObject(expected)
         expect(await getResult(command)).toMatchObject({ status: "sent", error: null })
+    })
+
+    it.each(OVERRIDE_CASES)("only accepts $type, and the car reports $expected", async ({ type, readings, expected }) => {
+        const { sendCommand, getResult, getState } = await startSession(startBackend, { readings })
+        const command = createCommand(type)
+
+        await sendCommand(command)
+
+        await waitForAssertion(async () => expect(await getState(["battery"])).toMatchObject(expected))
+        expect(await getResult(command)).toMatchObject({ status: "sent", isDelivered: false })
     })
 
     it("only delivers lock to a locked car, which reports nothing", async () => {

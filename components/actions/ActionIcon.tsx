@@ -1,12 +1,17 @@
 import { IconDefinition } from "@fortawesome/fontawesome-common-types"
+import { faAnglesUp } from "@fortawesome/free-solid-svg-icons/faAnglesUp"
+import { faBullhorn } from "@fortawesome/free-solid-svg-icons/faBullhorn"
 import { faCarRear } from "@fortawesome/free-solid-svg-icons/faCarRear"
 import { faCheck } from "@fortawesome/free-solid-svg-icons/faCheck"
+import { faClock } from "@fortawesome/free-solid-svg-icons/faClock"
 import { faFire } from "@fortawesome/free-solid-svg-icons/faFire"
 import { faLightbulb } from "@fortawesome/free-solid-svg-icons/faLightbulb"
 import { faLock } from "@fortawesome/free-solid-svg-icons/faLock"
 import { faLockOpen } from "@fortawesome/free-solid-svg-icons/faLockOpen"
+import { faPlay } from "@fortawesome/free-solid-svg-icons/faPlay"
 import { faPowerOff } from "@fortawesome/free-solid-svg-icons/faPowerOff"
 import { faSnowflake } from "@fortawesome/free-solid-svg-icons/faSnowflake"
+import { faTrash } from "@fortawesome/free-solid-svg-icons/faTrash"
 import Icon from "components/Icon"
 import { CommandType } from "models/command"
 import { ReactElement } from "react"
@@ -21,7 +26,15 @@ const APPEARANCE_BY_TYPE: Record<CommandType, { icon: IconDefinition; color?: Co
     cool: { icon: faSnowflake, color: "accent" },
     stopClimate: { icon: faPowerOff },
     seatToggle: { icon: faFire, color: "warning" },
-    setChargeLimit: { icon: faCheck }
+    setChargeLimit: { icon: faCheck },
+    honk: { icon: faBullhorn },
+    closeWindows: { icon: faAnglesUp },
+    chargeNow: { icon: faPlay },
+    resumeSchedule: { icon: faClock },
+    deleteClimateTimer: { icon: faTrash },
+    setChargeSchedule: { icon: faCheck },
+    setCurrentLimit: { icon: faCheck },
+    saveClimateTimer: { icon: faCheck }
 }
 
 interface ActionIconProps {

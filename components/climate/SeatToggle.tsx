@@ -37,7 +37,7 @@ const SeatToggle = ({ car, seat, isClimateOn }: SeatToggleProps): ReactElement =
     const { activeCommand } = commandStore
     const isSupported = canHeatSeat(seat, car.capabilities)
     const isHeated = climateStore.heatedSeats.includes(seat)
-    const isChanging = activeCommand?.type === "seatToggle" && activeCommand.params.heatedSeats.includes(seat) !== isHeated
+    const isChanging = activeCommand?.type === "seatToggle" && activeCommand.params.heatedSeats?.includes(seat) !== isHeated
     const isDisabled = !isSupported || commandStore.getRefusal("seatToggle") !== null
     const name = translate(`Seat_${getSeatRole(seat, car.steeringSide)}`)
     const heatedStatus = translate(isClimateOn ? "SeatStatus_On" : "SeatStatus_Saved")

@@ -1,53 +1,64 @@
-import { getCapabilities } from "dev/car/capabilities"
-import { CarDefinition } from "dev/car/definitions"
-import { calculateChargeProgress } from "dev/car/physics"
+import { CLIMATE_OFF_READINGS, startClimate } from "dev/car/climate"
+import { Capabilities } from "models/car"
+import { applyPendingSettings, PENDING_FIELD_BY_SETTING } from "models/carSettings"
 import { CarReadings } from "models/carState"
-import { canHeatSeat, QUICK_COOL_TEMP_C, QUICK_HEAT_TEMP_C, Seat, SEATS } from "models/climate"
+import { getClimateSettings } from "models/climate"
+import { ClimateTimer, ClimateTimerParams, normalizeWeekdays } from "models/climateTimer"
 import { CommandAction } from "models/command"
 
 type Readings = Partial<CarReadings>
+export type Settings = Pick<Readings, keyof typeof PENDING_FIELD_BY_SETTING>
 
-/** The car accepts any charge limit, not only those that Ursa offers. */
-export type CarCommand = CommandAction | { type: "setChargeLimit"; params: { targetPct: number } }
+/** The maker accepts any charge limit, not only those that Ursa offers, and takes the timers as a whole list. A timer with an empty id is added. */
+export type CarCommand =
+    | CommandAction
+    | { type: "setChargeLimit"; params: { targetPct: number } }
+    | { type: "setClimateTimers"; params: { timers: ClimateTimer[]; utcOffsetMinutes: number } }
 
 /**
- * What the maker reports after delivering a command:
+ * What the maker reports after accepting a command:
  * - `success`: the car acted. Only this confirms a command.
  * - `synced`: a setter's value reached the car, which may ignore it.
+ * - `delivered`: the command reached the car, which reports nothing further.
  * - `none`: nothing.
+ * - `carOffline`: the command cannot reach the car.
  */
-export type Acknowledgement = "success" | "synced" | "none"
+export type Acknowledgement = "success" | "synced" | "delivered" | "none" | "carOffline"
 
-interface CommandEffect {
-    changes: Readings
+export interface CommandEffect {
     acknowledgement: Acknowledgement
+    changes?: Readings
+    /** These stay pending in the maker's cloud while the car is offline. */
+    settings?: Settings
+    isScheduleOverridden?: boolean
+    utcOffsetMinutes?: number
 }
+
+const CLOSED_WINDOWS: Readings = { frontLeftWindowOpen: false, frontRightWindowOpen: false, rearLeftWindowOpen: false, rearRightWindowOpen: false }
+
+let addedTimerCount = 0
 
 /** The central lock includes the boot. A car whose locks are already as requested sends neither a new reading nor a success. */
 const getCentralLockEffect = (locked: boolean, readings: Readings): CommandEffect =>
     readings.locked === locked && readings.bootLocked === locked
-        ? { changes: {}, acknowledgement: "none" }
+        ? { acknowledgement: "delivered" }
         : { changes: { locked, bootLocked: locked }, acknowledgement: "success" }
 
-/** A `requestedTempC` of null stops the climate. */
-const getClimateEffect = (requestedTempC: number | null, heatedSeats: Seat[], definition: CarDefinition): CommandEffect => ({
-    changes: {
-        climateOn: requestedTempC !== null,
-        requestedTempC,
-        ...Object.fromEntries(
-            SEATS.map((seat) => [`${seat}SeatHeated`, canHeatSeat(seat, getCapabilities(definition)) && heatedSeats.includes(seat)])
-        )
-    },
-    acknowledgement: "success"
+const getTimerListEffect = (timers: ClimateTimer[], utcOffsetMinutes?: number): CommandEffect => ({
+    settings: { climateTimers: timers.map((timer) => ({ ...timer, timerId: timer.timerId || `added-timer-${++addedTimerCount}` })) },
+    utcOffsetMinutes,
+    acknowledgement: "synced"
 })
 
-const getChargeLimitEffect = (targetPct: number, { chargeState, batteryPct, chargeKw }: Readings): CommandEffect => {
-    const hasPower = (chargeState === "charging" || chargeState === "done") && batteryPct != null && chargeKw
+const saveTimer = (timers: ClimateTimer[], { timerId = "", readyAt, weekdays, isRepeating, isOn }: ClimateTimerParams): ClimateTimer[] => {
+    const savedTimer = { timerId, readyAt, weekdays: normalizeWeekdays(weekdays), isRepeating, isOn }
 
-    return { changes: { targetPct, ...(hasPower ? calculateChargeProgress(batteryPct, targetPct, chargeKw) : {}) }, acknowledgement: "synced" }
+    return timerId ? timers.map((timer) => (timer.timerId === timerId ? savedTimer : timer)) : [...timers, savedTimer]
 }
 
-export const getCommandEffect = (command: CarCommand, readings: Readings, definition: CarDefinition): CommandEffect => {
+export const getCommandEffect = (command: CarCommand, readings: Readings, capabilities: Capabilities): CommandEffect => {
+    const timers = applyPendingSettings(readings).climateTimers ?? []
+
     switch (command.type) {
         case "lock":
             return getCentralLockEffect(true, readings)
@@ -56,16 +67,33 @@ export const getCommandEffect = (command: CarCommand, readings: Readings, defini
         case "boot":
             return { changes: { bootLocked: false }, acknowledgement: "success" }
         case "flash":
-            return { changes: {}, acknowledgement: "success" }
+        case "honk":
+            return { acknowledgement: "success" }
+        case "closeWindows":
+            return { changes: CLOSED_WINDOWS, acknowledgement: "success" }
         case "heat":
-            return getClimateEffect(QUICK_HEAT_TEMP_C, command.params.heatedSeats, definition)
         case "cool":
-            return getClimateEffect(QUICK_COOL_TEMP_C, [], definition)
         case "seatToggle":
-            return getClimateEffect(command.params.tempC, command.params.heatedSeats, definition)
+            return { changes: startClimate(getClimateSettings(command), readings, capabilities), acknowledgement: "success" }
         case "stopClimate":
-            return getClimateEffect(null, [], definition)
+            return { changes: CLIMATE_OFF_READINGS, acknowledgement: "success" }
+        case "setClimateTimers":
+            return getTimerListEffect(command.params.timers, command.params.utcOffsetMinutes)
+        case "saveClimateTimer":
+            return getTimerListEffect(saveTimer(timers, command.params), command.params.utcOffsetMinutes)
+        case "deleteClimateTimer":
+            return getTimerListEffect(timers.filter(({ timerId }) => timerId !== command.params.timerId))
         case "setChargeLimit":
-            return getChargeLimitEffect(command.params.targetPct, readings)
+            return { settings: { targetPct: command.params.targetPct }, acknowledgement: "synced" }
+        case "setCurrentLimit":
+            return { settings: { currentLimitAmps: command.params.amps }, acknowledgement: "synced" }
+        case "setChargeSchedule": {
+            const { utcOffsetMinutes, ...chargeSchedule } = command.params
+
+            return { settings: { chargeSchedule }, utcOffsetMinutes, acknowledgement: "synced" }
+        }
+        case "chargeNow":
+        case "resumeSchedule":
+            return { isScheduleOverridden: command.type === "chargeNow", acknowledgement: "none" }
     }
 }

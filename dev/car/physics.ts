@@ -1,3 +1,4 @@
+import { CLIMATE_OFF_READINGS } from "dev/car/climate"
 import { CarReadings } from "models/carState"
 import { HOUR_MS, MINUTE_MS } from "models/time"
 
@@ -64,9 +65,20 @@ const advanceClimate = ({ climateOn, cabinTempC, requestedTempC }: Readings, ela
     return { cabinTempC: Math.min(Math.max(requestedTempC, cabinTempC - maxChangeC), cabinTempC + maxChangeC) }
 }
 
+const advanceClimateRun = ({ climateOn, climateMinutesLeft }: Readings, elapsedMs: number): Readings => {
+    if (!climateOn || climateMinutesLeft == null) {
+        return {}
+    }
+
+    const minutesLeft = climateMinutesLeft - elapsedMs / MINUTE_MS
+
+    return minutesLeft > 0 ? { climateMinutesLeft: minutesLeft } : CLIMATE_OFF_READINGS
+}
+
 /** Returns the readings that change during `elapsedMs`. */
 export const advanceReadings = (readings: Readings, elapsedMs: number): Readings => ({
     ...advanceCharge(readings, elapsedMs),
     ...advanceDrive(readings, elapsedMs),
-    ...advanceClimate(readings, elapsedMs)
+    ...advanceClimate(readings, elapsedMs),
+    ...advanceClimateRun(readings, elapsedMs)
 })

@@ -1,3 +1,4 @@
+import { Acknowledgement } from "dev/car/commandEffects"
 import { AccountDefinition, CarDefinition } from "dev/car/definitions"
 import { TWO_CAR_ACCOUNT } from "dev/car/fixtures"
 import { SimulatedCar } from "dev/car/SimulatedCar"
@@ -6,11 +7,11 @@ import { createCarListEntry } from "dev/fakes/createCarListEntry"
 import { createStateUpdate } from "dev/fakes/createStateUpdate"
 import { FakeSessions } from "dev/fakes/FakeSessions"
 import { ApiCall, FakeTransport } from "dev/fakes/FakeTransport"
+import { findCommandError } from "dev/fakes/findCommandError"
 import { Credentials, Tokens } from "models/auth"
 import { Car } from "models/car"
 import { CarReadings, CarStateUpdate, STATE_GROUPS, StateGroup } from "models/carState"
 import { CommandRequest, CommandResult } from "models/command"
-import { isCommandSupported } from "models/commandDefinitions"
 import { CommandRejectionCode } from "models/errorCode"
 import { getStationRankKw, MAX_STATION_COUNT, StationList, StationSearch } from "models/station"
 import { EpochMs, SECOND_MS, toIsoTime } from "models/time"
@@ -24,6 +25,14 @@ import { ApiError, ApiErrorCode } from "services/api/ApiError"
  * - `ignored`: nothing.
  */
 type CommandOutcome = "applied" | "confirmed" | "delivered" | "ignored" | CommandRejectionCode
+
+const OUTCOME_BY_ACKNOWLEDGEMENT = {
+    success: "confirmed",
+    synced: "delivered",
+    delivered: "delivered",
+    none: "ignored",
+    carOffline: "carOffline"
+} as const satisfies Record<Acknowledgement, CommandOutcome>
 
 const getResultChanges = (outcome: Exclude<CommandOutcome, "applied">): Partial<CommandResult> => {
     switch (outcome) {
@@ -62,6 +71,10 @@ export class FakeApi extends FakeTransport implements Api {
         super(network)
         this.cars = accountDefinition.cars.map(createCarListEntry)
         accountDefinition.cars.forEach((definition) => this.addCar(definition))
+    }
+
+    getCar(vin: string): SimulatedCar {
+        return this.carsByVin.get(vin) ?? this.addCar({ vin, modelName: "Polestar" })
     }
 
     /** Changes a car's readings and sends their groups to its open streams. */
@@ -205,13 +218,10 @@ export class FakeApi extends FakeTransport implements Api {
 
     private startCommand({ vin, capabilities }: Car, request: CommandRequest): CommandResult | ApiError {
         const car = this.getCar(vin)
+        const errorCode = findCommandError(request, car, capabilities)
 
-        if (!isCommandSupported(request.type, capabilities)) {
-            return new ApiError("commandUnsupported")
-        }
-
-        if (car.isExecutingCommand) {
-            return new ApiError("commandConflict")
+        if (errorCode) {
+            return new ApiError(errorCode)
         }
 
         const result: CommandResult = { id: request.id, status: "sent", sentAt: toIsoTime(this.getServerTime()), isDelivered: false, error: null }
@@ -229,7 +239,7 @@ export class FakeApi extends FakeTransport implements Api {
         car.isExecutingCommand = false
 
         if (outcome === "applied") {
-            outcome = car.applyCommand(request) === "success" ? "confirmed" : "delivered"
+            outcome = OUTCOME_BY_ACKNOWLEDGEMENT[car.applyCommand(request)]
         }
 
         const result = { ...sentResult, ...getResultChanges(outcome) }
@@ -245,10 +255,6 @@ export class FakeApi extends FakeTransport implements Api {
         this.carsByVin.set(definition.vin, car)
 
         return car
-    }
-
-    private getCar(vin: string): SimulatedCar {
-        return this.carsByVin.get(vin) ?? this.addCar({ vin, modelName: "Polestar" })
     }
 
     private getListeners(vin: string): LiveStreamListener[] {

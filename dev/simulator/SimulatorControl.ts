@@ -1,5 +1,4 @@
 import { AccountDefinition } from "dev/car/definitions"
-import { advanceReadings } from "dev/car/physics"
 import { SimulatedCar } from "dev/car/SimulatedCar"
 import { CallTarget, CommandBehavior, DEFAULT_COMMAND_BEHAVIOR, Fault } from "dev/simulator/faults"
 import { TokenIssuer, TokenKind } from "dev/simulator/TokenIssuer"
@@ -69,7 +68,7 @@ export class SimulatorControl {
 
     /** Charges, drives and heats the cars as `elapsedMs` would. */
     advanceCars(elapsedMs: number): void {
-        this.carsByVin.forEach((car) => car.reportReadings(advanceReadings(car.readings, elapsedMs)))
+        this.carsByVin.forEach((car) => car.advanceTime(elapsedMs))
     }
 
     /** Properties that `behavior` omits return to their defaults. */

@@ -132,10 +132,11 @@ export class CommandRegistry {
                 throw new ServerError("makerTimeout", "createdAt precedes a restart, so the command may have been sent before it")
             }
 
-            await this.sender.validateCommand(session, vin, request.type)
+            const command = await this.sender.prepareCommand(session, vin, request)
+
             record.result = { ...record.result, sentAt: toIsoTime(Date.now()) }
             this.followedKeys.set(key, true)
-            await this.sender.sendCommand(session, vin, request, (progress) => this.updateResult(key, record, progress))
+            await this.sender.sendCommand(command, (progress) => this.updateResult(key, record, progress))
             record.response = "accepted"
             await this.records.saveRecord(key, record)
 

@@ -1,14 +1,11 @@
 import { computedStruct, makeAutoObservable, observableRef } from "mobx"
-import { getHeatedSeats, heatedSeatsSchema, Seat, SEATS } from "models/climate"
+import { DEFAULT_TEMP_C, getHeatedSeats, heatedSeatsSchema, Seat, SEATS } from "models/climate"
 import { CommandAction } from "models/command"
 import { defineRecord } from "services/storage/StoredRecord"
 import { ActionStore } from "stores/car/ActionStore"
 import { CarStateStore } from "stores/car/CarStateStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { z } from "zod"
-
-/** What a car runs at when it reports no requested temperature. */
-const DEFAULT_TEMP_C = 22
 
 const CLIMATE_RECORD = defineRecord({
     key: "climate",

@@ -7,8 +7,9 @@ import { HeatingLevel } from "server/polestar/generated/common_pb"
 import { ClimatizationStartRequestSchema } from "server/polestar/generated/invocation_pb"
 
 const VIN = TEST_VINS.charging
-const { OFF, HIGH } = HeatingLevel
-const ALL_SEATS_OFF = { frontLeftSeat: OFF, frontRightSeat: OFF, rearLeftSeat: OFF, rearRightSeat: OFF }
+const { UNSPECIFIED, OFF, HIGH } = HeatingLevel
+/** The car has no rear seat heating. */
+const ALL_SEATS_OFF = { frontLeftSeat: OFF, frontRightSeat: OFF, rearLeftSeat: UNSPECIFIED, rearRightSeat: UNSPECIFIED }
 
 const captureMakerCommand = async (type, params, overrides) => {
     const { owner, control } = await startSignedIn()
@@ -51,7 +52,7 @@ describe("request to the maker", () => {
     })
 
     it.each([
-        ["heat", { heatedSeats: ["rearLeft"] }, { temperatureCelsius: 26, rearLeftSeat: HIGH }],
+        ["heat", { heatedSeats: ["frontLeft"] }, { temperatureCelsius: 26, frontLeftSeat: HIGH }],
         ["heat", undefined, { temperatureCelsius: 26 }],
         ["cool", {}, { temperatureCelsius: 18 }],
         ["seatToggle", { heatedSeats: ["frontRight"], tempC: 21.5 }, { temperatureCelsius: 21.5, frontRightSeat: HIGH }]
@@ -70,7 +71,7 @@ describe("refusal before the maker", () => {
         ["setChargeLimit", {}, "params.targetPct"],
         ["seatToggle", { heatedSeats: [], tempC: 60 }, "params.tempC"],
         ["heat", { heatedSeats: ["driver"] }, "params.heatedSeats"],
-        ["honk", {}, "type"]
+        ["openSunroof", {}, "type"]
     ])("refuses %s with %j and names %s", async (type, params, parameter) => {
         const { owner } = await startSignedIn()
         const response = await owner.sendCommand(VIN, createCommand(type, params))

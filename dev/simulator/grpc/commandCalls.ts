@@ -1,4 +1,4 @@
-import { DescMessage, DescMethodServerStreaming, Message, MessageInitShape, toBinary } from "@bufbuild/protobuf"
+import { DescMessage, DescMethodServerStreaming, DescMethodUnary, Message, MessageInitShape, toBinary } from "@bufbuild/protobuf"
 import { GenMessage } from "@bufbuild/protobuf/codegenv2"
 import { ConnectRouter, HandlerContext } from "@connectrpc/connect"
 import { compressionGzip } from "@connectrpc/connect-node"
@@ -9,8 +9,9 @@ import { authorizeCar } from "dev/simulator/grpc/authorization"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { once } from "node:events"
 import { setTimeout as sleep } from "node:timers/promises"
+import { OverrideResponseSchema, ResultStatus } from "server/polestar/generated/charge_now_pb"
 import { InvocationResponseSchema, InvocationStatus, LockResponseSchema } from "server/polestar/generated/invocation_pb"
-import { SetterStatus } from "server/polestar/generated/chronos_pb"
+import { EnvelopeRequestSchema, SetterStatus } from "server/polestar/generated/chronos_pb"
 
 const NON_REJECTING_STATUSES: SimulatedCommandStatus[] = ["accepted", "delivered", "success", "responseTimeout"]
 
@@ -51,9 +52,17 @@ const executeCommand = async (car: SimulatedCar, command: CarCommand | null, beh
         return laterStatuses
     }
 
-    const acknowledgement = car.applyCommand(command)
-
-    return acknowledgement === "none" ? laterStatuses.filter((status) => status !== "success") : laterStatuses
+    switch (car.applyCommand(command)) {
+        case "success":
+        case "synced":
+            return laterStatuses
+        case "delivered":
+            return laterStatuses.filter((status) => status !== "success")
+        case "none":
+            return []
+        case "carOffline":
+            return ["carOffline"]
+    }
 }
 
 /** Authorizes and records `request`, starts `command`, and yields the statuses of `control.commandBehavior`. */
@@ -112,4 +121,15 @@ export const defineSetter =
         }
 
         router.rpc(method, handleCall)
+    }
+
+/** A schedule override is answered once, when the cloud has accepted it and before the car acts. */
+export const defineOverride =
+    (method: DescMethodUnary<typeof EnvelopeRequestSchema, typeof OverrideResponseSchema>, command: CarCommand): CommandRoute =>
+    (router, control) => {
+        router.rpc(method, async (request, context) => {
+            const { value: status } = await streamStatuses(control, request, command, context).next()
+
+            return { status: NON_REJECTING_STATUSES.includes(status) ? ResultStatus.SUCCESS : ResultStatus.INTERNAL_ERROR }
+        })
     }

@@ -8,6 +8,7 @@ import { z } from "zod"
 
 const carParamsSchema = z.object({ vin: z.string() })
 const carChangesSchema = z.strictObject({ ...carReadingsSchema.shape, reportedAt: isoTimeSchema.transform(Date.parse) }).partial()
+const connectionSchema = z.strictObject({ isOnline: z.boolean() })
 const tokenParamsSchema = z.object({ kind: z.enum(["access", "refresh"]) })
 
 const SUCCESS_RESPONSE = { ok: true }
@@ -22,6 +23,12 @@ export const addControlRoutes = (server: FastifyInstance, control: SimulatorCont
         const { reportedAt, ...changes } = body
 
         control.updateCar(params.vin, changes, reportedAt)
+
+        return SUCCESS_RESPONSE
+    })
+
+    routes.put("/control/cars/:vin/connection", { schema: { params: carParamsSchema, body: connectionSchema } }, async ({ params, body }) => {
+        control.getCar(params.vin).setOnline(body.isOnline)
 
         return SUCCESS_RESPONSE
     })

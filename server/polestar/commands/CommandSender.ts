@@ -1,9 +1,10 @@
 import { CommandRequest, CommandType, isCommandUnfinished } from "models/command"
 import { getCommandKind, isCommandSupported } from "models/commandDefinitions"
+import { findParameterError } from "models/commandValidation"
 import { Timings } from "server/limits"
 import { CarService } from "server/polestar/cars/CarService"
-import { callCommand } from "server/polestar/commands/callCommand"
 import { CommandProgress, CONFIRMED, decodeProgress, DELIVERED } from "server/polestar/commands/commandProgress"
+import { CommandCall, prepareCall } from "server/polestar/commands/prepareCall"
 import { GrpcClient } from "server/polestar/grpc/GrpcClient"
 import { MakerRefusalError } from "server/polestar/grpc/grpcErrors"
 import { runWithTimeout } from "server/polestar/runWithTimeout"
@@ -12,13 +13,31 @@ import { Session } from "server/session/TokenCipher"
 
 type ProgressListener = (progress: CommandProgress) => void
 
+interface PreparedCommand {
+    type: CommandType
+    call: CommandCall
+}
+
 const createUnknownOutcomeError = (cause?: unknown): ServerError =>
     new ServerError("makerTimeout", "The command call ended without a status, so its outcome is unknown", { cause })
+
+const convertRefusal = (error: MakerRefusalError): ServerError =>
+    new ServerError(error.isUnsupported ? "commandUnsupported" : "commandRejected", error.message)
+
+const convertPreparationError = (error: unknown): unknown => {
+    if (error instanceof MakerRefusalError) {
+        return convertRefusal(error)
+    }
+
+    return hasErrorCode(error, "makerTimeout")
+        ? new ServerError("makerUnavailable", "A read before the command timed out, so the command was not sent", { cause: error })
+        : error
+}
 
 /** Only an explicit refusal proves that a failed command call had no effect. */
 const convertCallError = (error: unknown): unknown => {
     if (error instanceof MakerRefusalError) {
-        return new ServerError(error.isUnsupported ? "commandUnsupported" : "commandRejected", error.message)
+        return convertRefusal(error)
     }
 
     return hasErrorCode(error, "invalidToken", "makerRateLimited") ? error : createUnknownOutcomeError(error)
@@ -32,21 +51,28 @@ export class CommandSender {
         private readonly timings: Timings
     ) {}
 
-    /** Checks that the car is the account's and that it supports `type`. */
-    async validateCommand(session: Session, vin: string, type: CommandType): Promise<void> {
-        const car = await this.cars.getRecentCar(session, vin).catch((error: unknown) => {
-            throw hasErrorCode(error, "makerTimeout")
-                ? new ServerError("makerUnavailable", "The car list timed out, so the command was not sent", { cause: error })
-                : error
-        })
+    /** Checks that the car is the account's and that it takes `command`, and builds the maker's request. Nothing is sent yet. */
+    async prepareCommand(session: Session, vin: string, command: CommandRequest): Promise<PreparedCommand> {
+        const call = await runWithTimeout(this.timings.secondaryCallTimeoutMs, async (signal) => {
+            const car = await this.cars.getRecentCar(session, vin)
+            const parameterError = findParameterError(command, car.capabilities)
 
-        if (!isCommandSupported(type, car.capabilities)) {
-            throw new ServerError("commandUnsupported", `The car's capabilities rule out type "${type}"`)
-        }
+            if (!isCommandSupported(command.type, car.capabilities)) {
+                throw new ServerError("commandUnsupported", `The car's capabilities rule out type "${command.type}"`)
+            }
+
+            if (parameterError) {
+                throw new ServerError("invalidRequest", parameterError)
+            }
+
+            return prepareCall(this.grpc, command, car, { session, vin, signal })
+        }).catch((error: unknown) => Promise.reject(convertPreparationError(error)))
+
+        return { type: command.type, call }
     }
 
     /** Sends `command` once and settles at the maker's first status. `onProgress` also receives the later ones, even after a timeout. */
-    sendCommand(session: Session, vin: string, command: CommandRequest, onProgress: ProgressListener): Promise<void> {
+    sendCommand(command: PreparedCommand, onProgress: ProgressListener): Promise<void> {
         // Only the first call of `resolve` or `reject` counts: a reset after the first status does not fail the command.
         const acceptance = new Promise<void>((resolve, reject) => {
             const handleProgress: ProgressListener = (progress) => {
@@ -59,7 +85,7 @@ export class CommandSender {
                 }
             }
 
-            this.readProgress(session, vin, command, handleProgress).then(
+            this.readProgress(command, handleProgress).then(
                 () => reject(createUnknownOutcomeError()),
                 (error: unknown) => reject(convertCallError(error))
             )
@@ -69,11 +95,11 @@ export class CommandSender {
     }
 
     /** The maker has no lookup by id, so a command's result exists only on the stream of its own call. */
-    private async readProgress(session: Session, vin: string, command: CommandRequest, onProgress: ProgressListener): Promise<void> {
+    private async readProgress(command: PreparedCommand, onProgress: ProgressListener): Promise<void> {
         const signal = AbortSignal.timeout(this.timings.commandResultTimeoutMs)
         let progress: CommandProgress | undefined
 
-        for await (const response of callCommand(this.grpc, command, { session, vin, signal })) {
+        for await (const response of command.call(signal)) {
             progress = decodeProgress(response)
 
             if (progress) {

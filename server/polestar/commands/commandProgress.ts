@@ -1,10 +1,16 @@
 import { isMessage } from "@bufbuild/protobuf"
 import { CommandResult } from "models/command"
 import { CommandRejectionCode } from "models/errorCode"
-import { CommandResponse } from "server/polestar/commands/callCommand"
+import { SetAmpLimitResponse } from "server/polestar/generated/amp_limit_pb"
+import { OverrideResponse, OverrideResponseSchema, ResultStatus } from "server/polestar/generated/charge_now_pb"
+import { SetChargeTimerResponse } from "server/polestar/generated/charge_timer_pb"
 import { SetterStatus } from "server/polestar/generated/chronos_pb"
-import { InvocationStatus, LockError, LockResponseSchema } from "server/polestar/generated/invocation_pb"
-import { SetTargetSocResponseSchema } from "server/polestar/generated/target_soc_pb"
+import { DeleteTimerResponse, SetTimersResponse } from "server/polestar/generated/climate_timer_pb"
+import { InvocationResponse, InvocationStatus, LockError, LockResponse, LockResponseSchema } from "server/polestar/generated/invocation_pb"
+import { SetTargetSocResponse } from "server/polestar/generated/target_soc_pb"
+
+type SetterResponse = SetTargetSocResponse | SetAmpLimitResponse | SetChargeTimerResponse | SetTimersResponse | DeleteTimerResponse
+export type CommandResponse = InvocationResponse | LockResponse | OverrideResponse | SetterResponse
 
 /** The change that one status of the maker makes to a command's result. */
 export interface CommandProgress {
@@ -34,7 +40,10 @@ const PROGRESS_BY_INVOCATION_STATUS: Partial<Record<InvocationStatus, CommandPro
     [InvocationStatus.CONFLICT]: createFailure("commandConflict")
 }
 
-/** A setter can report success although the car ignores the value, so only a new reading confirms it. */
+/**
+ * A setter can report success although the car ignores the value, so only a new reading confirms it.
+ * For the schedule and the timers, sources disagree on whether 2 to 4 mean delivery or an error. Either way, the next step is a read.
+ */
 const PROGRESS_BY_SETTER_STATUS: Partial<Record<SetterStatus, CommandProgress>> = {
     [SetterStatus.UNKNOWN_ERROR]: createFailure("commandRejected"),
     [SetterStatus.SENT]: SENT,
@@ -54,7 +63,12 @@ export const decodeProgress = (message: CommandResponse): CommandProgress | unde
         return createFailure(message.lockError === LockError.DOOR_OPEN ? "doorOpen" : "commandRejected")
     }
 
-    return isMessage(message, SetTargetSocResponseSchema)
+    // This success is the cloud's. Whether the car charges shows only in its battery reading.
+    if (isMessage(message, OverrideResponseSchema)) {
+        return message.status === ResultStatus.SUCCESS ? SENT : createFailure("commandRejected")
+    }
+
+    return "status" in message
         ? PROGRESS_BY_SETTER_STATUS[message.status]
         : message.response && PROGRESS_BY_INVOCATION_STATUS[message.response.status]
 }

@@ -20,7 +20,7 @@ const selectPending = <Value>(
 ): Value | null => (pending == null || (active != null && isSame(active, pending)) ? null : pending)
 
 /** The maker omits zeros, so an absent time is midnight. */
-const decodeTimeOfDay = (time: TimeOfDay | undefined): DailyTime => createDailyTime(time?.hour ?? 0, time?.minute ?? 0)
+export const decodeTimeOfDay = (time: TimeOfDay | undefined): DailyTime => createDailyTime(time?.hour ?? 0, time?.minute ?? 0)
 
 export const decodeChargeLimit = ({ targetSoc, pendingTargetSoc }: GetTargetSocResponse): Readings => {
     const targetPct = sanitizeNumber(targetSoc?.level || undefined, ...LIMIT_RANGE_PCT)
