@@ -3,7 +3,7 @@ import AppText from "components/AppText"
 import Icon from "components/Icon"
 import { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import { colors, radii, sizes, spacing } from "utils/theme"
+import { ColorName, colors, radii, sizes, spacing } from "utils/theme"
 
 const styles = StyleSheet.create({
     row: {
@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
 
 export interface RowTextProps {
     icon?: IconDefinition
+    iconColor?: ColorName
     title: string
     hint?: string
 }
@@ -34,9 +35,9 @@ interface RowContentProps extends RowTextProps {
 }
 
 /** The look of every list row: icon, title and hint, then `children` at the end. */
-const RowContent = ({ icon, title, hint, canWrap = false, children }: RowContentProps): ReactElement => (
+const RowContent = ({ icon, iconColor = "accent", title, hint, canWrap = false, children }: RowContentProps): ReactElement => (
     <View style={[styles.row, canWrap && styles.wrappingRow]}>
-        {icon && <Icon icon={icon} color="accent" />}
+        {icon && <Icon icon={icon} color={iconColor} />}
         <View style={canWrap ? styles.wrappingTexts : styles.texts}>
             <AppText variant="label">{title}</AppText>
             {hint ? (

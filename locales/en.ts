@@ -4,6 +4,7 @@ import climate from "locales/en/climate"
 import commands from "locales/en/commands"
 import common from "locales/en/common"
 import errors from "locales/en/errors"
+import forms from "locales/en/forms"
 import history from "locales/en/history"
 import location from "locales/en/location"
 import notifications from "locales/en/notifications"
@@ -19,6 +20,7 @@ export default {
     ...commands,
     ...common,
     ...errors,
+    ...forms,
     ...history,
     ...location,
     ...notifications,

@@ -1,72 +1,102 @@
 import { faClockRotateLeft } from "@fortawesome/free-solid-svg-icons/faClockRotateLeft"
 import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTriangleExclamation"
-import ChargeSessionRow from "components/charging/ChargeSessionRow"
-import ConfirmButton from "components/ConfirmButton"
-import Footnote from "components/Footnote"
+import ChargeRow from "components/history/ChargeRow"
+import MonthBars from "components/history/MonthBars"
+import MonthCard from "components/history/MonthCard"
 import LoadingMessage from "components/LoadingMessage"
+import Notice from "components/Notice"
 import PillButton from "components/PillButton"
-import { screenStyles } from "components/ScrollScreen"
+import ScrollScreen from "components/ScrollScreen"
 import StatusMessage from "components/StatusMessage"
-import { useSelectedCar } from "hooks/useStore"
+import UnreadableDataNotice from "components/UnreadableDataNotice"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
-import { getFirstSample } from "models/chargeSession"
-import { ReactElement, useEffect } from "react"
-import { FlatList, StyleSheet, View } from "react-native"
-import { SafeAreaView } from "react-native-safe-area-context"
+import { summarizeMonth } from "models/charges/monthSummary"
+import { getMonth, listMonthsUntil, Month, shiftMonth } from "models/month"
+import { ReactElement, useEffect, useState } from "react"
 import { StackScreenProps } from "screens/routes"
-import { MAX_SESSION_COUNT } from "services/storage/ChargeArchive"
 import { translate } from "utils/i18n"
 
-const styles = StyleSheet.create({ footer: { flexGrow: 0 } })
+const BAR_COUNT = 6
+
+/** The first bar's distance starts at the last charge of the month before it. */
+const listRequiredMonths = (lastBarMonth: Month): Month[] => listMonthsUntil(lastBarMonth, BAR_COUNT + 1)
 
 const ChargeHistory = ({ navigation }: StackScreenProps<"ChargeHistory">): ReactElement => {
-    const { chargeHistoryStore } = useSelectedCar()
-    const { sessions, hasLoadFailed } = chargeHistoryStore
-    const hasSessions = sessions !== null && sessions.length > 0
+    const currentMonth = getMonth(useStore().clockStore.now)
+    const { chargeHistoryStore, profileStore } = useSelectedCar()
+    const { months, hasLoadFailed } = chargeHistoryStore
+    const [lastBarMonth, setLastBarMonth] = useState(currentMonth)
+    const [chosenMonth, setChosenMonth] = useState<Month | null>(null)
 
     useEffect(() => {
-        chargeHistoryStore.loadHistory()
-    }, [chargeHistoryStore])
+        chargeHistoryStore.loadMonths(listRequiredMonths(lastBarMonth))
+    }, [chargeHistoryStore, lastBarMonth])
 
-    const renderEmptyState = (): ReactElement => {
-        if (hasLoadFailed) {
-            return (
+    const shiftBars = async (offset: number): Promise<void> => {
+        const month = shiftMonth(lastBarMonth, offset)
+
+        await chargeHistoryStore.loadMonths(listRequiredMonths(month))
+        setLastBarMonth(month)
+        setChosenMonth(null)
+    }
+
+    const renderContent = (): ReactElement => {
+        if (months === null || !listRequiredMonths(lastBarMonth).every((month) => chargeHistoryStore.getCharges(month))) {
+            return hasLoadFailed ? (
                 <StatusMessage icon={faTriangleExclamation} title={translate("History_FailedTitle")}>
-                    <PillButton title={translate("Button_TryAgain")} onPress={() => chargeHistoryStore.loadHistory()} />
+                    <PillButton
+                        title={translate("Button_TryAgain")}
+                        onPress={() => chargeHistoryStore.loadMonths(listRequiredMonths(lastBarMonth))}
+                    />
+                </StatusMessage>
+            ) : (
+                <LoadingMessage text={translate("History_Loading")} />
+            )
+        }
+
+        if (months.length === 0) {
+            return (
+                <StatusMessage icon={faClockRotateLeft} title={translate("History_EmptyTitle")} text={translate("History_EmptyText")}>
+                    <PillButton title={translate("ChargeForm_AddTitle")} variant="outlined" onPress={() => navigation.navigate("ChargeAdd")} />
                 </StatusMessage>
             )
         }
 
-        return sessions === null ? (
-            <LoadingMessage text={translate("History_Loading")} />
-        ) : (
-            <StatusMessage icon={faClockRotateLeft} title={translate("History_EmptyTitle")} text={translate("History_EmptyText")} />
+        const barMonths = listMonthsUntil(lastBarMonth, BAR_COUNT)
+        const month = chosenMonth ?? barMonths.filter((barMonth) => months.includes(barMonth)).at(-1) ?? lastBarMonth
+        const charges = chargeHistoryStore.getCharges(month) ?? []
+        const previousCharges = chargeHistoryStore.getCharges(shiftMonth(month, -1)) ?? []
+        const hasEarlierMonths = months.some((other) => other <= shiftMonth(lastBarMonth, -BAR_COUNT))
+
+        return (
+            <>
+                <MonthCard month={month} summary={summarizeMonth(charges, previousCharges, profileStore.capacityKwh)} />
+                {profileStore.capacityKwh === null && (
+                    <Notice
+                        text={translate("History_NoCapacity")}
+                        action={{ title: translate("History_EnterCapacity"), onPress: () => navigation.navigate("BatteryCapacity") }}
+                    />
+                )}
+                <MonthBars
+                    months={barMonths}
+                    selectedMonth={month}
+                    onSelect={setChosenMonth}
+                    onShowEarlier={hasEarlierMonths ? () => shiftBars(-BAR_COUNT) : undefined}
+                    onShowLater={lastBarMonth < currentMonth ? () => shiftBars(BAR_COUNT) : undefined}
+                />
+                {[...charges].reverse().map((charge) => (
+                    <ChargeRow key={charge.id} charge={charge} onPress={() => navigation.navigate("ChargeHistoryEntry", { id: charge.id, month })} />
+                ))}
+            </>
         )
     }
 
-    const clearButton = (
-        <ConfirmButton
-            title={translate("History_Clear")}
-            question={translate("History_ClearTitle")}
-            consequence={translate("History_ClearText")}
-            onConfirm={() => chargeHistoryStore.clearHistory()}
-        />
-    )
-
     return (
-        <SafeAreaView edges={["right", "bottom", "left"]} style={screenStyles.screen}>
-            <FlatList
-                data={sessions}
-                keyExtractor={(session) => String(getFirstSample(session).time)}
-                renderItem={({ item: session }) => (
-                    <ChargeSessionRow session={session} onPress={() => navigation.navigate("ChargeHistoryEntry", { session })} />
-                )}
-                contentContainerStyle={screenStyles.content}
-                ListEmptyComponent={renderEmptyState()}
-                ListHeaderComponent={hasSessions ? <Footnote text={translate("History_Scope", { sessionCount: MAX_SESSION_COUNT })} /> : null}
-            />
-            {hasSessions && <View style={[screenStyles.content, styles.footer]}>{clearButton}</View>}
-        </SafeAreaView>
+        <ScrollScreen placement="stack">
+            <UnreadableDataNotice />
+            {renderContent()}
+        </ScrollScreen>
     )
 }
 

@@ -1,43 +1,104 @@
-import AppText from "components/AppText"
+import { faBolt } from "@fortawesome/free-solid-svg-icons/faBolt"
+import { faClockRotateLeft } from "@fortawesome/free-solid-svg-icons/faClockRotateLeft"
+import { faPen } from "@fortawesome/free-solid-svg-icons/faPen"
+import CardBadge from "components/CardBadge"
 import ChargeChart from "components/charging/ChargeChart"
-import { describeLevels, describeMissedEnds, getAddedPct } from "components/charging/describeSession"
+import { PlotPoint } from "components/charging/ChargePlot"
+import ConfirmButton from "components/ConfirmButton"
 import FigureCard from "components/FigureCard"
-import Footnote from "components/Footnote"
+import CardFooter from "components/history/CardFooter"
+import ChargeFacts from "components/history/ChargeFacts"
+import {
+    capitalizeText,
+    describeChargeDate,
+    describeCostSource,
+    describeLevels,
+    formatEnergy,
+    getRiseAccuracy
+} from "components/history/describeCharge"
+import LinkRow from "components/LinkRow"
+import RowContent from "components/RowContent"
 import ScrollScreen from "components/ScrollScreen"
-import ValueRow from "components/ValueRow"
-import { useStore } from "hooks/useStore"
+import StatusMessage from "components/StatusMessage"
+import Touchable from "components/Touchable"
+import ValuePill from "components/ValuePill"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
-import { getFirstSample, getLastSample } from "models/chargeSession"
-import { ReactElement } from "react"
+import { Charge, getAddedPct } from "models/charges/charge"
+import { calculateCost, calculateEnergyKwh } from "models/charges/chargeCost"
+import { ReactElement, useLayoutEffect } from "react"
 import { StackScreenProps } from "screens/routes"
-import { formatPower, getPercentFigure } from "utils/formatMeasurement"
-import { formatTime } from "utils/formatTime"
+import { getPercentFigure } from "utils/formatMeasurement"
+import { formatMoney } from "utils/formatMoney"
 import { translate } from "utils/i18n"
 
-const ChargeHistoryEntry = ({ route }: StackScreenProps<"ChargeHistoryEntry">): ReactElement => {
+/** Extends the samples to the charge's start and end levels, which a bounded time puts at its outer bound. */
+const listPlotPoints = ({ samples, startTime, endTime, startLevel, endLevel }: Charge): PlotPoint[] => {
+    const start = (startTime.accuracy === "bounded" ? startTime.earliest : null) ?? startTime.time
+    const end = (endTime.accuracy === "bounded" ? endTime.latest : null) ?? endTime.time
+
+    return [
+        start < (samples[0]?.time ?? Infinity) ? { time: start, batteryPct: startLevel.pct, isReading: false } : [],
+        samples.map((sample) => ({ ...sample, isReading: true })),
+        end > (samples.at(-1)?.time ?? -Infinity) ? { time: end, batteryPct: endLevel.pct, isReading: false } : []
+    ].flat()
+}
+
+const ChargeHistoryEntry = ({ navigation, route }: StackScreenProps<"ChargeHistoryEntry">): ReactElement => {
     const { clockStore, settingsStore } = useStore()
-    const { session } = route.params
-    const hasProgress = session.samples.length > 1
-    const missedEnds = describeMissedEnds(session)
+    const { chargeHistoryStore, profileStore } = useSelectedCar()
+    const { capacityKwh } = profileStore
+    const charge = chargeHistoryStore.findCharge(route.params)
+    const title = charge ? describeChargeDate(charge, clockStore.now, settingsStore.units) : ""
+
+    useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title])
+
+    if (charge === undefined) {
+        return <StatusMessage icon={faClockRotateLeft} title={translate("Charge_Removed")} />
+    }
+
+    const energyKwh = calculateEnergyKwh(charge, capacityKwh)
+    const cost = calculateCost(charge, capacityKwh)
+    const openCorrection = (): void => navigation.navigate("ChargeCorrection", route.params)
+
+    const deleteCharge = (): void => {
+        navigation.goBack()
+        chargeHistoryStore.deleteCharge(charge)
+    }
 
     return (
         <ScrollScreen placement="stack">
-            <FigureCard label={translate("ChargeSession_Added")} figure={getPercentFigure(hasProgress ? getAddedPct(session) : null)}>
-                <AppText variant="heading" color="textOnPrimary">
-                    {describeLevels(session)}
-                </AppText>
+            <FigureCard
+                label={translate(`Charge_Added_${getRiseAccuracy(charge)}`)}
+                figure={getPercentFigure(getAddedPct(charge) || null)}
+                badge={charge.isRapid && <CardBadge icon={faBolt} text={translate("Charge_Rapid")} />}
+            >
+                <CardFooter
+                    title={capitalizeText(describeLevels(charge))}
+                    detail={energyKwh === null ? null : translate("Accuracy_About", { value: formatEnergy(energyKwh) })}
+                />
             </FigureCard>
-            {hasProgress && <ChargeChart title={translate("ChargeSession_ChartTitle")} session={session} />}
-            <ValueRow
-                title={translate(session.isStartMissed ? "ChargeSession_FirstSeen" : "ChargeSession_Started")}
-                value={formatTime(getFirstSample(session).time, clockStore.now, settingsStore.units)}
+            {charge.samples.length > 0 && (
+                <ChargeChart
+                    title={translate("Charge_ChartTitle")}
+                    points={listPlotPoints(charge)}
+                    isRapid={charge.isRapid}
+                    dashCaption={translate("Charge_ChartGaps")}
+                />
+            )}
+            <Touchable accessibilityHint={translate("Charge_Correct")} onPress={openCorrection}>
+                <RowContent title={translate("Cost_Title")} hint={describeCostSource(charge, capacityKwh)}>
+                    <ValuePill text={cost ? formatMoney(cost) : translate("Cost_Add")} />
+                </RowContent>
+            </Touchable>
+            <ChargeFacts charge={charge} />
+            <LinkRow icon={faPen} title={translate("Charge_Correct")} hint={translate("Charge_CorrectHint")} onPress={openCorrection} />
+            <ConfirmButton
+                title={translate("Charge_Delete")}
+                question={translate("Charge_DeleteTitle")}
+                consequence={translate("Charge_DeleteText")}
+                onConfirm={deleteCharge}
             />
-            <ValueRow
-                title={translate(session.isEndMissed ? "ChargeSession_LastSeen" : "ChargeSession_Ended")}
-                value={formatTime(getLastSample(session).time, clockStore.now, settingsStore.units)}
-            />
-            <ValueRow title={translate("ChargeSession_PeakPower")} value={formatPower(session.peakKw)} />
-            {missedEnds !== null && <Footnote text={translate("History_MissedText", { missedEnds })} />}
         </ScrollScreen>
     )
 }

@@ -1,4 +1,3 @@
-import { faClockRotateLeft } from "@fortawesome/free-solid-svg-icons/faClockRotateLeft"
 import { faSliders } from "@fortawesome/free-solid-svg-icons/faSliders"
 import { useNavigation } from "@react-navigation/native"
 import CarScreen from "components/car/CarScreen"
@@ -6,6 +5,7 @@ import ActiveChargeChart from "components/charging/ActiveChargeChart"
 import ChargingCard from "components/charging/ChargingCard"
 import PowerTiles from "components/charging/PowerTiles"
 import ReminderSwitch from "components/charging/ReminderSwitch"
+import ChargeHistoryRow from "components/history/ChargeHistoryRow"
 import LinkRow from "components/LinkRow"
 import Notice from "components/Notice"
 import Tile from "components/Tile"
@@ -39,7 +39,7 @@ const Charging = (): ReactElement => {
                         hint={formatPercent(state.targetPct)}
                         onPress={() => navigation.navigate("ChargeLimit")}
                     />
-                    <LinkRow icon={faClockRotateLeft} title={translate("History_Title")} onPress={() => navigation.navigate("ChargeHistory")} />
+                    <ChargeHistoryRow onPress={() => navigation.navigate("ChargeHistory")} />
                 </>
             )}
         </CarScreen>

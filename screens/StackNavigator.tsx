@@ -1,7 +1,12 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import HistoryHeaderButtons from "components/history/HistoryHeaderButtons"
 import { ReactElement } from "react"
+import BatteryCapacity from "screens/BatteryCapacity"
+import ChargeAdd from "screens/ChargeAdd"
+import ChargeCorrection from "screens/ChargeCorrection"
 import ChargeHistory from "screens/ChargeHistory"
 import ChargeHistoryEntry from "screens/ChargeHistoryEntry"
+import ChargeHistorySettings from "screens/ChargeHistorySettings"
 import ChargeLimit from "screens/ChargeLimit"
 import Intro from "screens/Intro"
 import { StackParamList } from "screens/routes"
@@ -19,8 +24,24 @@ const StackNavigator = (): ReactElement => (
     <Stack.Navigator screenOptions={{ headerShadowVisible: false, headerBackTitle: translate("Button_Back") }}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
         <Stack.Screen name="ChargeLimit" component={ChargeLimit} options={{ title: translate("ChargeLimit_Title") }} />
-        <Stack.Screen name="ChargeHistory" component={ChargeHistory} options={{ title: translate("History_Title") }} />
-        <Stack.Screen name="ChargeHistoryEntry" component={ChargeHistoryEntry} options={{ title: translate("ChargeSession_Title") }} />
+        <Stack.Screen
+            name="ChargeHistory"
+            component={ChargeHistory}
+            options={({ navigation }) => ({
+                title: translate("History_Title"),
+                headerRight: () => (
+                    <HistoryHeaderButtons
+                        onAddCharge={() => navigation.navigate("ChargeAdd")}
+                        onOpenSettings={() => navigation.navigate("ChargeHistorySettings")}
+                    />
+                )
+            })}
+        />
+        <Stack.Screen name="ChargeHistoryEntry" component={ChargeHistoryEntry} />
+        <Stack.Screen name="ChargeCorrection" component={ChargeCorrection} options={{ title: translate("Charge_Correct") }} />
+        <Stack.Screen name="ChargeAdd" component={ChargeAdd} options={{ title: translate("ChargeForm_AddTitle") }} />
+        <Stack.Screen name="ChargeHistorySettings" component={ChargeHistorySettings} options={{ title: translate("HistorySettings_Title") }} />
+        <Stack.Screen name="BatteryCapacity" component={BatteryCapacity} options={{ title: translate("Capacity_Title") }} />
         <Stack.Screen name="SettingsCars" component={SettingsCars} options={{ title: translate("Cars_Title") }} />
         <Stack.Screen name="SettingsCar" component={SettingsCar} options={{ title: translate("Car_Title") }} />
         <Stack.Screen name="SettingsAlerts" component={SettingsAlerts} options={{ title: translate("Alerts_Title") }} />

@@ -1,12 +1,16 @@
 import { NavigationProp } from "@react-navigation/native"
 import { NativeStackScreenProps } from "@react-navigation/native-stack"
-import { ChargeSession } from "models/chargeSession"
+import { ChargeKey } from "models/charges/charge"
 
 export type StackParamList = {
     Tabs: undefined
     ChargeLimit: undefined
     ChargeHistory: undefined
-    ChargeHistoryEntry: { session: ChargeSession }
+    ChargeHistoryEntry: ChargeKey
+    ChargeCorrection: ChargeKey
+    ChargeAdd: undefined
+    ChargeHistorySettings: undefined
+    BatteryCapacity: undefined
     SettingsCars: undefined
     SettingsCar: { vin: string }
     SettingsAlerts: undefined

@@ -1,4 +1,5 @@
 import { getMapboxAccessToken } from "services/config/mapboxAccessToken"
+import SystemDateTimePicker from "services/dateTimePicker/SystemDateTimePicker"
 import LinearGradientView from "services/gradient/LinearGradientView"
 import { createMapView } from "services/map/createMapView"
 import { NativeViews } from "services/NativeViews"
@@ -10,6 +11,7 @@ export const createNativeViews = (): NativeViews => {
     return {
         // Without a token, creating a map view crashes Android.
         MapView: accessToken === null ? null : createMapView(accessToken),
+        DateTimePickerView: SystemDateTimePicker,
         GradientView: LinearGradientView,
         VideoView: IntroVideoView
     }

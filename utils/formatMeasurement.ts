@@ -26,6 +26,8 @@ const joinFigure = ({ value, unit }: Figure): string => `${value} ${unit}`.trim(
 
 export const getPercentFigure = (percent: number | null): Figure => createFigure(percent, "%")
 
+export const getEnergyFigure = (kwh: number | null): Figure => createFigure(kwh, "kWh")
+
 export const getTemperatureFigure = (celsius: number | null, { temperature }: Units): Figure =>
     createFigure(celsius !== null && temperature === "fahrenheit" ? celsius * 1.8 + 32 : celsius, translate(`Unit_${temperature}`))
 
@@ -44,7 +46,7 @@ export const roundPowerKw = (kw: number): number => Number(kw.toFixed(kw < 10 ? 
 
 export const formatPower = (kw: number | null): string => (kw === null ? UNKNOWN_VALUE : `${roundPowerKw(kw)} kW`)
 
-const convertDistance = (km: number, { distance }: Units): number => (distance === "mi" ? km / KM_PER_MILE : km)
+export const convertDistance = (km: number, { distance }: Units): number => (distance === "mi" ? km / KM_PER_MILE : km)
 
 export const formatDistance = (km: number | null, units: Units): string =>
     joinFigure(createFigure(km === null ? null : convertDistance(km, units), units.distance))

@@ -30,11 +30,12 @@ test("a charge that reaches its limit enters the history", async () => {
     for (const elapsedMs of [30 * MINUTE_MS, HOUR_MS]) {
         control.advanceCars(elapsedMs)
         await car.refreshStore.refreshNow()
+        await car.flush()
     }
-    await car.chargeHistoryStore.loadHistory()
 
-    const samples = [64, 71, 80].map((batteryPct) => ({ batteryPct }))
-    expect(car.chargeHistoryStore.sessions).toMatchObject([{ samples, peakKw: 11, isStartMissed: true, isEndMissed: false }])
+    expect(await car.chargeHistoryStore.readCharges()).toMatchObject([
+        { startLevel: { accuracy: "bounded", pct: 64 }, endLevel: { accuracy: "known", pct: 80 }, peakKw: 11 }
+    ])
 })
 
 test("a response without a battery payload keeps the level and its age", async () => {

@@ -3,7 +3,6 @@ import { SimulatedCar } from "dev/car/SimulatedCar"
 import { CAR_A, NORMAL_TYRES } from "dev/fakes/cannedData"
 import { createStateUpdate } from "dev/fakes/createStateUpdate"
 import { CarReadings, CarState } from "models/carState"
-import { ChargeSession } from "models/chargeSession"
 import { mergeCarState } from "models/mergeCarState"
 import { Tyre, Wheel } from "models/tyres"
 
@@ -20,12 +19,3 @@ export const createState = (readings: Partial<CarReadings>, reportedAt = START_T
     mergeCarState(storedState, createUpdate(readings, reportedAt))
 
 export const createTyres = (wheel: Wheel, warning: Tyre["warning"]) => ({ ...NORMAL_TYRES, [wheel]: { kpa: 190, warning } })
-
-/** Returns a session that is identified by its start time. */
-export const createSession = (startTime: number): ChargeSession => ({
-    samples: [{ time: startTime, batteryPct: 20 }],
-    peakKw: 11,
-    odometerKm: null,
-    isStartMissed: false,
-    isEndMissed: false
-})

@@ -13,6 +13,7 @@ export const UNFOLDED_WINDOW = { width: 840, height: 790 }
 
 export const NATIVE_VIEWS = {
     MapView: PreviewMap,
+    DateTimePickerView: (props) => <View testID="date-time-picker" {...props} />,
     GradientView: () => null,
     VideoView: (props) => <View testID="intro-video" {...props} />
 }

@@ -71,13 +71,12 @@ export const OWNER_DATA = { distanceUnit: "mi", nickname: "Bear", startLevels: [
 export const readOwnerData = async (root: RootStore) => {
     const { chargeHistoryStore, profile } = getAccount(root).carListStore.selectedCar
 
-    await chargeHistoryStore.loadHistory()
-    const sessions = [chargeHistoryStore.activeSession ?? [], ...chargeHistoryStore.sessions].flat()
+    const charges = await chargeHistoryStore.readCharges()
 
     return {
         distanceUnit: root.settingsStore.units.distance,
         nickname: profile.nickname,
-        startLevels: sessions.map(({ samples }) => samples[0].batteryPct)
+        startLevels: charges.map(({ startLevel }) => startLevel.pct).reverse()
     }
 }
 

@@ -1,55 +1,94 @@
 import AppText from "components/AppText"
-import ChargePlot from "components/charging/ChargePlot"
+import ChargePlot, { PLOT_HEIGHT, PlotPoint, PlotSegment, SCALE_LEVELS } from "components/charging/ChargePlot"
 import { useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
-import { ChargeSample, ChargeSession, getFirstSample, getLastSample } from "models/chargeSession"
+import { getMaxSampleIntervalMs } from "models/charges/charge"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { formatPercent } from "utils/formatMeasurement"
 import { formatTime } from "utils/formatTime"
+import { translate } from "utils/i18n"
 import { colors, radii, spacing } from "utils/theme"
 
 const styles = StyleSheet.create({
     card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.row, backgroundColor: colors.surface },
     header: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", justifyContent: "space-between", columnGap: spacing.sm },
+    chart: { flexDirection: "row", gap: spacing.sm },
+    scale: { height: PLOT_HEIGHT, justifyContent: "space-between" },
+    plot: { flex: 1 },
     axis: { flexDirection: "row", justifyContent: "space-between", gap: spacing.lg },
     endLabel: { textAlign: "right" }
 })
 
+const listSegments = (points: PlotPoint[], isRapid: boolean): PlotSegment[] =>
+    points.flatMap((to, index) => {
+        const from = points[index - 1]
+
+        return from ? { from, to, isDashed: !from.isReading || !to.isReading || to.time - from.time > getMaxSampleIntervalMs(isRapid) } : []
+    })
+
 interface ChargeChartProps {
     title: string
     detail?: string
-    session: ChargeSession
-    /** When the car expects to reach its limit. */
-    projection?: ChargeSample | null
+    /** Oldest first. */
+    points: PlotPoint[]
+    isRapid: boolean
+    /** Shown if part of the line is dashed. */
+    dashCaption?: string
 }
 
-/** The observed battery level over time. Its two ends are labelled with their level and time. */
-const ChargeChart = ({ title, detail, session, projection = null }: ChargeChartProps): ReactElement => {
+/** The battery level over time, dashed wherever it was not read. */
+const ChargeChart = ({ title, detail, points, isRapid, dashCaption }: ChargeChartProps): ReactElement | null => {
     const { clockStore, settingsStore } = useStore()
-    const endSample = projection ?? getLastSample(session)
-    const maxPct = Math.max(endSample.batteryPct, ...session.samples.map(({ batteryPct }) => batteryPct))
+    const first = points[0]
+    const last = points.at(-1)
 
-    const describeSample = ({ time, batteryPct }: ChargeSample): string =>
-        `${formatPercent(batteryPct)} · ${formatTime(time, clockStore.now, settingsStore.units)}`
+    if (!first || !last) {
+        return null
+    }
+
+    const segments = listSegments(points, isRapid)
+    const describeTime = ({ time }: PlotPoint): string => formatTime(time, clockStore.now, settingsStore.units)
+    const describePoint = (point: PlotPoint): string => `${formatPercent(point.batteryPct)}, ${describeTime(point)}`
 
     return (
-        <View accessible style={styles.card}>
+        <View style={styles.card}>
             <View style={styles.header}>
                 <AppText variant="label">{title}</AppText>
                 <AppText variant="caption" color="textSecondary">
                     {detail}
                 </AppText>
             </View>
-            <ChargePlot session={session} projection={projection} maxPct={maxPct} />
-            <View style={styles.axis}>
-                <AppText variant="caption" color="textSecondary">
-                    {describeSample(getFirstSample(session))}
-                </AppText>
-                <AppText variant="caption" color="textSecondary" style={styles.endLabel}>
-                    {describeSample(endSample)}
-                </AppText>
+            <View
+                accessible
+                role="img"
+                aria-label={translate("Charge_Levels", { from: describePoint(first), to: describePoint(last) })}
+                style={styles.chart}
+            >
+                <View style={styles.scale}>
+                    {SCALE_LEVELS.map((level) => (
+                        <AppText key={level} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+                            {formatPercent(level)}
+                        </AppText>
+                    ))}
+                </View>
+                <View style={styles.plot}>
+                    <ChargePlot first={first} last={last} segments={segments} />
+                    <View style={styles.axis}>
+                        <AppText variant="caption" color="textSecondary">
+                            {describeTime(first)}
+                        </AppText>
+                        <AppText variant="caption" color="textSecondary" style={styles.endLabel}>
+                            {last !== first && describeTime(last)}
+                        </AppText>
+                    </View>
+                </View>
             </View>
+            {dashCaption !== undefined && segments.some(({ isDashed }) => isDashed) && (
+                <AppText variant="caption" color="textSecondary">
+                    {dashCaption}
+                </AppText>
+            )}
         </View>
     )
 }

@@ -43,7 +43,10 @@ export const createFakeServices = (): FakeServices => {
         network: new FakeNetwork(),
         reminderScheduler: new FakeReminderScheduler(),
         storage: new FakeStorage(),
-        region: { getDefaultUnits: () => ({ distance: "km", pressure: "bar", temperature: "celsius", clock: "24h" }) },
+        region: {
+            getDefaultUnits: () => ({ distance: "km", pressure: "bar", temperature: "celsius", clock: "24h" }),
+            getDefaultCurrency: () => "GBP"
+        },
         haptics: { play: (effect) => recorded.hapticEffects.push(effect) },
         toaster: { show: (toast) => recorded.toasts.push(toast), hide: () => recorded.toasts.splice(0) },
         alertNotifier: {

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { createFakeServices } from "dev/fakes/createFakeServices"
 import { FakeKeychain } from "dev/fakes/FakeKeychain"
+import PreviewDateTimePicker from "dev/preview/PreviewDateTimePicker"
 import PreviewGradient from "dev/preview/PreviewGradient"
 import PreviewMap from "dev/preview/PreviewMap"
 import PreviewVideo from "dev/preview/PreviewVideo"
@@ -20,7 +21,12 @@ const phone = { ...createFakeServices(), keychain: new FakeKeychain(AsyncStorage
 phone.keychain.hasPasscode = true
 
 const store = new RootStore({ ...phone, api: createHttpApi(serverUrl, WebSocket), storage: AsyncStorage, toaster })
-const nativeViews = { MapView: query.has("noMap") ? null : PreviewMap, GradientView: PreviewGradient, VideoView: PreviewVideo }
+const nativeViews = {
+    MapView: query.has("noMap") ? null : PreviewMap,
+    DateTimePickerView: PreviewDateTimePicker,
+    GradientView: PreviewGradient,
+    VideoView: PreviewVideo
+}
 
 // For the browser's console, for example `phone.network.setOnline(false)`.
 Object.assign(globalThis, { phone, store })

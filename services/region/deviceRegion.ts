@@ -1,4 +1,4 @@
-import { getCountry, getTemperatureUnit, uses24HourClock, usesMetricSystem } from "react-native-localize"
+import { getCountry, getCurrencies, getTemperatureUnit, uses24HourClock, usesMetricSystem } from "react-native-localize"
 import { Region } from "services/region/Region"
 
 export const deviceRegion: Region = {
@@ -12,5 +12,6 @@ export const deviceRegion: Region = {
             temperature: getTemperatureUnit(),
             clock: uses24HourClock() ? "24h" : "12h"
         }
-    }
+    },
+    getDefaultCurrency: () => getCurrencies()[0] ?? "USD"
 }

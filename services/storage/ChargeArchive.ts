@@ -1,72 +1,76 @@
-import { ChargeSession, chargeSessionSchema, getFirstSample } from "models/chargeSession"
+import { compareStructural } from "mobx"
+import { Charge, chargeSchema, compareByStartTime, detectedChargeSchema } from "models/charges/charge"
+import { observationSchema } from "models/charges/observation"
+import { Month } from "models/month"
 import { RecordStorage } from "services/storage/RecordStorage"
 import { defineRecord, StoredRecord } from "services/storage/StoredRecord"
 import { z } from "zod"
 
-export const MAX_SESSION_COUNT = 500
-const PAGE_SIZE = 20
-const FULL_PAGE_COUNT = MAX_SESSION_COUNT / PAGE_SIZE
+const MONTH_KEY_PREFIX = "charges/"
 
-const pageSchema = z.array(chargeSessionSchema).default([])
+/** A car's recent observations, and the charges of those observations that its archive already holds. */
+export const OPEN_CHARGES_RECORD = defineRecord({
+    key: "cache/openCharges",
+    kind: "cache",
+    schema: z.object({ observations: z.array(observationSchema).default([]), savedCharges: z.array(detectedChargeSchema).default([]) }).prefault({})
+})
+export type OpenCharges = typeof OPEN_CHARGES_RECORD.defaults
 
-/** One car's finished charges, stored in pages so that adding one does not read or rewrite the rest. Calls must not overlap. */
+const monthChargesSchema = z.array(chargeSchema).default([])
+
+const getMonthRecord = (month: Month): StoredRecord<Charge[]> =>
+    defineRecord({ key: MONTH_KEY_PREFIX + month, kind: "ownerData", schema: monthChargesSchema })
+
+/** One car's charges, in one record per month, oldest first. Calls that write must not overlap. */
 export class ChargeArchive {
-    private readonly keyPrefix: string
-
+    /** `storage` is the car's scope. `onMonthWritten` is called after each successful change. */
     constructor(
         private readonly storage: RecordStorage,
-        vin: string
-    ) {
-        this.keyPrefix = `chargeHistory/${vin}/`
+        private readonly onMonthWritten?: (month: Month, charges: Charge[]) => void
+    ) {}
+
+    /** Returns the months that have charges, oldest first. */
+    async listMonths(): Promise<Month[]> {
+        const keys = await this.storage.listKeys(MONTH_KEY_PREFIX)
+
+        return keys.map((key) => key.slice(MONTH_KEY_PREFIX.length)).sort()
     }
 
-    /** Returns the sessions, oldest first. */
-    async readAll(): Promise<ChargeSession[]> {
-        const pageIndexes = await this.listPageIndexes()
-        const pages = await Promise.all(pageIndexes.map((pageIndex) => this.readPage(pageIndex)))
-
-        return pages.flat().slice(-MAX_SESSION_COUNT)
+    readMonth(month: Month): Promise<Charge[]> {
+        return this.storage.read(getMonthRecord(month))
     }
 
-    /** Appending the latest session again has no effect, so an interrupted append can be repeated. */
-    async append(session: ChargeSession): Promise<void> {
-        const lastPageIndex = (await this.listPageIndexes()).at(-1) ?? 0
-        const lastPage = await this.readPage(lastPageIndex)
-        const earlierSessions = lastPage.filter((stored) => getFirstSample(stored).time !== getFirstSample(session).time)
-        const isPageFull = earlierSessions.length === PAGE_SIZE
-        const pageIndex = isPageFull ? lastPageIndex + 1 : lastPageIndex
-        const page = isPageFull ? [session] : [...earlierSessions, session]
+    /** Writes only if `update` changes something. Resolves the change in the number of charges. */
+    async updateMonth(month: Month, update: (charges: Charge[]) => Charge[]): Promise<number> {
+        const record = getMonthRecord(month)
+        const storedCharges = await this.storage.read(record)
+        const charges = [...update(storedCharges)].sort(compareByStartTime)
 
-        await this.storage.write(this.getPageRecord(pageIndex), page)
-
-        if (pageIndex >= FULL_PAGE_COUNT) {
-            await this.trimPage(pageIndex - FULL_PAGE_COUNT, PAGE_SIZE - page.length)
+        if (!compareStructural(charges, storedCharges)) {
+            await (charges.length === 0 ? this.storage.remove([record.key]) : this.storage.write(record, charges))
+            this.onMonthWritten?.(month, charges)
         }
+
+        return charges.length - storedCharges.length
     }
 
-    async clear(): Promise<void> {
-        await this.storage.remove(await this.storage.listKeys(this.keyPrefix))
-    }
+    /** Adds those of `charges` whose id is new in their month, and resolves their number. */
+    async addCharges(charges: Charge[]): Promise<number> {
+        const chargesByMonth = new Map<Month, Map<string, Charge>>()
+        let addedCount = 0
 
-    private async trimPage(pageIndex: number, keptSessionCount: number): Promise<void> {
-        if (keptSessionCount === 0) {
-            await this.storage.remove([this.keyPrefix + pageIndex])
-        } else {
-            await this.storage.write(this.getPageRecord(pageIndex), (await this.readPage(pageIndex)).slice(-keptSessionCount))
+        for (const charge of charges) {
+            chargesByMonth.set(charge.month, (chargesByMonth.get(charge.month) ?? new Map<string, Charge>()).set(charge.id, charge))
         }
-    }
 
-    private readPage(pageIndex: number): Promise<ChargeSession[]> {
-        return this.storage.read(this.getPageRecord(pageIndex))
-    }
+        for (const [month, chargeById] of chargesByMonth) {
+            addedCount += await this.updateMonth(month, (storedCharges) => {
+                storedCharges.forEach((stored) => chargeById.set(stored.id, stored))
 
-    private getPageRecord(pageIndex: number): StoredRecord<ChargeSession[]> {
-        return defineRecord({ key: this.keyPrefix + pageIndex, kind: "ownerData", schema: pageSchema })
-    }
+                return [...chargeById.values()]
+            })
+        }
 
-    private async listPageIndexes(): Promise<number[]> {
-        const keys = await this.storage.listKeys(this.keyPrefix)
-
-        return keys.map((key) => Number(key.slice(this.keyPrefix.length))).sort((first, second) => first - second)
+        return addedCount
     }
 }

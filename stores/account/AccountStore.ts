@@ -2,6 +2,7 @@ import { EpochMs } from "models/time"
 import { ApiSession } from "services/api/ApiSession"
 import { Services } from "services/Services"
 import { getAccountKeyPrefix } from "services/storage/keyPrefixes"
+import { migrateChargeSessions } from "services/storage/migrateChargeSessions"
 import { RecordStorage } from "services/storage/RecordStorage"
 import { splitRecordsByCar } from "services/storage/splitRecordsByCar"
 import { TokenRefresher } from "services/tokens/TokenRefresher"
@@ -12,6 +13,7 @@ import { CarListStore } from "stores/account/CarListStore"
 import { LocationStore } from "stores/account/LocationStore"
 import { LockSettingsStore } from "stores/account/LockSettingsStore"
 import { ReminderStore } from "stores/account/ReminderStore"
+import { SavedLocationStore } from "stores/account/SavedLocationStore"
 import { TokenKeyStore } from "stores/account/TokenKeyStore"
 import { VisibilityStore } from "stores/account/VisibilityStore"
 import { ClockStore } from "stores/ClockStore"
@@ -43,6 +45,7 @@ export class AccountStore {
     readonly locationStore: LocationStore
     readonly lockSettingsStore: LockSettingsStore
     readonly reminderStore: ReminderStore
+    readonly savedLocationStore: SavedLocationStore
     readonly tokenKeyStore: TokenKeyStore
     readonly visibilityStore: VisibilityStore
 
@@ -71,6 +74,7 @@ export class AccountStore {
         const shared = { ...dependencies, signal, recordStorage: this.recordStorage, apiSession: this.apiSession }
 
         this.locationStore = new LocationStore(shared)
+        this.savedLocationStore = new SavedLocationStore(shared)
         this.lockSettingsStore = new LockSettingsStore(shared)
         this.appLockStore = new AppLockStore({ ...shared, lockSettingsStore: this.lockSettingsStore })
         this.visibilityStore = new VisibilityStore({ ...shared, appLockStore: this.appLockStore })
@@ -84,13 +88,19 @@ export class AccountStore {
             tokenKeyStore: this.tokenKeyStore,
             tokenRefresher: this.tokenRefresher
         })
-        this.carListStore = new CarListStore({ ...shared, appLockStore: this.appLockStore, visibilityStore: this.visibilityStore })
+        this.carListStore = new CarListStore({
+            ...shared,
+            savedLocationStore: this.savedLocationStore,
+            appLockStore: this.appLockStore,
+            visibilityStore: this.visibilityStore
+        })
         this.reminderStore = new ReminderStore({ ...shared, carListStore: this.carListStore, visibilityStore: this.visibilityStore })
     }
 
     async load(): Promise<void> {
         await splitRecordsByCar(this.recordStorage)
-        await Promise.all([this.carListStore.load(), this.lockSettingsStore.load(), this.reminderStore.load()])
+        await migrateChargeSessions(this.recordStorage)
+        await Promise.all([this.carListStore.load(), this.savedLocationStore.load(), this.lockSettingsStore.load(), this.reminderStore.load()])
     }
 
     start(): void {

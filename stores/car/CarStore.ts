@@ -1,16 +1,17 @@
 import { Car, OwnedCar } from "models/car"
 import { ApiSession } from "services/api/ApiSession"
 import { Services } from "services/Services"
-import { ChargeArchive } from "services/storage/ChargeArchive"
 import { getCarKeyPrefix } from "services/storage/keyPrefixes"
 import { RecordStorage } from "services/storage/RecordStorage"
 import { AppLockStore } from "stores/account/AppLockStore"
+import { SavedLocationStore } from "stores/account/SavedLocationStore"
 import { VisibilityStore } from "stores/account/VisibilityStore"
 import { ActionStore } from "stores/car/ActionStore"
 import { AlertStore } from "stores/car/AlertStore"
 import { CarProfileStore } from "stores/car/CarProfileStore"
 import { CarStateStore } from "stores/car/CarStateStore"
 import { ChargeHistoryStore } from "stores/car/ChargeHistoryStore"
+import { ChargeRecorderStore } from "stores/car/ChargeRecorderStore"
 import { ClimateStore } from "stores/car/ClimateStore"
 import { CommandStore } from "stores/car/CommandStore"
 import { FreshnessStore } from "stores/car/FreshnessStore"
@@ -32,6 +33,7 @@ export interface CarStoreDependencies extends Services {
     notificationPermissionStore: NotificationPermissionStore
     /** The account's scope. */
     recordStorage: RecordStorage
+    savedLocationStore: SavedLocationStore
     settingsStore: SettingsStore
     signal: AbortSignal
     visibilityStore: VisibilityStore
@@ -45,6 +47,7 @@ export class CarStore {
     readonly actionStore: ActionStore
     readonly alertStore: AlertStore
     readonly chargeHistoryStore: ChargeHistoryStore
+    readonly chargeRecorderStore: ChargeRecorderStore
     readonly climateStore: ClimateStore
     readonly commandStore: CommandStore
     readonly freshnessStore: FreshnessStore
@@ -74,7 +77,8 @@ export class CarStore {
 
         const shared = { ...scoped, profileStore: this.profileStore, stateStore: this.stateStore }
 
-        this.chargeHistoryStore = new ChargeHistoryStore({ ...shared, chargeArchive: new ChargeArchive(dependencies.recordStorage, this.vin) })
+        this.chargeHistoryStore = new ChargeHistoryStore(shared)
+        this.chargeRecorderStore = new ChargeRecorderStore({ ...shared, chargeHistoryStore: this.chargeHistoryStore })
         this.stationStore = new StationStore(shared)
         this.syncStore = new SyncStore(shared)
         this.liveStreamStore = new LiveStreamStore(shared)
@@ -91,18 +95,12 @@ export class CarStore {
     }
 
     async load(): Promise<void> {
-        await Promise.all([
-            this.alertStore.load(),
-            this.chargeHistoryStore.load(),
-            this.climateStore.load(),
-            this.profileStore.load(),
-            this.stateStore.load(),
-            this.syncStore.load()
-        ])
+        await Promise.all([this.alertStore.load(), this.climateStore.load(), this.profileStore.load(), this.stateStore.load(), this.syncStore.load()])
     }
 
     start(): void {
         this.chargeHistoryStore.start()
+        this.chargeRecorderStore.start()
         this.syncStore.start()
         this.alertStore.start()
         this.commandStore.start()
@@ -111,7 +109,7 @@ export class CarStore {
     }
 
     async flush(): Promise<void> {
-        await Promise.all([this.alertStore.flush(), this.chargeHistoryStore.flush()])
+        await Promise.all([this.alertStore.flush(), this.chargeHistoryStore.flush(), this.chargeRecorderStore.flush()])
     }
 
     dispose(): void {

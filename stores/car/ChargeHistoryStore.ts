@@ -1,116 +1,177 @@
-import { makeAutoObservable, observableRef, runInAction } from "mobx"
-import { advanceChargeSession, ChargeSession, chargeSessionSchema } from "models/chargeSession"
-import { getCurrentGroups } from "models/mergeCarState"
+import { makeObservable, observable, observableRef, observableShallow, reaction, runInAction } from "mobx"
+import { Charge, ChargeKey, DetectedCharge } from "models/charges/charge"
+import { applyCorrection, ChargeCorrection, createMissedCharge, mergeDetectedCharge, MissedCharge } from "models/charges/chargeChanges"
+import { applyPricing } from "models/charges/chargeCost"
+import { MAX_DRIFT_PCT } from "models/charges/stays"
+import { Month } from "models/month"
 import PQueue from "p-queue"
 import { ChargeArchive } from "services/storage/ChargeArchive"
-import { defineRecord } from "services/storage/StoredRecord"
-import { CarStateChange, CarStateStore } from "stores/car/CarStateStore"
-import { PersistenceDependencies, persistStore } from "stores/persistStore"
+import { SavedLocationStore } from "stores/account/SavedLocationStore"
+import { PersistenceDependencies } from "stores/persistStore"
 import { translate } from "utils/i18n"
-import { createErrorLogger } from "utils/logging"
-import { z } from "zod"
+import { v4 as generateUuid } from "uuid"
 
-const logError = createErrorLogger("ChargeHistoryStore")
-
-const RECENT_CHARGES_RECORD = defineRecord({
-    key: "recentCharges",
-    kind: "ownerData",
-    schema: z
-        .object({ activeSession: chargeSessionSchema.nullable().default(null), unarchivedSessions: z.array(chargeSessionSchema).default([]) })
-        .prefault({})
-})
+/** The latest month may hold only the charge in progress. */
+const RECENT_MONTH_COUNT = 2
 
 interface ChargeHistoryStoreDependencies extends PersistenceDependencies {
-    chargeArchive: ChargeArchive
-    stateStore: CarStateStore
+    savedLocationStore: SavedLocationStore
+    signal: AbortSignal
 }
 
-/** Records the charges of a car that the app observes. Launch loads only the charge in progress; the archive loads when the owner opens it. */
+/** The one writer of a car's charges. Launch reads none of them; a screen loads the months that it shows. */
 export class ChargeHistoryStore {
-    activeSession = RECENT_CHARGES_RECORD.defaults.activeSession
-    /** A finished charge stays here until the archive holds it, so an interruption cannot lose it. */
-    unarchivedSessions = RECENT_CHARGES_RECORD.defaults.unarchivedSessions
-    /** The finished charges, newest first, or `null` until `loadHistory` has read them. */
-    sessions: ChargeSession[] | null = null
+    /** The months that have charges, oldest first, or `null` until `loadMonths` has listed them. */
+    months: Month[] | null = null
     hasLoadFailed = false
+    private readonly chargesByMonth = new Map<Month, Charge[]>()
+    private readonly archive: ChargeArchive
     private readonly queue = new PQueue({ concurrency: 1 })
 
     constructor(private readonly dependencies: ChargeHistoryStoreDependencies) {
-        makeAutoObservable<this, "dependencies">(this, {
-            dependencies: false,
-            activeSession: observableRef,
-            unarchivedSessions: observableRef,
-            sessions: observableRef
-        })
+        this.archive = new ChargeArchive(dependencies.recordStorage, (month, charges) => runInAction(() => this.handleMonthWritten(month, charges)))
+        makeObservable<this, "chargesByMonth">(this, { months: observableRef, hasLoadFailed: observable, chargesByMonth: observableShallow })
     }
 
-    load(): Promise<void> {
-        return persistStore(this, RECENT_CHARGES_RECORD, this.dependencies)
+    /** The charges of the latest months that have any, oldest first. Every call of `loadMonths` loads them. */
+    get recentCharges(): Charge[] {
+        return (this.months ?? []).slice(-RECENT_MONTH_COUNT).flatMap((month) => this.getCharges(month) ?? [])
     }
 
     start(): void {
-        this.dependencies.stateStore.subscribe((change) => this.recordState(change))
+        const { savedLocationStore, signal } = this.dependencies
+
+        reaction(
+            () => savedLocationStore.pricing,
+            () => this.saveChange(() => this.updateAllMonths((charges) => charges.map((charge) => this.priceCharge(charge)))),
+            { signal }
+        )
     }
 
-    async loadHistory(): Promise<void> {
-        this.hasLoadFailed = false
-        this.archiveSessions()
-
-        try {
-            const sessions = await this.queue.add(() => this.dependencies.chargeArchive.readAll())
-
-            runInAction(() => (this.sessions = sessions.reverse()))
-        } catch {
-            runInAction(() => (this.hasLoadFailed = true))
-        }
+    /** Returns the charges of `month`, oldest first, or `undefined` until it is loaded. */
+    getCharges(month: Month): Charge[] | undefined {
+        return this.chargesByMonth.get(month)
     }
 
-    async clearHistory(): Promise<void> {
-        const { chargeArchive, toaster } = this.dependencies
+    findCharge({ id, month }: ChargeKey): Charge | undefined {
+        return this.getCharges(month)?.find((charge) => charge.id === id)
+    }
 
-        this.unarchivedSessions = []
+    /** Loads `requestedMonths` and `recentCharges`. A failure sets `hasLoadFailed`. */
+    async loadMonths(requestedMonths: Month[] = []): Promise<void> {
+        runInAction(() => (this.hasLoadFailed = false))
 
-        try {
-            await this.queue.add(() => chargeArchive.clear())
-        } catch {
-            toaster.show({ type: "error", title: translate("Storage_SaveFailed") })
-        }
+        await this.queue.add(() => this.readMonths(requestedMonths)).catch(() => runInAction(() => (this.hasLoadFailed = true)))
+    }
 
-        await this.loadHistory()
+    /** Resolves the charges of the months that pass `includesMonth`, oldest first, without keeping them. Rejects when the storage fails. */
+    readCharges(includesMonth: (month: Month) => boolean = () => true): Promise<Charge[]> {
+        return this.queue.add(async () => {
+            const months = (await this.archive.listMonths()).filter(includesMonth)
+
+            return (await Promise.all(months.map((month) => this.readMonth(month)))).flat()
+        })
+    }
+
+    /** Adds those of `charges` whose id is new, and resolves their number. Rejects when the storage fails. */
+    importCharges(charges: Charge[]): Promise<number> {
+        return this.queue.add(() => this.archive.addCharges(charges.map((charge) => this.priceCharge(charge))))
+    }
+
+    /** `previous` is the version that was last saved. If the owner has deleted it, it returns only when the car charges further. */
+    async saveDetectedCharge(detected: DetectedCharge, previous: DetectedCharge | undefined): Promise<void> {
+        const isNewCharging = previous === undefined || detected.endLevel.pct - previous.endLevel.pct > MAX_DRIFT_PCT
+
+        await this.queue.add(() =>
+            this.updateCharge(detected, (stored) => (stored || isNewCharging ? mergeDetectedCharge(stored, detected) : undefined))
+        )
+    }
+
+    /** Removes a charge that later readings have disproved, unless the owner has typed its cost. */
+    async retractDetectedCharge(key: ChargeKey): Promise<void> {
+        await this.queue.add(() => this.updateCharge(key, (stored) => (stored?.enteredCost ? stored : undefined)))
+    }
+
+    addMissedCharge(missedCharge: MissedCharge): Promise<boolean> {
+        const charge = createMissedCharge(generateUuid(), missedCharge)
+
+        return this.saveChange(() => this.updateCharge(charge, () => charge))
+    }
+
+    correctCharge(key: ChargeKey, correction: ChargeCorrection): Promise<boolean> {
+        return this.saveChange(() => this.updateCharge(key, (stored) => stored && applyCorrection(stored, correction)))
+    }
+
+    deleteCharge(key: ChargeKey): Promise<boolean> {
+        return this.saveChange(() => this.updateCharge(key, () => undefined))
+    }
+
+    clearHistory(): Promise<boolean> {
+        return this.saveChange(() => this.updateAllMonths(() => []))
     }
 
     flush(): Promise<void> {
         return this.queue.onIdle()
     }
 
-    private recordState({ previousState, state, update }: CarStateChange): void {
-        if (!getCurrentGroups(previousState, update).includes("battery")) {
-            return
-        }
+    /** Resolves whether the owner's change was saved, and shows a toast if it was not. */
+    private async saveChange(change: () => Promise<unknown>): Promise<boolean> {
+        try {
+            await this.queue.add(change)
 
-        const { activeSession, finishedSession } = advanceChargeSession(this.activeSession, previousState, state)
+            return true
+        } catch {
+            this.dependencies.toaster.show({ type: "error", title: translate("Storage_SaveFailed") })
 
-        this.activeSession = activeSession
-
-        if (finishedSession) {
-            this.unarchivedSessions = [...this.unarchivedSessions, finishedSession]
-            this.archiveSessions()
-
-            if (this.sessions) {
-                this.loadHistory()
-            }
+            return false
         }
     }
 
-    /** After a failure, the charges stay in `unarchivedSessions` for the next call. */
-    private archiveSessions(): void {
-        this.queue
-            .add(async () => {
-                for (const session of this.unarchivedSessions) {
-                    await this.dependencies.chargeArchive.append(session)
-                    runInAction(() => (this.unarchivedSessions = this.unarchivedSessions.filter((other) => other !== session)))
-                }
-            })
-            .catch(logError)
+    private priceCharge(charge: Charge): Charge {
+        return applyPricing(charge, this.dependencies.savedLocationStore.pricing)
+    }
+
+    /** `undefined` stands for an absent charge, as the argument of `update` and as its result. */
+    private async updateCharge({ id, month }: ChargeKey, update: (stored: Charge | undefined) => Charge | undefined): Promise<void> {
+        await this.archive.updateMonth(month, (charges) => {
+            const updatedCharge = update(charges.find((charge) => charge.id === id))
+            const otherCharges = charges.filter((charge) => charge.id !== id)
+
+            return updatedCharge ? [...otherCharges, this.priceCharge(updatedCharge)] : otherCharges
+        })
+    }
+
+    private async updateAllMonths(update: (charges: Charge[]) => Charge[]): Promise<void> {
+        for (const month of (await this.archive.listMonths()).reverse()) {
+            await this.archive.updateMonth(month, update)
+        }
+    }
+
+    /** Prices on reading too, for a charge that a change of prices did not reach because the process ended. */
+    private async readMonth(month: Month): Promise<Charge[]> {
+        return (await this.archive.readMonth(month)).map((charge) => this.priceCharge(charge))
+    }
+
+    private async readMonths(requestedMonths: Month[]): Promise<void> {
+        const months = this.months ?? (await this.archive.listMonths())
+        const missingMonths = [...new Set([...requestedMonths, ...months.slice(-RECENT_MONTH_COUNT)])].filter(
+            (month) => !this.chargesByMonth.has(month)
+        )
+        const records = await Promise.all(missingMonths.map(async (month) => ({ month, charges: await this.readMonth(month) })))
+
+        runInAction(() => {
+            this.months = months
+            records.forEach(({ month, charges }) => this.chargesByMonth.set(month, charges))
+        })
+    }
+
+    private handleMonthWritten(month: Month, charges: Charge[]): void {
+        const otherMonths = this.months?.filter((other) => other !== month)
+
+        this.chargesByMonth.set(month, charges)
+
+        if (otherMonths) {
+            this.months = charges.length > 0 ? [...otherMonths, month].sort() : otherMonths
+        }
     }
 }

@@ -46,7 +46,7 @@ test("a background task ends only after a finished charge is archived", async ()
 
     await stopAfterTask(app, () => app.root.refreshInBackground())
 
-    expect(readStoredData(app, `chargeHistory/${CAR_A.vin}/0`)).toHaveLength(1)
+    expect(readStoredData(app, `cars/${CAR_A.vin}/charges/2027-01`)).toHaveLength(1)
 })
 
 test("flush resolves only after a pending write is stored", async () => {

@@ -54,8 +54,8 @@ const stepArbitrary = fc.record({
 const recordViews = (root, views) =>
     reaction(
         () => {
-            const { vin: selectedVin, stateStore, chargeHistoryStore, commandStore } = root.authStore.accountStore?.carListStore.selectedCar ?? {}
-            const readings = [stateStore?.state ?? [], chargeHistoryStore?.activeSession?.samples ?? []].flat()
+            const { vin: selectedVin, stateStore, chargeRecorderStore, commandStore } = root.authStore.accountStore?.carListStore.selectedCar ?? {}
+            const readings = [stateStore?.state ?? [], chargeRecorderStore?.activeSamples ?? []].flat()
             const shownCars = [...readings.flatMap(({ batteryPct }) => batteryPct ?? []).map(getCarByLevel), commandStore?.activeCommand ?? []].flat()
 
             return { selectedVin, shownVins: shownCars.map(({ vin }) => vin) }

@@ -1,123 +1,177 @@
-import { CHARGING } from "__tests__/support/carState"
-import { advanceTime, restartSignedIn, silenceErrorLog, startSignedIn, syncReadings } from "__tests__/support/phone"
-import { CAR_A, CAR_B } from "dev/fakes/cannedData"
-import { MINUTE_MS } from "models/time"
+import { AWAY_POSITION, createTestCharge, FLAT_TARIFF, HOME, listLevels, parseTime } from "__tests__/support/charges"
+import { advanceTime, restartSignedIn, startSignedIn } from "__tests__/support/phone"
+import { CAR_B } from "dev/fakes/cannedData"
 
-const syncLevel = async (app, batteryPct, chargeState = "charging") => {
-    await advanceTime(MINUTE_MS)
-    await syncReadings(app, { ...CHARGING, batteryPct, chargeState })
+const JANUARY_CHARGE = createTestCharge()
+const MARCH_CHARGE = createTestCharge("2026-03-02 10:00", "2026-03-02 14:00")
+const AWAY_CHARGE = createTestCharge("01-05 10:00", "01-05 14:00", { position: AWAY_POSITION })
+
+const startWithCharges = async (...charges) => {
+    const app = await startSignedIn()
+
+    await app.car.chargeHistoryStore.importCharges(charges)
+
+    return { ...app, store: app.car.chargeHistoryStore, savedLocationStore: app.account.savedLocationStore }
 }
 
-const recordCharge = async (app, startPct, endPct) => {
-    await syncLevel(app, startPct)
-    await syncLevel(app, endPct, "done")
-}
+const readAfterRestart = async (phone) => (await restartSignedIn(phone)).car.chargeHistoryStore.readCharges()
 
-const getLevels = (session) => session.samples.map(({ batteryPct }) => batteryPct)
+const readPrices = async (store) => (await store.readCharges()).map(({ price }) => price?.averagePerKwh ?? null)
 
-const loadLevels = async ({ car }) => {
-    await car.chargeHistoryStore.loadHistory()
+test("charges survive a restart, oldest first", async () => {
+    const { phone } = await startWithCharges(JANUARY_CHARGE, MARCH_CHARGE)
 
-    return car.chargeHistoryStore.sessions.map(getLevels)
-}
-
-test("finished charges survive a restart and are listed newest first", async () => {
-    const app = await startSignedIn()
-    await recordCharge(app, 64, 70)
-    await recordCharge(app, 71, 80)
-
-    expect(await loadLevels(await restartSignedIn(app.phone))).toEqual([
-        [71, 80],
-        [64, 70]
-    ])
+    expect(await readAfterRestart(phone)).toEqual([MARCH_CHARGE, JANUARY_CHARGE])
 })
 
-test("a charge in progress continues across a restart", async () => {
-    const app = await startSignedIn()
-    await syncLevel(app, 65)
+test("a second import adds only the new charges", async () => {
+    const { store } = await startWithCharges(JANUARY_CHARGE)
 
-    const restartedApp = await restartSignedIn(app.phone)
-    await syncLevel(restartedApp, 66)
-
-    expect(getLevels(restartedApp.car.chargeHistoryStore.activeSession)).toEqual([65, 66])
+    expect(await store.importCharges([JANUARY_CHARGE, AWAY_CHARGE, AWAY_CHARGE])).toBe(1)
 })
 
-test("an open history gains a charge when it ends", async () => {
-    const app = await startSignedIn()
-    await loadLevels(app)
+test("each car has its own charges", async () => {
+    const { account } = await startWithCharges(JANUARY_CHARGE)
 
-    await recordCharge(app, 64, 70)
-
-    expect(app.car.chargeHistoryStore.sessions.map(getLevels)).toEqual([[64, 70]])
+    expect(await account.carListStore.findCar(CAR_B.vin).chargeHistoryStore.readCharges()).toEqual([])
 })
 
-test("a car switch shows neither the history nor the chart of the previous car", async () => {
-    const app = await startSignedIn()
-    await recordCharge(app, 64, 70)
-    await syncLevel(app, 71)
-    await loadLevels(app)
+test("a launch reads no month", async () => {
+    const { phone } = await startWithCharges(JANUARY_CHARGE)
+    const getItem = jest.spyOn(phone.storage, "getItem")
 
-    app.account.carListStore.selectCar(CAR_B.vin)
+    await restartSignedIn(phone)
 
-    expect(app.account.carListStore.selectedCar.chargeHistoryStore).toMatchObject({ sessions: null, activeSession: null })
+    expect([...phone.storage.items.keys()].join()).toContain("/charges/")
+    expect(getItem.mock.calls.join()).not.toContain("/charges/")
 })
 
-test("a launch neither reads nor writes the archive", async () => {
-    const app = await startSignedIn()
-    await recordCharge(app, 64, 70)
-    const spies = [jest.spyOn(app.phone.storage, "getItem"), jest.spyOn(app.phone.storage, "setItem")]
-
-    await restartSignedIn(app.phone)
-
-    expect([...app.phone.storage.items.keys()].join()).toContain("chargeHistory/")
-    expect(spies.flatMap((spy) => spy.mock.calls.map(([key]) => key)).join()).not.toContain("chargeHistory/")
-})
-
-test("a cleared history stays empty after a restart", async () => {
-    const app = await startSignedIn()
-    await recordCharge(app, 64, 70)
-
-    await app.car.chargeHistoryStore.clearHistory()
-
-    expect(app.car.chargeHistoryStore.sessions).toEqual([])
-    expect(await loadLevels(await restartSignedIn(app.phone))).toEqual([])
-})
-
-test.each(["getItem", "setItem"] as const)("a charge that ends while %s fails is archived later, beside the earlier ones", async (method) => {
-    const app = await startSignedIn()
-    await recordCharge(app, 64, 70)
-    silenceErrorLog()
-
-    const failingMethod = jest.spyOn(app.phone.storage, method).mockRejectedValue(new Error("I/O error"))
-    await recordCharge(app, 71, 80)
-    failingMethod.mockRestore()
-
-    expect(await loadLevels(app)).toEqual([
-        [71, 80],
-        [64, 70]
-    ])
-})
-
-test("an archive that cannot be read is reported as failed, not as empty", async () => {
-    const { phone, car } = await startSignedIn()
+test("a history that cannot be read is reported as failed, not as empty", async () => {
+    const { phone, store } = await startWithCharges(JANUARY_CHARGE)
     jest.spyOn(phone.storage, "getAllKeys").mockRejectedValue(new Error("I/O error"))
 
-    await car.chargeHistoryStore.loadHistory()
+    await store.loadMonths()
 
-    expect(car.chargeHistoryStore).toMatchObject({ hasLoadFailed: true, sessions: null })
+    expect(store).toMatchObject({ hasLoadFailed: true, months: null })
 })
 
-test("a cached battery reading that is older than the history does not start the charge again", async () => {
-    const app = await startSignedIn()
-    const cacheKey = `accounts/account-1/cars/${CAR_A.vin}/cache/state`
-    await syncLevel(app, 64)
-    const outdatedCache = app.phone.storage.items.get(cacheKey)
-    await syncLevel(app, 70, "done")
+describe("the owner's changes", () => {
+    test("a corrected level is marked as entered, and the other level is not", async () => {
+        const { phone, store } = await startWithCharges(JANUARY_CHARGE)
 
-    app.phone.storage.items.set(cacheKey, outdatedCache)
-    app.api.failingGroups = ["battery"]
-    const { car } = await restartSignedIn(app.phone)
+        await store.correctCharge(JANUARY_CHARGE, { startPct: 30 })
 
-    expect(car.stateStore.state.chargeState).toBe("charging")
-    expect(car.chargeHistoryStore.activeSession).toBeNull()
+        expect(await readAfterRestart(phone)).toMatchObject([{ startLevel: { accuracy: "entered", pct: 30 }, endLevel: { accuracy: "known" } }])
+    })
+
+    test("a corrected location gives the charge that location's price", async () => {
+        const { savedLocationStore, store } = await startWithCharges(AWAY_CHARGE)
+        savedLocationStore.importLocations([HOME])
+        savedLocationStore.setElsewhereTariff({ ...FLAT_TARIFF, pricePerKwh: 0.79 })
+
+        await store.correctCharge(AWAY_CHARGE, { locationId: HOME.id })
+
+        expect(await readPrices(store)).toEqual([0.28])
+    })
+
+    test("a charge that is moved out of a saved location stays out", async () => {
+        const { savedLocationStore, store } = await startWithCharges(JANUARY_CHARGE)
+        savedLocationStore.importLocations([HOME])
+
+        await store.correctCharge(JANUARY_CHARGE, { locationId: null })
+        savedLocationStore.updateLocation(HOME.id, { name: "Garage" })
+
+        expect(await store.readCharges()).toMatchObject([{ locationId: null, price: null }])
+    })
+
+    test("a missed charge is priced by its times", async () => {
+        const { savedLocationStore, store } = await startWithCharges()
+        const period = { start: parseTime("01:00"), end: parseTime("04:00") }
+        savedLocationStore.importLocations([HOME])
+
+        await store.addMissedCharge({ period, isRapid: false, startPct: 20, endPct: 60, enteredCost: null, locationId: HOME.id })
+
+        expect(await readPrices(store)).toEqual([0.07])
+    })
+
+    test("deleting a month's only charge removes the month", async () => {
+        const { store } = await startWithCharges(JANUARY_CHARGE, MARCH_CHARGE)
+        await store.loadMonths()
+
+        await store.deleteCharge(JANUARY_CHARGE)
+
+        expect(store.months).toEqual(["2026-03"])
+    })
+
+    test("a cleared history stays empty after a restart", async () => {
+        const { phone, store } = await startWithCharges(JANUARY_CHARGE, MARCH_CHARGE)
+
+        await store.clearHistory()
+
+        expect(await readAfterRestart(phone)).toEqual([])
+    })
+
+    test("a change that cannot be saved is reported, and is not shown as saved", async () => {
+        const { phone, store } = await startWithCharges(JANUARY_CHARGE)
+        jest.spyOn(phone.storage, "setItem").mockRejectedValue(new Error("Disk full"))
+
+        expect(await store.correctCharge(JANUARY_CHARGE, { startPct: 30 })).toBe(false)
+        expect(phone.recorded.toasts).toMatchObject([{ title: expect.stringContaining("Could not save") }])
+        expect(listLevels(store.getCharges("2027-01"))).toEqual(["38 to 80"])
+    })
+})
+
+describe("prices", () => {
+    test("a first price fills that location's charges of every month, and no others", async () => {
+        const { savedLocationStore, store } = await startWithCharges(MARCH_CHARGE, AWAY_CHARGE, JANUARY_CHARGE)
+
+        savedLocationStore.addLocation(HOME)
+
+        expect(await readPrices(store)).toEqual([0.28, null, 0.07])
+    })
+
+    test("a first price fills the charges of a car that is not selected", async () => {
+        const { account, savedLocationStore } = await startWithCharges()
+        const { chargeHistoryStore } = account.carListStore.findCar(CAR_B.vin)
+        await chargeHistoryStore.importCharges([JANUARY_CHARGE])
+
+        savedLocationStore.addLocation(HOME)
+
+        expect(await readPrices(chargeHistoryStore)).toEqual([0.07])
+    })
+
+    test("a first price whose filling was interrupted still reaches the charges", async () => {
+        const { phone, savedLocationStore } = await startWithCharges(JANUARY_CHARGE)
+        const failingListing = jest.spyOn(phone.storage, "getAllKeys").mockRejectedValue(new Error("I/O error"))
+
+        savedLocationStore.addLocation(HOME)
+        await advanceTime()
+        failingListing.mockRestore()
+
+        expect(await readAfterRestart(phone)).toMatchObject([{ price: { averagePerKwh: 0.07 } }])
+    })
+
+    test.each([
+        ["a new price", (store) => store.updateLocation(HOME.id, { tariff: { ...FLAT_TARIFF, pricePerKwh: 0.5 } })],
+        ["a new currency", (store) => store.setCurrency("EUR")],
+        ["the removal of its location", (store) => store.removeLocation(HOME.id)]
+    ])("a charge keeps the price of its day after %s", async (_title, changePricing) => {
+        const { savedLocationStore, store } = await startWithCharges(JANUARY_CHARGE)
+        savedLocationStore.importLocations([HOME])
+        await store.flush()
+
+        changePricing(savedLocationStore)
+
+        expect(await store.readCharges()).toMatchObject([{ price: { averagePerKwh: 0.07, tariff: { currency: "GBP" } } }])
+    })
+
+    test("a location's own price replaces the price for everywhere else", async () => {
+        const { savedLocationStore, store } = await startWithCharges(AWAY_CHARGE, JANUARY_CHARGE)
+        savedLocationStore.setElsewhereTariff({ ...FLAT_TARIFF, pricePerKwh: 0.79 })
+        await store.flush()
+
+        savedLocationStore.addLocation(HOME)
+
+        expect(await readPrices(store)).toEqual([0.79, 0.07])
+    })
 })

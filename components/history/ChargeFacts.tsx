@@ -1,0 +1,55 @@
+import AppText from "components/AppText"
+import { capitalizeText, describeDuration, describeLocation, describeTime } from "components/history/describeCharge"
+import { useAccountStore, useStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { Charge } from "models/charges/charge"
+import { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { formatDistance, formatPower } from "utils/formatMeasurement"
+import { translate } from "utils/i18n"
+import { colors, radii, spacing } from "utils/theme"
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.row, backgroundColor: colors.surface },
+    fact: { flexDirection: "row", gap: spacing.lg },
+    value: { flex: 1, minWidth: "40%", textAlign: "right" }
+})
+
+interface ChargeFactsProps {
+    charge: Charge
+}
+
+const ChargeFacts = ({ charge }: ChargeFactsProps): ReactElement => {
+    const { clockStore, settingsStore } = useStore()
+    const { units } = settingsStore
+    const location = useAccountStore().savedLocationStore.findLocation(charge.locationId)
+    const hasEnteredLevel = charge.startLevel.accuracy === "entered" || charge.endLevel.accuracy === "entered"
+
+    const facts = [
+        { label: translate("Charge_Location"), value: describeLocation(charge, location) },
+        { label: translate("Charge_Started"), value: describeTime(charge.startTime, clockStore.now, units) },
+        { label: translate("Charge_Ended"), value: describeTime(charge.endTime, clockStore.now, units) },
+        { label: translate("Charge_Duration"), value: describeDuration(charge) },
+        { label: translate("Charge_LevelSource"), value: hasEnteredLevel ? translate("Accuracy_Entered") : null },
+        { label: translate("Charge_PeakPower"), value: charge.peakKw === null ? null : formatPower(charge.peakKw) },
+        { label: translate("Charge_Odometer"), value: charge.odometerKm === null ? null : formatDistance(charge.odometerKm, units) }
+    ]
+
+    return (
+        <View style={styles.card}>
+            {facts.map(
+                ({ label, value }) =>
+                    value !== null && (
+                        <View key={label} accessible style={styles.fact}>
+                            <AppText color="textSecondary">{label}</AppText>
+                            <AppText variant="label" style={styles.value}>
+                                {capitalizeText(value)}
+                            </AppText>
+                        </View>
+                    )
+            )}
+        </View>
+    )
+}
+
+export default observer(ChargeFacts)

@@ -1,0 +1,127 @@
+import { ChargeLevel } from "models/charges/charge"
+import { Observation, observationSchema } from "models/charges/observation"
+import { MAX_DRIFT_PCT, Stay } from "models/charges/stays"
+import { intersectWithWindow } from "models/dailyWindow"
+import { EpochMs, HOUR_MS } from "models/time"
+
+/** A drive can use this share less than the car's range implies. */
+const CONSUMPTION_TOLERANCE = 0.35
+/** More than a long descent regenerates. */
+const MAX_REGENERATION_PCT = 10
+/** A drive that used at most this much leaves the next reading close enough to stand as the charge's lower bound. */
+export const MAX_BOUNDED_DRIVE_PCT = 5
+const MAX_AVERAGE_SPEED_KMH = 130
+
+/** An observation, or a level that the car must have had at an unseen moment. The `time` of an inferred point is a bound. */
+export interface ChargePoint extends Observation {
+    inferredAccuracy?: ChargeLevel["accuracy"]
+}
+
+/** The charging that took place between two stays. */
+export interface GapExplanation {
+    /** The end of a charge that went on after the earlier stay's last observation. */
+    departure: ChargePoint | null
+    /** The start and end of a charge at neither stay; otherwise empty. */
+    enRoute: ChargePoint[]
+    /** The start of a charge that began before the later stay's first observation. */
+    arrival: ChargePoint | null
+    /** Stands for the whole earlier stay, once that is dropped: it leads to the same `enRoute` and `arrival`, and to no charge of its own. */
+    origin: Observation
+}
+
+interface Drive {
+    from: Observation
+    to: Observation
+    /** 0 when the distance or the consumption is unknown. */
+    usedPct: number
+    isMeasured: boolean
+    latestStartTime: EpochMs
+}
+
+const measureDrive = (earlier: Stay, later: Stay): Drive => {
+    const from = earlier.last
+    const to = later.first
+    const distanceKm = earlier.odometerKm === null || later.odometerKm === null ? null : later.odometerKm - earlier.odometerKm
+    const minDurationMs = Math.round((Math.max(0, distanceKm ?? 0) / MAX_AVERAGE_SPEED_KMH) * HOUR_MS)
+    const kmPerPct = from.kmPerPct ?? to.kmPerPct
+    // A distance that does not fit the time, even at twice the speed, comes from an odometer that was reported late.
+    const isMeasured = distanceKm !== null && distanceKm >= 0 && kmPerPct !== null && minDurationMs <= 2 * (to.time - from.time)
+
+    return { from, to, usedPct: isMeasured ? distanceKm / kmPerPct : 0, isMeasured, latestStartTime: Math.max(from.time, to.time - minDurationMs) }
+}
+
+const inferPoint = (time: EpochMs, pct: number, inferredAccuracy: ChargeLevel["accuracy"]): ChargePoint => ({
+    ...observationSchema.parse({ time, batteryPct: Math.round(Math.min(100, Math.max(0, pct))), status: "connected" }),
+    inferredAccuracy
+})
+
+/** Whether the level after `drive` is too high, by more than `marginPct`, for a car that left with `departurePct`. */
+const hasSurplus = ({ to, usedPct }: Drive, departurePct: number, marginPct: number): boolean =>
+    to.batteryPct + usedPct * (1 - CONSUMPTION_TOLERANCE) - departurePct > marginPct
+
+const showsCharge = ({ status }: Observation): boolean => status === "charging" || status === "done"
+
+const wasDueToFinish = ({ from, latestStartTime }: Drive): boolean =>
+    from.status === "charging"
+        ? from.completeAt !== null && from.completeAt <= latestStartTime
+        : from.schedule !== null && intersectWithWindow({ start: from.time, end: latestStartTime }, from.schedule).length > 0
+
+const inferDeparture = (drive: Drive): ChargePoint | null => {
+    const { from, to, usedPct, latestStartTime } = drive
+    const limitPct = from.targetPct ?? 100
+    const hasStartedUnseen =
+        from.status === "connected" && limitPct - from.batteryPct > MAX_DRIFT_PCT && hasSurplus(drive, from.batteryPct, MAX_DRIFT_PCT)
+
+    if (from.status !== "charging" && !hasStartedUnseen) {
+        return null
+    }
+
+    // The later stay's charge can account for the whole rise.
+    if (showsCharge(to) && !wasDueToFinish(drive)) {
+        return hasStartedUnseen ? null : inferPoint(latestStartTime, from.batteryPct, "bounded")
+    }
+
+    const isEstimated = showsCharge(to) || usedPct > MAX_BOUNDED_DRIVE_PCT
+    const departurePct = Math.min(limitPct, to.batteryPct + (isEstimated ? usedPct : 0))
+
+    return inferPoint(latestStartTime, Math.max(from.batteryPct, departurePct), isEstimated ? "estimated" : "bounded")
+}
+
+const getAccuracy = ({ isMeasured }: Drive): ChargeLevel["accuracy"] => (isMeasured ? "estimated" : "bounded")
+
+const inferArrival = (drive: Drive, origin: Observation): ChargePoint | null => {
+    const { to, usedPct } = drive
+    const isInRange = usedPct <= origin.batteryPct + MAX_DRIFT_PCT
+    const hasCharged = to.status === "charging" || (to.status === "done" && hasSurplus(drive, origin.batteryPct, MAX_DRIFT_PCT))
+
+    return isInRange && hasCharged ? inferPoint(origin.time, Math.min(to.batteryPct, origin.batteryPct - usedPct), getAccuracy(drive)) : null
+}
+
+/** Only the size of the rise is known, so the levels are those of a stop in the middle of the possible range. */
+const inferEnRoute = (drive: Drive, origin: Observation): ChargePoint[] => {
+    const { to, usedPct } = drive
+    const addedPct = Math.min(100, to.batteryPct + usedPct - origin.batteryPct)
+    const startPct = (Math.max(0, origin.batteryPct - usedPct) + Math.min(origin.batteryPct, 100 - addedPct)) / 2
+
+    return hasSurplus(drive, origin.batteryPct, MAX_REGENERATION_PCT)
+        ? [inferPoint(origin.time, startPct, getAccuracy(drive)), inferPoint(to.time, startPct + addedPct, getAccuracy(drive))]
+        : []
+}
+
+/** Compares the change in level with what the drive used, and assigns a surplus to the earlier stay, the later one or a stop between them. */
+export const explainGap = (earlier: Stay, later: Stay): GapExplanation => {
+    const drive = measureDrive(earlier, later)
+    const departure = inferDeparture(drive)
+    const origin: Observation = {
+        ...earlier.last,
+        // A charge's id is the time of its first point, so the next charge starts 1 ms after one that may start at `earlier.last`.
+        time: earlier.last.time + (departure ? 1 : 0),
+        batteryPct: (departure ?? earlier.last).batteryPct,
+        status: "driving",
+        odometerKm: earlier.odometerKm,
+        position: earlier.position
+    }
+    const arrival = inferArrival(drive, origin)
+
+    return { departure, enRoute: arrival ? [] : inferEnRoute(drive, origin), arrival, origin }
+}
