@@ -24,7 +24,7 @@ import Touchable from "components/Touchable"
 import ValuePill from "components/ValuePill"
 import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
-import { Charge, getAddedPct } from "models/charges/charge"
+import { Charge, getAddedPct, getOuterPeriod } from "models/charges/charge"
 import { calculateCost, calculateEnergyKwh } from "models/charges/chargeCost"
 import { ReactElement, useLayoutEffect } from "react"
 import { StackScreenProps } from "screens/routes"
@@ -32,10 +32,10 @@ import { getPercentFigure } from "utils/formatMeasurement"
 import { formatMoney } from "utils/formatMoney"
 import { translate } from "utils/i18n"
 
-/** Extends the samples to the charge's start and end levels, which a bounded time puts at its outer bound. */
-const listPlotPoints = ({ samples, startTime, endTime, startLevel, endLevel }: Charge): PlotPoint[] => {
-    const start = (startTime.accuracy === "bounded" ? startTime.earliest : null) ?? startTime.time
-    const end = (endTime.accuracy === "bounded" ? endTime.latest : null) ?? endTime.time
+/** Extends the samples to the charge's start and end levels. */
+const listPlotPoints = (charge: Charge): PlotPoint[] => {
+    const { samples, startLevel, endLevel } = charge
+    const { start, end } = getOuterPeriod(charge)
 
     return [
         start < (samples[0]?.time ?? Infinity) ? { time: start, batteryPct: startLevel.pct, isReading: false } : [],

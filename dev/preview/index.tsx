@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { createFakeServices } from "dev/fakes/createFakeServices"
 import { FakeKeychain } from "dev/fakes/FakeKeychain"
+import { seedSampleHistory } from "dev/history/seedSampleHistory"
 import PreviewDateTimePicker from "dev/preview/PreviewDateTimePicker"
 import PreviewGradient from "dev/preview/PreviewGradient"
 import PreviewMap from "dev/preview/PreviewMap"
@@ -31,6 +32,7 @@ const nativeViews = {
 // For the browser's console, for example `phone.network.setOnline(false)`.
 Object.assign(globalThis, { phone, store })
 
+seedSampleHistory(store)
 store.initialize()
 AppRegistry.registerComponent("Ursa", () => () => <App store={store} nativeViews={nativeViews} />)
 AppRegistry.runApplication("Ursa", { rootTag: document.getElementById("root") })

@@ -1,4 +1,4 @@
-import { periodSchema } from "models/dailyWindow"
+import { Period, periodSchema } from "models/dailyWindow"
 import { moneySchema } from "models/money"
 import { monthSchema } from "models/month"
 import { positionSchema } from "models/position"
@@ -69,6 +69,12 @@ export const createCharge = (detected: DetectedCharge): Charge => ({
 })
 
 export const getAddedPct = ({ startLevel, endLevel }: DetectedCharge): number => Math.max(0, endLevel.pct - startLevel.pct)
+
+/** Returns the time from the start to the end, each at its outer bound. */
+export const getOuterPeriod = ({ startTime, endTime }: DetectedCharge): Period => ({
+    start: (startTime.accuracy === "bounded" ? startTime.earliest : null) ?? startTime.time,
+    end: (endTime.accuracy === "bounded" ? endTime.latest : null) ?? endTime.time
+})
 
 export const compareByStartTime = (first: DetectedCharge, second: DetectedCharge): number => first.startTime.time - second.startTime.time
 
