@@ -10,7 +10,7 @@ import { describeLock } from "utils/describeCar"
 
 const LockBadge = ({ state }: CarStateProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
-    const { outdatedLockTime } = useSelectedCar().freshnessStore
+    const outdatedLockTime = useSelectedCar().freshnessStore.getOutdatedTime("exterior")
     const lockIcon = state.locked ? faLock : faLockOpen
 
     return (

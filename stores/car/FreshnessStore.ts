@@ -26,7 +26,8 @@ export class FreshnessStore {
             dependencies: false,
             activity: computedStruct,
             failedDisplayedGroups: computedStruct,
-            getFreshness: false
+            getFreshness: false,
+            getOutdatedTime: false
         })
     }
 
@@ -51,10 +52,6 @@ export class FreshnessStore {
         return stateStore.state?.climateOn === true && isReportRecent(stateStore.state, "climate", clockStore.now)
     }
 
-    get outdatedLockTime(): EpochMs | null {
-        return this.knowledge && getOutdatedTime(this.knowledge, "exterior", this.dependencies.clockStore.now)
-    }
-
     get failedDisplayedGroups(): StateGroup[] {
         return this.dependencies.visibilityStore.displayedGroups.filter((group) => this.getFreshness(group).status === "failed")
     }
@@ -75,5 +72,9 @@ export class FreshnessStore {
         return computed(() => getFreshness({ state: stateStore.state, failedGroups: syncStore.failedGroups }, group, clockStore.now), {
             equals: compareStructural
         }).get()
+    }
+
+    getOutdatedTime(group: StateGroup): EpochMs | null {
+        return computed(() => this.knowledge && getOutdatedTime(this.knowledge, group, this.dependencies.clockStore.now)).get()
     }
 }

@@ -1,6 +1,7 @@
 import { CHARGING } from "__tests__/support/carState"
 import {
     advanceTime,
+    createPhone,
     getTimeAfter,
     restartSignedIn,
     setForeground,
@@ -199,6 +200,19 @@ describe.each([20, 90])("%d minutes after a report from a car whose clock is an 
     test("the completion time has not moved", async () => {
         expect((await rereadReport()).stateStore.completeAt).toBe(getTimeAfter(120))
     })
+})
+
+test("a car whose clock is an hour behind has its changes shown, with its own time", async () => {
+    const phone = createPhone()
+    phone.api.setCarClockError(CAR_A.vin, -HOUR_MS)
+    phone.api.reportReadings(CAR_A.vin, { locked: false })
+    const app = await startSignedIn(phone)
+    await advanceTime(MINUTE_MS)
+
+    await syncReadings(app, { locked: true })
+
+    expect(app.car.stateStore.state.locked).toBe(true)
+    expect(app.car.freshnessStore.getFreshness("exterior")).toEqual({ status: "old", reportedAt: getTimeAfter(-59) })
 })
 
 test("a climate run is no longer stated once its report is old", async () => {
