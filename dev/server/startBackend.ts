@@ -22,22 +22,27 @@ export interface BackendOptions extends ServerOptions {
     environment?: Record<string, string>
 }
 
-export interface Backend {
+interface RunningServer {
     serverUrl: string
-    simulatorUrl: string
-    control: SimulatorControl
-    /** Replaces the server with a new instance on the same port. The simulator keeps running. */
+    /** Replaces the server with a new instance on the same port. */
     restartServer(): Promise<void>
     close(): Promise<void>
 }
 
-/** Starts the simulator and the real server in this process. The log is discarded by default, and cars change only through `control`. */
-export const startBackend = async (options: BackendOptions = {}): Promise<Backend> => {
-    const { serverPort = 0, simulatorPort = 0, environment, timings, logStream = DISCARDING_LOG_STREAM } = options
-    const simulator = await startSimulator({ port: simulatorPort })
+export interface Backend extends RunningServer {
+    simulatorUrl: string
+    control: SimulatorControl
+}
 
-    const startServer = async (port: number): Promise<FastifyInstance> => {
-        const config = parseConfig({ ...simulator.serverEnvironment, TOKEN_ENCRYPTION_KEY: DEV_ENCRYPTION_KEY, STATIONS_FILE, ...environment })
+/** Starts the real server in this process. `environment` must point it at a simulator. The log is discarded by default. */
+export const startServer = async ({
+    serverPort = 0,
+    environment,
+    timings,
+    logStream = DISCARDING_LOG_STREAM
+}: BackendOptions): Promise<RunningServer> => {
+    const startInstance = async (port: number): Promise<FastifyInstance> => {
+        const config = parseConfig({ TOKEN_ENCRYPTION_KEY: DEV_ENCRYPTION_KEY, STATIONS_FILE, ...environment })
         const instance = await createServer(config, { timings, logStream })
 
         // Only the browser preview needs CORS.
@@ -47,20 +52,32 @@ export const startBackend = async (options: BackendOptions = {}): Promise<Backen
         return instance
     }
 
-    let server = await startServer(serverPort).catch(async (error: unknown) => {
-        await simulator.close()
-        throw error
-    })
+    let server = await startInstance(serverPort)
     const { port } = server.server.address() as AddressInfo
 
     return {
         serverUrl: `http://127.0.0.1:${port}`,
-        simulatorUrl: simulator.url,
-        control: simulator.control,
         restartServer: async () => {
             await server.close()
-            server = await startServer(port)
+            server = await startInstance(port)
         },
+        close: () => server.close()
+    }
+}
+
+/** Starts the simulator and the real server in this process. Cars change only through `control`. */
+export const startBackend = async (options: BackendOptions = {}): Promise<Backend> => {
+    const simulator = await startSimulator({ port: options.simulatorPort })
+    const environment = { ...simulator.serverEnvironment, ...options.environment }
+    const server = await startServer({ ...options, environment }).catch(async (error: unknown) => {
+        await simulator.close()
+        throw error
+    })
+
+    return {
+        ...server,
+        simulatorUrl: simulator.url,
+        control: simulator.control,
         close: async () => {
             await Promise.all([server.close(), simulator.close()])
         }

@@ -4,6 +4,7 @@ import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
 import { CarStateUpdate, StateGroup } from "models/carState"
 import { MAX_LIVE_CONNECTIONS_PER_ACCOUNT, MAX_PAYLOAD_BYTES } from "server/limits"
 import { createTimeoutError } from "server/polestar/runWithTimeout"
+import { countRead } from "server/rateLimits/countRequest"
 import { LiveConnection } from "server/routes/LiveConnection"
 import { carParamsSchema } from "server/routes/parameters"
 import { RouteDependencies } from "server/routes/RouteDependencies"
@@ -28,7 +29,7 @@ const requireUpgrade = async (request: FastifyRequest): Promise<void> => {
     }
 }
 
-export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, sessions, commands, timings }) => {
+export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, sessions, commands, sharedState, timings }) => {
     const connections = new Set<LiveConnection>()
     const connectionsByAccount = new Map<string, Set<LiveConnection>>()
 
@@ -53,6 +54,7 @@ export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (se
     const relayCarUpdates = async (connection: LiveConnection, session: Session, vin: string): Promise<void> => {
         connection.scheduleCloseWithError(session.expiresAt - Date.now(), new ServerError("invalidToken", "The token expired"))
         connection.onClose(sessions.subscribeToEnd(session.sessionId, (error) => connection.closeWithError(error)))
+        await countRead(sharedState, session)
         await polestar.cars.getCar(session, vin)
 
         const cancelReadyTimeout = connection.scheduleCloseWithError(timings.makerCallTimeoutMs, createTimeoutError(timings.makerCallTimeoutMs))

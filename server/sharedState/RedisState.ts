@@ -61,6 +61,7 @@ export class RedisState implements SharedState {
         this.client = new Redis(url, CLIENT_OPTIONS)
             .on("ready", () => this.handleReady())
             .on("error", (error) => this.logOutage(error))
+            .on("reconnecting", () => this.logOutage(new Error("The connection closed")))
             .on("message", (_channel, text) => this.handleEvent(JSON.parse(text)))
     }
 
@@ -68,7 +69,11 @@ export class RedisState implements SharedState {
     static async connect(url: string, log: FastifyBaseLogger): Promise<RedisState> {
         const state = new RedisState(url, log)
 
-        await state.client.connect().catch((error: Error) => state.logOutage(error))
+        // The reply to the ping follows that to the subscription, so no later event is missed.
+        await state.client
+            .connect()
+            .then(() => state.client.ping())
+            .catch((error: Error) => state.logOutage(error))
 
         return state
     }
