@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native"
 import { createPhone } from "__tests__/support/phone"
 import { launchApp, launchSignedIn, pressButton, pullToRefresh } from "__tests__/support/renderApp"
 import { CAR_A, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
+import { MINUTE_MS } from "models/time"
 
 const openSignIn = async () => {
     const app = await launchApp(createPhone())
@@ -11,7 +12,7 @@ const openSignIn = async () => {
 }
 
 const submitCredentials = async ({ email = FAKE_CREDENTIALS.email, password = FAKE_CREDENTIALS.password } = {}) => {
-    fireEvent.changeText(screen.getByLabelText("Email"), email)
+    fireEvent.changeText(screen.getByLabelText("Email or mobile number"), email)
     fireEvent.changeText(screen.getByLabelText("Password"), password)
     await pressButton("Sign in")
 }
@@ -22,6 +23,27 @@ test("an email with spaces and capitals signs in", async () => {
     await submitCredentials({ email: " Owner@Example.COM " })
 
     expect(screen.getByText("AB24 CDE")).toBeOnTheScreen()
+})
+
+test("a mobile number is sent as the username", async () => {
+    const { api } = await openSignIn()
+    const signIn = jest.spyOn(api, "signIn")
+
+    await submitCredentials({ email: "+44 7700 900123" })
+
+    expect(signIn).toHaveBeenCalledWith({ email: "+447700900123", password: FAKE_CREDENTIALS.password })
+})
+
+test.each([
+    ["tooManySignInAttempts", 15, "Too many sign-in attempts. Try again in 15 min."],
+    ["makerRateLimited", 60, "Your car's maker has asked Ursa to pause. Try again in 1 h."]
+])("the text of %s for %d minutes gives that time", async (code, minutes, expectedText) => {
+    const { api } = await openSignIn()
+    api.refuseCalls("signIn", code, minutes * MINUTE_MS)
+
+    await submitCredentials()
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
 test("the password is sent exactly as typed", async () => {
@@ -84,7 +106,7 @@ test("an expired session returns to Sign-in with the reason and the email", asyn
     await pullToRefresh()
 
     expect(screen.getByText("Your session has ended. Sign in again.")).toBeOnTheScreen()
-    expect(screen.getByLabelText("Email")).toHaveDisplayValue(FAKE_CREDENTIALS.email)
+    expect(screen.getByLabelText("Email or mobile number")).toHaveDisplayValue(FAKE_CREDENTIALS.email)
 })
 
 describe("an account without cars", () => {

@@ -9,7 +9,8 @@ import { useStore } from "hooks/useStore"
 import { credentialsSchema } from "models/auth"
 import { ReactElement, useRef, useState } from "react"
 import { Keyboard, TextInput } from "react-native"
-import { getErrorCode } from "services/api/ApiError"
+import { ApiError } from "services/api/ApiError"
+import { describeError } from "utils/describeError"
 import { translate } from "utils/i18n"
 
 const SignInForm = (): ReactElement => {
@@ -42,7 +43,7 @@ const SignInForm = (): ReactElement => {
         try {
             await authStore.signIn(validation.data)
         } catch (error) {
-            setFailureText(translate(`Error_${getErrorCode(error)}`))
+            setFailureText(error instanceof ApiError ? describeError(error.code, error.retryAfterMs) : translate("Error_internalError"))
             setIsSubmitting(false)
         }
     }
@@ -50,10 +51,10 @@ const SignInForm = (): ReactElement => {
     return (
         <>
             <TextField
-                label={translate("SignIn_Email")}
-                placeholder={translate("SignIn_EmailPlaceholder")}
+                label={translate("SignIn_Username")}
+                placeholder={translate("SignIn_UsernamePlaceholder")}
                 value={email}
-                error={hasError("email") ? translate("SignIn_EmailInvalid") : undefined}
+                error={hasError("email") ? translate("SignIn_UsernameInvalid") : undefined}
                 inputMode="email"
                 autoComplete="username"
                 autoCapitalize="none"

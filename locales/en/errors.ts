@@ -17,7 +17,7 @@ export default {
     Error_invalidRequest: "The request was not understood. Check for an update to Ursa.",
     Error_invalidResponse: "Ursa's server is not answering properly. Try again later.",
     Error_invalidToken: "Your session has ended. Sign in again.",
-    Error_makerRateLimited: "Your car's maker has asked Ursa to pause. Try again in a few minutes.",
+    Error_makerRateLimited: "Your car's maker has asked Ursa to pause.",
     Error_makerTimeout: "Your car's maker is taking too long to answer. Try again later.",
     Error_makerUnavailable: "Your car's maker is not answering. Try again later.",
     Error_noConnection: "No connection.",
@@ -27,7 +27,10 @@ export default {
     Error_sessionEnded: "You are signed out.",
     Error_stationsNotConfigured: "No charging station data is set up on this server.",
     Error_timeout: "Ursa's server is taking too long to answer. Try again.",
-    Error_tooManyCommands: "Too many actions in a short time. Wait a minute.",
-    Error_tooManyRequests: "Too many requests in a short time. Wait a minute.",
-    Error_tooManySignInAttempts: "Too many sign-in attempts. Wait a few minutes, then try again."
+    Error_tooManyCommands: "Too many actions in a short time.",
+    Error_tooManyRequests: "Too many requests in a short time.",
+    Error_tooManySignInAttempts: "Too many sign-in attempts.",
+
+    RateLimit_RetryIn: "{{reason}} Try again in {{duration}}.",
+    RateLimit_RetryLater: "{{reason}} Try again shortly."
 }

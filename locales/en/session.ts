@@ -4,9 +4,9 @@ export default {
         "See your charge at a glance and get a reminder before it ends. To lock, unlock or heat your car, press and hold until the ring is full.",
 
     SignIn_Prompt: "Sign in with your connected-car account.",
-    SignIn_Email: "Email",
-    SignIn_EmailPlaceholder: "name@example.com",
-    SignIn_EmailInvalid: "Enter an email address, such as name@example.com.",
+    SignIn_Username: "Email or mobile number",
+    SignIn_UsernamePlaceholder: "name@example.com",
+    SignIn_UsernameInvalid: "Enter an email address or a mobile number, such as +44 7700 900123.",
     SignIn_Password: "Password",
     SignIn_PasswordMissing: "Enter your password.",
     SignIn_PasswordTooLong: "This password is too long.",

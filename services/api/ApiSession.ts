@@ -1,13 +1,15 @@
 import { TokenScope } from "models/auth"
 import { EpochMs } from "models/time"
 import { Api } from "services/api/Api"
-import { ApiError, getErrorCode } from "services/api/ApiError"
+import { ApiError, ApiErrorCode, getErrorCode } from "services/api/ApiError"
 import { assertSessionActive } from "services/api/assertSessionActive"
 import { Services } from "services/Services"
 import { TokenRefresher } from "services/tokens/TokenRefresher"
 import { createErrorLogger } from "utils/logging"
 
 const logError = createErrorLogger("ApiSession")
+
+const READ_LIMIT_CODES: ApiErrorCode[] = ["makerRateLimited", "tooManyRequests"]
 
 /** Only a `read` can use the background tokens, and only a `command` is attempted during a rate limit. A command's result query is a `command`. */
 type CallType = "read" | "live" | "command"
@@ -20,9 +22,9 @@ interface ApiSessionDependencies extends Pick<Services, "api" | "lifecycle"> {
     getTime(): EpochMs
 }
 
-/** Makes one account's API calls: chooses the access token, retries once when it is rejected, and honours the maker's rate limit. */
+/** Makes one account's API calls: chooses the access token, retries once when it is rejected, and honours rate limits. */
 export class ApiSession {
-    rateLimitEndsAt: EpochMs = 0
+    rateLimit: { code: ApiErrorCode; endsAt: EpochMs } = { code: "makerRateLimited", endsAt: 0 }
 
     constructor(private readonly dependencies: ApiSessionDependencies) {}
 
@@ -30,8 +32,8 @@ export class ApiSession {
     async call<Result>(request: AuthorizedRequest<Result>, type: CallType = "read"): Promise<Result> {
         const { getTime, signal } = this.dependencies
 
-        if (type !== "command" && getTime() < this.rateLimitEndsAt) {
-            throw new ApiError("makerRateLimited", this.rateLimitEndsAt - getTime())
+        if (type !== "command" && getTime() < this.rateLimit.endsAt) {
+            throw new ApiError(this.rateLimit.code, this.rateLimit.endsAt - getTime())
         }
 
         try {
@@ -42,8 +44,8 @@ export class ApiSession {
         } catch (error) {
             assertSessionActive(signal)
 
-            if (error instanceof ApiError && error.code === "makerRateLimited") {
-                this.rateLimitEndsAt = Math.max(this.rateLimitEndsAt, getTime() + (error.retryAfterMs ?? 0))
+            if (error instanceof ApiError) {
+                this.recordRateLimit(error)
             }
 
             throw error
@@ -58,6 +60,14 @@ export class ApiSession {
     /** Makes the next call refresh `accessToken` instead of using it. Repeated refreshes back off. */
     markTokenRejected(accessToken: string): void {
         this.dependencies.tokenRefresher.markTokenRejected(accessToken)
+    }
+
+    private recordRateLimit({ code, retryAfterMs = 0 }: ApiError): void {
+        const endsAt = this.dependencies.getTime() + retryAfterMs
+
+        if (READ_LIMIT_CODES.includes(code) && endsAt > this.rateLimit.endsAt) {
+            this.rateLimit = { code, endsAt }
+        }
     }
 
     private async chooseReadScope(): Promise<TokenScope> {
