@@ -3,15 +3,12 @@ import "react-native-get-random-values"
 import { renderWidget } from "components/widgets/renderWidget"
 import { createElement } from "react"
 import { AppRegistry } from "react-native"
-import App from "screens/App"
 import { createDeviceServices } from "services/createDeviceServices"
-import { createNativeViews } from "services/createNativeViews"
 import { registerBackgroundHandlers } from "services/registerBackgroundHandlers"
 import { RootStore } from "stores/RootStore"
 import { name as appName } from "./app.json"
 
 const store = new RootStore(createDeviceServices(renderWidget))
-const nativeViews = createNativeViews()
 
 void store.initialize()
 
@@ -21,6 +18,10 @@ registerBackgroundHandlers({
     renderWidget
 })
 
-const Root = () => createElement(App, { store, nativeViews })
+// A headless start never calls this function, so it loads no screen and none of their libraries.
+AppRegistry.registerComponent(appName, () => {
+    const { default: App } = require("screens/App")
+    const nativeViews = require("services/createNativeViews").createNativeViews()
 
-AppRegistry.registerComponent(appName, () => Root)
+    return () => createElement(App, { store, nativeViews })
+})

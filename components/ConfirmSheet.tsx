@@ -3,6 +3,8 @@ import PillButton from "components/PillButton"
 import { ReactElement } from "react"
 import { translate } from "utils/i18n"
 
+export const DOUBLE_TAP_INTERVAL_MS = 500
+
 interface ConfirmSheetProps {
     title: string
     text: string
@@ -14,6 +16,7 @@ interface ConfirmSheetProps {
     onClose: () => void
 }
 
+/** It can open under the finger, so the second tap of a double tap neither confirms nor closes it. */
 const ConfirmSheet = ({ title, text, confirmTitle, cancelTitle, isDestructive = false, onConfirm, onClose }: ConfirmSheetProps): ReactElement => {
     const handleConfirm = (): void => {
         onClose()
@@ -21,7 +24,7 @@ const ConfirmSheet = ({ title, text, confirmTitle, cancelTitle, isDestructive = 
     }
 
     return (
-        <ModalSheet title={title} text={text} onClose={onClose}>
+        <ModalSheet title={title} text={text} inputDelayMs={DOUBLE_TAP_INTERVAL_MS} onClose={onClose}>
             <PillButton title={confirmTitle} variant={isDestructive ? "outlined" : "primary"} isDestructive={isDestructive} onPress={handleConfirm} />
             <PillButton title={cancelTitle ?? translate("Button_Cancel")} variant="outlined" onPress={onClose} />
         </ModalSheet>

@@ -1,6 +1,6 @@
 import AppText from "components/AppText"
 import PanelHeader from "components/PanelHeader"
-import { ReactElement, ReactNode } from "react"
+import { ReactElement, ReactNode, useEffect, useState } from "react"
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { colors, radii, sizes, spacing } from "utils/theme"
@@ -22,17 +22,28 @@ const styles = StyleSheet.create({
 interface ModalSheetProps {
     title: string
     text?: string
+    /** For this long after opening, touches have no effect. */
+    inputDelayMs?: number
     onClose: () => void
     children: ReactNode
 }
 
 /** A dialog at the bottom of the screen. It is open for as long as it is mounted. */
-const ModalSheet = ({ title, text, onClose, children }: ModalSheetProps): ReactElement => {
+const ModalSheet = ({ title, text, inputDelayMs = 0, onClose, children }: ModalSheetProps): ReactElement => {
     const insets = useSafeAreaInsets()
+    const [isAcceptingInput, setIsAcceptingInput] = useState(inputDelayMs === 0)
+
+    useEffect(() => {
+        if (!isAcceptingInput) {
+            const timer = setTimeout(() => setIsAcceptingInput(true), inputDelayMs)
+
+            return () => clearTimeout(timer)
+        }
+    }, [inputDelayMs, isAcceptingInput])
 
     return (
         <Modal transparent animationType="fade" supportedOrientations={["portrait", "landscape"]} onRequestClose={onClose}>
-            <View style={styles.overlay} onAccessibilityEscape={onClose}>
+            <View style={styles.overlay} pointerEvents={isAcceptingInput ? "auto" : "box-only"} onAccessibilityEscape={onClose}>
                 <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
                 <View style={styles.sheet}>
                     <PanelHeader title={title} onClose={onClose} />

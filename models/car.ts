@@ -54,14 +54,6 @@ export type Car = z.infer<typeof carSchema>
 
 export const carListSchema = z.object({ cars: z.array(carSchema) })
 
-export const MAX_NICKNAME_LENGTH = 24
-
-/** An empty nickname restores the model name. The limit counts code points, so an emoji is one character. */
-export const nicknameSchema = z
-    .string()
-    .transform((text) => text.normalize().replace(/\s+/g, " ").trim())
-    .refine((nickname) => Array.from(nickname).length <= MAX_NICKNAME_LENGTH)
-
 /** A car with the owner's preferences, which stay on the phone. */
 export interface OwnedCar extends Car {
     /** Random identifier for widgets and watches, which never receive the VIN. */

@@ -5,6 +5,7 @@ import PillButton from "components/PillButton"
 import ScrollScreen from "components/ScrollScreen"
 import SignOutButton from "components/SignOutButton"
 import StatusMessage from "components/StatusMessage"
+import { useDescribeReadError } from "hooks/useDescribeReadError"
 import { useAccountStore, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
@@ -14,10 +15,11 @@ import { translate } from "utils/i18n"
 const NoCars = (): ReactElement => {
     const { isOnline } = useStore().deviceStore
     const { carListStore } = useAccountStore()
+    const describeReadError = useDescribeReadError()
     const errorCode = isOnline ? carListStore.errorCode : "noConnection"
 
     const message = errorCode
-        ? { icon: faTriangleExclamation, title: translate("CarList_FailedTitle"), text: translate(`Error_${errorCode}`) }
+        ? { icon: faTriangleExclamation, title: translate("CarList_FailedTitle"), text: describeReadError(errorCode) }
         : { icon: faCarSide, title: translate("CarList_EmptyTitle"), text: translate("CarList_EmptyText") }
 
     return (

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native"
+import { answerConfirmation } from "__tests__/support/confirmation"
 import { createPhone } from "__tests__/support/phone"
-import { applyChange, launchSignedIn, openTab, pressButton, relaunchApp, selectOption, toggleSwitch } from "__tests__/support/renderApp"
+import { advanceApp, applyChange, launchSignedIn, openTab, pressButton, relaunchApp, selectOption, toggleSwitch } from "__tests__/support/renderApp"
 import { CAR_A } from "dev/fakes/cannedData"
 
 const openSettings = async (rowTitles = [], phone = createPhone()) => {
@@ -33,6 +34,18 @@ describe("cars", () => {
 
         expect(screen.getByRole("alert")).toHaveTextContent("Use 24 characters or fewer.")
         expect(account.carListStore.selectedCar.profile.nickname).toBe("Polestar 2")
+    })
+
+    test("a name of 33 characters, typed one at a time, leaves the old name", async () => {
+        const { account } = await openSettings(["Cars"])
+        await applyChange(() => account.carListStore.selectedCar.profileStore.setNickname("Bear"))
+        await pressButton("Bear")
+
+        for (let length = 1; length <= 33; length++) {
+            await typeNickname("The extraordinarily quiet machine".slice(0, length))
+        }
+
+        expect(account.carListStore.selectedCar.profile.nickname).toBe("Bear")
     })
 
     test("hiding the selected car selects the other one", async () => {
@@ -93,6 +106,14 @@ test("the biometric lock stays on when its prompt is cancelled", async () => {
     expect(screen.getByRole("switch", { name: "Biometric lock" })).toBeChecked()
 })
 
+test.each([true, false])("Background refresh can be turned off with hasPasscode %s", async (hasPasscode) => {
+    const { account } = await openSettings([], createPhone({ hasPasscode }))
+
+    await toggleSwitch("Background refresh")
+
+    expect(account.backgroundRefreshStore.status).toBe("off")
+})
+
 test("About states that Ursa is independent", async () => {
     await openSettings(["About"])
 
@@ -106,7 +127,18 @@ test("Sign out first says that it removes the charging history", async () => {
 })
 
 test("a confirmed sign-out leads to Sign-in", async () => {
-    await openSettings(["Sign out", "Sign out"])
+    await openSettings(["Sign out"])
+
+    await answerConfirmation("Sign out")
 
     expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen()
+})
+
+test.each(["Sign out", "Cancel"])("a second tap that lands on %s after 150 ms leaves the confirmation open", async (name) => {
+    await openSettings(["Sign out"])
+
+    await advanceApp(150)
+    await pressButton(name)
+
+    expect(screen.getByText("Sign out of Ursa?")).toBeOnTheScreen()
 })

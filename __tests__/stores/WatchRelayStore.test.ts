@@ -117,11 +117,11 @@ test.each([{ type: "stopClimate" }, { requestId: "../cars" }, { sentAt: "now" }]
 })
 
 test.each([
-    ["backgroundRefresh", createRefusal("Watch_ActionsNotAllowed")],
-    ["watchActions", { status: "sent" }]
-] as const)("with the lock and only %s on, a cold request gets %j without a prompt", async (optIn, expectedReply) => {
+    [false, createRefusal("Watch_ActionsNotAllowed")],
+    [true, { status: "sent" }]
+] as const)("with the lock and Watch actions set to %s, a cold request gets %j without a prompt", async (isOn, expectedReply) => {
     const { phone, account } = await startSignedIn(createPhone({ hasPasscode: true }))
-    await account.tokenKeyStore.setOptIn(optIn, true)
+    await account.tokenKeyStore.setOptIn(isOn, true)
     phone.keychain.promptCount = 0
 
     expect(await relayRequest(startHeadless(phone), createRequest(phone))).toMatchObject([expectedReply])

@@ -3,6 +3,7 @@ import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTrian
 import LoadingMessage from "components/LoadingMessage"
 import PillButton from "components/PillButton"
 import StatusMessage from "components/StatusMessage"
+import { useDescribeReadError } from "hooks/useDescribeReadError"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
@@ -11,6 +12,7 @@ import { translate } from "utils/i18n"
 /** Says why the selected car has no state to show. */
 const MissingStateMessage = (): ReactElement => {
     const { refreshStore, syncStore } = useSelectedCar()
+    const describeReadError = useDescribeReadError()
     const { errorCode, isSyncing } = syncStore
 
     if (isSyncing) {
@@ -18,7 +20,7 @@ const MissingStateMessage = (): ReactElement => {
     }
 
     const message = errorCode
-        ? { icon: faTriangleExclamation, title: translate("CarState_FailedTitle"), text: translate(`Error_${errorCode}`) }
+        ? { icon: faTriangleExclamation, title: translate("CarState_FailedTitle"), text: describeReadError(errorCode) }
         : { icon: faCarSide, title: translate("CarState_EmptyTitle"), text: translate("CarState_EmptyText") }
 
     return (

@@ -1,5 +1,5 @@
 import TextField from "components/TextField"
-import { MAX_NICKNAME_LENGTH, nicknameSchema } from "models/car"
+import { MAX_NICKNAME_LENGTH, nicknameSchema } from "models/nickname"
 import { ReactElement, useState } from "react"
 import { CarProfileStore } from "stores/car/CarProfileStore"
 import { translate } from "utils/i18n"
@@ -8,19 +8,15 @@ interface NicknameFieldProps {
     profileStore: CarProfileStore
 }
 
-/** Saves each valid change at once, so leaving the screen loses nothing. */
+/** Saves each valid change at once, so leaving the screen loses nothing. Text over the limit restores the original name. */
 const NicknameField = ({ profileStore }: NicknameFieldProps): ReactElement => {
-    const [text, setText] = useState(profileStore.nickname)
+    const [originalNickname] = useState(profileStore.nickname)
+    const [text, setText] = useState(originalNickname)
     const isValid = nicknameSchema.safeParse(text).success
 
     const handleChange = (newText: string): void => {
-        const { data: nickname } = nicknameSchema.safeParse(newText)
-
         setText(newText)
-
-        if (nickname !== undefined) {
-            profileStore.setNickname(nickname)
-        }
+        profileStore.setNickname(nicknameSchema.safeParse(newText).data ?? originalNickname)
     }
 
     return (

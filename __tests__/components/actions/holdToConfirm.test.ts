@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native"
+import { answerConfirmation } from "__tests__/support/confirmation"
 import { beginHold, FULL_HOLD_MS, holdAction, moveSlider } from "__tests__/support/gestures"
 import { createPhone, silenceErrorLog } from "__tests__/support/phone"
 import {
@@ -147,7 +148,7 @@ describe("screen reader", () => {
         const { api } = await launchSignedIn()
 
         fireEvent(screen.getByRole("button", { name: "Unlock" }), "accessibilityAction", { nativeEvent: { actionName: "activate" } })
-        await pressButton(answer)
+        await answerConfirmation(answer)
 
         expect(getSentTypes(api)).toEqual(expectedTypes)
     })

@@ -1,20 +1,23 @@
 import { advanceTime, createPhone, silenceErrorLog } from "__tests__/support/phone"
 import { FAKE_CREDENTIALS } from "dev/fakes/cannedData"
-import { HOUR_MS } from "models/time"
+import { HOUR_MS, MINUTE_MS } from "models/time"
 import { ApiSession } from "services/api/ApiSession"
+import { TokenRefresher } from "services/tokens/TokenRefresher"
 import { TokenVault } from "services/tokens/TokenVault"
 
 const createSession = async () => {
-    const { api, keychain } = createPhone()
+    const { api, keychain, lifecycle } = createPhone()
     const vault = new TokenVault(keychain)
     const controller = new AbortController()
-    const onSessionExpired = jest.fn()
-    const session = new ApiSession(api, vault, controller.signal, onSessionExpired)
+    const onRefreshRejected = jest.fn()
+    const shared = { api, lifecycle, signal: controller.signal, getTime: () => Date.now() }
+    const tokenRefresher = new TokenRefresher({ ...shared, vault, isBackgroundRefreshOn: () => true, onRefreshRejected })
+    const session = new ApiSession({ ...shared, tokenRefresher })
 
     /** Resolves "success" or the error's code. */
-    const callApi = () =>
+    const callApi = (type = undefined) =>
         session
-            .call((_api, accessToken) => api.getCars(accessToken))
+            .call((_api, accessToken) => api.getCars(accessToken), type)
             .then(
                 () => "success",
                 (error) => error.code
@@ -23,7 +26,7 @@ const createSession = async () => {
     await vault.create(await api.signIn(FAKE_CREDENTIALS))
     api.calls = []
 
-    return { api, keychain, vault, controller, onSessionExpired, callApi }
+    return { api, keychain, lifecycle, vault, controller, onRefreshRejected, callApi }
 }
 
 const listSentTokens = (api) => api.calls.map(({ token }) => token)
@@ -73,28 +76,80 @@ test.each(["timeout", "noConnection", "makerUnavailable"] as const)("a call that
 })
 
 test("a rejected refresh token ends the session", async () => {
-    const { api, callApi, onSessionExpired } = await createSession()
+    const { api, callApi, onRefreshRejected } = await createSession()
     api.revokeTokens()
 
     await callApi()
 
-    expect(onSessionExpired).toHaveBeenCalledTimes(1)
+    expect(onRefreshRejected.mock.calls).toEqual([["full"]])
 })
 
-test("a 401 after the refresh ends the session without a second refresh", async () => {
-    const { api, callApi, onSessionExpired } = await createSession()
+test("a 401 after a successful refresh fails the call and keeps the session", async () => {
+    const { api, callApi, onRefreshRejected } = await createSession()
     api.refuseCalls("getCars", "invalidToken")
 
-    await callApi()
-
+    expect(await callApi()).toBe("makerUnavailable")
     expect(listSentTokens(api)).toEqual(["access-1", "refresh-1", "access-2"])
-    expect(onSessionExpired).toHaveBeenCalledTimes(1)
+    expect(onRefreshRejected).not.toHaveBeenCalled()
+})
+
+test("refreshes back off while every token is rejected", async () => {
+    const { api, callApi } = await createSession()
+    const startTime = Date.now()
+    api.refuseCalls("getCars", "invalidToken")
+
+    while (Date.now() < startTime + 10 * MINUTE_MS) {
+        await callApi()
+        await advanceTime(10_000)
+    }
+
+    expect(api.getCalls("refreshTokens").map(({ time }) => (time - startTime) / 1000)).toEqual([0, 10, 40, 100, 220, 400, 580])
+})
+
+test("a refresh holds background time from before its request", async () => {
+    const { api, lifecycle, callApi } = await createSession()
+    api.expireAccessTokens()
+    api.delayResponses("refreshTokens", 1000)
+
+    callApi()
+    await advanceTime()
+
+    expect(lifecycle.isBackgroundTimeExtended).toBe(true)
+})
+
+test.each([
+    { type: "read", isForeground: true, expectedToken: "access-1" },
+    { type: "read", isForeground: false, expectedToken: "background-access-1" },
+    { type: "live", isForeground: false, expectedToken: "access-1" },
+    { type: "command", isForeground: false, expectedToken: "access-1" }
+])("a $type call with isForeground $isForeground uses $expectedToken", async ({ type, isForeground, expectedToken }) => {
+    const { api, lifecycle, callApi } = await createSession()
+    lifecycle.setForeground(isForeground)
+
+    await callApi(type)
+
+    expect(listSentTokens(api)).toEqual([expectedToken])
+})
+
+describe.each(["makerRateLimited", "tooManyRequests"] as const)("after a read fails with %s", (code) => {
+    test.each([
+        ["read", code],
+        ["live", code],
+        ["command", "success"]
+    ])("a %s call gives %s", async (type, expected) => {
+        const { api, callApi } = await createSession()
+        api.refuseCalls("getCars", code, HOUR_MS)
+        await callApi()
+        api.acceptCalls("getCars")
+
+        expect(await callApi(type)).toBe(expected)
+    })
 })
 
 test.each(["timeout", "noConnection", "invalidResponse", "makerUnavailable"] as const)(
     "a refresh that fails with %s keeps the session",
     async (code) => {
-        const { api, callApi, onSessionExpired } = await createSession()
+        const { api, callApi, onRefreshRejected } = await createSession()
         api.expireAccessTokens()
         api.refuseCalls("refreshTokens", code)
         expect(await callApi()).toBe(code)
@@ -102,23 +157,9 @@ test.each(["timeout", "noConnection", "invalidResponse", "makerUnavailable"] as 
         api.acceptCalls("refreshTokens")
 
         expect(await callApi()).toBe("success")
-        expect(onSessionExpired).not.toHaveBeenCalled()
+        expect(onRefreshRejected).not.toHaveBeenCalled()
     }
 )
-
-test("a refresh whose response is lost is repeated once, while the server still has its result", async () => {
-    const { api, callApi } = await createSession()
-    api.expireAccessTokens()
-    api.delayResponses("refreshTokens", 15_000)
-    silenceErrorLog()
-
-    callApi()
-    await advanceTime(59_000)
-    expect(listSentTokens(api)).toEqual(["access-1", "refresh-1", "refresh-1"])
-
-    await advanceTime(HOUR_MS)
-    expect(api.calls).toHaveLength(3)
-})
 
 test("a call succeeds when the keychain cannot store the refreshed tokens", async () => {
     const { api, keychain, callApi } = await createSession()
@@ -156,5 +197,5 @@ test.each(["getCars", "refreshTokens"] as const)("a response to %s that arrives 
     await advanceTime(1000)
 
     expect(await call).toBe("sessionEnded")
-    expect(await vault.loadTokens()).toMatchObject({ accessToken: "access-1" })
+    expect(await vault.loadFullTokens()).toMatchObject({ accessToken: "access-1" })
 })

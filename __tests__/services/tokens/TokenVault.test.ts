@@ -1,7 +1,7 @@
 import { advanceTime, createPhone } from "__tests__/support/phone"
 import { TokenVault } from "services/tokens/TokenVault"
 
-const TOKENS = { accountId: "account-1", accessToken: "access-1", refreshToken: "refresh-1", expiresAt: "2027-01-08T11:00:00.000Z" }
+const TOKENS = { accessToken: "access-1", refreshToken: "refresh-1", expiresAt: "2027-01-08T11:00:00.000Z" }
 const ROTATED_TOKENS = { ...TOKENS, accessToken: "access-2", refreshToken: "r".repeat(8000) }
 
 const createVault = async (keyItem) => {
@@ -22,17 +22,17 @@ test("the keychain holds no readable token", async () => {
 
 test("with a protected key, a new process has the tokens only after the prompt", async () => {
     const { nextProcessVault } = await createVault("protectedKey")
-    expect(await nextProcessVault.loadTokens()).toBeNull()
+    expect(await nextProcessVault.loadFullTokens()).toBeNull()
 
     await nextProcessVault.loadProtectedKey()
 
-    expect(await nextProcessVault.loadTokens()).toEqual(TOKENS)
+    expect(await nextProcessVault.loadFullTokens()).toEqual(TOKENS)
 })
 
 test("a rotation does not prompt", async () => {
     const { keychain, vault } = await createVault("protectedKey")
 
-    await vault.saveTokens(ROTATED_TOKENS)
+    await vault.saveFullTokens(ROTATED_TOKENS)
 
     expect(keychain.promptCount).toBe(0)
 })
@@ -40,9 +40,9 @@ test("a rotation does not prompt", async () => {
 test("with an unprotected key, a new process reads the rotated tokens", async () => {
     const { vault, nextProcessVault } = await createVault("unprotectedKey")
 
-    await vault.saveTokens(ROTATED_TOKENS)
+    await vault.saveFullTokens(ROTATED_TOKENS)
 
-    expect(await nextProcessVault.loadTokens()).toEqual(ROTATED_TOKENS)
+    expect(await nextProcessVault.loadFullTokens()).toEqual(ROTATED_TOKENS)
 })
 
 test.each([
@@ -54,11 +54,12 @@ test.each([
 
     items.set(item, value)
 
-    expect(await nextProcessVault.loadTokens()).toBeNull()
+    expect(await nextProcessVault.loadFullTokens()).toBeNull()
 })
 
 test.each([
-    ["saveTokens", ROTATED_TOKENS],
+    ["saveFullTokens", ROTATED_TOKENS],
+    ["saveBackgroundTokens", ROTATED_TOKENS],
     ["saveKey", "unprotectedKey"]
 ])("a slow %s leaves nothing after clear", async (method, value) => {
     const { keychain, items, vault } = await createVault("protectedKey")
@@ -75,11 +76,33 @@ test.each([
 test("a slow read of the absent unprotected key does not discard the protected key", async () => {
     const { keychain, nextProcessVault } = await createVault("protectedKey")
     jest.spyOn(keychain, "read").mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 1000, null)))
-    nextProcessVault.loadTokens()
+    nextProcessVault.loadFullTokens()
     await advanceTime()
 
     await nextProcessVault.loadProtectedKey()
     await advanceTime(1000)
 
-    expect(await nextProcessVault.loadTokens()).toEqual(TOKENS)
+    expect(await nextProcessVault.loadFullTokens()).toEqual(TOKENS)
+})
+
+describe("a response with both pairs", () => {
+    const background = { accessToken: "background-access-2", refreshToken: "background-refresh-2" }
+
+    test("gives a new process the background pair without a prompt", async () => {
+        const { keychain, vault, nextProcessVault } = await createVault("protectedKey")
+
+        await vault.saveFullTokens({ ...ROTATED_TOKENS, background })
+
+        expect(await nextProcessVault.loadBackgroundTokens()).toEqual({ ...background, expiresAt: TOKENS.expiresAt })
+        expect(keychain.promptCount).toBe(0)
+    })
+
+    test("is saved with the full pair first", async () => {
+        const { keychain, vault } = await createVault("protectedKey")
+        const writeSpy = jest.spyOn(keychain, "write")
+
+        await vault.saveFullTokens({ ...ROTATED_TOKENS, background })
+
+        expect(writeSpy.mock.calls.map(([item]) => item)).toEqual(["tokens", "backgroundTokens"])
+    })
 })

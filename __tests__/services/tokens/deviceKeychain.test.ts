@@ -1,4 +1,5 @@
-import { NativeModules } from "react-native"
+import { emitNativeEvent, platformBridge } from "__tests__/support/device/platformBridge"
+import { AppState, NativeModules, Platform } from "react-native"
 import { deviceKeychain } from "services/tokens/deviceKeychain"
 
 jest.mock("react-native-keychain", () => {
@@ -15,7 +16,24 @@ jest.mock("react-native-keychain", () => {
 const nativeKeychain = NativeModules.RNKeychainManager
 const getWriteOptions = () => nativeKeychain.setGenericPasswordForOptions.mock.lastCall[0]
 
-beforeEach(() => Object.values(nativeKeychain).forEach((method) => method.mockReset()))
+const setAppState = (state) => {
+    AppState.currentState = state
+    AppState.addEventListener.mock.lastCall?.[1](state)
+}
+
+const enterBackground = () => {
+    platformBridge.isPhoneSceneForeground.mockReturnValue(false)
+    emitNativeEvent("phoneSceneBackground")
+}
+
+const flushPromises = () => new Promise((resolve) => setTimeout(resolve))
+
+beforeEach(() => {
+    Object.values(nativeKeychain).forEach((method) => method.mockReset())
+    nativeKeychain.isPasscodeAuthAvailable.mockResolvedValue(true)
+    platformBridge.isPhoneSceneForeground.mockReturnValue(true)
+    AppState.currentState = "active"
+})
 
 test("writes the protected key behind biometrics or the passcode", async () => {
     await deviceKeychain.write("protectedKey", "key")
@@ -27,7 +45,7 @@ test("writes the protected key behind biometrics or the passcode", async () => {
     })
 })
 
-test.each(["tokens", "unprotectedKey"])("writes %s for this device only, readable without a prompt", async (item) => {
+test.each(["tokens", "unprotectedKey", "backgroundTokens"])("writes %s for this device only, readable without a prompt", async (item) => {
     await deviceKeychain.write(item, "value")
 
     expect(getWriteOptions()).toMatchObject({ accessible: "AccessibleAfterFirstUnlockThisDeviceOnly", storage: "KeystoreAESGCM_NoAuth" })
@@ -83,4 +101,52 @@ test.each([true, false])("reports isPasscodeSet as %s", async (isSet) => {
     nativeKeychain.isPasscodeAuthAvailable.mockResolvedValue(isSet)
 
     expect(await deviceKeychain.isPasscodeSet()).toBe(isSet)
+})
+
+test("reads the protected key as absent once the passcode has been removed", async () => {
+    nativeKeychain.isPasscodeAuthAvailable.mockResolvedValue(false)
+    nativeKeychain.getGenericPasswordForOptions.mockImplementation(async () =>
+        Platform.OS === "android" ? Promise.reject({ code: "E_CRYPTO_FAILED" }) : false
+    )
+
+    expect(await deviceKeychain.read("protectedKey")).toBeNull()
+})
+
+describe("while the app is in the foreground but not active", () => {
+    test.each([
+        ["read", "getGenericPasswordForOptions"],
+        ["write", "setGenericPasswordForOptions"]
+    ])("a %s of the protected key is refused without a prompt once the background is reported", async (method, nativeMethod) => {
+        AppState.currentState = "background"
+
+        const result = deviceKeychain[method]("protectedKey", "key")
+        await flushPromises()
+        enterBackground()
+
+        await expect(result).rejects.toThrow("background")
+        expect(nativeKeychain[nativeMethod]).not.toHaveBeenCalled()
+    })
+
+    test("a read of the protected key prompts once the app is active", async () => {
+        AppState.currentState = "inactive"
+        nativeKeychain.getGenericPasswordForOptions.mockResolvedValue({ password: "key" })
+
+        const result = deviceKeychain.read("protectedKey")
+        setAppState("active")
+
+        expect(await result).toBe("key")
+    })
+
+    test("a failed prompt rejects only once it is known that the owner has left", async () => {
+        nativeKeychain.getGenericPasswordForOptions.mockImplementation(async () => {
+            AppState.currentState = "background"
+            throw new Error("Cancelled by the system")
+        })
+
+        const wasForegroundAtRejection = deviceKeychain.read("protectedKey").catch(() => platformBridge.isPhoneSceneForeground())
+        await flushPromises()
+        enterBackground()
+
+        expect(await wasForegroundAtRejection).toBe(false)
+    })
 })

@@ -12,12 +12,11 @@ import {
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 
 /** Leaves the app with live updates on. Car A's level then rises to 70%. */
-const leaveApp = async ({ hasPasscode = false, optIn = null } = {}) => {
+const leaveApp = async ({ hasPasscode = false, watchActions = false, backgroundRefresh = true } = {}) => {
     const app = await startSignedIn(createPhone({ hasPasscode }))
 
-    if (optIn) {
-        await app.account.tokenKeyStore.setOptIn(optIn, true)
-    }
+    await app.account.tokenKeyStore.setWatchActions(watchActions)
+    await app.account.backgroundRefreshStore.setEnabled(backgroundRefresh)
     app.root.settingsStore.setLiveUpdates(true)
     await setForeground(app.phone, false)
     app.api.reportReadings(CAR_A.vin, { batteryPct: 70 })
@@ -31,8 +30,8 @@ const getSnapshotCar = (phone) => phone.recorded.snapshots.at(-1).car
 
 test.each([
     { title: "the lock off", hasPasscode: false },
-    { title: "the lock and Background refresh on", hasPasscode: true, optIn: "backgroundRefresh" },
-    { title: "the lock and only Watch actions on", hasPasscode: true, optIn: "watchActions" }
+    { title: "the default settings", hasPasscode: true },
+    { title: "the lock and Watch actions on", hasPasscode: true, watchActions: true }
 ])("a cold start with $title refreshes without a prompt, a stream or a command", async (options) => {
     const { phone, api } = await leaveApp(options)
 
@@ -49,8 +48,8 @@ test.each([
     expect(phone.keychain.promptCount).toBe(0)
 })
 
-test("a cold start with the lock on and no opt-in neither prompts nor refreshes", async () => {
-    const { phone, api } = await leaveApp({ hasPasscode: true })
+test.each([true, false])("with Background refresh off and hasPasscode %s, a cold start neither prompts nor refreshes", async (hasPasscode) => {
+    const { phone, api } = await leaveApp({ hasPasscode, backgroundRefresh: false })
 
     await startHeadless(phone).refreshInBackground()
     await advanceTime(60_000)
@@ -70,7 +69,7 @@ test("a process that has passed the prompt refreshes after the app locks again",
 })
 
 test("opening the app after a background refresh still needs the prompt", async () => {
-    const { phone } = await leaveApp({ hasPasscode: true, optIn: "backgroundRefresh" })
+    const { phone } = await leaveApp({ hasPasscode: true })
     const root = startHeadless(phone)
     await root.refreshInBackground()
 
@@ -124,7 +123,7 @@ test("a hidden car is not refreshed", async () => {
 })
 
 test("tokens that a background refresh rotates serve the next launch", async () => {
-    const { phone, api } = await leaveApp({ hasPasscode: true, optIn: "backgroundRefresh" })
+    const { phone, api } = await leaveApp({ hasPasscode: true })
     api.expireAccessTokens()
     await startHeadless(phone).refreshInBackground()
 

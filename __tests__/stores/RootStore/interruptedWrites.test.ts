@@ -1,21 +1,9 @@
-import { getAccount, startProcess, stopProcess } from "__tests__/support/appProcess"
+import { getAccount, startProcess } from "__tests__/support/appProcess"
 import { CHARGING } from "__tests__/support/carState"
 import { advanceTime, restartSignedIn, signIn, startApp } from "__tests__/support/phone"
+import { stopAfterWrites } from "__tests__/support/stopAfterWrites"
 import { ALL_DATA, createPhoneWithStoredData, OWNER_DATA, readAllData, readOwnerData } from "__tests__/support/storedDataVersion1"
 import { CAR_A, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
-
-/** Lets `writeCount` storage and keychain writes through, and ends the process instead of the next. Returns the spies. */
-const stopAfterWrites = (phone, writeCount) => {
-    let remainingCount = writeCount
-
-    return [phone.storage, phone.keychain.storage].flatMap((storage) =>
-        ["setItem", "removeMany"].map((method) => {
-            const write = storage[method].bind(storage)
-
-            return jest.spyOn(storage, method).mockImplementation((...args) => (remainingCount-- > 0 ? write(...args) : new Promise(stopProcess)))
-        })
-    )
-}
 
 /** Ends the process before each write of `runOperation` in turn, then after the last, and passes each next launch to `checkLaunch`. */
 const interruptEachWrite = async ({ prepareApp = async () => undefined, runOperation, checkLaunch }) => {
@@ -43,29 +31,34 @@ const interruptEachWrite = async ({ prepareApp = async () => undefined, runOpera
 const listKeychainItems = (phone) => [...phone.keychain.storage.items.keys()].sort()
 
 const setLock = ({ account }, isOn) => account.tokenKeyStore.setBiometricLock(isOn)
-const setOptIn = ({ account }, isOn) => account.tokenKeyStore.setOptIn("backgroundRefresh", isOn)
+const setWatchActions = ({ account }, isOn) => account.tokenKeyStore.setWatchActions(isOn)
+const setBackgroundRefresh = ({ account }, isOn) => account.backgroundRefreshStore.setEnabled(isOn)
 const expireSession = ({ root }) => root.authStore.expireSession()
 const submitSignIn = ({ root }) => root.authStore.signIn(FAKE_CREDENTIALS)
 
 test.each([
     { title: "the end of a charge", runOperation: ({ api }) => api.reportReadings(CAR_A.vin, { chargeState: "done" }) },
-    { title: "turning the lock off", prepareApp: (app) => setOptIn(app, false), runOperation: (app) => setLock(app, false) },
+    { title: "turning the lock off", runOperation: (app) => setLock(app, false) },
+    { title: "turning the lock on", prepareApp: (app) => setLock(app, false), runOperation: (app) => setLock(app, true) },
+    { title: "turning Watch actions on", runOperation: (app) => setWatchActions(app, true) },
+    { title: "turning Watch actions off", prepareApp: (app) => setWatchActions(app, true), runOperation: (app) => setWatchActions(app, false) },
+    { title: "turning Background refresh off", runOperation: (app) => setBackgroundRefresh(app, false) },
     {
-        title: "turning the lock on",
-        prepareApp: (app) => Promise.all([setOptIn(app, false), setLock(app, false)]),
-        runOperation: (app) => setLock(app, true)
-    },
-    { title: "turning an opt-in on", prepareApp: (app) => setOptIn(app, false), runOperation: (app) => setOptIn(app, true) },
-    { title: "turning an opt-in off", runOperation: (app) => setOptIn(app, false) }
+        title: "turning Background refresh on",
+        prepareApp: (app) => setBackgroundRefresh(app, false),
+        runOperation: (app) => setBackgroundRefresh(app, true)
+    }
 ])("a kill during $title keeps the session and the owner's data, with only the keys that the settings need", (operation) =>
     interruptEachWrite({
         ...operation,
         checkLaunch: async (root, phone) => {
-            const { biometricLock, needsUnprotectedKey } = getAccount(root).lockSettingsStore
+            const { backgroundRefresh, biometricLock, needsUnprotectedKey } = getAccount(root).lockSettingsStore
 
             expect(await readOwnerData(root)).toEqual(OWNER_DATA)
             expect(listKeychainItems(phone)).toEqual(
-                [biometricLock && "protectedKey", "tokens", needsUnprotectedKey && "unprotectedKey"].filter(Boolean)
+                [backgroundRefresh && "backgroundTokens", biometricLock && "protectedKey", "tokens", needsUnprotectedKey && "unprotectedKey"].filter(
+                    Boolean
+                )
             )
         }
     })

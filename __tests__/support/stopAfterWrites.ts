@@ -1,0 +1,14 @@
+import { stopProcess } from "__tests__/support/appProcess"
+
+/** Lets `writeCount` storage and keychain writes through, and ends the process instead of the next. Returns the spies. */
+export const stopAfterWrites = (phone, writeCount) => {
+    let remainingCount = writeCount
+
+    return [phone.storage, phone.keychain.storage].flatMap((storage) =>
+        ["setItem", "removeMany"].map((method) => {
+            const write = storage[method].bind(storage)
+
+            return jest.spyOn(storage, method).mockImplementation((...args) => (remainingCount-- > 0 ? write(...args) : new Promise(stopProcess)))
+        })
+    )
+}
