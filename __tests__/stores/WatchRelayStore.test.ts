@@ -121,7 +121,7 @@ test.each([
     [true, { status: "sent" }]
 ] as const)("with the lock and Watch actions set to %s, a cold request gets %j without a prompt", async (isOn, expectedReply) => {
     const { phone, account } = await startSignedIn(createPhone({ hasPasscode: true }))
-    await account.tokenKeyStore.setOptIn(isOn, true)
+    await account.tokenKeyStore.setWatchActions(isOn)
     phone.keychain.promptCount = 0
 
     expect(await relayRequest(startHeadless(phone), createRequest(phone))).toMatchObject([expectedReply])

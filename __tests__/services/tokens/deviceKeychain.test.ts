@@ -2,6 +2,7 @@ import { emitNativeEvent, platformBridge } from "__tests__/support/device/platfo
 import { AppState, NativeModules, Platform } from "react-native"
 import { deviceKeychain } from "services/tokens/deviceKeychain"
 
+jest.mock("react-native-bootsplash", () => ({ hide: jest.fn() }))
 jest.mock("react-native-keychain", () => {
     jest.requireActual("react-native").NativeModules.RNKeychainManager = {
         getGenericPasswordForOptions: jest.fn(),

@@ -130,7 +130,7 @@ test("tokens that a background refresh rotates serve the next launch", async () 
     const { car } = await restartSignedIn(phone)
     await setForeground(phone, true)
 
-    expect(api.getCalls("refreshTokens")).toHaveLength(1)
+    expect(api.getCalls("refreshTokens").map(({ token }) => token)).toEqual(["background-refresh-1", "refresh-1"])
     expect(car.liveStreamStore.status).toBe("connected")
 })
 
