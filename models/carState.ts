@@ -106,6 +106,8 @@ export const isOnRequestGroup = (group: StateGroup): boolean => ON_REQUEST_GROUP
 /** The groups that a sync and the live stream carry. */
 export const STATE_GROUPS = ALL_GROUPS.filter((group) => !isOnRequestGroup(group))
 
+export const isFullSync = (groups: StateGroup[]): boolean => STATE_GROUPS.every((group) => groups.includes(group))
+
 export const carReadingsSchema = z.object({
     ...READING_SCHEMAS_BY_GROUP.battery,
     ...READING_SCHEMAS_BY_GROUP.chargeLimit,

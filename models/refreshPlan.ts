@@ -1,10 +1,12 @@
-import { CarReadings, STATE_GROUPS, StateGroup } from "models/carState"
+import { CarReadings, isOnRequestGroup, STATE_GROUPS, StateGroup } from "models/carState"
 import { getOpenParts } from "models/carStatus"
 import { EpochMs, HOUR_MS, MINUTE_MS, SECOND_MS } from "models/time"
 
 /** What reminders and alerts need. */
 const CORE_GROUPS: StateGroup[] = ["battery", "exterior", "availability"]
 export const MOVEMENT_GROUPS: StateGroup[] = ["odometer", "location"]
+/** The schedule explains a charge that Ursa did not see. */
+const BACKGROUND_GROUPS: StateGroup[] = [...STATE_GROUPS, "chargeSchedule"]
 
 const PLUGGED_IN_BATTERY_INTERVAL_MS = 20 * SECOND_MS
 /** An owner who plugs in with the app open sees the charge start within this time. */
@@ -24,13 +26,17 @@ export interface RefreshFailure {
 
 /** One car's situation. */
 export interface RefreshSituation {
-    /** `open`: the app, the network or this car has just become available to the owner. `visible`: the app stays in view. */
-    trigger: "open" | "visible" | "background"
+    /**
+     * `open`: the app, the network or this car has just become available to the owner.
+     * `manual`: pull to refresh, or Retry. `visible`: the app stays in view.
+     */
+    trigger: "open" | "manual" | "visible" | "background"
     now: EpochMs
     isSelected: boolean
     isPluggedIn: boolean
     /** Whether the readings have shown activity since the movement groups were read. */
     mayHaveMoved: boolean
+    supportedGroups: StateGroup[]
     /** The groups that the visible screen shows of the selected car. */
     displayedGroups: StateGroup[]
     streamingGroups: StateGroup[]
@@ -81,7 +87,12 @@ const getPollInterval = (group: StateGroup, situation: RefreshSituation): number
         return intervalMs
     }
 
-    return failure ? 0 : Math.min(intervalMs, getRetryDelay(incompleteCount, situation))
+    if (failure) {
+        return 0
+    }
+
+    // A group on request that has left the screen is read when it is next displayed.
+    return isOnRequestGroup(group) && intervalMs === Infinity ? Infinity : Math.min(intervalMs, getRetryDelay(incompleteCount, situation))
 }
 
 const isMonitored = (group: StateGroup, mayHaveMoved: boolean): boolean =>
@@ -102,8 +113,9 @@ const getRetryTime = ({ failedAt, failureCount }: RefreshFailure, situation: Ref
     Math.min(failedAt, situation.now) + getRetryDelay(failureCount, situation)
 
 const planPoll = (situation: RefreshSituation): RefreshPlan | null => {
-    const { failure, now } = situation
-    const polls = STATE_GROUPS.map((group) => ({ group, intervalMs: getPollInterval(group, situation) }))
+    const { failure, now, supportedGroups } = situation
+    const polls = supportedGroups
+        .map((group) => ({ group, intervalMs: getPollInterval(group, situation) }))
         .filter(({ intervalMs }) => intervalMs !== Infinity)
         .map(({ group, intervalMs }) => ({ group, dueAt: getDueTime(group, intervalMs, situation) }))
 
@@ -115,16 +127,18 @@ const planPoll = (situation: RefreshSituation): RefreshPlan | null => {
 
 /** Decides which groups of a car to read next, and when. Returns `null` while a live stream delivers all that is needed. */
 export const planRefresh = (situation: RefreshSituation): RefreshPlan | null => {
-    const { failedGroups, isSelected, mayHaveMoved, now } = situation
+    const { displayedGroups, failedGroups, isSelected, mayHaveMoved, now, supportedGroups } = situation
 
     switch (situation.trigger) {
         case "open":
             return { groups: isSelected ? STATE_GROUPS : CORE_GROUPS, refreshAt: now }
+        case "manual":
+            return { groups: supportedGroups.filter((group) => !isOnRequestGroup(group) || displayedGroups.includes(group)), refreshAt: now }
         case "visible":
             return planPoll(situation)
         case "background":
             return {
-                groups: STATE_GROUPS.filter(
+                groups: BACKGROUND_GROUPS.filter((group) => supportedGroups.includes(group)).filter(
                     (group) =>
                         isMonitored(group, mayHaveMoved) ||
                         failedGroups.includes(group) ||

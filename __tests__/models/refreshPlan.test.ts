@@ -16,6 +16,7 @@ const createPlan = (changes) =>
         isSelected: true,
         isPluggedIn: false,
         mayHaveMoved: false,
+        supportedGroups: STATE_GROUPS,
         displayedGroups: [],
         streamingGroups: [],
         readAtByGroup: createReadTimes(START_TIME),

@@ -1,5 +1,5 @@
 import { computedStruct, makeAutoObservable, observableShallow } from "mobx"
-import { STATE_GROUPS, StateGroup } from "models/carState"
+import { ALL_GROUPS, StateGroup } from "models/carState"
 import { AppLockStore } from "stores/account/AppLockStore"
 import { DeviceStore } from "stores/DeviceStore"
 import { Disposer } from "utils/types"
@@ -35,7 +35,7 @@ export class VisibilityStore {
 
     /** The groups of the selected car that are on screen. */
     get displayedGroups(): StateGroup[] {
-        return STATE_GROUPS.filter((group) => [...this.displays].some(({ groups }) => groups.includes(group)))
+        return ALL_GROUPS.filter((group) => [...this.displays].some(({ groups }) => groups.includes(group)))
     }
 
     /** Records that `groups` are on screen, until the returned function is called. */

@@ -1,4 +1,5 @@
 import { compareStructural, reaction } from "mobx"
+import { getSupportedGroups } from "models/capabilities"
 import { STATE_GROUPS, StateGroup } from "models/carState"
 import { isPluggedIn } from "models/carStatus"
 import { planRefresh, RefreshPlan, RefreshSituation } from "models/refreshPlan"
@@ -55,7 +56,7 @@ export class RefreshStore {
         network.refresh()
         liveStreamStore.reconnect()
 
-        return syncStore.readGroups(STATE_GROUPS)
+        return syncStore.readGroups(this.getPlannedGroups("manual"))
     }
 
     async refreshInBackground(): Promise<void> {
@@ -91,7 +92,7 @@ export class RefreshStore {
     }
 
     private createPlan(trigger: RefreshSituation["trigger"]): RefreshPlan | null {
-        const { clockStore, isSelected, liveStreamStore, stateStore, syncStore, visibilityStore } = this.dependencies
+        const { clockStore, isSelected, liveStreamStore, profileStore, stateStore, syncStore, visibilityStore } = this.dependencies
 
         return planRefresh({
             trigger,
@@ -99,6 +100,8 @@ export class RefreshStore {
             isSelected: isSelected(),
             isPluggedIn: stateStore.state !== null && isPluggedIn(stateStore.state),
             mayHaveMoved: syncStore.mayHaveMoved,
+            // The maker's cloud may answer for the settings of a car on order, which must keep its empty state.
+            supportedGroups: stateStore.state ? getSupportedGroups(profileStore.profile.capabilities) : STATE_GROUPS,
             displayedGroups: visibilityStore.displayedGroups,
             streamingGroups: liveStreamStore.streamingGroups,
             readAtByGroup: { ...syncStore.readAtByGroup, ...syncStore.failedAtByGroup },

@@ -1,5 +1,5 @@
 import { computedStruct, makeAutoObservable, observableRef, observableShallow } from "mobx"
-import { CarStateUpdate, STATE_GROUPS, StateGroup, stateGroupSchema } from "models/carState"
+import { CarStateUpdate, isFullSync, isOnRequestGroup, StateGroup, stateGroupSchema } from "models/carState"
 import { hasActivity, MOVEMENT_GROUPS, RefreshFailure } from "models/refreshPlan"
 import { EpochMs } from "models/time"
 import { ApiError, ApiErrorCode, getErrorCode } from "services/api/ApiError"
@@ -24,8 +24,6 @@ interface StateRequest {
     groups: StateGroup[]
     startedAt: EpochMs
 }
-
-const isFullSync = ({ groups }: StateRequest): boolean => groups.length === STATE_GROUPS.length
 
 interface SyncStoreDependencies extends PersistenceDependencies {
     apiSession: ApiSession
@@ -67,7 +65,7 @@ export class SyncStore {
     }
 
     get isSyncing(): boolean {
-        return this.pendingRequests.some(isFullSync)
+        return this.pendingRequests.some(({ groups }) => isFullSync(groups))
     }
 
     /** Why the displayed state may be out of date. In the background a failure may be hours old, so it does not count. */
@@ -109,9 +107,8 @@ export class SyncStore {
 
     private async fetchState(request: StateRequest): Promise<CarStateUpdate> {
         const { apiSession, vin } = this.dependencies
-        const update = await apiSession.call((api, accessToken) =>
-            api.getCarState(accessToken, vin, isFullSync(request) ? undefined : request.groups)
-        )
+        const groups = isFullSync(request.groups) && !request.groups.some(isOnRequestGroup) ? undefined : request.groups
+        const update = await apiSession.call((api, accessToken) => api.getCarState(accessToken, vin, groups))
 
         if (update.vin !== vin) {
             throw new ApiError("invalidResponse")

@@ -12,6 +12,7 @@ import {
     syncReadings
 } from "__tests__/support/phone"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
+import { STATE_GROUPS } from "models/carState"
 import { HOUR_MS, MINUTE_MS } from "models/time"
 
 const CORE_GROUPS = ["battery", "exterior", "availability"]
@@ -252,18 +253,24 @@ describe("a background refresh in a new process", () => {
     }
 
     test("reads only the core groups of a car that has not changed", async () => {
-        expect(await refreshHeadless(await startSignedIn(), HOUR_MS)).toMatchObject([{ groups: CORE_GROUPS }])
+        const app = await startSignedIn()
+        await app.car.syncStore.readGroups(["chargeSchedule"])
+
+        expect(await refreshHeadless(app, HOUR_MS)).toMatchObject([{ groups: CORE_GROUPS }])
     })
 
-    test("makes a full sync after 6 hours", async () => {
-        expect(await refreshHeadless(await startSignedIn(), 6 * HOUR_MS)).toMatchObject([{ groups: undefined }])
+    test("makes a full sync and reads the schedule after 6 hours", async () => {
+        expect(await refreshHeadless(await startSignedIn(), 6 * HOUR_MS)).toMatchObject([{ groups: [...STATE_GROUPS, "chargeSchedule"] }])
     })
 
     test("reads odometer and location once after a change", async () => {
         const app = await startSignedIn()
         app.api.reportReadings(CAR_A.vin, { batteryPct: 50 })
 
-        expect(await refreshHeadless(app, HOUR_MS)).toMatchObject([{ groups: CORE_GROUPS }, { groups: ["odometer", "location"] }])
+        expect(await refreshHeadless(app, HOUR_MS)).toMatchObject([
+            { groups: [...CORE_GROUPS, "chargeSchedule"] },
+            { groups: ["odometer", "location"] }
+        ])
         expect(await refreshHeadless(app, HOUR_MS)).toMatchObject([{ groups: CORE_GROUPS }])
     })
 

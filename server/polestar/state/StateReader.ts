@@ -1,4 +1,4 @@
-import { CarStateUpdate, STATE_GROUPS, StateGroup } from "models/carState"
+import { CarStateUpdate, isFullSync, STATE_GROUPS, StateGroup } from "models/carState"
 import { Timings } from "server/limits"
 import { CarService } from "server/polestar/cars/CarService"
 import { GrpcClient } from "server/polestar/grpc/GrpcClient"
@@ -17,9 +17,7 @@ const createRead = (group: StateGroup): GroupRead => ({ group, readReport: STATE
 
 /** A full sync also reads the parked position. */
 const createReads = (groups: StateGroup[]): GroupRead[] =>
-    STATE_GROUPS.every((group) => groups.includes(group))
-        ? [...groups.map(createRead), { group: "location", readReport: readParkedPosition }]
-        : groups.map(createRead)
+    isFullSync(groups) ? [...groups.map(createRead), { group: "location", readReport: readParkedPosition }] : groups.map(createRead)
 
 /** A refusal means that the car does not have the group. */
 const isFailure = (result: PromiseSettledResult<unknown> | undefined): result is PromiseRejectedResult =>
