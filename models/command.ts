@@ -1,4 +1,3 @@
-import { CarReadings } from "models/carState"
 import { chargeScheduleParamsSchema } from "models/chargeSchedule"
 import { climateParamsSchema } from "models/climate"
 import { climateTimerParamsSchema, timerIdSchema } from "models/climateTimer"
@@ -63,17 +62,20 @@ export const commandResultSchema = z.object({
 })
 export type CommandResult = z.infer<typeof commandResultSchema>
 
-export type CommandStatus = CommandResult["status"] | "timedOut"
+/**
+ * The app's statuses. `unchanged` means that the car was already in the requested state, and `waiting` that the maker holds a setting for the car.
+ * Later evidence can still turn those two, and `timedOut`, into `confirmed` or `failed`.
+ */
+export const commandStatusSchema = z.enum([...commandResultSchema.shape.status.options, "timedOut", "unchanged", "waiting"])
+export type CommandStatus = z.infer<typeof commandStatusSchema>
 
 /** The app's record of a command. */
 export type Command = CommandRequest & {
     vin: string
     status: CommandStatus
     sentAt: IsoTime | null
-    /** The reason for a failure, in the owner's words. */
+    /** The reason for a failure or a timeout, in the owner's words. */
     error: string | null
-    /** The car's readings when the command was created. */
-    initialReadings: Partial<CarReadings>
 }
 
 export const isCommandUnfinished = ({ status }: Pick<Command, "status">): boolean => status === "pending" || status === "sent"

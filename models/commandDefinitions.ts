@@ -3,9 +3,10 @@ import { CarReadings, StateGroup } from "models/carState"
 import { isSameSchedule } from "models/chargeSchedule"
 import { ClimateAction, getClimateSettings, getSeatLevels, SEATS } from "models/climate"
 import { hasSameTimerValues, includesTimerId } from "models/climateTimer"
-import { Command, CommandResult, CommandType, isCommandUnfinished } from "models/command"
+import { CommandRequest, CommandResult, CommandType, isCommandUnfinished } from "models/command"
 
-type CommandOfType<Type extends CommandType> = Command & { type: Type }
+/** `initialReadings` are the car's earliest readings that are known to apply to the command. */
+type CommandOfType<Type extends CommandType> = CommandRequest & { type: Type; initialReadings: Partial<CarReadings> }
 
 /**
  * Which evidence finishes a command, apart from a refusal:
@@ -34,7 +35,7 @@ const showsSeatAndWheelHeating = (readings: Partial<CarReadings>, action: Climat
 }
 
 /** Some cars choose their own settings, so those are compared only when the climate was already running. */
-const showsClimateRun = (readings: Partial<CarReadings>, command: Command & ClimateAction): boolean =>
+const showsClimateRun = (readings: Partial<CarReadings>, command: CommandOfType<ClimateAction["type"]>): boolean =>
     readings.climateOn === true &&
     (!command.initialReadings.climateOn ||
         (readings.requestedTempC === getClimateSettings(command).tempC && showsSeatAndWheelHeating(readings, command)))

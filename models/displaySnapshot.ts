@@ -56,7 +56,7 @@ export interface SnapshotEntry {
 
 export interface SnapshotCommand {
     requestId: string
-    status: CommandStatus
+    status: Exclude<CommandStatus, "unchanged" | "waiting">
     /** For example "Locking…", "Locked" or the reason for a failure. */
     message: string
 }

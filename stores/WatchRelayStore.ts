@@ -1,5 +1,4 @@
 import { makeAutoObservable, when } from "mobx"
-import { Command } from "models/command"
 import { SnapshotCommand } from "models/displaySnapshot"
 import { EpochMs, SECOND_MS, toIsoTime } from "models/time"
 import { WatchReply, WatchRequest, watchRequestSchema } from "models/watchMessage"
@@ -7,7 +6,7 @@ import { Services } from "services/Services"
 import { AuthStore } from "stores/AuthStore"
 import { CommandStore } from "stores/car/CommandStore"
 import { ClockStore } from "stores/ClockStore"
-import { describeCommand } from "utils/describeCar"
+import { toSnapshotCommand } from "utils/describeCommand"
 import { translate, TranslationKey } from "utils/i18n"
 import { parseJson } from "utils/parseJson"
 
@@ -16,12 +15,6 @@ const MAX_REQUEST_AGE_MS = 10 * SECOND_MS
 const MAX_TASK_DURATION_MS = 18 * SECOND_MS
 
 const createRefusal = (requestId: string, reasonKey: TranslationKey): WatchReply => ({ requestId, status: "failed", message: translate(reasonKey) })
-
-const describeForWatch = (command: Command): SnapshotCommand => ({
-    requestId: command.id,
-    status: command.status,
-    message: command.error ?? describeCommand(command)
-})
 
 interface WatchRelayStoreDependencies extends Pick<Services, "network"> {
     authStore: AuthStore
@@ -41,9 +34,9 @@ export class WatchRelayStore {
 
     /** The selected car's latest command, if a watch requested it. */
     get latestCommand(): SnapshotCommand | null {
-        const command = this.selectedCommandStore?.latestCommand
+        const tracker = this.selectedCommandStore?.latestTracker
 
-        return command && this.seenRequestIds.has(command.id) ? describeForWatch(command) : null
+        return tracker?.record.origin === "watch" ? toSnapshotCommand(tracker.command) : null
     }
 
     private get selectedCommandStore(): CommandStore | undefined {
@@ -68,7 +61,10 @@ export class WatchRelayStore {
     /** Resolves at `deadline` at the latest. */
     private waitForOutcome(deadline: EpochMs): Promise<void> {
         return new Promise((resolve) => {
-            when(() => !this.selectedCommandStore?.activeCommand, resolve, { timeout: Math.max(0, deadline - Date.now()), onError: () => resolve() })
+            when(() => !this.selectedCommandStore?.isAwaitingOutcome, resolve, {
+                timeout: Math.max(0, deadline - Date.now()),
+                onError: () => resolve()
+            })
         })
     }
 
@@ -117,6 +113,6 @@ export class WatchRelayStore {
             )
         }
 
-        return describeForWatch(submission.tracker.command)
+        return toSnapshotCommand(submission.tracker.command)
     }
 }

@@ -1,6 +1,5 @@
 import { CarState } from "models/carState"
 import { getReportedAt, isPluggedIn } from "models/carStatus"
-import { Command } from "models/command"
 import { CarKnowledge, getActivity, getOutdatedTime, GROUP_BY_MOTION } from "models/freshness"
 import { EpochMs } from "models/time"
 import { Units } from "models/units"
@@ -51,19 +50,4 @@ export const describeLock = (locked: boolean | null, outdatedAt: EpochMs | null,
     const lockState = translate(locked ? "Lock_Locked" : "Lock_Unlocked")
 
     return outdatedAt === null ? lockState : translate("Lock_AsOf", { lockState, time: formatTime(outdatedAt, now, units) })
-}
-
-/** Returns "Locking…", "Car locked" or "Could not lock". `command.error` holds the reason for a failure. */
-export const describeCommand = ({ type, status }: Pick<Command, "type" | "status">): string => {
-    switch (status) {
-        case "pending":
-        case "sent":
-            return translate(`CommandProgress_${type}`)
-        case "confirmed":
-            return translate(`CommandConfirmed_${type}`)
-        case "failed":
-            return translate(`CommandFailed_${type}`)
-        case "timedOut":
-            return translate("Command_TimedOut", { action: translate(`Action_${type}`) })
-    }
 }

@@ -4,7 +4,7 @@ import { observer } from "mobx-react"
 import { CommandType } from "models/command"
 import { ReactElement } from "react"
 import { View } from "react-native"
-import { describeCommand } from "utils/describeCar"
+import { describeCommand } from "utils/describeCommand"
 import { translate } from "utils/i18n"
 
 interface ActionHintProps {

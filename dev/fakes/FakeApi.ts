@@ -12,6 +12,7 @@ import { Credentials, Tokens } from "models/auth"
 import { Car } from "models/car"
 import { CarReadings, CarStateUpdate, STATE_GROUPS, StateGroup } from "models/carState"
 import { CommandRequest, CommandResult } from "models/command"
+import { isResultReady } from "models/commandDefinitions"
 import { CommandRejectionCode } from "models/errorCode"
 import { getStationRankKw, MAX_STATION_COUNT, StationList, StationSearch } from "models/station"
 import { EpochMs, SECOND_MS, toIsoTime } from "models/time"
@@ -62,6 +63,8 @@ export class FakeApi extends FakeTransport implements Api {
 
     private readonly carsByVin = new Map<string, SimulatedCar>()
     private readonly resultById = new Map<string, CommandResult>()
+    /** Each promise resolves when its command's result is ready. */
+    private readonly readinessById = new Map<string, Promise<void>>()
     private streamingGroups: StateGroup[] = STATE_GROUPS
 
     constructor(
@@ -150,11 +153,24 @@ export class FakeApi extends FakeTransport implements Api {
         )
     }
 
-    getCommandResult(token: string, vin: string, commandId: string): Promise<CommandResult> {
-        return this.handleAuthorizedCall(
+    async getCommandResult(token: string, vin: string, commandId: string, waitMs = 0): Promise<CommandResult> {
+        const result = await this.handleAuthorizedCall(
             { method: "getCommandResult", token, vin },
             () => this.resultById.get(commandId) ?? new ApiError("commandNotFound")
         )
+
+        if (waitMs > 0) {
+            await new Promise<void>((resolve) => {
+                const timer = setTimeout(resolve, waitMs)
+
+                this.readinessById
+                    .get(commandId)
+                    ?.then(resolve)
+                    .finally(() => clearTimeout(timer))
+            })
+        }
+
+        return this.resultById.get(commandId) ?? result
     }
 
     getStations(token: string, vin: string, search: StationSearch): Promise<StationList> {
@@ -228,12 +244,17 @@ export class FakeApi extends FakeTransport implements Api {
 
         car.isExecutingCommand = true
         this.resultById.set(result.id, result)
-        setTimeout(() => this.finishCommand(car, request, result), this.commandDelayMs)
+        this.readinessById.set(
+            result.id,
+            new Promise((resolve) =>
+                setTimeout(() => isResultReady(request.type, this.finishCommand(car, request, result)) && resolve(), this.commandDelayMs)
+            )
+        )
 
         return result
     }
 
-    private finishCommand(car: SimulatedCar, request: CommandRequest, sentResult: CommandResult): void {
+    private finishCommand(car: SimulatedCar, request: CommandRequest, sentResult: CommandResult): CommandResult {
         let outcome = this.commandOutcome
 
         car.isExecutingCommand = false
@@ -246,6 +267,8 @@ export class FakeApi extends FakeTransport implements Api {
 
         this.resultById.set(result.id, result)
         this.getListeners(car.definition.vin).forEach((listener) => listener.onCommandResult(result))
+
+        return result
     }
 
     private addCar(definition: CarDefinition): SimulatedCar {

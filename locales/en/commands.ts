@@ -71,6 +71,14 @@ export default {
     CommandConfirmed_saveClimateTimer: "Timer saved",
     CommandConfirmed_deleteClimateTimer: "Timer deleted",
 
+    CommandUnchanged_lock: "Already locked",
+    CommandUnchanged_unlock: "Already unlocked",
+    CommandUnchanged_closeWindows: "Windows already closed",
+    CommandUnchanged_heat: "Already heating",
+    CommandUnchanged_cool: "Already cooling",
+    CommandUnchanged_stopClimate: "Climate already off",
+    CommandUnchanged_seatToggle: "Climate already set",
+
     CommandFailed_lock: "Could not lock",
     CommandFailed_unlock: "Could not unlock",
     CommandFailed_boot: "Could not unlatch the boot",
@@ -102,6 +110,9 @@ export default {
 
     Command_TimedOut: "{{action}}: no confirmation",
     Command_TimedOutDetail: "It may still have happened, so check the car's state before you try again.",
+    Command_UnchangedDetail: "Last reported by the car: {{time}}",
+    Command_Waiting: "{{action}}: waiting for the car",
+    Command_WaitingDetail: "The change is saved. It applies once the car accepts it.",
     Command_OutcomeUnknown: "No reply yet. Checking whether the car got it…",
     Command_OtherCarOutcome: "{{nickname}}: {{outcome}}",
 

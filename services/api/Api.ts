@@ -28,7 +28,8 @@ export interface Api {
     /** A full sync, or with `groups` a targeted refresh. */
     getCarState(accessToken: string, vin: string, groups?: StateGroup[]): Promise<CarStateUpdate>
     sendCommand(accessToken: string, vin: string, request: CommandRequest): Promise<CommandResult>
-    getCommandResult(accessToken: string, vin: string, commandId: string): Promise<CommandResult>
+    /** Resolves as soon as the result is ready, and otherwise after `waitMs`. */
+    getCommandResult(accessToken: string, vin: string, commandId: string, waitMs?: number): Promise<CommandResult>
     getStations(accessToken: string, vin: string, search: StationSearch): Promise<StationList>
     /** Resolves when the server is ready to stream. Aborting `signal` closes the stream. */
     openLiveStream(accessToken: string, vin: string, listener: LiveStreamListener, signal: AbortSignal): Promise<void>

@@ -37,8 +37,8 @@ export const createHttpApi = (baseUrl: string, WebSocketClass: typeof WebSocket,
 
         sendCommand: (accessToken, vin, request) => requestJson(`/cars/${vin}/commands`, tolerantCommandResultSchema, { accessToken, body: request }),
 
-        getCommandResult: (accessToken, vin, commandId) =>
-            requestJson(`/cars/${vin}/commands/${commandId}`, tolerantCommandResultSchema, { accessToken }),
+        getCommandResult: (accessToken, vin, commandId, waitMs = 0) =>
+            requestJson(`/cars/${vin}/commands/${commandId}?waitMs=${waitMs}`, tolerantCommandResultSchema, { accessToken }),
 
         getStations: (accessToken, vin, { lat, lon, minPowerKw }) =>
             requestJson(`/cars/${vin}/stations?lat=${lat}&lon=${lon}&minPowerKw=${minPowerKw}`, tolerantStationListSchema, { accessToken }),

@@ -95,7 +95,14 @@ export class CarStore {
     }
 
     async load(): Promise<void> {
-        await Promise.all([this.alertStore.load(), this.climateStore.load(), this.profileStore.load(), this.stateStore.load(), this.syncStore.load()])
+        await Promise.all([
+            this.alertStore.load(),
+            this.climateStore.load(),
+            this.profileStore.load(),
+            this.commandStore.load(),
+            this.stateStore.load(),
+            this.syncStore.load()
+        ])
     }
 
     start(): void {
@@ -103,6 +110,7 @@ export class CarStore {
         this.chargeRecorderStore.start()
         this.syncStore.start()
         this.alertStore.start()
+        this.actionStore.start()
         this.commandStore.start()
         this.refreshStore.start()
         this.liveStreamStore.start()

@@ -1,192 +1,153 @@
-import { action, computed, makeObservable, observableRef, reaction } from "mobx"
-import { CarStateUpdate } from "models/carState"
-import { Command, COMMAND_TIMEOUT_MS, CommandRequest, CommandResult, isCommandUnfinished } from "models/command"
-import { isCommandConfirmed, isRedundantCommandDelivered, isStateCurrent } from "models/commandConfirmation"
-import { getAffectedGroups } from "models/commandDefinitions"
-import { EpochMs, SECOND_MS } from "models/time"
-import { ApiErrorCode, getErrorCode, isOutcomeUnknown } from "services/api/ApiError"
-import { ApiSession } from "services/api/ApiSession"
-import { CarStateStore } from "stores/car/CarStateStore"
-import { LiveStreamStore } from "stores/car/LiveStreamStore"
-import { SyncStore } from "stores/car/SyncStore"
-import { ClockStore } from "stores/ClockStore"
-import { DeviceStore } from "stores/DeviceStore"
-import { createChildController } from "utils/createChildController"
+import { compareStructural, computedStruct, makeAutoObservable, observableRef } from "mobx"
+import { CarState, READING_SCHEMAS_BY_GROUP, StateGroup } from "models/carState"
+import { getReportedAt } from "models/carStatus"
+import { Command, CommandRequest, CommandResult, commandStatusSchema, isCommandUnfinished } from "models/command"
+import { getAffectedGroups, isResultReady } from "models/commandDefinitions"
+import { advanceStatus, calculateCommandStatus, CommandEvidence, commandEvidenceSchema, createEvidence } from "models/commandOutcome"
+import { isDatedByReceipt } from "models/reportTimes"
+import { EpochMs } from "models/time"
+import { ApiErrorCode } from "services/api/ApiError"
 import { translate } from "utils/i18n"
+import { z } from "zod"
 
-const POLL_INTERVAL_MS = 5 * SECOND_MS
-const LIVE_CONFIRMATION_TIMEOUT_MS = 15 * SECOND_MS
+/** What a later process needs to follow a command and announce its outcome. */
+export const commandRecordSchema = z.object({
+    origin: z.string(),
+    startedAt: z.number(),
+    evidence: commandEvidenceSchema,
+    status: commandStatusSchema,
+    /** The reason for a refusal, in the owner's words. */
+    refusalText: z.string().nullable(),
+    announcedStatus: commandStatusSchema.nullable()
+})
+export type CommandRecord = z.infer<typeof commandRecordSchema>
 
-export interface CommandTrackerDependencies {
-    apiSession: ApiSession
-    clockStore: ClockStore
-    deviceStore: DeviceStore
-    liveStreamStore: LiveStreamStore
-    signal: AbortSignal
-    stateStore: CarStateStore
-    syncStore: SyncStore
-    vin: string
-}
+export const createCommandRecord = (request: CommandRequest, origin: string, startedAt: EpochMs): CommandRecord => ({
+    origin,
+    startedAt,
+    evidence: createEvidence(request),
+    status: "pending",
+    refusalText: null,
+    announcedStatus: null
+})
 
-/** Sends one command, exactly once, and follows it to `confirmed`, `failed` or `timedOut`. */
+/** Holds one command's evidence and the status that follows from it. It makes no request. */
 export class CommandTracker {
-    command: Command
-    private readonly startedAt: EpochMs
-    private readonly pollingController: AbortController
-    /** The updates that arrive during the POST, which may still reject the command. `null` once it has ended. */
-    private deferredUpdates: CarStateUpdate[] | null = []
-    private isPolling = false
+    /** `false` once no further evidence counts. */
+    isFollowed = true
+    /** Set from the moment that the owner leaves until the query after their return has ended. Nothing is announced meanwhile. */
+    needsRecheck = false
+    private isPosting = false
 
     constructor(
-        private readonly request: CommandRequest,
-        private readonly dependencies: CommandTrackerDependencies
+        private readonly vin: string,
+        public record: CommandRecord
     ) {
-        const { clockStore, signal, stateStore, vin } = dependencies
+        makeAutoObservable(this, { record: observableRef, command: computedStruct })
+    }
 
-        this.startedAt = clockStore.getTime()
-        this.pollingController = createChildController(signal)
-        this.command = { ...request, vin, status: "pending", sentAt: null, error: null, initialReadings: { ...stateStore.state } }
-        makeObservable<this, "updateCommand">(this, { command: observableRef, isFinished: computed, updateCommand: action })
+    get command(): Command {
+        const { evidence, status, refusalText } = this.record
+        const error = status === "timedOut" ? translate("Command_TimedOutDetail") : refusalText
+
+        return { ...evidence.request, vin: this.vin, status, sentAt: evidence.sentAt, error }
+    }
+
+    /** The group that shows the command's effect. */
+    get effectGroup(): StateGroup | undefined {
+        return getAffectedGroups(this.command.type)[0]
     }
 
     get isFinished(): boolean {
-        return !isCommandUnfinished(this.command)
+        return !isCommandUnfinished(this.record)
     }
 
-    private get elapsedMs(): number {
-        return this.dependencies.clockStore.getTime() - this.startedAt
+    get isFinal(): boolean {
+        return this.record.status === "confirmed" || this.record.status === "failed"
     }
 
-    /** Resolves when the POST has ended. A command that is still `pending` then has an unknown outcome. */
-    async sendCommand(): Promise<void> {
-        try {
-            await this.dependencies.apiSession.call(async (api, accessToken) => {
-                try {
-                    this.handleResult(await api.sendCommand(accessToken, this.command.vin, this.request))
-                } catch (error) {
-                    if (!isOutcomeUnknown(error)) {
-                        throw error
-                    }
-                }
-            }, "command")
-            this.startPolling()
-        } catch (error) {
-            this.markFailed(getErrorCode(error))
-        }
-
-        this.applyDeferredUpdates()
+    get isDelivered(): boolean {
+        return this.record.evidence.deliveredAt !== null
     }
 
-    handleUpdate(update: CarStateUpdate): void {
-        if (this.deferredUpdates) {
-            this.deferredUpdates.push(update)
-        } else if (isCommandConfirmed(this.command, update)) {
-            this.updateCommand({ status: "confirmed" })
-        }
+    get isResultReady(): boolean {
+        return isResultReady(this.command.type, { status: this.record.evidence.serverStatus, isDelivered: this.isDelivered })
     }
 
-    handleResult({ id, status, sentAt, error }: CommandResult): void {
-        if (id !== this.command.id || status === "pending") {
+    get needsAnnouncement(): boolean {
+        return this.isFinished && !this.needsRecheck && this.record.status !== this.record.announcedStatus
+    }
+
+    /** Until `endPost`, evidence does not change the status, because the POST may still reject the command. */
+    beginPost(): void {
+        this.isPosting = true
+    }
+
+    endPost(): void {
+        this.isPosting = false
+        this.addEvidence({})
+    }
+
+    addEvidence(changes: Partial<CommandEvidence>): void {
+        if (!this.isFollowed || this.isFinal) {
             return
         }
+
+        const { status } = this.record
+        const evidence = { ...this.record.evidence, ...changes }
+
+        this.record = { ...this.record, evidence, status: this.isPosting ? status : advanceStatus(status, calculateCommandStatus(evidence)) }
+    }
+
+    addObservation(state: CarState, { isCached }: { isCached: boolean }): void {
+        const group = this.effectGroup
+        const reportedAt = group ? getReportedAt(state, group) : null
+
+        if (group === undefined || reportedAt === null) {
+            return
+        }
+
+        const { observations } = this.record.evidence
+        const readings = Object.fromEntries(Object.entries(state).filter(([field]) => field in READING_SCHEMAS_BY_GROUP[group]))
+        const observation = { readings, reportedAt, isDatedByReceipt: isDatedByReceipt(state, group), isCached }
+
+        if (!compareStructural(observation, observations.at(-1))) {
+            this.addEvidence({ observations: [...observations, observation] })
+        }
+    }
+
+    /** Results can arrive out of order, from the POST, a query and the live stream. */
+    addResult({ status, sentAt, isDelivered, error }: CommandResult, receivedAt: EpochMs): void {
+        const { serverStatus, deliveredAt } = this.record.evidence
 
         if (status === "failed") {
-            this.markFailed(error ?? "commandRejected")
-        } else {
-            this.updateCommand({ status, sentAt })
+            this.addRefusal(error ?? "commandRejected")
+        } else if (status !== "pending") {
+            this.addEvidence({
+                serverStatus: advanceStatus(serverStatus, status),
+                sentAt,
+                deliveredAt: deliveredAt ?? (isDelivered ? receivedAt : null),
+                resultReceivedAt: receivedAt
+            })
         }
     }
 
-    stopPolling(): void {
-        this.pollingController.abort()
-    }
-
-    private applyDeferredUpdates(): void {
-        const updates = this.deferredUpdates
-
-        this.deferredUpdates = null
-        updates?.forEach((update) => this.handleUpdate(update))
-    }
-
-    private startPolling(): void {
-        const { signal } = this.pollingController
-
-        const timer = setInterval(() => {
-            this.timeOutIfDue()
-
-            if (!this.isFinished) {
-                this.pollOutcome()
-            } else if (this.isAwaitingReadings()) {
-                this.refreshAffectedGroups()
-            } else {
-                this.stopPolling()
-            }
-        }, POLL_INTERVAL_MS)
-        signal.addEventListener("abort", () => clearInterval(timer))
-
-        // Timers do not run while the app is suspended.
-        reaction(
-            () => this.dependencies.deviceStore.isForeground,
-            () => this.timeOutIfDue(),
-            { fireImmediately: true, signal }
-        )
-    }
-
-    private timeOutIfDue(): void {
-        if (this.elapsedMs >= COMMAND_TIMEOUT_MS) {
-            this.updateCommand({ status: "timedOut", error: translate("Command_TimedOutDetail") })
+    addRefusal(errorCode: ApiErrorCode): void {
+        if (this.isFollowed && !this.isFinal) {
+            this.record = { ...this.record, refusalText: translate(`Error_${errorCode}`) }
+            this.addEvidence({ serverStatus: "failed" })
         }
     }
 
-    private async pollOutcome(): Promise<void> {
-        const { apiSession, liveStreamStore, stateStore } = this.dependencies
-        const { id, vin } = this.command
-        const isAwaitingLiveEvent = liveStreamStore.isConnected && this.elapsedMs < LIVE_CONFIRMATION_TIMEOUT_MS
-
-        if (this.isPolling || isAwaitingLiveEvent) {
-            return
-        }
-
-        this.isPolling = true
-        // A failed query is no evidence: the server forgets its results when it restarts.
-        const resultQuery = apiSession.call((api, accessToken) => api.getCommandResult(accessToken, vin, id), "command").catch(() => null)
-        const [result] = await Promise.all([resultQuery, this.refreshAffectedGroups()])
-        this.isPolling = false
-
-        if (result && isRedundantCommandDelivered(this.command, result, stateStore.state ?? {})) {
-            this.updateCommand({ status: "confirmed" })
-        } else if (result) {
-            this.handleResult(result)
-        }
+    setNeedsRecheck(needsRecheck: boolean): void {
+        this.needsRecheck = needsRecheck
     }
 
-    /** Whether the displayed state is still behind a confirmed command. A live stream ends the wait. */
-    private isAwaitingReadings(): boolean {
-        const { liveStreamStore, stateStore } = this.dependencies
-
-        if (this.command.status !== "confirmed" || this.elapsedMs >= COMMAND_TIMEOUT_MS || liveStreamStore.isConnected) {
-            return false
-        }
-
-        return stateStore.state === null || !isStateCurrent(this.command, stateStore.state)
+    markAnnounced(): void {
+        this.record = { ...this.record, announcedStatus: this.record.status }
     }
 
-    private async refreshAffectedGroups(): Promise<void> {
-        const groups = getAffectedGroups(this.command.type)
-
-        if (groups.length > 0) {
-            await this.dependencies.syncStore.readGroups(groups)
-        }
-    }
-
-    private markFailed(errorCode: ApiErrorCode): void {
-        this.updateCommand({ status: "failed", error: translate(`Error_${errorCode}`) })
-    }
-
-    /** A finished command never changes again. */
-    private updateCommand(changes: Partial<Pick<Command, "status" | "sentAt" | "error">>): void {
-        if (!this.isFinished) {
-            this.command = { ...this.command, ...changes }
-        }
+    stopFollowing(): void {
+        this.isFollowed = false
     }
 }

@@ -36,7 +36,7 @@ test("the outcome for a car that is no longer selected names that car", async ()
 
 test.each([
     ["carOffline", ["Could not lock"]],
-    ["applied", []]
+    ["applied", ["Car locked"]]
 ] as const)("the outcome %s in the background gives the toasts %j on return", async (outcome, expectedTitles) => {
     const { phone, api, car } = await startSignedIn()
     api.commandOutcome = outcome
