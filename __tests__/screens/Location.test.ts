@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native"
 import { holdAction } from "__tests__/support/gestures"
 import { createPhone } from "__tests__/support/phone"
 import { launchSignedIn, launchWithReadings, NATIVE_VIEWS, openTab, pressButton } from "__tests__/support/renderApp"
@@ -12,13 +12,17 @@ const openLocation = async (phone = createPhone(), nativeViews = NATIVE_VIEWS) =
     return app
 }
 
-test("a station's panel gives its name, distance and power", async () => {
+const moveMap = () => fireEvent(screen.getByTestId("map-background"), "longPress")
+
+test("a station's panel gives its name, distance, connectors and terms", async () => {
     await openLocation()
 
     await pressButton("Pin: Harbour Car Park")
 
     expect(screen.getByRole("heading", { name: "Harbour Car Park" })).toBeOnTheScreen()
-    expect(screen.getByText("300 m from your car · up to 50 kW")).toBeOnTheScreen()
+    for (const text of ["300 m from your car · Voltway", "CCS × 2", "50 kW", "Open 24/7", "Paid", "Customers only", /^Availability is not live/]) {
+        expect(screen.getByText(text)).toBeOnTheScreen()
+    }
 })
 
 test("the car's menu flashes the lights by hold", async () => {
@@ -56,7 +60,7 @@ test("the backend receives the car's position and never the owner's", async () =
 
     await pressButton("Show me and my car")
 
-    expect(api.calls).toMatchObject([{ method: "getStations", position: CAR_POSITION }])
+    expect(api.calls).toMatchObject([{ search: { ...CAR_POSITION, minPowerKw: 0 } }, { search: { ...CAR_POSITION, minPowerKw: 50 } }])
 })
 
 test("a car at latitude 0 and longitude 0 has no location or directions", async () => {
@@ -100,6 +104,61 @@ test("without a Mapbox token, a listed station opens the maps app", async () => 
     const { phone } = await openLocation(createPhone(), { ...NATIVE_VIEWS, MapView: null })
 
     await pressButton("Charging station")
+    await pressButton("Navigate")
 
     expect(phone.recorded.destinations).toMatchObject([{ lat: 51.4437, name: "Charging station" }])
+})
+
+describe.each([
+    ["with a map", NATIVE_VIEWS],
+    ["without a Mapbox token", { ...NATIVE_VIEWS, MapView: null }]
+])("%s", (_description, nativeViews) => {
+    test("the screen opens with the position's time, the owner's distance and the nearest rapid charger", async () => {
+        const phone = createPhone()
+        phone.location.isGranted = true
+
+        await openLocation(phone, nativeViews)
+
+        expect(screen.getByText(/^Position from \d\d:\d\d · 340 m from you$/)).toBeOnTheScreen()
+        expect(screen.getByText("Nearest rapid: 300 m · 50 kW")).toBeOnTheScreen()
+    })
+
+    test("a filter that matches nothing says so", async () => {
+        await openLocation(createPhone(), nativeViews)
+
+        await fireEventAsync.press(screen.getByRole("radio", { name: "150 kW+" }))
+
+        expect(screen.getByText("No 150 kW+ chargers found nearby")).toBeOnTheScreen()
+    })
+})
+
+test("moving the map sends nothing until Show chargers here is pressed", async () => {
+    const { api } = await openLocation()
+    api.calls.length = 0
+
+    moveMap()
+    expect(api.calls).toEqual([])
+    await pressButton("Show chargers here")
+
+    expect(api.calls).toMatchObject([{ search: { lat: 51.45, lon: -2.56 } }])
+})
+
+test("Back to car ends an area search", async () => {
+    await openLocation()
+    moveMap()
+    await pressButton("Show chargers here")
+
+    await pressButton("Back to car")
+
+    expect(screen.getByText("2 chargers nearby")).toBeOnTheScreen()
+})
+
+test("a denied location permission offers the system settings", async () => {
+    const { phone } = await openLocation()
+    phone.location.isGrantedOnRequest = false
+
+    await pressButton("Show me and my car")
+    await pressButton("Open settings")
+
+    expect(phone.location.openSettingsCount).toBe(1)
 })

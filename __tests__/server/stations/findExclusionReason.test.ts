@@ -1,7 +1,8 @@
-import { createStationTags } from "__tests__/server/stations/fixtures"
+import { createStationTags, RING_CENTER } from "__tests__/server/stations/fixtures"
 import { findExclusionReason } from "server/stations/findExclusionReason"
+import { readSockets } from "server/stations/readSockets"
 
-const findReason = (tags) => findExclusionReason(createStationTags(tags))
+const findReason = (tags) => findExclusionReason(createStationTags(tags), readSockets(createStationTags(tags), RING_CENTER))
 
 test.each([
     {},
@@ -45,4 +46,8 @@ test("excludes a disused station", () => {
 
 test.each(["fuel", "device_charging_station"])("excludes amenity=%s", (amenity) => {
     expect(findReason({ amenity })).toBe("not tagged amenity=charging_station")
+})
+
+test("excludes a station that has only CHAdeMO", () => {
+    expect(findReason({ motorcar: "yes", "socket:chademo": "1" })).toBe("without a connector for a Polestar")
 })

@@ -27,7 +27,20 @@ test("loads an overpass-turbo export", async () => {
     const feature = { id: "way/1", ...createStation(tags, { type: "Polygon", coordinates: [RING] }) }
     const content = JSON.stringify({ type: "FeatureCollection", generator: "overpass-turbo", features: [feature] })
 
-    expect(await loadStations(content)).toEqual([{ id: "51.4561,-2.5798", name: "Café Quay", ...RING_CENTER, distanceM: 0, maxPowerKw: 150 }])
+    expect(await loadStations(content)).toEqual([
+        {
+            id: "51.4561,-2.5798",
+            name: "Café Quay",
+            ...RING_CENTER,
+            distanceM: 0,
+            maxPowerKw: 150,
+            connectors: [{ type: "ccs2", count: null, maxPowerKw: 150 }],
+            operator: null,
+            fee: null,
+            openingHours: null,
+            access: null
+        }
+    ])
 })
 
 test.each([
