@@ -1,6 +1,5 @@
 import CarHeader from "components/car/CarHeader"
 import CarScreen from "components/car/CarScreen"
-import ReadingAge from "components/car/ReadingAge"
 import CarMap from "components/location/CarMap"
 import LocationFallback from "components/location/LocationFallback"
 import { LOCATION_GROUPS } from "components/location/locationGroups"
@@ -28,19 +27,18 @@ const styles = StyleSheet.create({
 const Location = (): ReactElement => {
     const { MapView } = useNativeViews()
     const { profile, stateStore } = useSelectedCar()
-    const { state, position } = stateStore
+    const { position } = stateStore
 
     useDisplayedGroups(LOCATION_GROUPS)
 
-    if (!MapView || !state || !position) {
-        return <CarScreen groups={LOCATION_GROUPS}>{(carState) => <LocationFallback state={carState} />}</CarScreen>
+    if (!MapView || !position) {
+        return <CarScreen groups={LOCATION_GROUPS}>{() => <LocationFallback />}</CarScreen>
     }
 
     return (
         <CarMap key={profile.vin} MapView={MapView} car={profile} carPosition={position}>
             <View style={styles.header}>
                 <CarHeader />
-                <ReadingAge state={state} group="location" />
             </View>
         </CarMap>
     )

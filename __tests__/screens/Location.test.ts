@@ -162,3 +162,14 @@ test("a denied location permission offers the system settings", async () => {
 
     expect(phone.location.openSettingsCount).toBe(1)
 })
+
+test("a failed first read of the position offers Retry and does not blame the privacy settings", async () => {
+    const phone = createPhone()
+    phone.api.failingGroups = ["location"]
+
+    await openLocation(phone)
+
+    expect(screen.getByText(/^Ursa could not read the car's position/)).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen()
+    expect(screen.queryByText(/privacy settings/)).toBeNull()
+})

@@ -92,7 +92,7 @@ const CarMap = ({ MapView, hasToolbar = false, children, ...locationProps }: Car
                     onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
                 >
                     {children}
-                    <StationFilterRow />
+                    {isCarPanelShown && <StationFilterRow />}
                     <StationNotice />
                 </View>
                 <View style={styles.middle}>

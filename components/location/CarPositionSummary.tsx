@@ -3,7 +3,6 @@ import { CarLocationProps } from "components/location/CarLocationProps"
 import { joinFacts } from "components/location/describeStation"
 import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
-import { getReportedAt } from "models/carStatus"
 import { calculateDistanceM } from "models/position"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -17,9 +16,8 @@ const styles = StyleSheet.create({ summary: { flexShrink: 1 } })
 const CarPositionSummary = ({ car, carPosition }: CarLocationProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
     const { userPosition } = useAccountStore().locationStore
-    const { state } = useSelectedCar().stateStore
+    const { reportedAt } = useSelectedCar().freshnessStore.getFreshness("location")
     const { units } = settingsStore
-    const reportedAt = state && getReportedAt(state, "location")
 
     return (
         <View style={styles.summary}>
@@ -28,7 +26,7 @@ const CarPositionSummary = ({ car, carPosition }: CarLocationProps): ReactElemen
             </AppText>
             <AppText color="textSecondary">
                 {joinFacts([
-                    reportedAt !== null && translate("Location_PositionTime", { time: formatTime(reportedAt, clockStore.now, units) }),
+                    reportedAt !== null && translate("CarState_PositionAsOf", { time: formatTime(reportedAt, clockStore.now, units) }),
                     userPosition &&
                         translate("Location_DistanceFromUser", {
                             distance: formatShortDistance(calculateDistanceM(userPosition, carPosition), units)

@@ -1,4 +1,3 @@
-import ReadingAge from "components/car/ReadingAge"
 import CarLocationActions from "components/location/CarLocationActions"
 import CarMap from "components/location/CarMap"
 import LocationFallback from "components/location/LocationFallback"
@@ -25,7 +24,7 @@ const DashboardMap = (): ReactElement | null => {
     if (MapView === null || position === null) {
         return (
             <ScrollScreen placement="leftPane">
-                <LocationFallback state={state} />
+                <LocationFallback />
             </ScrollScreen>
         )
     }
@@ -33,7 +32,6 @@ const DashboardMap = (): ReactElement | null => {
     return (
         <CarMap key={profile.vin} hasToolbar MapView={MapView} car={profile} carPosition={position}>
             <CarLocationActions isFloating car={profile} carPosition={position} />
-            <ReadingAge state={state} group="location" color="text" />
         </CarMap>
     )
 }

@@ -1,8 +1,8 @@
 export default {
     Location_Unavailable: "Location unavailable.",
-    Location_UnavailableText: "The car has not shared a position. Check its privacy settings.",
+    Location_UnreadText: "Ursa could not read the car's position, and will try again.",
+    Location_NotSharedText: "The car has not shared a position. Check its privacy settings.",
     Location_CarMenu: "Car menu",
-    Location_PositionTime: "Position from {{time}}",
     Location_DistanceFromUser: "{{distance}} from you",
     Location_Navigate: "Navigate",
     Location_NavigateToCar: "Navigate to car",
@@ -34,7 +34,6 @@ export default {
         other: "{{amount}} chargers of 150 kW+ {{area}}"
     },
     Station_NearestRapid: "Nearest rapid: {{summary}}",
-    Station_ShowNearestRapid: "Show the nearest rapid charger",
     Station_UnknownPowerHint: "Many sites do not state their power. Choose All to see them.",
     Station_Loading: "Finding chargers…",
     Station_LoadFailed: "Could not load chargers.",

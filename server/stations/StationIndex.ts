@@ -33,7 +33,8 @@ export class StationIndex {
         const indexes = tree ? around(tree, position.lon, position.lat, MAX_STATION_COUNT, MAX_STATION_DISTANCE_KM, isMatch) : []
         const stations = indexes
             .flatMap((index) => this.entries[index]?.site ?? [])
-            .map((site) => ({ ...site, distanceM: Math.round(calculateDistanceM(position, site)) }))
+            // The id is the position, because osmium writes no ids by default.
+            .map((site) => ({ id: `${site.lat},${site.lon}`, ...site, distanceM: Math.round(calculateDistanceM(position, site)) }))
         return { stations, attribution: ATTRIBUTION }
     }
 }

@@ -21,9 +21,7 @@ const readAccess = (tags: Tags): Site["access"] => {
     return hasTagValue(tags, "access", ["yes", "public", "permissive"]) ? "public" : null
 }
 
-// The id is the position, because osmium writes no ids by default.
 export const createSite = ({ lat, lon }: Position, tags: Tags, { connectors, maxPowerKw }: Sockets): Site => ({
-    id: `${lat},${lon}`,
     name: tags.get("name") ?? tags.get("brand") ?? tags.get("network") ?? tags.get("operator") ?? null,
     lat,
     lon,

@@ -17,51 +17,49 @@ const normalizeName = (name: string | null): string | undefined =>
         .replace(/[\s\p{P}]/gu, "")
 
 const isSameSite = (first: Site, second: Site): boolean => {
+    const gapM = calculateDistanceM(first, second)
     const field = first.operator !== null && second.operator !== null ? "operator" : "name"
-    return (
-        first.id === second.id ||
-        (calculateDistanceM(first, second) <= MAX_STALL_GAP_M && normalizeName(first[field]) === normalizeName(second[field]))
-    )
+    return gapM === 0 || (gapM <= MAX_STALL_GAP_M && normalizeName(first[field]) === normalizeName(second[field]))
 }
+
+/** Maps each part to the adjacent parts of the same site. A part that has none gets no entry. */
+const findNeighbors = (parts: SitePart[]): Map<SitePart, SitePart[]> => {
+    const tree = buildTree(parts.map(({ site }) => site))
+    const neighborsByPart = new Map<SitePart, SitePart[]>()
+    for (const part of parts) {
+        const { lat, lon } = part.site
+        const longitudeGap = MAX_STALL_GAP_DEGREES / Math.cos((lat * Math.PI) / 180)
+        const neighbors = tree
+            .range(lon - longitudeGap, lat - MAX_STALL_GAP_DEGREES, lon + longitudeGap, lat + MAX_STALL_GAP_DEGREES)
+            .map((index) => parts[index] ?? part)
+            .filter((other) => other !== part && isSameSite(part.site, other.site))
+        if (neighbors.length > 0) {
+            neighborsByPart.set(part, neighbors)
+        }
+    }
+    return neighborsByPart
+}
+
+const compareSouthToNorth = ({ site: first }: SitePart, { site: second }: SitePart): number => first.lat - second.lat || first.lon - second.lon
 
 /** Groups the parts of each site, its southernmost part first. The groups do not depend on the order of `parts`. */
 export const groupSiteParts = (parts: SitePart[]): SitePartGroup[] => {
-    const sortedParts = parts.toSorted((first, second) => first.site.lat - second.site.lat || first.site.lon - second.site.lon)
-    const tree = buildTree(sortedParts.map(({ site }) => site))
-    const groupedParts = new Set<SitePart>()
-
-    const findNeighbors = ({ lat, lon }: Site): SitePart[] => {
-        const longitudeGap = MAX_STALL_GAP_DEGREES / Math.cos((lat * Math.PI) / 180)
-        return tree
-            .range(lon - longitudeGap, lat - MAX_STALL_GAP_DEGREES, lon + longitudeGap, lat + MAX_STALL_GAP_DEGREES)
-            .map((index) => sortedParts[index])
-            .filter((part) => part !== undefined)
-    }
-
-    const collectGroup = (firstPart: SitePart): SitePartGroup => {
+    const neighborsByPart = findNeighbors(parts)
+    const groups = parts.filter((part) => !neighborsByPart.has(part)).map((part): SitePartGroup => [part])
+    const remainingParts = new Set([...neighborsByPart.keys()].sort(compareSouthToNorth))
+    for (const firstPart of remainingParts) {
         const group: SitePartGroup = [firstPart]
-        groupedParts.add(firstPart)
+        remainingParts.delete(firstPart)
         // A breadth-first search: the loop also visits the parts that it appends.
-        for (const { site } of group) {
-            for (const neighbor of findNeighbors(site)) {
-                if (
-                    !groupedParts.has(neighbor) &&
-                    isSameSite(site, neighbor.site) &&
-                    calculateDistanceM(firstPart.site, neighbor.site) <= MAX_SITE_RADIUS_M
-                ) {
-                    groupedParts.add(neighbor)
+        for (const part of group) {
+            for (const neighbor of neighborsByPart.get(part) ?? []) {
+                if (remainingParts.has(neighbor) && calculateDistanceM(firstPart.site, neighbor.site) <= MAX_SITE_RADIUS_M) {
+                    remainingParts.delete(neighbor)
                     group.push(neighbor)
                 }
             }
         }
-        return group
-    }
-
-    const groups: SitePartGroup[] = []
-    for (const part of sortedParts) {
-        if (!groupedParts.has(part)) {
-            groups.push(collectGroup(part))
-        }
+        groups.push(group.sort(compareSouthToNorth))
     }
     return groups
 }

@@ -21,7 +21,7 @@ const findAgreedValue = <Value>(values: (Value | null)[]): Value | null => {
     return otherValues.length === 0 ? value : null
 }
 
-/** The site takes the id and position of its first part, so that directions lead to an actual stall. */
+/** The site takes the position of its first part, so that directions lead to an actual stall. */
 export const mergeSiteParts = (parts: SitePartGroup): Site => {
     if (parts.length === 1) {
         return parts[0].site

@@ -21,8 +21,7 @@ const inferUnit = (amount: number): string => (amount > MAX_PLAUSIBLE_KW ? "w" :
 export const findMaxPowerKw = (powersKw: (number | null)[]): number | null =>
     powersKw.reduce<number>((maxKw, powerKw) => Math.max(maxKw, powerKw ?? 0), 0) || null
 
-/** Returns the highest plausible power in a tag's `value`. */
-export const parsePowerKw = (value: string): number | null => {
+const parsePowersKw = (value: string): number[] => {
     const text = value.toLowerCase().replace(WATT_THOUSANDS_SEPARATOR_PATTERN, "")
     const powersKw: number[] = []
     for (const match of text.matchAll(NUMBER_PATTERN)) {
@@ -34,5 +33,15 @@ export const parsePowerKw = (value: string): number | null => {
             powersKw.push(Math.round(amount * wattsPerUnit) / 1000)
         }
     }
-    return findMaxPowerKw(powersKw.filter((powerKw) => powerKw >= MIN_PLAUSIBLE_KW && powerKw <= MAX_PLAUSIBLE_KW))
+    return powersKw.filter((powerKw) => powerKw >= MIN_PLAUSIBLE_KW && powerKw <= MAX_PLAUSIBLE_KW)
+}
+
+// A large file repeats a few values many times.
+const powersKwByValue = new Map<string, number[]>()
+
+/** Returns the highest plausible power in a tag's `value`. */
+export const parsePowerKw = (value: string): number | null => {
+    const powersKw = powersKwByValue.get(value) ?? parsePowersKw(value)
+    powersKwByValue.set(value, powersKw)
+    return findMaxPowerKw(powersKw)
 }

@@ -4,7 +4,7 @@ import { classifySocket } from "server/stations/classifySocket"
 import { findMaxPowerKw, parsePowerKw } from "server/stations/parsePowerKw"
 import { hasTagValue, type Tags } from "server/stations/tags"
 
-const SOCKET_NAME_PATTERN = /^socket:([^:]+)/
+const SOCKET_KEY_PATTERN = /^socket:([^:]+)/
 const POWER_KEY_PATTERN = /^(socket:(.+:)?|charging_station:)?(output|power|max_?power)$/
 // Matches "4" and the count of "4 x 22 kW".
 const COUNT_PATTERN = /^(\d{1,4})\s*($|[x×*])/i
@@ -22,10 +22,10 @@ export interface Sockets {
 const readPowersKw = (tags: Tags): Map<string | null, number | null> => {
     const powersKw = new Map<string | null, number | null>()
     tags.forEach((value, key) => {
-        const name = SOCKET_NAME_PATTERN.exec(key)?.[1] ?? null
-        if (name === null ? POWER_KEY_PATTERN.test(key) : !hasTagValue(tags, `socket:${name}`, ["no", "0"])) {
+        const [countKey, name = null] = SOCKET_KEY_PATTERN.exec(key) ?? []
+        if (countKey ? !hasTagValue(tags, countKey, ["no", "0"]) : POWER_KEY_PATTERN.test(key)) {
             // Some mappers write the power where the count belongs: socket:type2_combo=60 kW.
-            const isPower = POWER_KEY_PATTERN.test(key) || (key === `socket:${name}` && LETTER_PATTERN.test(value))
+            const isPower = POWER_KEY_PATTERN.test(key) || (key === countKey && LETTER_PATTERN.test(value))
             powersKw.set(name, findMaxPowerKw([powersKw.get(name) ?? null, isPower ? parsePowerKw(value) : null]))
         }
     })

@@ -91,3 +91,9 @@ test("loads the development stations", async () => {
 
     expect(index.findNearestStations({ lat: 51.4545, lon: -2.5879 }).stations[0]).toMatchObject({ name: "Castle Street car park", distanceM: 450 })
 })
+
+test("gives distinct ids to features that have none", async () => {
+    const [first, second] = await loadStations(serializeFeatures(createStation(), createStation({}, createPoint(...RING[0]))))
+
+    expect(first.id).not.toBe(second.id)
+})

@@ -39,7 +39,7 @@ test.each(["fast", "0 kW", "32 A", "200-920 V", "22000 kW"])("gives no power for
     expect(findPower({ "socket:type2:output": value })).toBeNull()
 })
 
-test.each(["socket:type2_combo:output", "socket:chademo:power", "socket:output", "charging_station:output", "output", "maxpower"])(
+test.each(["socket:type2_combo:output", "socket:type1:power", "socket:output", "charging_station:output", "output", "maxpower"])(
     "reads the power from %s",
     (key) => {
         expect(findPower({ [key]: "50 kW" })).toBe(50)

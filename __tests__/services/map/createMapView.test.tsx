@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native"
 import { CAR_POSITION, getCameraProps, getMapProps, mockSetCamera, renderMap, USER_POSITION } from "__tests__/services/map/renderMap"
 import { NativeModules } from "react-native"
 
