@@ -38,7 +38,7 @@ export default {
         "Ursa is an independent app. It is not affiliated with, endorsed by or supported by Polestar. It uses an unofficial connection to the maker's service, which can change at any time.",
     About_PrivacyTitle: "Privacy",
     About_PrivacyText:
-        "Ursa has no analytics and its developer collects no data about you.\n\nYour password and your car's data pass through Ursa's server on their way to and from the maker. The server has no database and never stores your password.\n\nCar names, settings and charging history stay on this phone. Your own position is never sent to Ursa's server.\n\nMapbox draws the map, so it receives requests for the map area on screen.",
+        "Ursa has no analytics and its developer collects no data about you.\n\nYour password and your car's data pass through Ursa's server on their way to and from the maker. The server has no database and never stores your password.\n\nCar names, settings and charging history stay on this phone. Your own position is never sent to Ursa's server. To find chargers, the server receives your car's position and, only when you tap “Show chargers here”, the map's centre rounded to about a kilometre.\n\nMapbox draws the map, so it receives requests for the map area on screen.",
     About_CreditsTitle: "Credits",
     About_CreditsText:
         "Charging stations © OpenStreetMap contributors, under the Open Database Licence.\nMap © Mapbox and © OpenStreetMap.\nIcons by Font Awesome, under CC BY 4.0."
