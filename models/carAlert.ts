@@ -1,93 +1,136 @@
+import { CAR_PROBLEMS, CarProblem, isProblemShown } from "models/carProblem"
 import { CarState, StateGroup } from "models/carState"
-import { getOpenParts, getReportedAt, isStale } from "models/carStatus"
+import { getReportedAt, isPluggedIn, isStale } from "models/carStatus"
+import { isRapidCharging } from "models/chargeTiming"
 import { EpochMs, HOUR_MS, MINUTE_MS } from "models/time"
-import { isTyreLow, Wheel, WHEELS } from "models/tyres"
 import { z } from "zod"
 
-const UNSECURED_DELAY_MS = 10 * MINUTE_MS
-/** Long enough for a background refresh to fall inside it. */
-const MAX_READING_AGE_MS = HOUR_MS
+/** Ends a rapid charge whose unplugging and drive were both missed. */
+const MAX_RAPID_CHARGE_MS = 2 * HOUR_MS
 
-export const ALERT_TYPES = ["chargeFault", "unsecured", "lowTyre"] as const
+export const ALERT_TYPES = ["chargeStopped", "chargeFault", "scheduleTooShort", "unsecured", "lowTyre"] as const
 export type AlertType = (typeof ALERT_TYPES)[number]
 
-export type CarAlert = { type: "chargeFault" } | { type: "unsecured" } | { type: "lowTyre"; wheel: Wheel }
+interface AlertRule {
+    /** The group whose reading shows the problem. */
+    group: StateGroup
+    /** The groups that can rule the alert out, which are read before it is raised. The odometer shows a drive that Ursa missed. */
+    contextGroups: StateGroup[]
+    delayMs: number
+    endsWithStay: boolean
+}
+
+export const ALERT_RULES: Record<AlertType, AlertRule> = {
+    chargeStopped: { group: "battery", contextGroups: ["chargeLimit", "odometer"], delayMs: 0, endsWithStay: true },
+    chargeFault: { group: "battery", contextGroups: ["odometer"], delayMs: 0, endsWithStay: true },
+    scheduleTooShort: { group: "battery", contextGroups: ["odometer"], delayMs: 0, endsWithStay: true },
+    unsecured: { group: "exterior", contextGroups: ["odometer", "availability"], delayMs: 10 * MINUTE_MS, endsWithStay: true },
+    lowTyre: { group: "health", contextGroups: [], delayMs: 0, endsWithStay: false }
+}
+
+/** One occurrence of a problem. */
+const eventSchema = z.object({ since: z.number(), alertedAt: z.number().nullable() })
+type ProblemEvent = z.infer<typeof eventSchema>
 
 /** The events in progress for one car, so that each raises one alert. */
 export const alertStatusSchema = z.object({
-    isChargeFaultNotified: z.boolean(),
-    /** `null` until the first tyre reading, in which a low tyre is not new. */
-    knownLowWheels: z.array(z.enum(WHEELS)).nullable(),
-    unsecured: z.object({ since: z.number(), lastReportedAt: z.number(), isNotified: z.boolean() }).nullable()
+    eventByProblemId: z.record(z.string(), eventSchema.optional()).default({}),
+    /** The time of the latest reading that showed the car to have moved. */
+    stayStartedAt: z.number().default(0),
+    /** When Ursa last saw a rapid charge on the present connection. */
+    rapidChargeSeenAt: z.number().nullable().default(null)
 })
 export type AlertStatus = z.infer<typeof alertStatusSchema>
 
-export const INITIAL_ALERT_STATUS: AlertStatus = { isChargeFaultNotified: false, knownLowWheels: null, unsecured: null }
+export const getReadingTime = (type: AlertType, state: CarState): EpochMs => getReportedAt(state, ALERT_RULES[type].group) ?? 0
 
-interface AlertEvaluation {
-    status: AlertStatus
-    alerts: CarAlert[]
+/** A car also reports that it is in use while someone sits in it at a charger. */
+const isOnDrive = (state: CarState): boolean => state.isDriving === true && !isPluggedIn(state)
+
+const trackStayStart = (stayStartedAt: EpochMs, previousState: CarState, state: CarState): EpochMs => {
+    const hasOdometerRisen = (state.odometerKm ?? 0) > (previousState.odometerKm ?? Infinity)
+    const odometerTime = hasOdometerRisen ? getReportedAt(state, "odometer") : null
+    const driveTime = isOnDrive(previousState) || isOnDrive(state) ? getReportedAt(state, "availability") : null
+
+    return Math.max(stayStartedAt, odometerTime ?? 0, driveTime ?? 0)
 }
 
-export const isUnsecuredAlertDue = ({ unsecured }: Pick<AlertStatus, "unsecured">, now: EpochMs): boolean =>
-    unsecured !== null && !unsecured.isNotified && now - unsecured.since >= UNSECURED_DELAY_MS
-
-/** Tracks since when the car has been parked and unlocked or open. */
-const trackUnsecured = (previous: AlertStatus["unsecured"], state: CarState): AlertStatus["unsecured"] => {
-    const isUnsecured = state.locked === false || getOpenParts(state).length > 0
-
-    if (state.isDriving || (state.locked && !isUnsecured)) {
-        return null
+const trackRapidCharge = (seenAt: EpochMs | null, state: CarState, now: EpochMs): EpochMs | null => {
+    if (isRapidCharging(state) && !isStale(getReadingTime("chargeStopped", state), now)) {
+        return now
     }
 
-    // An unknown reading neither counts towards an alert nor ends an event that has raised one.
-    if (!isUnsecured || state.isDriving === null) {
-        return previous?.isNotified ? previous : null
-    }
-
-    const reportedAt = Math.max(getReportedAt(state, "exterior") ?? 0, getReportedAt(state, "availability") ?? 0)
-    // The car may have been locked during a long gap between two readings.
-    const isContinuous = previous !== null && !isStale(previous.lastReportedAt, reportedAt)
-
-    return { since: isContinuous ? previous.since : reportedAt, lastReportedAt: reportedAt, isNotified: previous?.isNotified ?? false }
+    // A fault has an alert of its own.
+    return state.chargeState === "disconnected" || state.chargeState === "fault" || state.chargingType === "ac" ? null : seenAt
 }
 
-/** A wheel stays in the list while its warning is `unknown`, so a sensor that drops out does not repeat the alert. */
-const trackLowWheels = (knownWheels: Wheel[] | null, { tyres }: CarState, isReadingFresh: boolean): Wheel[] | null => {
-    if (tyres === null) {
-        return knownWheels
-    }
+/** Starts and ends the events that `state` shows. */
+export const trackEvents = (status: AlertStatus, previousState: CarState | undefined, state: CarState, now: EpochMs): AlertStatus => {
+    const stayStartedAt = trackStayStart(status.stayStartedAt, previousState ?? state, state)
+    const rapidChargeSeenAt = trackRapidCharge(status.rapidChargeSeenAt, state, now)
+    const wasRapidCharging =
+        rapidChargeSeenAt !== null && rapidChargeSeenAt >= Math.max(stayStartedAt, getReadingTime("chargeStopped", state) - MAX_RAPID_CHARGE_MS)
 
-    return WHEELS.filter((wheel) =>
-        knownWheels?.includes(wheel)
-            ? isTyreLow(tyres[wheel]) || tyres[wheel].warning === "unknown"
-            : isTyreLow(tyres[wheel]) && (isReadingFresh || knownWheels === null)
-    )
-}
+    const trackEvent = (problem: CarProblem): ProblemEvent | undefined => {
+        const event = status.eventByProblemId[problem.id]
+        const isShown = isProblemShown(problem, state, wasRapidCharging)
+        const reportedAt = getReadingTime(problem.type, state)
+        const previousReportedAt = previousState ? getReadingTime(problem.type, previousState) : 0
 
-/** An alert needs a fresh reading: one that has just been received (`receivedGroups`) and that the car reported within the last hour. */
-export const evaluateAlerts = (previous: AlertStatus, state: CarState, receivedGroups: StateGroup[], now: EpochMs): AlertEvaluation => {
-    const isFresh = (group: StateGroup): boolean => receivedGroups.includes(group) && now - (getReportedAt(state, group) ?? 0) <= MAX_READING_AGE_MS
-    const alerts: CarAlert[] = []
-
-    const hasChargeFault = state.chargeState === "fault"
-    const isChargeFaultNotified = previous.isChargeFaultNotified ? hasChargeFault || state.chargeState === null : hasChargeFault && isFresh("battery")
-    if (isChargeFaultNotified && !previous.isChargeFaultNotified) {
-        alerts.push({ type: "chargeFault" })
-    }
-
-    const unsecured = trackUnsecured(previous.unsecured, state)
-    if (unsecured && isUnsecuredAlertDue({ unsecured }, now) && isFresh("exterior") && receivedGroups.includes("availability")) {
-        unsecured.isNotified = true
-        alerts.push({ type: "unsecured" })
-    }
-
-    const knownLowWheels = trackLowWheels(previous.knownLowWheels, state, isFresh("health"))
-    for (const wheel of knownLowWheels ?? []) {
-        if (previous.knownLowWheels !== null && !previous.knownLowWheels.includes(wheel)) {
-            alerts.push({ type: "lowTyre", wheel })
+        // An unknown reading neither counts towards an alert nor ends an event that has raised one.
+        if (!isShown) {
+            return isShown === null && event?.alertedAt !== null ? event : undefined
         }
+
+        if (event === undefined) {
+            const isFirstTyreReading = problem.type === "lowTyre" && previousReportedAt === 0
+
+            // A tyre that is low at sign-in is not new.
+            return { since: reportedAt, alertedAt: isFirstTyreReading ? now : null }
+        }
+
+        const isOfEarlierStay = event.alertedAt !== null && event.alertedAt < Math.min(stayStartedAt, reportedAt)
+
+        if (isOfEarlierStay && ALERT_RULES[problem.type].endsWithStay) {
+            return { since: reportedAt, alertedAt: null }
+        }
+
+        // The car may have been locked during a long gap between two readings.
+        return isStale(previousReportedAt, reportedAt) ? { ...event, since: reportedAt } : event
     }
 
-    return { status: { isChargeFaultNotified, knownLowWheels, unsecured }, alerts }
+    return {
+        eventByProblemId: Object.fromEntries(CAR_PROBLEMS.map((problem) => [problem.id, trackEvent(problem)])),
+        stayStartedAt,
+        rapidChargeSeenAt
+    }
 }
+
+/** Returns `Infinity` for a problem that has no event, or whose event has raised its alert. */
+const getDueTime = ({ eventByProblemId, stayStartedAt }: AlertStatus, { id, type }: CarProblem): EpochMs => {
+    const event = eventByProblemId[id]
+    const { delayMs } = ALERT_RULES[type]
+
+    if (event?.alertedAt !== null) {
+        return Infinity
+    }
+
+    return delayMs === 0 ? 0 : Math.max(event.since, stayStartedAt) + delayMs
+}
+
+const listProblems = (type: AlertType): CarProblem[] => CAR_PROBLEMS.filter((problem) => problem.type === type)
+
+export const getNextDueTime = (status: AlertStatus, type: AlertType): EpochMs | null => {
+    const dueAt = Math.min(...listProblems(type).map((problem) => getDueTime(status, problem)))
+
+    return dueAt === Infinity ? null : dueAt
+}
+
+/** Returns the problems that an alert of `type` would report now, however old their reading is. */
+export const listDueProblems = (status: AlertStatus, type: AlertType, now: EpochMs): CarProblem[] =>
+    listProblems(type).filter((problem) => getDueTime(status, problem) <= now)
+
+export const markAlerted = (status: AlertStatus, problems: CarProblem[], now: EpochMs): AlertStatus => ({
+    ...status,
+    eventByProblemId: { ...status.eventByProblemId, ...Object.fromEntries(problems.map(({ id }) => [id, { since: now, alertedAt: now }])) }
+})

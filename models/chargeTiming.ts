@@ -61,3 +61,14 @@ export const calculateReminderTime = (completeAt: EpochMs): EpochMs => completeA
 
 /** Only a rapid charger's reminder breaks through sleep mode; a home charge that ends at 03:00 does not. */
 export const isReminderTimeSensitive = (chargeKw: number | null): boolean => chargeKw !== null && chargeKw > MAX_HOME_CHARGER_KW
+
+export const isRapidCharging = ({ chargeKw, chargeState, chargingType }: CarReadings): boolean =>
+    chargeState === "charging" && (chargingType === "dc" || (chargeKw ?? 0) > MAX_HOME_CHARGER_KW)
+
+/** Whether the cable is in and no current flows, without a fault or a schedule as the reason. */
+export const isChargeIdle = ({ chargeState, isChargeScheduled }: CarReadings): boolean =>
+    chargeState === "done" || (chargeState === "connected" && !isChargeScheduled)
+
+/** Without a level or a limit, only the car's own "done" counts. */
+export const hasReachedLimit = ({ batteryPct, chargeState, targetPct }: CarReadings): boolean =>
+    batteryPct === null || targetPct === null ? chargeState === "done" : batteryPct >= targetPct - LIMIT_TOLERANCE_PCT

@@ -1,5 +1,4 @@
 import { DarkTheme, NavigationContainer, NavigationState, Theme, useNavigationContainerRef } from "@react-navigation/native"
-import ExactAlarmOffer from "components/charging/ExactAlarmOffer"
 import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { OVERVIEW_PATH, URL_PREFIX } from "models/displaySnapshot"
@@ -8,6 +7,7 @@ import { ReactElement, useEffect, useRef } from "react"
 import { Linking } from "react-native"
 import AppLock from "screens/AppLock"
 import NoCars from "screens/NoCars"
+import SetUp from "screens/SetUp"
 import StackNavigator from "screens/StackNavigator"
 import { colors } from "utils/theme"
 
@@ -51,7 +51,7 @@ const AccountNavigator = (): ReactElement => {
                 onStateChange={(state) => (savedStateRef.current = state)}
             >
                 <StackNavigator />
-                <ExactAlarmOffer />
+                <SetUp />
             </NavigationContainer>
         </SelectedCarContext>
     )

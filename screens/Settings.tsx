@@ -4,13 +4,13 @@ import { faCirclePlay } from "@fortawesome/free-solid-svg-icons/faCirclePlay"
 import { faFingerprint } from "@fortawesome/free-solid-svg-icons/faFingerprint"
 import { faRuler } from "@fortawesome/free-solid-svg-icons/faRuler"
 import { faTowerBroadcast } from "@fortawesome/free-solid-svg-icons/faTowerBroadcast"
-import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTriangleExclamation"
 import { useNavigation } from "@react-navigation/native"
 import AppText from "components/AppText"
 import ReminderSwitch from "components/charging/ReminderSwitch"
 import Footnote from "components/Footnote"
 import LinkRow from "components/LinkRow"
 import ScrollScreen from "components/ScrollScreen"
+import AlertsRow from "components/settings/AlertsRow"
 import BackgroundRefreshSwitch from "components/settings/BackgroundRefreshSwitch"
 import WatchActionsSwitch from "components/settings/WatchActionsSwitch"
 import SignOutButton from "components/SignOutButton"
@@ -49,12 +49,7 @@ const Settings = (): ReactElement => {
                 onChange={(isOn) => settingsStore.setLiveUpdates(isOn)}
             />
             <ReminderSwitch />
-            <LinkRow
-                icon={faTriangleExclamation}
-                title={translate("Alerts_Title")}
-                hint={translate("Alerts_Hint")}
-                onPress={() => navigation.navigate("SettingsAlerts")}
-            />
+            <AlertsRow onPress={() => navigation.navigate("SettingsAlerts")} />
             <LinkRow
                 icon={faRuler}
                 title={translate("Units_Title")}

@@ -1,30 +1,42 @@
 import { faGaugeSimple } from "@fortawesome/free-solid-svg-icons/faGaugeSimple"
+import { faHourglassHalf } from "@fortawesome/free-solid-svg-icons/faHourglassHalf"
 import { faLockOpen } from "@fortawesome/free-solid-svg-icons/faLockOpen"
 import { faPlugCircleExclamation } from "@fortawesome/free-solid-svg-icons/faPlugCircleExclamation"
+import { faPlugCircleXmark } from "@fortawesome/free-solid-svg-icons/faPlugCircleXmark"
 import Footnote from "components/Footnote"
-import Notice from "components/Notice"
 import ScrollScreen from "components/ScrollScreen"
+import RequirementList from "components/setUp/RequirementList"
 import SwitchRow from "components/SwitchRow"
+import ValueRow from "components/ValueRow"
 import { useAccountStore, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ALERT_TYPES } from "models/carAlert"
 import { ReactElement } from "react"
+import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
-const ICON_BY_ALERT_TYPE = { chargeFault: faPlugCircleExclamation, unsecured: faLockOpen, lowTyre: faGaugeSimple }
+const ICON_BY_ALERT_TYPE = {
+    chargeStopped: faPlugCircleXmark,
+    chargeFault: faPlugCircleExclamation,
+    scheduleTooShort: faHourglassHalf,
+    unsecured: faLockOpen,
+    lowTyre: faGaugeSimple
+}
 
 const SettingsAlerts = (): ReactElement => {
-    const { notificationPermissionStore, settingsStore } = useStore()
-    const { backgroundRefreshStore } = useAccountStore()
+    const { clockStore, settingsStore } = useStore()
+    const { lastRefreshAt } = useAccountStore().wakeUpStore
 
     return (
         <ScrollScreen placement="stack">
-            {notificationPermissionStore.isMissing && (
-                <Notice
-                    text={translate(notificationPermissionStore.isDenied ? "Notification_Denied" : "Notification_NotRequested")}
-                    action={{ title: translate("Notification_Allow"), onPress: () => notificationPermissionStore.requestOrOpenSettings() }}
-                />
-            )}
+            <Footnote isHeading text={translate("Requirements_Heading")} />
+            <RequirementList />
+            <ValueRow
+                title={translate("LastRefresh_Title")}
+                value={lastRefreshAt === null ? translate("LastRefresh_None") : formatTime(lastRefreshAt, clockStore.now, settingsStore.units)}
+            />
+
+            <Footnote isHeading text={translate("Alerts_Heading")} />
             {ALERT_TYPES.map((type) => (
                 <SwitchRow
                     key={type}
@@ -36,12 +48,6 @@ const SettingsAlerts = (): ReactElement => {
                 />
             ))}
             <Footnote text={translate("Alerts_Footer")} />
-            {backgroundRefreshStore.status === "off" && (
-                <Notice
-                    text={translate("Alerts_NeedsBackgroundRefresh")}
-                    action={{ title: translate("Alerts_TurnOn"), onPress: () => backgroundRefreshStore.setEnabled(true) }}
-                />
-            )}
         </ScrollScreen>
     )
 }

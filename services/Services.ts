@@ -1,4 +1,5 @@
 import { Api } from "services/api/Api"
+import { RefreshScheduler } from "services/backgroundRefresh/RefreshScheduler"
 import { Haptics } from "services/haptics/Haptics"
 import { AppLifecycle } from "services/lifecycle/AppLifecycle"
 import { LocationService } from "services/location/LocationService"
@@ -22,6 +23,7 @@ export interface Services {
     location: LocationService
     mapsApp: MapsApp
     network: NetworkMonitor
+    refreshScheduler: RefreshScheduler
     region: Region
     reminderScheduler: ReminderScheduler
     snapshotPublisher: SnapshotPublisher

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { createHttpApi } from "services/api/httpApi"
+import { deviceRefreshScheduler } from "services/backgroundRefresh/deviceRefreshScheduler"
 import { getBackendUrl } from "services/config/backendUrl"
 import { deviceHaptics } from "services/haptics/deviceHaptics"
 import { deviceAppLifecycle } from "services/lifecycle/deviceAppLifecycle"
@@ -25,6 +26,7 @@ export const createDeviceServices = (renderWidget: WidgetRenderer): Services => 
     location: deviceLocationService,
     mapsApp: deviceMapsApp,
     network: createNetInfoNetworkMonitor(),
+    refreshScheduler: deviceRefreshScheduler,
     region: deviceRegion,
     reminderScheduler: notifeeReminderScheduler,
     snapshotPublisher: createDeviceSnapshotPublisher(renderWidget),

@@ -189,7 +189,9 @@ export class AuthStore {
     }
 
     private async clearNotifications(): Promise<void> {
-        const { alertNotifier, reminderScheduler } = this.dependencies
+        const { alertNotifier, refreshScheduler, reminderScheduler } = this.dependencies
+
+        refreshScheduler.scheduleRefresh(null)
         const reminders = await reminderScheduler.listScheduled()
 
         await Promise.all([...reminders.map(({ id }) => reminderScheduler.cancel(id)), alertNotifier.dismissAll()])

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableStruct, runInAction, when } from "mobx"
+import { makeAutoObservable, observableStruct, reaction, runInAction } from "mobx"
 import { NotificationPermission } from "services/notifications/ReminderScheduler"
 import { Services } from "services/Services"
 import { defineRecord } from "services/storage/StoredRecord"
@@ -15,14 +15,17 @@ const PERMISSION_RECORD = defineRecord({
     schema: z.object({ hasRequested: z.boolean().default(false) }).prefault({})
 })
 
-interface NotificationPermissionStoreDependencies extends PersistenceDependencies, Pick<Services, "reminderScheduler"> {
+interface NotificationPermissionStoreDependencies extends PersistenceDependencies, Pick<Services, "refreshScheduler" | "reminderScheduler"> {
     deviceStore: DeviceStore
+    signal: AbortSignal
 }
 
+/** What the system allows Ursa: notifications, exact alarms and background refresh. */
 export class NotificationPermissionStore {
     /** Android reports "denied" before the first request too, so the app records whether it has asked. */
     hasRequested = PERMISSION_RECORD.defaults.hasRequested
     permission: NotificationPermission | null = null
+    isBackgroundRefreshAllowed = true
     private pendingRequest: Promise<void> | null = null
 
     constructor(private readonly dependencies: NotificationPermissionStoreDependencies) {
@@ -38,11 +41,19 @@ export class NotificationPermissionStore {
     }
 
     get isExactAlarmMissing(): boolean {
-        return this.permission?.isGranted === true && !this.permission.isExactAlarmAllowed
+        return this.permission?.isExactAlarmAllowed === false
     }
 
-    load(): Promise<void> {
-        return persistStore(this, PERMISSION_RECORD, this.dependencies)
+    async load(): Promise<void> {
+        const { deviceStore, signal } = this.dependencies
+
+        await persistStore(this, PERMISSION_RECORD, this.dependencies)
+
+        reaction(
+            () => deviceStore.isForeground,
+            (isForeground) => isForeground && Promise.all([this.refreshPermission(), this.refreshBackgroundPermission()]).catch(logError),
+            { fireImmediately: true, signal }
+        )
     }
 
     /** Reads the permission, which the owner can change in the system settings at any time. Resolves whether it is granted. */
@@ -64,18 +75,23 @@ export class NotificationPermissionStore {
         }
     }
 
-    /** Calls `requestOnce` when the observable `isNeeded` holds, until `signal` aborts. */
-    requestWhen(isNeeded: () => boolean, signal: AbortSignal): void {
-        when(
-            () => this.isMissing && isNeeded(),
-            () => this.requestOnce().catch(logError),
-            { signal }
-        )
-    }
-
     /** The system prompts only once; after that, only its settings can grant the permission. */
     requestOrOpenSettings(): Promise<void> {
         return this.hasRequested ? this.dependencies.reminderScheduler.openNotificationSettings() : this.requestOnce()
+    }
+
+    openExactAlarmSettings(): Promise<void> {
+        return this.dependencies.reminderScheduler.openExactAlarmSettings()
+    }
+
+    openBackgroundRefreshSettings(): Promise<void> {
+        return this.dependencies.refreshScheduler.openRefreshSettings()
+    }
+
+    private async refreshBackgroundPermission(): Promise<void> {
+        const isAllowed = await this.dependencies.refreshScheduler.isRefreshAllowed()
+
+        runInAction(() => (this.isBackgroundRefreshAllowed = isAllowed))
     }
 
     private async requestPermission(): Promise<void> {

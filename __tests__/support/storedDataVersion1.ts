@@ -86,7 +86,7 @@ export const ALL_DATA = {
     email: "owner@example.com",
     hasRequestedPermission: true,
     backgroundRefresh: true,
-    hasOfferedExactAlarm: true,
+    isSetUpFinished: true,
     cars: [
         { carId: "7f0c5a52-1d4e-4c8e-9a57-0e5d2b6f1a01", registration: "AB24 CDE", hidden: false },
         { carId: "7f0c5a52-1d4e-4c8e-9a57-0e5d2b6f1a02", registration: "XY73 ZZZ", hidden: true }
@@ -94,11 +94,11 @@ export const ALL_DATA = {
     batteryPct: 55,
     completeAt: 1799404800000,
     heatedSeats: ["frontRight"],
-    knownLowWheels: ["rl"]
+    problemIds: ["lock", "low-rl", "veryLow-rl"]
 }
 
 export const readAllData = async (root: RootStore) => {
-    const { carListStore, lockSettingsStore, reminderStore } = getAccount(root)
+    const { carListStore, lockSettingsStore, setUpStore } = getAccount(root)
     const { alertStore, climateStore, stateStore } = carListStore.selectedCar
 
     return {
@@ -106,11 +106,11 @@ export const readAllData = async (root: RootStore) => {
         email: root.authStore.identity.email,
         hasRequestedPermission: root.notificationPermissionStore.hasRequested,
         backgroundRefresh: lockSettingsStore.backgroundRefresh,
-        hasOfferedExactAlarm: reminderStore.hasOfferedExactAlarm,
+        isSetUpFinished: setUpStore.isFinished,
         cars: carListStore.cars.map(({ profile: { carId, registration, hidden } }) => ({ carId, registration, hidden })),
         batteryPct: stateStore.state?.batteryPct,
         completeAt: stateStore.completeAt,
         heatedSeats: climateStore.heatedSeats,
-        knownLowWheels: alertStore.status.knownLowWheels
+        problemIds: Object.keys(alertStore.status.eventByProblemId)
     }
 }

@@ -4,36 +4,53 @@ import Notice from "components/Notice"
 import SwitchRow from "components/SwitchRow"
 import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
+import { EpochMs } from "models/time"
 import { ReactElement } from "react"
 import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
 const ReminderSwitch = (): ReactElement => {
     const { clockStore, notificationPermissionStore, settingsStore } = useStore()
-    const { reminderStore } = useAccountStore()
-    const fireAt = reminderStore.getFireAt(useSelectedCar().vin)
-    const { isDenied, isExactAlarmMissing } = notificationPermissionStore
-    const isOn = settingsStore.reminderOn && !isDenied
+    const { backgroundRefreshStore } = useAccountStore()
+    const { reminderStore, stateStore } = useSelectedCar()
+    const { remindedAt, scheduledFor } = reminderStore.status
+    const { isBackgroundRefreshAllowed, isDenied, isExactAlarmMissing, isMissing } = notificationPermissionStore
+    const isOn = settingsStore.reminderOn && !isMissing
+
+    const describeTime = (time: EpochMs): string =>
+        translate(time === scheduledFor && time > clockStore.now ? "Reminder_ScheduledHint" : "Reminder_SentHint", {
+            time: formatTime(time, clockStore.now, settingsStore.units)
+        })
 
     const getHint = (): string => {
-        if (isDenied) {
-            return translate("Notification_Denied")
+        if (isMissing) {
+            return translate(isDenied ? "Notification_Denied" : "Reminder_NotRequestedHint")
         }
 
-        if (fireAt === null) {
-            return translate("Reminder_Hint")
+        if (!isOn) {
+            return translate("Reminder_OffHint")
         }
 
-        return reminderStore.hasSchedulingFailed
-            ? translate("Reminder_FailedHint")
-            : translate("Reminder_ScheduledHint", { time: formatTime(fireAt, clockStore.now, settingsStore.units) })
+        if (reminderStore.hasSchedulingFailed) {
+            return translate("Reminder_FailedHint")
+        }
+
+        if (stateStore.state?.chargeState !== "charging") {
+            return translate(
+                backgroundRefreshStore.status === "on" && isBackgroundRefreshAllowed ? "Reminder_NoChargeHint" : "Reminder_NoRefreshHint"
+            )
+        }
+
+        const reminderAt = scheduledFor ?? remindedAt
+
+        return reminderAt === null || stateStore.completeAt === null ? translate("Reminder_NoEstimateHint") : describeTime(reminderAt)
     }
 
-    // Without the permission the switch shows as off, and turning it on leads to the system settings.
+    // Without the permission the switch shows as off, and turning it on asks for the permission.
     const handleChange = (shouldRemind: boolean): void => {
         settingsStore.setReminderOn(shouldRemind)
 
-        if (isDenied) {
+        if (isMissing) {
             notificationPermissionStore.requestOrOpenSettings()
         }
     }
@@ -41,7 +58,7 @@ const ReminderSwitch = (): ReactElement => {
     return (
         <>
             <SwitchRow
-                icon={isDenied ? faBellSlash : faBell}
+                icon={isMissing ? faBellSlash : faBell}
                 title={translate("Reminder_Title")}
                 hint={getHint()}
                 isOn={isOn}
@@ -50,7 +67,7 @@ const ReminderSwitch = (): ReactElement => {
             {isOn && isExactAlarmMissing && (
                 <Notice
                     text={translate("Reminder_InexactText")}
-                    action={{ title: translate("Notification_Allow"), onPress: () => reminderStore.openExactAlarmSettings() }}
+                    action={{ title: translate("Notification_Allow"), onPress: () => notificationPermissionStore.openExactAlarmSettings() }}
                 />
             )}
         </>

@@ -2,6 +2,7 @@ import { FakeKeychain } from "dev/fakes/FakeKeychain"
 import { FakeLifecycle } from "dev/fakes/FakeLifecycle"
 import { FakeLocation } from "dev/fakes/FakeLocation"
 import { FakeNetwork } from "dev/fakes/FakeNetwork"
+import { FakeRefreshScheduler } from "dev/fakes/FakeRefreshScheduler"
 import { FakeReminderScheduler } from "dev/fakes/FakeReminderScheduler"
 import { FakeStorage } from "dev/fakes/FakeStorage"
 import { DisplaySnapshot } from "models/displaySnapshot"
@@ -25,6 +26,7 @@ export interface FakeServices extends Omit<Services, "api"> {
     lifecycle: FakeLifecycle
     location: FakeLocation
     network: FakeNetwork
+    refreshScheduler: FakeRefreshScheduler
     reminderScheduler: FakeReminderScheduler
     storage: FakeStorage
     recorded: RecordedOutput
@@ -41,6 +43,7 @@ export const createFakeServices = (): FakeServices => {
         lifecycle,
         location: new FakeLocation(),
         network: new FakeNetwork(),
+        refreshScheduler: new FakeRefreshScheduler(),
         reminderScheduler: new FakeReminderScheduler(),
         storage: new FakeStorage(),
         region: {

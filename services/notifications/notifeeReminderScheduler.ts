@@ -1,11 +1,10 @@
 import notifee, { AlarmType, AndroidNotificationSetting, AuthorizationStatus, TriggerType } from "@notifee/react-native"
 import { Linking, Platform } from "react-native"
-import { prepareAndroidChannel } from "services/notifications/androidChannel"
-import { escapeNotificationText } from "services/notifications/escapeNotificationText"
+import { NotificationChannel } from "services/notifications/AlertNotifier"
+import { prepareNotification } from "services/notifications/prepareNotification"
 import { NotificationPermission, ReminderScheduler } from "services/notifications/ReminderScheduler"
-import { translate } from "utils/i18n"
 
-const CHANNEL_ID = "reminders"
+const CHANNEL_ID: NotificationChannel = "reminders"
 const ID_PREFIX = "reminder:"
 
 const getPermission = async (): Promise<NotificationPermission> => {
@@ -18,22 +17,13 @@ const getPermission = async (): Promise<NotificationPermission> => {
 }
 
 export const notifeeReminderScheduler: ReminderScheduler = {
-    schedule: async (vin, fireAt, { title, body, isTimeSensitive }) => {
-        const android = await prepareAndroidChannel(CHANNEL_ID, translate("Notification_ReminderChannel"))
+    schedule: async (vin, fireAt, content) => {
+        const notification = await prepareNotification({ ...content, id: ID_PREFIX + vin, channel: CHANNEL_ID })
         const { isExactAlarmAllowed } = await getPermission()
         // Without the permission, an exact alarm resolves normally and never fires.
         const alarmType = isExactAlarmAllowed ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE
 
-        await notifee.createTriggerNotification(
-            {
-                id: ID_PREFIX + vin,
-                title: escapeNotificationText(title),
-                body: escapeNotificationText(body),
-                android,
-                ios: { sound: "default", interruptionLevel: isTimeSensitive ? "timeSensitive" : "active" }
-            },
-            { type: TriggerType.TIMESTAMP, timestamp: fireAt, alarmManager: { type: alarmType } }
-        )
+        await notifee.createTriggerNotification(notification, { type: TriggerType.TIMESTAMP, timestamp: fireAt, alarmManager: { type: alarmType } })
     },
     cancel: (id) => notifee.cancelTriggerNotification(id),
     listScheduled: async () => {

@@ -12,10 +12,11 @@ import { BackgroundRefreshStore } from "stores/account/BackgroundRefreshStore"
 import { CarListStore } from "stores/account/CarListStore"
 import { LocationStore } from "stores/account/LocationStore"
 import { LockSettingsStore } from "stores/account/LockSettingsStore"
-import { ReminderStore } from "stores/account/ReminderStore"
+import { SetUpStore } from "stores/account/SetUpStore"
 import { SavedLocationStore } from "stores/account/SavedLocationStore"
 import { TokenKeyStore } from "stores/account/TokenKeyStore"
 import { VisibilityStore } from "stores/account/VisibilityStore"
+import { WakeUpStore } from "stores/account/WakeUpStore"
 import { ClockStore } from "stores/ClockStore"
 import { DeviceStore } from "stores/DeviceStore"
 import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
@@ -44,10 +45,11 @@ export class AccountStore {
     readonly carListStore: CarListStore
     readonly locationStore: LocationStore
     readonly lockSettingsStore: LockSettingsStore
-    readonly reminderStore: ReminderStore
+    readonly setUpStore: SetUpStore
     readonly savedLocationStore: SavedLocationStore
     readonly tokenKeyStore: TokenKeyStore
     readonly visibilityStore: VisibilityStore
+    readonly wakeUpStore: WakeUpStore
 
     private readonly abortController: AbortController
     private readonly recordStorage: RecordStorage
@@ -94,13 +96,20 @@ export class AccountStore {
             appLockStore: this.appLockStore,
             visibilityStore: this.visibilityStore
         })
-        this.reminderStore = new ReminderStore({ ...shared, carListStore: this.carListStore, visibilityStore: this.visibilityStore })
+        this.setUpStore = new SetUpStore(shared)
+        this.wakeUpStore = new WakeUpStore({ ...shared, backgroundRefreshStore: this.backgroundRefreshStore, carListStore: this.carListStore })
     }
 
     async load(): Promise<void> {
         await splitRecordsByCar(this.recordStorage)
         await migrateChargeSessions(this.recordStorage)
-        await Promise.all([this.carListStore.load(), this.savedLocationStore.load(), this.lockSettingsStore.load(), this.reminderStore.load()])
+        await Promise.all([
+            this.carListStore.load(),
+            this.savedLocationStore.load(),
+            this.lockSettingsStore.load(),
+            this.setUpStore.load(),
+            this.wakeUpStore.load()
+        ])
     }
 
     start(): void {
@@ -108,19 +117,20 @@ export class AccountStore {
         this.appLockStore.start()
         this.backgroundRefreshStore.start()
         this.carListStore.start()
-        this.reminderStore.start()
+        this.setUpStore.start()
+        this.wakeUpStore.start()
     }
 
     /** Refreshes every visible car, unless Background refresh is off or paused. */
     async refreshInBackground(): Promise<void> {
         if (await this.backgroundRefreshStore.prepareRefresh()) {
-            await this.carListStore.refreshInBackground()
+            await this.wakeUpStore.handleWakeUp()
         }
     }
 
     /** Resolves when the pending notifications are done and every pending write is queued. */
     async flush(): Promise<void> {
-        await Promise.all([this.carListStore.flush(), this.reminderStore.flush(), this.tokenRefresher.flush()])
+        await Promise.all([this.carListStore.flush(), this.tokenRefresher.flush()])
     }
 
     dispose(): void {

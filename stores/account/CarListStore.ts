@@ -23,7 +23,7 @@ const SELECTION_RECORD = defineRecord({
     schema: z.object({ preferredVin: z.string().nullable().default(null) }).prefault({})
 })
 
-type CarListStoreDependencies = Omit<CarStoreDependencies, "isSelected">
+type CarListStoreDependencies = Omit<CarStoreDependencies, "isNameShared" | "isSelected">
 
 /** Keeps one `CarStore` for each car in the maker's list, and the selection. */
 export class CarListStore {
@@ -125,11 +125,21 @@ export class CarListStore {
     }
 
     private async loadCar(details: Car): Promise<CarStore> {
-        const car = new CarStore(details, { ...this.dependencies, isSelected: () => this.selectedCar?.vin === details.vin })
+        const car = new CarStore(details, {
+            ...this.dependencies,
+            isNameShared: () => this.isNameShared(details.vin),
+            isSelected: () => this.selectedCar?.vin === details.vin
+        })
 
         await car.load()
 
         return car
+    }
+
+    private isNameShared(vin: string): boolean {
+        const name = this.findCar(vin)?.profileStore.name.toLowerCase()
+
+        return this.cars.some((car) => car.vin !== vin && car.profileStore.name.toLowerCase() === name)
     }
 
     private async applyList(fetchedCars: Car[]): Promise<void> {

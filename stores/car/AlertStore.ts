@@ -1,14 +1,22 @@
 import { makeAutoObservable, observableStruct, reaction } from "mobx"
-import { OwnedCar } from "models/car"
-import { alertStatusSchema, CarAlert, evaluateAlerts, INITIAL_ALERT_STATUS, isUnsecuredAlertDue } from "models/carAlert"
-import { CarState } from "models/carState"
-import { getOpenParts, isPluggedIn } from "models/carStatus"
-import { getCurrentGroups } from "models/mergeCarState"
+import {
+    ALERT_RULES,
+    ALERT_TYPES,
+    AlertStatus,
+    AlertType,
+    getNextDueTime,
+    getReadingTime,
+    listDueProblems,
+    markAlerted,
+    trackEvents
+} from "models/carAlert"
+import { CarProblem } from "models/carProblem"
+import { STATE_GROUPS, StateGroup } from "models/carState"
+import { EpochMs } from "models/time"
 import PQueue from "p-queue"
-import { AlertContent } from "services/notifications/AlertNotifier"
 import { Services } from "services/Services"
-import { defineRecord } from "services/storage/StoredRecord"
 import { VisibilityStore } from "stores/account/VisibilityStore"
+import { ALERTS_RECORD } from "stores/car/alertsRecord"
 import { CarProfileStore } from "stores/car/CarProfileStore"
 import { CarStateChange, CarStateStore } from "stores/car/CarStateStore"
 import { SyncStore } from "stores/car/SyncStore"
@@ -16,37 +24,12 @@ import { ClockStore } from "stores/ClockStore"
 import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { SettingsStore } from "stores/SettingsStore"
+import { describeAlert } from "utils/describeAlert"
+import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 import { createErrorLogger } from "utils/logging"
-import { z } from "zod"
 
 const logError = createErrorLogger("AlertStore")
-
-const ALERTS_RECORD = defineRecord({
-    key: "cache/alerts",
-    kind: "cache",
-    schema: z.object({ status: alertStatusSchema.default(INITIAL_ALERT_STATUS) }).prefault({})
-})
-
-const describeAlert = (alert: CarAlert, { carId, nickname }: OwnedCar, state: CarState): AlertContent => {
-    const id = `${alert.type}-${carId}`
-    const openParts = getOpenParts(state).map((field) => translate(`Attention_${field}`))
-
-    switch (alert.type) {
-        case "chargeFault":
-            return { id, title: translate("Alert_ChargeFaultTitle", { nickname }), body: translate("Alert_ChargeFaultBody") }
-        case "unsecured":
-            return openParts.length > 0
-                ? { id, title: translate("Alert_OpenTitle", { nickname }), body: openParts.join(" · ") }
-                : { id, title: translate("Alert_UnlockedTitle", { nickname }), body: translate("Alert_UnlockedBody") }
-        case "lowTyre":
-            return {
-                id: `${id}-${alert.wheel}`,
-                title: translate("Alert_LowTyreTitle", { nickname }),
-                body: translate("TyreSentence_low", { wheel: translate(`Wheel_${alert.wheel}`) })
-            }
-    }
-}
 
 interface AlertStoreDependencies extends PersistenceDependencies, Pick<Services, "alertNotifier"> {
     clockStore: ClockStore
@@ -68,24 +51,9 @@ export class AlertStore {
         makeAutoObservable<this, "dependencies">(this, { dependencies: false, status: observableStruct })
     }
 
-    /** Whether the car has been unsecured long enough, if a new reading confirms it. */
-    private get needsRecheck(): boolean {
-        const { clockStore, profileStore, settingsStore, visibilityStore } = this.dependencies
-        const canAlert = visibilityStore.isVisibleAndOnline && !profileStore.hidden && settingsStore.isAlertOnByType.unsecured
-
-        return canAlert && isUnsecuredAlertDue(this.status, clockStore.now)
-    }
-
-    /** Whether the car is in a state that can lead to an alert while the app is closed. */
-    private get isAlertPossible(): boolean {
-        const { profileStore, settingsStore, stateStore } = this.dependencies
-        const { chargeFault, unsecured } = settingsStore.isAlertOnByType
-
-        if (stateStore.state === null || profileStore.hidden) {
-            return false
-        }
-
-        return (chargeFault && isPluggedIn(stateStore.state)) || (unsecured && this.status.unsecured !== null)
+    /** When the car will have been unlocked or open for long enough, if a new reading confirms it. */
+    get unsecuredDueAt(): EpochMs | null {
+        return this.isEnabled("unsecured") ? getNextDueTime(this.status, "unsecured") : null
     }
 
     load(): Promise<void> {
@@ -93,49 +61,88 @@ export class AlertStore {
     }
 
     start(): void {
-        const { notificationPermissionStore, signal, stateStore, syncStore, visibilityStore } = this.dependencies
+        const { clockStore, signal, stateStore, syncStore, visibilityStore } = this.dependencies
+        const { contextGroups, group } = ALERT_RULES.unsecured
 
-        stateStore.subscribe((change) => this.raiseAlerts(change))
+        stateStore.subscribe((change) => this.handleStateChange(change))
 
         reaction(
-            () => this.needsRecheck,
-            (needsRecheck) => needsRecheck && syncStore.readGroups(["exterior", "availability"]),
+            () => visibilityStore.isVisibleAndOnline && (this.unsecuredDueAt ?? Infinity) <= clockStore.now,
+            (isDue) => isDue && syncStore.readGroups([group, ...contextGroups]),
             { signal }
         )
-
-        notificationPermissionStore.requestWhen(() => visibilityStore.isVisible && this.isAlertPossible, signal)
     }
 
     flush(): Promise<void> {
         return this.queue.onIdle()
     }
 
-    private raiseAlerts({ previousState, state, update }: CarStateChange): void {
-        const { clockStore, profileStore, settingsStore } = this.dependencies
-        const { status, alerts } = evaluateAlerts(this.status, state, getCurrentGroups(previousState, update), clockStore.getTime())
+    private isEnabled(type: AlertType): boolean {
+        return this.dependencies.settingsStore.isAlertOnByType[type] && !this.dependencies.profileStore.hidden
+    }
 
-        this.status = status
+    private listDueProblems(type: AlertType): CarProblem[] {
+        return this.isEnabled(type) ? listDueProblems(this.status, type, this.dependencies.clockStore.getTime()) : []
+    }
 
-        for (const alert of alerts) {
-            if (!profileStore.hidden && settingsStore.isAlertOnByType[alert.type]) {
-                const content = describeAlert(alert, profileStore.profile, state)
+    private handleStateChange({ previousState, state, update }: CarStateChange): void {
+        const receivedGroups = STATE_GROUPS.filter((group) => group in update.reportedAtByGroup)
 
-                this.queue.add(() => this.showAlert(content)).catch(logError)
+        this.setStatus(trackEvents(this.status, previousState, state, this.dependencies.clockStore.getTime()))
+
+        for (const type of ALERT_TYPES) {
+            if (receivedGroups.includes(ALERT_RULES[type].group) && this.listDueProblems(type).length > 0) {
+                this.queue.add(() => this.confirmAlert(type, receivedGroups)).catch(logError)
             }
         }
     }
 
-    private async showAlert(content: AlertContent): Promise<void> {
-        const { alertNotifier, notificationPermissionStore, recordStorage, visibilityStore } = this.dependencies
+    /** A limit or odometer that cannot be read holds no alert back. Without the availability, the car may be in use. */
+    private async confirmAlert(type: AlertType, receivedGroups: StateGroup[]): Promise<void> {
+        const { notificationPermissionStore, syncStore } = this.dependencies
+        const missingGroups = ALERT_RULES[type].contextGroups.filter((group) => !receivedGroups.includes(group))
 
-        if (visibilityStore.isVisible) {
-            await notificationPermissionStore.requestOnce()
+        if (!(await notificationPermissionStore.refreshPermission())) {
+            return
         }
 
-        if (await notificationPermissionStore.refreshPermission()) {
-            // The event is stored as notified first, so a restart cannot repeat the alert.
-            await recordStorage.flush()
-            await alertNotifier.show(content)
+        if (missingGroups.length > 0) {
+            await syncStore.readGroups(missingGroups)
         }
+
+        if (!(missingGroups.includes("availability") && syncStore.failedGroups.includes("availability"))) {
+            await this.raiseAlert(type)
+        }
+    }
+
+    private async raiseAlert(type: AlertType): Promise<void> {
+        const { alertNotifier, clockStore, profileStore, recordStorage, settingsStore, signal, stateStore } = this.dependencies
+        const problems = this.listDueProblems(type)
+        const now = clockStore.getTime()
+
+        if (problems.length === 0 || stateStore.state === null) {
+            return
+        }
+
+        const { carId, nickname } = profileStore.profile
+        const { text, title } = describeAlert(type, problems, nickname, stateStore.state)
+        const time = formatTime(getReadingTime(type, stateStore.state), now, settingsStore.units)
+
+        // The event is stored as alerted first, so a restart cannot repeat the alert.
+        this.setStatus(markAlerted(this.status, problems, now))
+        await recordStorage.flush()
+
+        if (!signal.aborted) {
+            await alertNotifier.show({
+                id: `${type}-${carId}`,
+                title,
+                body: translate("Alert_Body", { text, time }),
+                isTimeSensitive: type === "chargeStopped"
+            })
+        }
+    }
+
+    private setStatus(status: AlertStatus): void {
+        this.status = status
     }
 }

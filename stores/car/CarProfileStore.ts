@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableStruct, runInAction } from "mobx"
+import { computedStruct, makeAutoObservable, observableStruct, runInAction } from "mobx"
 import { getUsableCapacityKwh } from "models/batteryCapacity"
 import { Car, OwnedCar } from "models/car"
 import { defineRecord } from "services/storage/StoredRecord"
@@ -19,6 +19,11 @@ const PREFERENCES_RECORD = defineRecord({
         .prefault({})
 })
 
+interface CarProfileStoreDependencies extends PersistenceDependencies {
+    /** Whether another car of the account has the same `name`. */
+    isNameShared(): boolean
+}
+
 /** The maker's details of a car, and the owner's preferences for it. */
 export class CarProfileStore {
     /** `load` generates it for a new car. */
@@ -29,13 +34,20 @@ export class CarProfileStore {
 
     constructor(
         private details: Car,
-        private readonly dependencies: PersistenceDependencies
+        private readonly dependencies: CarProfileStoreDependencies
     ) {
-        makeAutoObservable<this, "dependencies" | "details">(this, { dependencies: false, details: observableStruct })
+        makeAutoObservable<this, "dependencies" | "details">(this, { dependencies: false, details: observableStruct, profile: computedStruct })
+    }
+
+    get name(): string {
+        return this.nickname || this.details.modelName
     }
 
     get profile(): OwnedCar {
-        return { ...this.details, carId: this.carId, nickname: this.nickname || this.details.modelName, hidden: this.hidden }
+        const { registration } = this.details
+        const nickname = registration && this.dependencies.isNameShared() ? `${this.name} (${registration})` : this.name
+
+        return { ...this.details, carId: this.carId, nickname, hidden: this.hidden }
     }
 
     /** The battery's usable capacity. */

@@ -17,6 +17,7 @@ import { CommandStore } from "stores/car/CommandStore"
 import { FreshnessStore } from "stores/car/FreshnessStore"
 import { LiveStreamStore } from "stores/car/LiveStreamStore"
 import { RefreshStore } from "stores/car/RefreshStore"
+import { ReminderStore } from "stores/car/ReminderStore"
 import { StationStore } from "stores/car/StationStore"
 import { SyncStore } from "stores/car/SyncStore"
 import { ClockStore } from "stores/ClockStore"
@@ -39,6 +40,8 @@ export interface CarStoreDependencies extends Services {
     visibilityStore: VisibilityStore
     /** Observable. */
     isSelected(): boolean
+    /** Observable. */
+    isNameShared(): boolean
 }
 
 /** The stores of one car. They live while the car is in the account's list, and a response changes only its own car's. */
@@ -54,6 +57,7 @@ export class CarStore {
     readonly liveStreamStore: LiveStreamStore
     readonly profileStore: CarProfileStore
     readonly refreshStore: RefreshStore
+    readonly reminderStore: ReminderStore
     readonly stateStore: CarStateStore
     readonly stationStore: StationStore
     readonly syncStore: SyncStore
@@ -83,6 +87,7 @@ export class CarStore {
         this.syncStore = new SyncStore(shared)
         this.liveStreamStore = new LiveStreamStore(shared)
         this.freshnessStore = new FreshnessStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
+        this.reminderStore = new ReminderStore(shared)
         this.alertStore = new AlertStore({ ...shared, syncStore: this.syncStore })
         this.refreshStore = new RefreshStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
         this.commandStore = new CommandStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
@@ -100,6 +105,7 @@ export class CarStore {
             this.climateStore.load(),
             this.profileStore.load(),
             this.commandStore.load(),
+            this.reminderStore.load(),
             this.stateStore.load(),
             this.syncStore.load()
         ])
@@ -110,6 +116,7 @@ export class CarStore {
         this.chargeRecorderStore.start()
         this.syncStore.start()
         this.alertStore.start()
+        this.reminderStore.start()
         this.actionStore.start()
         this.commandStore.start()
         this.refreshStore.start()
@@ -118,6 +125,8 @@ export class CarStore {
 
     async flush(): Promise<void> {
         await Promise.all([this.alertStore.flush(), this.chargeHistoryStore.flush(), this.chargeRecorderStore.flush()])
+        // An alert's read of the limit can change the reminder.
+        await this.reminderStore.flush()
     }
 
     dispose(): void {

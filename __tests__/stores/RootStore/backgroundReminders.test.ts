@@ -1,0 +1,106 @@
+import { CHARGING } from "__tests__/support/carState"
+import { listAlertTitles, refreshAt, reportAt, signInAndClose } from "__tests__/support/closedApp"
+import { advanceTime, createPhone, getTimeAfter, startSignedIn, syncReadings } from "__tests__/support/phone"
+import { MINUTE_MS } from "models/time"
+
+const listFireTimes = ({ reminderScheduler }) =>
+    [...reminderScheduler.deliveredReminders, ...reminderScheduler.pendingReminders].map(({ fireAt }) => fireAt)
+
+test("a charge that starts after the process has ended gets its reminder", async () => {
+    const phone = await signInAndClose()
+
+    await refreshAt(phone, 120, CHARGING)
+
+    expect(listFireTimes(phone)).toEqual([getTimeAfter(150)])
+})
+
+test("an owner who signs in with the car locked and unplugged is asked for the permission that a later charge needs", async () => {
+    const phone = createPhone({ hasPasscode: true })
+    Object.assign(phone.reminderScheduler, { isGranted: false, isGrantedOnRequest: true })
+    reportAt(phone, 0, { locked: true })
+    const { account } = await startSignedIn(phone)
+    expect(account.setUpStore.isOpen).toBe(true)
+
+    await account.setUpStore.requestPermissions()
+    await refreshAt(phone, 120, CHARGING)
+
+    expect(listFireTimes(phone)).toEqual([getTimeAfter(150)])
+})
+
+test("an estimate that drops from 12 to 7 minutes tells the owner at once, and only once", async () => {
+    const phone = await signInAndClose(CHARGING)
+
+    await refreshAt(phone, 28, { minutesToTarget: 7 })
+    await refreshAt(phone, 31, { minutesToTarget: 4 })
+    await refreshAt(phone, 36, { chargeState: "done", batteryPct: 80 })
+
+    expect(phone.recorded.alerts).toMatchObject([{ title: "Polestar 2 is nearly charged", body: "Charging ends at about 10:35." }])
+    expect(listFireTimes(phone)).toEqual([])
+})
+
+test.each([
+    { slipMinutes: 4, expectedMinutes: [30] },
+    { slipMinutes: 14, expectedMinutes: [30] },
+    { slipMinutes: 15, expectedMinutes: [30, 45] }
+])(
+    "an estimate that slips by $slipMinutes minutes after the reminder gives reminders at $expectedMinutes",
+    async ({ slipMinutes, expectedMinutes }) => {
+        const phone = await signInAndClose(CHARGING)
+
+        await refreshAt(phone, 31, { minutesToTarget: 9 + slipMinutes })
+
+        expect(listFireTimes(phone)).toEqual(expectedMinutes.map(getTimeAfter))
+        expect(phone.recorded.alerts).toEqual([])
+    }
+)
+
+test("a short charge at the next charger gets a reminder of its own", async () => {
+    const phone = await signInAndClose(CHARGING)
+
+    await refreshAt(phone, 31, { chargeState: "disconnected" })
+    await refreshAt(phone, 33, { ...CHARGING, minutesToTarget: 15 })
+
+    expect(listFireTimes(phone)).toEqual([getTimeAfter(30), getTimeAfter(38)])
+})
+
+test("a charge that reaches its limit before the reminder is announced once", async () => {
+    const phone = await signInAndClose(CHARGING)
+
+    await refreshAt(phone, 25, { chargeState: "done", batteryPct: 80 })
+    await refreshAt(phone, 40)
+
+    expect(listAlertTitles(phone)).toEqual(["Polestar 2 is charged"])
+    expect(listFireTimes(phone)).toEqual([])
+})
+
+test("a reminder that the system still holds after its time is shown by the next refresh", async () => {
+    const phone = await signInAndClose(CHARGING)
+    jest.spyOn(phone.reminderScheduler, "listScheduled").mockResolvedValue(phone.reminderScheduler.pendingReminders)
+
+    await refreshAt(phone, 33)
+
+    expect(listAlertTitles(phone)).toEqual(["Polestar 2 is nearly charged"])
+})
+
+test("a charge that is first read an hour after its estimated end is not announced", async () => {
+    const phone = await signInAndClose()
+
+    reportAt(phone, 10, CHARGING)
+    await refreshAt(phone, 110)
+
+    expect(phone.recorded.alerts).toEqual([])
+})
+
+test("a changed limit leaves no time or reminder until the car's new estimate", async () => {
+    const app = await startSignedIn()
+    await syncReadings(app, CHARGING)
+
+    await syncReadings(app, { targetPct: 100 })
+    await advanceTime(2 * MINUTE_MS)
+    expect(app.car.stateStore.completeAt).toBeNull()
+    expect(listFireTimes(app.phone)).toEqual([])
+
+    await syncReadings(app, { minutesToTarget: 98 })
+    expect(app.car.stateStore.completeAt).toBe(getTimeAfter(100))
+    expect(listFireTimes(app.phone)).toEqual([getTimeAfter(90)])
+})

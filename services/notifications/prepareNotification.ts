@@ -1,0 +1,28 @@
+import notifee, { AndroidImportance, Notification } from "@notifee/react-native"
+import { Platform } from "react-native"
+import { AlertContent } from "services/notifications/AlertNotifier"
+import { translate } from "utils/i18n"
+import { colors } from "utils/theme"
+
+/** On Android, Notifee parses a title or body as HTML, and either can contain a car's nickname. */
+const escapeText = (text: string): string =>
+    Platform.OS === "android" ? text.replace(/&/g, "&amp;").replace(/</g, "&lt;").replace(/>/g, "&gt;") : text
+
+/** Creates the Android channel if it does not exist, and returns the notification in Notifee's form. */
+export const prepareNotification = async ({ id, title, body, channel = "alerts", isTimeSensitive = false }: AlertContent): Promise<Notification> => {
+    await notifee.createChannel({
+        id: channel,
+        name: translate(`NotificationChannel_${channel}`),
+        importance: AndroidImportance.HIGH,
+        sound: "default"
+    })
+
+    return {
+        id,
+        title: escapeText(title),
+        body: escapeText(body),
+        // Without `pressAction`, a tap does not open the app.
+        android: { channelId: channel, smallIcon: "ic_notification", color: colors.primary, pressAction: { id: "default" }, showTimestamp: true },
+        ios: { sound: "default", interruptionLevel: isTimeSensitive ? "timeSensitive" : "active" }
+    }
+}

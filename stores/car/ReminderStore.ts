@@ -1,0 +1,162 @@
+import { compareStructural, makeAutoObservable, observableStruct, reaction, runInAction } from "mobx"
+import { calculateReminderTime, isReminderTimeSensitive } from "models/chargeTiming"
+import { planReminder, ReminderNotification, reminderStatusSchema } from "models/reminderPlan"
+import { EpochMs, MINUTE_MS } from "models/time"
+import PQueue from "p-queue"
+import { ReminderContent, ScheduledReminder } from "services/notifications/ReminderScheduler"
+import { Services } from "services/Services"
+import { defineRecord } from "services/storage/StoredRecord"
+import { CarProfileStore } from "stores/car/CarProfileStore"
+import { CarStateStore } from "stores/car/CarStateStore"
+import { ClockStore } from "stores/ClockStore"
+import { DeviceStore } from "stores/DeviceStore"
+import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
+import { PersistenceDependencies, persistStore } from "stores/persistStore"
+import { SettingsStore } from "stores/SettingsStore"
+import { formatClockTime } from "utils/formatTime"
+import { translate } from "utils/i18n"
+import { z } from "zod"
+
+const REMINDER_RECORD = defineRecord({
+    key: "cache/reminder",
+    kind: "cache",
+    schema: z.object({ status: reminderStatusSchema.prefault({}) }).prefault({})
+})
+
+interface ReminderStoreDependencies extends PersistenceDependencies, Pick<Services, "alertNotifier" | "reminderScheduler"> {
+    clockStore: ClockStore
+    deviceStore: DeviceStore
+    notificationPermissionStore: NotificationPermissionStore
+    profileStore: CarProfileStore
+    settingsStore: SettingsStore
+    signal: AbortSignal
+    stateStore: CarStateStore
+    vin: string
+}
+
+/** Makes the system's notifications for a car's charge match what `planReminder` decides. */
+export class ReminderStore {
+    status = REMINDER_RECORD.defaults.status
+    hasSchedulingFailed = false
+    private readonly queue = new PQueue({ concurrency: 1 })
+
+    constructor(private readonly dependencies: ReminderStoreDependencies) {
+        makeAutoObservable<this, "dependencies">(this, { dependencies: false, status: observableStruct })
+    }
+
+    private get isSwitchedOn(): boolean {
+        return this.dependencies.settingsStore.reminderOn && !this.dependencies.profileStore.hidden
+    }
+
+    load(): Promise<void> {
+        return persistStore(this, REMINDER_RECORD, this.dependencies)
+    }
+
+    start(): void {
+        const { clockStore, deviceStore, notificationPermissionStore, profileStore, settingsStore, signal, stateStore } = this.dependencies
+
+        // The system drops alarms on a force stop and when a permission changes, so each foreground schedules them again.
+        reaction(
+            () => [
+                this.isSwitchedOn,
+                profileStore.profile.nickname,
+                settingsStore.units,
+                clockStore.offsetMs,
+                deviceStore.isForeground,
+                notificationPermissionStore.isMissing
+            ],
+            () => this.enqueueUpdate(),
+            { equals: compareStructural, fireImmediately: true, signal }
+        )
+
+        stateStore.subscribe(
+            ({ update: { reportedAtByGroup } }) => (reportedAtByGroup.battery ?? reportedAtByGroup.chargeLimit) && this.enqueueUpdate()
+        )
+    }
+
+    flush(): Promise<void> {
+        return this.queue.onIdle()
+    }
+
+    private enqueueUpdate(): void {
+        this.queue.add(() =>
+            this.updateReminder().then(
+                () => this.setSchedulingFailed(false),
+                () => this.setSchedulingFailed(true)
+            )
+        )
+    }
+
+    private async updateReminder(): Promise<void> {
+        const { notificationPermissionStore, reminderScheduler, signal, stateStore, vin } = this.dependencies
+        const [reminders, isGranted] = await Promise.all([reminderScheduler.listScheduled(), notificationPermissionStore.refreshPermission()])
+        const pendingReminder = reminders.find((reminder) => reminder.vin === vin)
+        const isEnabled = isGranted && this.isSwitchedOn
+
+        if (signal.aborted) {
+            return
+        }
+
+        if (stateStore.hasReceivedBattery || !isEnabled) {
+            await this.applyPlan(pendingReminder, isEnabled)
+        } else if (pendingReminder) {
+            await this.renewAlarm(pendingReminder)
+        }
+    }
+
+    /** A cache write can fail, so a cached state neither sets nor cancels a reminder. It only renews one that it agrees with. */
+    private async renewAlarm({ fireAt }: ScheduledReminder): Promise<void> {
+        const { clockStore, stateStore } = this.dependencies
+        const { completeAt } = stateStore
+
+        if (completeAt !== null && Math.abs(clockStore.toDeviceTime(calculateReminderTime(completeAt)) - fireAt) < MINUTE_MS) {
+            await this.scheduleReminder(completeAt)
+        }
+    }
+
+    /** The status is stored last: a process end in between can repeat a reminder, but not lose it. */
+    private async applyPlan(pendingReminder: ScheduledReminder | undefined, isEnabled: boolean): Promise<void> {
+        const { alertNotifier, clockStore, profileStore, reminderScheduler, stateStore } = this.dependencies
+        const { completeAt, state: readings } = stateStore
+        const situation = { now: clockStore.getTime(), isEnabled, readings, completeAt, isPending: pendingReminder !== undefined }
+        const { notification, status } = planReminder(this.status, situation)
+
+        if (notification) {
+            await alertNotifier.show({ id: `${notification.type}-${profileStore.carId}`, channel: "reminders", ...this.createContent(notification) })
+        }
+
+        // Scheduling replaces a pending reminder. Notifee can finish an earlier cancel after it, which would delete the new one.
+        if (status.scheduledFor !== null && completeAt !== null) {
+            await this.scheduleReminder(completeAt, status.scheduledFor)
+        } else if (status.scheduledFor === null && pendingReminder) {
+            await reminderScheduler.cancel(pendingReminder.id)
+        }
+
+        runInAction(() => (this.status = status))
+    }
+
+    private async scheduleReminder(completeAt: EpochMs, fireAt: EpochMs = calculateReminderTime(completeAt)): Promise<void> {
+        const { clockStore, reminderScheduler, vin } = this.dependencies
+
+        if (fireAt > clockStore.getTime()) {
+            await reminderScheduler.schedule(vin, clockStore.toDeviceTime(fireAt), this.createContent({ type: "nearlyCharged", completeAt }))
+        }
+    }
+
+    private createContent(notification: ReminderNotification): ReminderContent {
+        const { profileStore, settingsStore, stateStore } = this.dependencies
+
+        return {
+            title: translate(`ReminderHeadline_${notification.type}`, { nickname: profileStore.profile.nickname }),
+            body:
+                notification.type === "charged"
+                    ? translate("ReminderText_charged")
+                    : translate("ReminderText_nearlyCharged", { time: formatClockTime(notification.completeAt, settingsStore.units) }),
+            isTimeSensitive: isReminderTimeSensitive(stateStore.state?.chargeKw ?? null)
+        }
+    }
+
+    private setSchedulingFailed(hasFailed: boolean): void {
+        this.hasSchedulingFailed = hasFailed
+    }
+}
