@@ -42,7 +42,7 @@ export const parseAmount = (text: string, kind: AmountKind, currency: string): P
     const [, prefix = "", digits = "", suffix = ""] = AMOUNT_PATTERN.exec(normalizedText.replace(PER_KWH_PATTERN, "").trim()) ?? []
     const { decimalCount, minorSymbols } = getCurrencyDetails(currency)
     const isMinorUnit = minorSymbols.some((symbol) => symbol.toLowerCase() === suffix.trim())
-    const labels = [prefix.trim(), isMinorUnit ? "" : suffix.trim()].filter((label) => label !== "")
+    const labels = [prefix.replace(".", "").trim(), isMinorUnit ? "" : suffix.trim()].filter((label) => label !== "")
     const unknownLabel = labels.find((label) => !isCurrencyLabel(label, currency))
 
     if (/[-−–]/.test(prefix)) {

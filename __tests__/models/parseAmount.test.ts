@@ -1,8 +1,11 @@
 import { parseAmount } from "models/parseAmount"
 
-test.each(["0.28", "0,28", ".28", ",28", "£0.28", "£.28", " £ 0.28 ", "0.28 GBP", "0.280", "28p", "28 P", "28p/kWh", "£0.28 per kWh", "０．２８"])("reads the price %j", (text) => {
-    expect(parseAmount(text, "price", "GBP")).toEqual({ amount: 0.28 })
-})
+test.each(["0.28", "0,28", ".28", ",28", "£0.28", "£.28", " £ 0.28 ", "0.28 GBP", "0.280", "28p", "28 P", "28p/kWh", "£0.28 per kWh", "０．２８"])(
+    "reads the price %j",
+    (text) => {
+        expect(parseAmount(text, "price", "GBP")).toEqual({ amount: 0.28 })
+    }
+)
 
 test.each([
     ["24.86p", "price", "GBP", 0.2486],

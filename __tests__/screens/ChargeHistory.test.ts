@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import { AWAY_POSITION, createTestCharge, HOME, parseTime } from "__tests__/support/charges"
+import { answerConfirmation } from "__tests__/support/confirmation"
 import { applyChange, launchSignedIn, openTab, pressButton, selectOption } from "__tests__/support/renderApp"
 
 // Car A has 75 kWh, so 38% to 80% draws 35 kWh, which costs £2.45 off-peak.
@@ -99,7 +100,7 @@ describe("a charge", () => {
         await openCharge()
 
         await pressButton("Delete charge")
-        await pressButton("Delete charge")
+        await answerConfirmation("Delete charge")
 
         expect(screen.getByLabelText("January, 0 kWh")).toBeOnTheScreen()
     })
@@ -146,7 +147,7 @@ test("is cleared from its settings, after a confirmation", async () => {
     await pressButton("History settings")
 
     await pressButton("Clear history")
-    await pressButton("Clear history")
+    await answerConfirmation("Clear history")
 
     expect(screen.getByText("No charges yet")).toBeOnTheScreen()
 })

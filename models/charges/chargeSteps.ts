@@ -1,6 +1,6 @@
 import { ChargeTime } from "models/charges/charge"
 import { ChargePoint, MAX_BOUNDED_DRIVE_PCT } from "models/charges/explainGap"
-import { MAX_CONTINUOUS_GAP_MS, MAX_DRIFT_PCT } from "models/charges/stays"
+import { MAX_CONTINUOUS_GAP_MS, MAX_DRIFT_PCT } from "models/charges/observation"
 import { intersectWithWindow, Period } from "models/dailyWindow"
 import { EpochMs } from "models/time"
 

@@ -1,6 +1,6 @@
 import { ChargeLevel } from "models/charges/charge"
-import { Observation, observationSchema } from "models/charges/observation"
-import { MAX_DRIFT_PCT, Stay } from "models/charges/stays"
+import { MAX_DRIFT_PCT, Observation, observationSchema } from "models/charges/observation"
+import { Stay } from "models/charges/stays"
 import { intersectWithWindow } from "models/dailyWindow"
 import { EpochMs, HOUR_MS } from "models/time"
 

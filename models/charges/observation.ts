@@ -6,6 +6,10 @@ import { EpochMs, MINUTE_MS } from "models/time"
 import { z } from "zod"
 
 export const MAX_AC_POWER_KW = 22
+/** A parked car's level moves by up to this much with the battery's temperature. */
+export const MAX_DRIFT_PCT = 3
+/** Readings this close together leave no time for a drive, and they time a start or an end. */
+export const MAX_CONTINUOUS_GAP_MS = 6 * MINUTE_MS
 /** Groups that the car reports this close together describe one moment. */
 const MAX_GROUP_SKEW_MS = 2 * MINUTE_MS
 /** Below this level, rounding makes the range per percent unreliable. */
@@ -93,28 +97,33 @@ const appendObservation = (observations: Observation[], observation: Observation
     return [...(last && secondLast && isRedundant(secondLast, last, observation) ? observations.slice(0, -1) : observations), observation]
 }
 
-/** The maker serves a group's latest value, so one that was reported at `reportedAt` holds for every observation since. */
-const assignSince = <Field extends "odometerKm" | "position">(
+/** The maker serves a group's latest report, which holds until the car drives on. Some cars make no new one until they park. */
+const assignReport = <Field extends "odometerKm" | "position">(
     observations: Observation[],
     field: Field,
     value: Observation[Field],
     reportedAt: EpochMs | null
-): Observation[] =>
-    value === null || reportedAt === null
-        ? observations
-        : observations.map((observation) =>
-              observation.time >= reportedAt - (observation[field] === null ? MAX_GROUP_SKEW_MS : 0)
-                  ? { ...observation, [field]: value }
-                  : observation
-          )
+): Observation[] => {
+    if (value === null || reportedAt === null) {
+        return observations
+    }
 
-/** An unchanged odometer has held its value since the observation that first showed it. */
-const assignOdometer = (observations: Observation[], state: CarState): Observation[] => {
-    const firstIndex = observations.findIndex(({ odometerKm }) => odometerKm !== null && odometerKm === state.odometerKm)
+    // An unchanged odometer has held its value since the observation that first showed it.
+    const firstSeenAt = observations.find((observation) => observation[field] === value)?.time ?? Infinity
+    let peakPct = 0
 
-    return firstIndex === -1
-        ? assignSince(observations, "odometerKm", state.odometerKm, getReportedAt(state, "odometer"))
-        : observations.map((observation, index) => (index > firstIndex ? { ...observation, odometerKm: state.odometerKm } : observation))
+    return observations.map((observation) => {
+        const { batteryPct, status, time } = observation
+
+        if (time < Math.min(firstSeenAt, reportedAt - (observation[field] === null ? MAX_GROUP_SKEW_MS : 0))) {
+            return observation
+        }
+
+        peakPct = Math.max(peakPct, batteryPct)
+        const showsDrive = status === "driving" || (status === "unplugged" && peakPct - batteryPct > MAX_DRIFT_PCT)
+
+        return showsDrive && time - reportedAt > MAX_CONTINUOUS_GAP_MS ? observation : { ...observation, [field]: value }
+    })
 }
 
 /**
@@ -127,7 +136,9 @@ export const recordObservation = (observations: Observation[], state: CarState, 
 
     const observation = createObservation(state, isCurrent)
     const withBattery = observation ? appendObservation(observations, observation) : observations
-    const withOdometer = isCurrent("odometer") ? assignOdometer(withBattery, state) : withBattery
+    const withOdometer = isCurrent("odometer")
+        ? assignReport(withBattery, "odometerKm", state.odometerKm, getReportedAt(state, "odometer"))
+        : withBattery
 
-    return isCurrent("location") ? assignSince(withOdometer, "position", getPosition(state), getReportedAt(state, "location")) : withOdometer
+    return isCurrent("location") ? assignReport(withOdometer, "position", getPosition(state), getReportedAt(state, "location")) : withOdometer
 }

@@ -1,12 +1,8 @@
-import { hasCable, Observation } from "models/charges/observation"
+import { hasCable, MAX_CONTINUOUS_GAP_MS, MAX_DRIFT_PCT, Observation } from "models/charges/observation"
 import { Position } from "models/position"
 import { calculateDistanceM } from "models/savedLocation"
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "models/time"
 
-/** A parked car's level moves by up to this much with the battery's temperature. */
-export const MAX_DRIFT_PCT = 3
-/** Readings this close together leave no time for a drive, and they time a start or an end. */
-export const MAX_CONTINUOUS_GAP_MS = 6 * MINUTE_MS
 const MAX_PARKED_DISTANCE_KM = 0.5
 
 /** Consecutive observations of a car that did not move. */

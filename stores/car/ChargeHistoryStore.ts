@@ -2,7 +2,7 @@ import { makeObservable, observable, observableRef, observableShallow, reaction,
 import { Charge, ChargeKey, DetectedCharge } from "models/charges/charge"
 import { applyCorrection, ChargeCorrection, createMissedCharge, mergeDetectedCharge, MissedCharge } from "models/charges/chargeChanges"
 import { applyPricing } from "models/charges/chargeCost"
-import { MAX_DRIFT_PCT } from "models/charges/stays"
+import { MAX_DRIFT_PCT } from "models/charges/observation"
 import { Month } from "models/month"
 import PQueue from "p-queue"
 import { ChargeArchive } from "services/storage/ChargeArchive"

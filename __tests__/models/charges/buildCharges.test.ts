@@ -20,7 +20,9 @@ describe("a charge that was never seen", () => {
     })
 
     test("has bounded levels when the car may have moved", () => {
-        expect(buildOvernight(NO_ODOMETER)).toMatchObject([{ startLevel: { accuracy: "bounded", pct: 35 }, endLevel: { accuracy: "bounded", pct: 80 } }])
+        expect(buildOvernight(NO_ODOMETER)).toMatchObject([
+            { startLevel: { accuracy: "bounded", pct: 35 }, endLevel: { accuracy: "bounded", pct: 80 } }
+        ])
     })
 
     test("takes its charging time from the car's schedule", () => {
@@ -99,7 +101,11 @@ test("a start after a drive is estimated from the distance", () => {
 test("a drive after the last reading is not part of the charge", () => {
     const [charge] = buildFromRows(["16:40", 30, "charging"], ["17:00", 72, "charging"], ["17:14", 75, "unplugged", { odometerKm: 1022 }])
 
-    expect(charge).toMatchObject({ odometerKm: 1000, endLevel: { accuracy: "estimated", pct: 80 }, endTime: { accuracy: "bounded", earliest: parseTime("17:00") } })
+    expect(charge).toMatchObject({
+        odometerKm: 1000,
+        endLevel: { accuracy: "estimated", pct: 80 },
+        endTime: { accuracy: "bounded", earliest: parseTime("17:00") }
+    })
     expect(charge.endTime.latest).toBeLessThan(parseTime("17:05"))
     expect(charge.samples.at(-1)).toEqual({ time: parseTime("17:00"), batteryPct: 72 })
 })
@@ -112,18 +118,62 @@ test("an end that was not seen is estimated from the completion time, where the 
 })
 
 test("cabin heating on the cable does not extend a finished charge", () => {
-    const charges = buildFromRows(["01:00", 60, "charging"], ["02:55", 79, "charging"], ["03:00", 80, "done"], ["07:00", 80, "charging"], ["07:20", 80, "done"])
+    const charges = buildFromRows(
+        ["01:00", 60, "charging"],
+        ["02:55", 79, "charging"],
+        ["03:00", 80, "done"],
+        ["07:00", 80, "charging"],
+        ["07:20", 80, "done"]
+    )
 
     expect(charges).toMatchObject([{ endTime: { accuracy: "known", time: parseTime("03:00") } }])
 })
 
 test.each([
-    ["a sensor's drift", [["07:00", 60, "unplugged"], ["15:00", 63, "unplugged"]]],
-    ["drift that adds up over days", [["07:00", 60, "unplugged"], ["01-09 07:00", 62, "unplugged"], ["01-10 07:00", 65, "unplugged"]]],
-    ["drift with the cable in", [["07:00", 60, "connected"], ["15:00", 63, "connected"]]],
-    ["cabin heating on the cable", [["07:00", 79, "done"], ["07:05", 79, "charging"], ["07:25", 80, "done"]]],
-    ["a descent", [["10:00", 50, "unplugged"], ["10:40", 55, "unplugged", { odometerKm: 1022 }]]],
-    ["a drive that uses a third less than the range implies", [["10:00", 90, "unplugged"], ["15:00", 40, "unplugged", { odometerKm: 1300 }]]]
+    [
+        "a sensor's drift",
+        [
+            ["07:00", 60, "unplugged"],
+            ["15:00", 63, "unplugged"]
+        ]
+    ],
+    [
+        "drift that adds up over days",
+        [
+            ["07:00", 60, "unplugged"],
+            ["01-09 07:00", 62, "unplugged"],
+            ["01-10 07:00", 65, "unplugged"]
+        ]
+    ],
+    [
+        "drift with the cable in",
+        [
+            ["07:00", 60, "connected"],
+            ["15:00", 63, "connected"]
+        ]
+    ],
+    [
+        "cabin heating on the cable",
+        [
+            ["07:00", 79, "done"],
+            ["07:05", 79, "charging"],
+            ["07:25", 80, "done"]
+        ]
+    ],
+    [
+        "a descent",
+        [
+            ["10:00", 50, "unplugged"],
+            ["10:40", 55, "unplugged", { odometerKm: 1022 }]
+        ]
+    ],
+    [
+        "a drive that uses a third less than the range implies",
+        [
+            ["10:00", 90, "unplugged"],
+            ["15:00", 40, "unplugged", { odometerKm: 1300 }]
+        ]
+    ]
 ])("%s is no charge", (_title, rows) => {
     expect(buildFromRows(...rows)).toEqual([])
 })

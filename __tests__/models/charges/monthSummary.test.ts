@@ -1,12 +1,19 @@
 import { createTestCharge } from "__tests__/support/charges"
 import { summarizeMonth } from "models/charges/monthSummary"
 
-const createCharge = (odometerKm, amount, currency = "GBP") => ({ ...createTestCharge(), odometerKm, enteredCost: amount === null ? null : { amount, currency } })
+const createCharge = (odometerKm, amount, currency = "GBP") => ({
+    ...createTestCharge(),
+    odometerKm,
+    enteredCost: amount === null ? null : { amount, currency }
+})
 
 test("totals each currency separately, the commonest first", () => {
     const { costs } = summarizeMonth([createCharge(0, 400, "SEK"), createCharge(0, 3), createCharge(0, 4)], [], 94)
 
-    expect(costs).toEqual([{ amount: 7, currency: "GBP" }, { amount: 400, currency: "SEK" }])
+    expect(costs).toEqual([
+        { amount: 7, currency: "GBP" },
+        { amount: 400, currency: "SEK" }
+    ])
 })
 
 test("counts the charges without a price", () => {

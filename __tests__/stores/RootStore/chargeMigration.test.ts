@@ -20,7 +20,10 @@ const createFormat1Phone = async () => {
 const addPage = (phone, pageIndex) => {
     const data = Array.from({ length: 20 }, (_, index) => {
         const time = Date.parse("2025-01-01T20:00:00Z") + (20 * pageIndex + index) * DAY_MS
-        const samples = [{ time, batteryPct: 40 }, { time: time + HOUR_MS, batteryPct: 50 }]
+        const samples = [
+            { time, batteryPct: 40 },
+            { time: time + HOUR_MS, batteryPct: 50 }
+        ]
 
         return { samples, peakKw: 7, odometerKm: null, isStartMissed: true, isEndMissed: true }
     })
@@ -62,7 +65,12 @@ test("a format 1 charge keeps all its values", async () => {
 test("a missed start and end become bounds", async () => {
     const bounded = { accuracy: "bounded" }
 
-    expect((await readCharges(await createFormat1Phone()))[1]).toMatchObject({ startLevel: bounded, endLevel: bounded, startTime: bounded, endTime: bounded })
+    expect((await readCharges(await createFormat1Phone()))[1]).toMatchObject({
+        startLevel: bounded,
+        endLevel: bounded,
+        startTime: bounded,
+        endTime: bounded
+    })
 })
 
 test("the charge in progress continues as one charge", async () => {
