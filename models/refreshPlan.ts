@@ -75,6 +75,11 @@ const getRegularInterval = (group: StateGroup, situation: RefreshSituation): num
         return DISPLAYED_INTERVAL_MS
     }
 
+    // Background refresh may be off.
+    if (group === "chargeSchedule" && isPluggedIn) {
+        return BACKGROUND_INTERVAL_MS
+    }
+
     return isMonitored(group, mayHaveMoved) ? UNDISPLAYED_INTERVAL_MS : Infinity
 }
 

@@ -103,6 +103,15 @@ test("a failing group is no longer retried after its screen has closed", async (
     expect(app.car.syncStore.errorCode).toBeNull()
 })
 
+test("the schedule of a plugged-in car is read once although no screen displays it", async () => {
+    const { api } = await startSignedIn()
+
+    api.reportReadings(CAR_A.vin, { chargeState: "connected" })
+    await advanceTime(10 * MINUTE_MS)
+
+    expect(countReads(api, "chargeSchedule")).toBe(1)
+})
+
 test("a day of background refreshes reads the schedule four times, within 450 maker calls", async () => {
     const { api, car, phone } = await startSignedIn()
 
