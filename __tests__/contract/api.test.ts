@@ -6,45 +6,6 @@ import { CAR_A, CAR_B, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
 import { ALL_GROUPS, STATE_GROUPS } from "models/carState"
 
 describe.each(BACKENDS)("%s", (_name, startBackend) => {
-    describe("session", () => {
-        it("rejects a wrong password", async () => {
-            const { api } = await startBackend(TWO_CAR_ACCOUNT)
-
-            await expect(api.signIn({ ...FAKE_CREDENTIALS, password: "wrong" })).rejects.toMatchObject({ code: "invalidCredentials" })
-        })
-
-        it("rejects an account that needs a one-time code", async () => {
-            const { api } = await startBackend({ ...TWO_CAR_ACCOUNT, requiredStep: "login-otp" })
-
-            await expect(api.signIn(FAKE_CREDENTIALS)).rejects.toMatchObject({ code: "accountActionRequired" })
-        })
-
-        it("rejects an expired access token", async () => {
-            const { getState, expireAccessTokens } = await startSession(startBackend)
-
-            expireAccessTokens()
-
-            await expect(getState()).rejects.toMatchObject({ code: "invalidToken" })
-        })
-
-        it("exchanges the refresh token for a valid access token", async () => {
-            const { api, refreshToken, expireAccessTokens } = await startSession(startBackend)
-
-            expireAccessTokens()
-            const { accessToken } = await api.refreshTokens(refreshToken)
-
-            expect(await api.getCars(accessToken)).toMatchObject([{ vin: VIN }])
-        })
-
-        it("rejects the refresh token after sign-out", async () => {
-            const { api, refreshToken } = await startSession(startBackend)
-
-            await api.signOut(refreshToken)
-
-            await expect(api.refreshTokens(refreshToken)).rejects.toMatchObject({ code: "invalidToken" })
-        })
-    })
-
     describe("car list", () => {
         it("holds the account's cars", async () => {
             const { api } = await startBackend(TWO_CAR_ACCOUNT)

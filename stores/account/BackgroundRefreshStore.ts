@@ -60,10 +60,10 @@ export class BackgroundRefreshStore {
             { fireImmediately: true, signal }
         )
 
-        // A failed request is tried again on each tick of the clock.
+        // A failed request is tried again when the network returns, and on each tick of the clock.
         reaction(
-            () => clockStore.now,
-            () => visibilityStore.isVisibleAndOnline && this.status === "paused" && this.reconcileTokens(),
+            () => visibilityStore.isVisibleAndOnline && clockStore.now,
+            (canRetry) => canRetry && this.status === "paused" && this.reconcileTokens(),
             { signal }
         )
     }
@@ -124,7 +124,8 @@ export class BackgroundRefreshStore {
         await this.checkTokens()
 
         if (this.areTokensMissing && (await tokenRefresher.hasTokens("full"))) {
-            await tokenRefresher.refreshTokens("full")
+            // After a failure the status stays `paused`.
+            await Promise.allSettled([tokenRefresher.refreshTokens("full")])
             await this.checkTokens()
             await tokenKeyStore.removeUnneededKey()
         }
