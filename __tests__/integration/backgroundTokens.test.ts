@@ -47,12 +47,12 @@ const flashAfterRestart = async (app) => {
 test("both pairs survive a background rotation and a server restart", async () => {
     const app = await signInWithLock()
     app.control.expireTokens("access")
-    expect(await readLevelInBackground(app, 41)).toBe(41)
+    expect(await readLevelInBackground(app, 51)).toBe(51)
 
     await app.backend.restartServer()
 
     expect(await flashAfterRestart(app)).toBe("confirmed")
-    expect(await readLevelInBackground(app, 42)).toBe(42)
+    expect(await readLevelInBackground(app, 52)).toBe(52)
 })
 
 test("both pairs survive a lost refresh response", async () => {
@@ -62,11 +62,11 @@ test("both pairs survive a lost refresh response", async () => {
         .spyOn(app.phone.api, "refreshTokens")
         .mockImplementation((...args) => refreshTokens(...args).then(() => Promise.reject(new ApiError("timeout"))))
     app.control.expireTokens("access")
-    expect(await readLevelInBackground(app, 41)).not.toBe(41)
+    expect(await readLevelInBackground(app, 51)).not.toBe(51)
 
     refreshSpy.mockRestore()
 
-    expect(await readLevelInBackground(app, 42)).toBe(42)
+    expect(await readLevelInBackground(app, 52)).toBe(52)
     expect(await flashAfterRestart(app)).toBe("confirmed")
 })
 
@@ -88,7 +88,7 @@ test("the session survives two rotations that the keychain could not store", asy
 test("the session survives turning Background refresh off offline, then a server restart", async () => {
     const app = await signInWithLock()
     app.control.expireTokens("access")
-    await readLevelInBackground(app, 41)
+    await readLevelInBackground(app, 51)
     app.phone.network.setOnline(false)
     const { account } = await restartApp(app, true)
     await waitUntil(() => account.visibilityStore.isVisible)
@@ -105,12 +105,12 @@ test("a gateway's HTML 401 to every request neither pauses background refresh no
     const app = await signInWithLock()
     const { api } = app.phone
     app.phone.api = createHttpApi(app.backend.serverUrl, WebSocket, async () => new Response("<h1>Unauthorized</h1>", { status: 401 }))
-    await readLevelInBackground(app, 41)
+    await readLevelInBackground(app, 51)
     await (await restartApp(app, true)).car.refreshStore.refreshNow()
 
     app.phone.api = api
 
-    expect(await readLevelInBackground(app, 42)).toBe(42)
+    expect(await readLevelInBackground(app, 52)).toBe(52)
     expect(app.control.countCalls("refresh")).toBe(0)
 })
 
