@@ -1,4 +1,5 @@
 import ActionButtons from "components/actions/ActionButtons"
+import CommandFailureNotice from "components/actions/CommandFailureNotice"
 import BatteryBar from "components/car/BatteryBar"
 import MissingStateMessage from "components/car/MissingStateMessage"
 import FigureCard from "components/FigureCard"
@@ -10,7 +11,7 @@ import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { StateGroup } from "models/carState"
 import { CHARGE_LIMITS_PCT, ChargeLimitPct } from "models/command"
-import { ReactElement, useState } from "react"
+import { ReactElement, useEffect, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { formatPercent, getPercentFigure } from "utils/formatMeasurement"
 import { translate } from "utils/i18n"
@@ -32,11 +33,18 @@ const styles = StyleSheet.create({
 const DISPLAYED_GROUPS: StateGroup[] = ["battery", "chargeLimit"]
 
 const ChargeLimit = (): ReactElement => {
-    const { profile, stateStore } = useSelectedCar()
+    const { commandStore, profile, stateStore } = useSelectedCar()
     const [chosenPct, setChosenPct] = useState<ChargeLimitPct | null>(null)
     const { state } = stateStore
+    const failedCommandId = commandStore.getLastFailure("setChargeLimit")?.id
 
     useDisplayedGroups(DISPLAYED_GROUPS)
+
+    useEffect(() => {
+        if (failedCommandId) {
+            setChosenPct(null)
+        }
+    }, [failedCommandId])
 
     if (state === null) {
         return <MissingStateMessage />
@@ -55,6 +63,7 @@ const ChargeLimit = (): ReactElement => {
                     detail={profile.nickname}
                 />
             </FigureCard>
+            <CommandFailureNotice type="setChargeLimit" />
             <View role="radiogroup" aria-label={translate("ChargeLimit_Title")} style={styles.options}>
                 {CHARGE_LIMITS_PCT.map((limitPct) => (
                     <OptionPill

@@ -3,12 +3,12 @@ import { TEST_VINS } from "dev/testLogins"
 import { STATE_GROUPS } from "models/carState"
 import { getSeatRole, SEATS } from "models/climate"
 
-test("Lock is confirmed by a targeted refresh", async () => {
+test("Lock is confirmed, and one targeted refresh shows it", async () => {
     const app = await openCar(TEST_VINS.parked)
     app.control.calls.length = 0
 
     expect(await runAction(app, { type: "lock" })).toMatchObject({ status: "confirmed" })
-    expect(app.state.locked).toBe(true)
+    await waitUntil(() => app.state.locked)
     expect(app.control.calls.filter(({ target }) => STATE_GROUPS.includes(target))).toMatchObject([{ target: "exterior" }])
 })
 
@@ -27,6 +27,15 @@ test("Flash is confirmed although no reading changes", async () => {
     const app = await openCar(TEST_VINS.parked, { isLive: true })
 
     expect(await runAction(app, { type: "flash" })).toMatchObject({ status: "confirmed" })
+})
+
+test("Lock fails when the maker's success reports an open door", async () => {
+    const app = await openCar(TEST_VINS.parked)
+    app.control.setCommandBehavior({ lockError: 1, delayMs: 50 })
+
+    await runAction(app, { type: "lock" })
+
+    expect(app.phone.recorded.toasts).toEqual([{ type: "error", title: "Could not lock", detail: "A door is open. Close it, then try again." }])
 })
 
 test("a late rejection gives its reason in a toast", async () => {

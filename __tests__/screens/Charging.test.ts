@@ -110,6 +110,21 @@ describe("charge limit", () => {
         expect(api.getCalls("sendCommand")).toEqual([])
     })
 
+    test.each([
+        ["carOffline", /Could not set the limit.*The car is offline/s],
+        ["ignored", /Set limit: no confirmation/]
+    ])("after the outcome %s, the screen shows the real limit and %s", async (outcome, expectedText) => {
+        const { api } = await chooseLimit()
+        api.commandOutcome = outcome
+
+        await holdAction("setChargeLimit")
+        await advanceApp(60_000)
+
+        expect(screen.getByText("Current limit")).toBeOnTheScreen()
+        expect(screen.getByRole("radio", { name: "80%", checked: true })).toBeOnTheScreen()
+        expect(screen.getByText(expectedText)).toBeOnTheScreen()
+    })
+
     test("a hold sets the chosen level", async () => {
         await chooseLimit()
 

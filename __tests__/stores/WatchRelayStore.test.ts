@@ -1,4 +1,13 @@
-import { advanceTime, createPhone, getTimeAfter, setForeground, setOnline, startHeadless, startSignedIn } from "__tests__/support/phone"
+import {
+    advanceTime,
+    createPhone,
+    getTimeAfter,
+    restartSignedIn,
+    setForeground,
+    setOnline,
+    startHeadless,
+    startSignedIn
+} from "__tests__/support/phone"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 import { HOUR_MS, toIsoTime } from "models/time"
 import { translate } from "utils/i18n"
@@ -46,6 +55,27 @@ test.each([
     await advanceTime(20_000)
 
     expect(await carAtEnd).toMatchObject(expected)
+})
+
+test("the watch is told that the car was already locked", async () => {
+    const { phone, api, root } = await startSignedIn()
+    api.reportReadings(CAR_A.vin, { locked: true, bootLocked: true })
+    await advanceTime(10_000)
+
+    await relayRequest(root, createRequest(phone))
+
+    expect(getSnapshotCar(phone).command).toEqual({ requestId: REQUEST_ID, status: "confirmed", message: "Already locked" })
+})
+
+test("the watch gets a refusal that arrives after the phone's process has ended", async () => {
+    const { phone, api, root } = await startSignedIn()
+    Object.assign(api, { commandOutcome: "carInUse", commandDelayMs: 30_000 })
+    await relayRequest(root, createRequest(phone))
+
+    await restartSignedIn(phone)
+    await advanceTime(15_000)
+
+    expect(getSnapshotCar(phone).command).toEqual({ requestId: REQUEST_ID, status: "failed", message: "The car is in use." })
 })
 
 test("a command from the phone is not shown on the watch", async () => {

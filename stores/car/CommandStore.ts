@@ -2,8 +2,9 @@ import { makeAutoObservable, observableRef, reaction } from "mobx"
 import { StateGroup } from "models/carState"
 import { Command, COMMAND_TIMEOUT_MS, CommandAction, CommandRequest, CommandType, RESULT_RETENTION_MS } from "models/command"
 import { getCommandKind, isCommandSupported } from "models/commandDefinitions"
+import { isStateCurrent } from "models/commandOutcome"
 import { SECOND_MS, toIsoTime } from "models/time"
-import { getErrorCode, isOutcomeUnknown } from "services/api/ApiError"
+import { ApiError, getErrorCode, isOutcomeUnknown } from "services/api/ApiError"
 import { Services } from "services/Services"
 import { defineRecord } from "services/storage/StoredRecord"
 import { ActionOrigin, AppLockStore } from "stores/account/AppLockStore"
@@ -86,11 +87,18 @@ export class CommandStore {
             .forEach((record) => this.resumeCommand(record))
     }
 
-    /** Returns the latest command of `type` if it was refused or timed out, unless a newer command has addressed the same readings. */
+    /** Returns the latest command of `type` if it was refused or timed out, until a newer command addresses the same readings. */
     getLastFailure(type: CommandType): Command | null {
         const tracker = this.trackers.find(({ command }) => command.type === type)
+        const { state } = this.dependencies.stateStore
 
-        return tracker?.command.error && !this.isSuperseded(tracker) ? tracker.command : null
+        if (!tracker?.command.error || this.isSuperseded(tracker)) {
+            return null
+        }
+
+        const hasLateEffect = tracker.command.status === "timedOut" && state !== null && isStateCurrent(tracker.record.evidence, state)
+
+        return hasLateEffect ? null : tracker.command
     }
 
     /** Returns why a command of `type` cannot go to the car now, or `null` when it can. */
@@ -163,7 +171,7 @@ export class CommandStore {
                 }
             }, "command")
         } catch (error) {
-            tracker.addRefusal(getErrorCode(error))
+            tracker.addRefusal(getErrorCode(error), error instanceof ApiError ? error.retryAfterMs : undefined)
         }
 
         tracker.endPost()

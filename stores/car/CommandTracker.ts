@@ -7,6 +7,7 @@ import { advanceStatus, calculateCommandStatus, CommandEvidence, commandEvidence
 import { isDatedByReceipt } from "models/reportTimes"
 import { EpochMs } from "models/time"
 import { ApiErrorCode } from "services/api/ApiError"
+import { describeError } from "utils/describeError"
 import { translate } from "utils/i18n"
 import { z } from "zod"
 
@@ -132,9 +133,9 @@ export class CommandTracker {
         }
     }
 
-    addRefusal(errorCode: ApiErrorCode): void {
+    addRefusal(errorCode: ApiErrorCode, retryAfterMs?: number): void {
         if (this.isFollowed && !this.isFinal) {
-            this.record = { ...this.record, refusalText: translate(`Error_${errorCode}`) }
+            this.record = { ...this.record, refusalText: describeError(errorCode, retryAfterMs) }
             this.addEvidence({ serverStatus: "failed" })
         }
     }

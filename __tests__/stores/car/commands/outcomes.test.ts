@@ -281,6 +281,23 @@ describe("a setting that stays pending", () => {
     })
 })
 
+test("a timeout is no longer the last failure once the car shows the value", async () => {
+    await requestAction(SET_LIMIT, "ignored")
+    await advanceTime(10 * MINUTE_MS)
+
+    await syncReadings(app, { targetPct: 70 })
+
+    expect(app.car.commandStore.getLastFailure("setChargeLimit")).toBeNull()
+})
+
+test("a command that a rate limit refuses says when to try again", async () => {
+    api.refuseCalls("sendCommand", "makerRateLimited", 15 * MINUTE_MS)
+
+    await requestAction(LOCK)
+
+    expect(phone.recorded.toasts).toMatchObject([{ detail: expect.stringContaining("15 min") }])
+})
+
 describe("the last failure of a type", () => {
     beforeEach(async () => {
         await requestAction(SET_LIMIT, "carOffline")
