@@ -1,4 +1,4 @@
-import { BACKENDS, startSession, UNKNOWN_VIN } from "__tests__/contract/backends"
+import { BACKENDS, startSession, UNKNOWN_VIN, VIN } from "__tests__/contract/backends"
 import { createCommand, waitForAssertion, waitUntil } from "__tests__/support/backend"
 import { addUtcOffset, NIGHT_SCHEDULE, SUNDAY_TIMER, WORKDAY_TIMER, WORKDAY_VALUES } from "__tests__/support/carSettings"
 import { HORN_AND_LIGHTS_ONLY_TOGETHER, NO_SEAT_HEATING } from "dev/car/capabilities"
@@ -163,6 +163,15 @@ describe.each(BACKENDS)("%s", (_name, startBackend) => {
         suspendCommands()
 
         expect(await sendCommand(command)).toMatchObject({ id: command.id, status: "sent", isDelivered: false, error: null })
+    })
+
+    it("answers a query with waitMs when the command has finished", async () => {
+        const { api, accessToken, sendCommand } = await startSession(startBackend)
+        const command = createCommand("unlock")
+
+        await sendCommand(command)
+
+        expect(await api.getCommandResult(accessToken, VIN, command.id, 10_000)).toMatchObject({ status: "confirmed" })
     })
 
     it("sends the result on the live stream", async () => {
