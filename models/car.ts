@@ -58,7 +58,7 @@ export const carListSchema = z.object({ cars: z.array(carSchema) })
 export interface OwnedCar extends Car {
     /** Random identifier for widgets and watches, which never receive the VIN. */
     carId: string
-    /** The owner's name for the car, or its model name. */
+    /** The owner's name for the car, or its model name. It adds the registration when another car has the same name. */
     nickname: string
     hidden: boolean
 }

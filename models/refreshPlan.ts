@@ -142,10 +142,12 @@ export const planRefresh = (situation: RefreshSituation): RefreshPlan | null => 
         case "visible":
             return planPoll(situation)
         case "background":
+            // Tyre sensors report during a drive, so health is read after one.
             return {
                 groups: BACKGROUND_GROUPS.filter((group) => supportedGroups.includes(group)).filter(
                     (group) =>
                         isMonitored(group, mayHaveMoved) ||
+                        (mayHaveMoved && group === "health") ||
                         failedGroups.includes(group) ||
                         getDueTime(group, BACKGROUND_INTERVAL_MS, situation) <= now
                 ),

@@ -113,10 +113,10 @@ describe("a background refresh", () => {
         expect(createPlan({ trigger: "background", now: START_TIME + ageMs }).groups).toEqual(expectedGroups)
     })
 
-    test("adds odometer and location when the car may have moved", () => {
+    test("adds odometer, location and health when the car may have moved", () => {
         const { groups } = createPlan({ trigger: "background", mayHaveMoved: true })
 
-        expect(new Set(groups)).toEqual(new Set([...CORE_GROUPS, "odometer", "location"]))
+        expect(new Set(groups)).toEqual(new Set([...CORE_GROUPS, "health", "odometer", "location"]))
     })
 })
 

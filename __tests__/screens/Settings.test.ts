@@ -90,11 +90,17 @@ test.each([
 })
 
 test("each alert has its own toggle", async () => {
-    const { root } = await openSettings(["Alerts"])
+    const { root } = await openSettings(["Reminders and alerts"])
 
     await toggleSwitch("Low tyre")
 
-    expect(root.settingsStore.isAlertOnByType).toEqual({ chargeFault: true, unsecured: true, lowTyre: false })
+    expect(root.settingsStore.isAlertOnByType).toEqual({
+        chargeStopped: true,
+        chargeFault: true,
+        scheduleTooShort: true,
+        unsecured: true,
+        lowTyre: false
+    })
 })
 
 test("the biometric lock stays on when its prompt is cancelled", async () => {

@@ -132,6 +132,7 @@ describeOnPlatform("ios", () => {
 
     test("does not refresh on a scene event", () => {
         emitNativeEvent("phoneSceneBackground")
+        emitNativeEvent("phoneSceneActive")
 
         expect(handlers.refresh).not.toHaveBeenCalled()
     })

@@ -243,6 +243,13 @@ describe("when the maker is down as the app opens", () => {
 })
 
 describe("a background refresh in a new process", () => {
+    // An unlocked car's alert would add a read of its own.
+    const startWithLockedCar = (phone = createPhone()) => {
+        phone.api.reportReadings(CAR_A.vin, { locked: true })
+
+        return startSignedIn(phone)
+    }
+
     const refreshHeadless = async ({ phone, api }, delayMs) => {
         await setForeground(phone, false)
         await advanceTime(delayMs)
@@ -253,29 +260,29 @@ describe("a background refresh in a new process", () => {
     }
 
     test("reads only the core groups of a car that has not changed", async () => {
-        const app = await startSignedIn()
+        const app = await startWithLockedCar()
         await app.car.syncStore.readGroups(["chargeSchedule"])
 
         expect(await refreshHeadless(app, HOUR_MS)).toMatchObject([{ groups: CORE_GROUPS }])
     })
 
     test("makes a full sync and reads the schedule after 6 hours", async () => {
-        expect(await refreshHeadless(await startSignedIn(), 6 * HOUR_MS)).toMatchObject([{ groups: [...STATE_GROUPS, "chargeSchedule"] }])
+        expect(await refreshHeadless(await startWithLockedCar(), 6 * HOUR_MS)).toMatchObject([{ groups: [...STATE_GROUPS, "chargeSchedule"] }])
     })
 
-    test("reads odometer and location once after a change", async () => {
-        const app = await startSignedIn()
+    test("reads health, odometer and location once after a change", async () => {
+        const app = await startWithLockedCar()
         app.api.reportReadings(CAR_A.vin, { batteryPct: 50 })
 
         expect(await refreshHeadless(app, HOUR_MS)).toMatchObject([
             { groups: [...CORE_GROUPS, "chargeSchedule"] },
-            { groups: ["odometer", "location"] }
+            { groups: ["health", "odometer", "location"] }
         ])
         expect(await refreshHeadless(app, HOUR_MS)).toMatchObject([{ groups: CORE_GROUPS }])
     })
 
     test("reads the location again when the response after a change lacked it", async () => {
-        const app = await startSignedIn()
+        const app = await startWithLockedCar()
         app.api.reportReadings(CAR_A.vin, { batteryPct: 50 })
         app.api.failingGroups = ["location"]
         await refreshHeadless(app, HOUR_MS)
