@@ -61,6 +61,7 @@ module.exports = defineConfig(
         }
     },
     { files: ["__tests__/**"], languageOptions: { globals: globals.jest } },
+    { files: ["index.js"], languageOptions: { globals: { require: "readonly" } } },
     APP_LAYERS.map((directories, layerIndex) =>
         restrictImports(
             directories.map((directory) => `${directory}/**/*.{ts,tsx}`),

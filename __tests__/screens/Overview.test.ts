@@ -10,7 +10,6 @@ import {
     openTab,
     pressButton,
     pullToRefresh,
-    relaunchApp,
     resizeWindow,
     switchCar,
     UNFOLDED_WINDOW
