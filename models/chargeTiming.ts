@@ -1,4 +1,4 @@
-import { CarReadings, CarState } from "models/carState"
+import { CarReadings, CarState, CarStateUpdate } from "models/carState"
 import { getReportedAt } from "models/carStatus"
 import { EpochMs, MINUTE_MS } from "models/time"
 
@@ -10,6 +10,14 @@ const MAX_HOME_CHARGER_KW = 22
 /** A finished charge can report a level just below its limit. */
 const LIMIT_TOLERANCE_PCT = 2
 
+export interface Completion {
+    completeAt: EpochMs | null
+    /** The completion time when the limit was last read, which therefore belongs to that limit. */
+    completeAtOnLimitRead: EpochMs | null
+    /** When Ursa read a changed limit for which the car has given no estimate yet. */
+    limitChangedAt: EpochMs | null
+}
+
 const getEstimatedEnd = (state: CarState): EpochMs | null => {
     const reportedAt = getReportedAt(state, "battery")
 
@@ -19,33 +27,12 @@ const getEstimatedEnd = (state: CarState): EpochMs | null => {
 const isSameEnd = (first: EpochMs | null, second: EpochMs | null): boolean =>
     first !== null && second !== null && Math.abs(first - second) <= COMPLETE_AT_TOLERANCE_MS
 
-const getTimeSinceLimit = (batteryState: CarState, limitState: CarState): number =>
-    (getReportedAt(batteryState, "battery") ?? 0) - (getReportedAt(limitState, "chargeLimit") ?? 0)
-
-/** Whether the limit changed during the charge, after the battery reading that gave the stored time. */
-const hasLimitChanged = (previousState: CarState, state: CarState): boolean =>
-    previousState.chargeState === "charging" &&
-    previousState.targetPct !== null &&
-    state.targetPct !== null &&
-    previousState.targetPct !== state.targetPct &&
-    getTimeSinceLimit(previousState, state) <= 0
-
-/** Whether the limit has changed and the car has not yet estimated the time to the new one. */
-const isAwaitingEstimate = (storedCompleteAt: EpochMs | null, state: CarState, previousState: CarState): boolean => {
-    const estimate = getEstimatedEnd(state)
-    const previousEstimate = getEstimatedEnd(previousState)
-    const wasAwaitingEstimate = storedCompleteAt === null && previousEstimate !== null
-    const isEstimateNew = estimate !== null && getTimeSinceLimit(state, state) >= (isSameEnd(estimate, previousEstimate) ? ESTIMATE_LAG_MS : 0)
-
-    return (hasLimitChanged(previousState, state) || wasAwaitingEstimate) && !isEstimateNew
-}
-
 /** Returns the steady completion time: `storedCompleteAt` changes only when the estimate differs by more than 3 minutes. */
-export const calculateCompleteAt = (storedCompleteAt: EpochMs | null, state: CarState, previousState?: CarState): EpochMs | null => {
+export const calculateCompleteAt = (storedCompleteAt: EpochMs | null, state: CarState): EpochMs | null => {
     const reportedAt = getReportedAt(state, "battery")
     const estimate = getEstimatedEnd(state)
 
-    if (state.chargeState !== "charging" || reportedAt === null || (previousState && isAwaitingEstimate(storedCompleteAt, state, previousState))) {
+    if (state.chargeState !== "charging" || reportedAt === null) {
         return null
     }
 
@@ -55,6 +42,44 @@ export const calculateCompleteAt = (storedCompleteAt: EpochMs | null, state: Car
     }
 
     return isSameEnd(estimate, storedCompleteAt) ? storedCompleteAt : estimate
+}
+
+const isAwaitingEstimate = ({ completeAtOnLimitRead, limitChangedAt }: Completion, state: CarState): boolean => {
+    if (limitChangedAt === null || state.chargeState !== "charging") {
+        return false
+    }
+
+    const estimate = getEstimatedEnd(state)
+
+    return (
+        estimate === null || (isSameEnd(estimate, completeAtOnLimitRead) && (getReportedAt(state, "battery") ?? 0) < limitChangedAt + ESTIMATE_LAG_MS)
+    )
+}
+
+/**
+ * Applies `calculateCompleteAt`, but a changed limit clears the time until the car's next estimate. The limit has no timestamp,
+ * so a time that has moved since the old limit was last read counts as the new limit's.
+ */
+export const trackCompletion = (stored: Completion, previousState: CarState | undefined, state: CarState, update: CarStateUpdate): Completion => {
+    const hasLimitChanged = Boolean(previousState?.targetPct && state.targetPct && previousState.targetPct !== state.targetPct)
+    const isTimeOutdated = hasLimitChanged && stored.completeAt !== null && stored.completeAt === stored.completeAtOnLimitRead
+    const cleared = {
+        completeAt: null,
+        completeAtOnLimitRead: stored.completeAtOnLimitRead,
+        limitChangedAt: isTimeOutdated ? getReportedAt(state, "chargeLimit") : stored.limitChangedAt
+    }
+
+    if (isAwaitingEstimate(cleared, state)) {
+        return cleared
+    }
+
+    const completeAt = calculateCompleteAt(stored.completeAt, state)
+
+    return {
+        completeAt,
+        completeAtOnLimitRead: update.reportedAtByGroup.chargeLimit ? completeAt : stored.completeAtOnLimitRead,
+        limitChangedAt: null
+    }
 }
 
 export const calculateReminderTime = (completeAt: EpochMs): EpochMs => completeAt - REMINDER_LEAD_MS

@@ -1,6 +1,7 @@
-import { CHARGING, createState } from "__tests__/support/carState"
+import { CHARGING, createState, createUpdate } from "__tests__/support/carState"
 import { getTimeAfter } from "__tests__/support/phone"
-import { calculateCompleteAt } from "models/chargeTiming"
+import { calculateCompleteAt, trackCompletion } from "models/chargeTiming"
+import { mergeCarState } from "models/mergeCarState"
 
 test.each([
     { title: "the first estimate counts from the battery's timestamp", stored: null, reported: -5, estimate: 40, expected: 35 },
@@ -27,28 +28,30 @@ test("a door event does not move the time", () => {
     expect(calculateCompleteAt(getTimeAfter(40), state)).toBe(getTimeAfter(40))
 })
 
-describe("a limit that goes from 80% to 100% at minute 5", () => {
-    const chargingState = createState({ ...CHARGING, targetPct: 80 })
-    const changedState = createState({ targetPct: 100 }, getTimeAfter(5), chargingState)
+describe("a charge to 80% that is to end at minute 40", () => {
+    const trackReadings = (readingsByMinute) => {
+        let completion = { completeAt: null, completeAtOnLimitRead: null, limitChangedAt: null }
+        let state
 
-    test("clears the stored time", () => {
-        expect(calculateCompleteAt(getTimeAfter(40), changedState, chargingState)).toBeNull()
-    })
+        for (const [minute, readings] of Object.entries({ 0: { ...CHARGING, targetPct: 80 }, ...readingsByMinute })) {
+            const update = createUpdate(readings, getTimeAfter(Number(minute)))
+            const previousState = state
+
+            state = mergeCarState(previousState, update)
+            completion = trackCompletion(completion, previousState, state, update)
+        }
+
+        return completion.completeAt
+    }
+    const NEW_LIMIT = { targetPct: 100 }
 
     test.each([
-        { title: "ignores the old estimate a minute later", reported: 6, estimate: 34, expected: null },
-        { title: "takes a different estimate a minute later", reported: 6, estimate: 70, expected: 76 },
-        { title: "takes an unchanged estimate after 3 minutes", reported: 8, estimate: 32, expected: 40 }
-    ])("$title", ({ reported, estimate, expected }) => {
-        const state = createState({ ...CHARGING, minutesToTarget: estimate }, getTimeAfter(reported), changedState)
-
-        expect(calculateCompleteAt(null, state, changedState)).toBe(expected && getTimeAfter(expected))
-    })
-
-    test("keeps a time that the car estimated after the change, when the limit is read late", () => {
-        const estimatedState = createState({ ...CHARGING, minutesToTarget: 70 }, getTimeAfter(6), chargingState)
-        const state = createState({ targetPct: 100 }, getTimeAfter(5), estimatedState)
-
-        expect(calculateCompleteAt(getTimeAfter(76), state, estimatedState)).toBe(getTimeAfter(76))
+        ["has no time after a limit change", { 5: NEW_LIMIT }, null],
+        ["ignores the old estimate a minute after the change", { 5: NEW_LIMIT, 6: { minutesToTarget: 34 } }, null],
+        ["takes a different estimate a minute after the change", { 5: NEW_LIMIT, 6: { minutesToTarget: 70 } }, 76],
+        ["takes an unchanged estimate 3 minutes after the first read of the change", { 5: NEW_LIMIT, 7: NEW_LIMIT, 8: { minutesToTarget: 32 } }, 40],
+        ["keeps a new estimate that was read before the new limit", { 6: { minutesToTarget: 70 }, 20: NEW_LIMIT }, 76]
+    ])("%s", (_title, readingsByMinute, expectedMinute) => {
+        expect(trackReadings(readingsByMinute)).toBe(expectedMinute && getTimeAfter(expectedMinute))
     })
 })

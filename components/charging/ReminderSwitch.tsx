@@ -43,7 +43,9 @@ const ReminderSwitch = (): ReactElement => {
 
         const reminderAt = scheduledFor ?? remindedAt
 
-        return reminderAt === null || stateStore.completeAt === null ? translate("Reminder_NoEstimateHint") : describeTime(reminderAt)
+        return reminderAt === null || stateStore.completeAt === null
+            ? translate(stateStore.hasReceivedBattery ? "Reminder_NoEstimateHint" : "Reminder_NoReadingHint")
+            : describeTime(reminderAt)
     }
 
     // Without the permission the switch shows as off, and turning it on asks for the permission.

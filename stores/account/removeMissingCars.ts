@@ -4,6 +4,7 @@ import { CARS_KEY_PREFIX, getCarKeyPrefix } from "services/storage/keyPrefixes"
 import { RecordStorage } from "services/storage/RecordStorage"
 import { defineRecord } from "services/storage/StoredRecord"
 import { ClockStore } from "stores/ClockStore"
+import { SettingsStore } from "stores/SettingsStore"
 import { z } from "zod"
 
 /** The maker's list can omit a car for a while. */
@@ -18,18 +19,25 @@ interface MissingCarDependencies extends Pick<Services, "reminderScheduler"> {
     clockStore: ClockStore
     /** The account's scope. */
     recordStorage: RecordStorage
+    settingsStore: SettingsStore
 }
 
-const removeCarIfExpired = async (vin: string, { clockStore, recordStorage, reminderScheduler }: MissingCarDependencies): Promise<void> => {
+const removeCarIfExpired = async (vin: string, dependencies: MissingCarDependencies): Promise<void> => {
+    const { clockStore, recordStorage, reminderScheduler, settingsStore } = dependencies
     const carStorage = recordStorage.createScope(getCarKeyPrefix(vin))
     const missingSince = await carStorage.read(MISSING_SINCE_RECORD)
+    const isExpired = missingSince !== null && clockStore.getTime() - missingSince >= MAX_MISSING_DURATION_MS
 
-    if (missingSince === null) {
-        await carStorage.write(MISSING_SINCE_RECORD, clockStore.getTime())
-    } else if (clockStore.getTime() - missingSince >= MAX_MISSING_DURATION_MS) {
+    // A missing car has no `ReminderStore` to follow the switch.
+    if (isExpired || !settingsStore.reminderOn) {
         const reminders = (await reminderScheduler.listScheduled()).filter((reminder) => reminder.vin === vin)
 
         await Promise.all(reminders.map(({ id }) => reminderScheduler.cancel(id)))
+    }
+
+    if (missingSince === null) {
+        await carStorage.write(MISSING_SINCE_RECORD, clockStore.getTime())
+    } else if (isExpired) {
         await carStorage.remove(await carStorage.listKeys(CACHE_KEY_PREFIX))
     }
 }

@@ -1,7 +1,7 @@
 import { computedStruct, makeAutoObservable, observableShallow } from "mobx"
 import { CarState, carStateSchema, CarStateUpdate } from "models/carState"
 import { getPosition } from "models/carStatus"
-import { calculateCompleteAt } from "models/chargeTiming"
+import { trackCompletion } from "models/chargeTiming"
 import { filterUpdate } from "models/filterUpdate"
 import { mergeCarState } from "models/mergeCarState"
 import { Position } from "models/position"
@@ -16,6 +16,8 @@ const STATE_RECORD = defineRecord({
         .object({
             state: carStateSchema.nullable().default(null),
             completeAt: z.number().nullable().default(null),
+            completeAtOnLimitRead: z.number().nullable().default(null),
+            limitChangedAt: z.number().nullable().default(null),
             withheldReport: z.object({ carTime: z.number().nullable() }).nullable().default(null)
         })
         .prefault({})
@@ -38,6 +40,8 @@ export class CarStateStore {
     /** Observable field by field, so that an update renders only the components whose readings changed. */
     state = STATE_RECORD.defaults.state
     completeAt = STATE_RECORD.defaults.completeAt
+    completeAtOnLimitRead = STATE_RECORD.defaults.completeAtOnLimitRead
+    limitChangedAt = STATE_RECORD.defaults.limitChangedAt
     withheldReport = STATE_RECORD.defaults.withheldReport
     /** `false` while the battery readings come from the cache. */
     hasReceivedBattery = false
@@ -83,7 +87,7 @@ export class CarStateStore {
         const state = mergeCarState(previousState, update)
 
         this.state = Object.assign(this.state ?? {}, state)
-        this.completeAt = calculateCompleteAt(this.completeAt, state, previousState)
+        Object.assign(this, trackCompletion(this, previousState, state, update))
         this.hasReceivedBattery ||= "battery" in update.reportedAtByGroup
         this.listeners.forEach((listener) => listener({ previousState, state, update }))
     }

@@ -48,6 +48,10 @@ export class ReminderStore {
         return this.dependencies.settingsStore.reminderOn && !this.dependencies.profileStore.hidden
     }
 
+    private get isTimeSensitive(): boolean {
+        return isReminderTimeSensitive(this.dependencies.stateStore.state?.chargeKw ?? null)
+    }
+
     load(): Promise<void> {
         return persistStore(this, REMINDER_RECORD, this.dependencies)
     }
@@ -59,6 +63,9 @@ export class ReminderStore {
         reaction(
             () => [
                 this.isSwitchedOn,
+                this.isTimeSensitive,
+                stateStore.completeAt,
+                stateStore.hasReceivedBattery,
                 profileStore.profile.nickname,
                 settingsStore.units,
                 clockStore.offsetMs,
@@ -69,9 +76,8 @@ export class ReminderStore {
             { equals: compareStructural, fireImmediately: true, signal }
         )
 
-        stateStore.subscribe(
-            ({ update: { reportedAtByGroup } }) => (reportedAtByGroup.battery ?? reportedAtByGroup.chargeLimit) && this.enqueueUpdate()
-        )
+        // An upcoming reminder changes only with the values above.
+        stateStore.subscribe(() => (this.hasSchedulingFailed || (this.status.scheduledFor ?? 0) <= clockStore.getTime()) && this.enqueueUpdate())
     }
 
     flush(): Promise<void> {
@@ -144,7 +150,7 @@ export class ReminderStore {
     }
 
     private createContent(notification: ReminderNotification): ReminderContent {
-        const { profileStore, settingsStore, stateStore } = this.dependencies
+        const { profileStore, settingsStore } = this.dependencies
 
         return {
             title: translate(`ReminderHeadline_${notification.type}`, { nickname: profileStore.profile.nickname }),
@@ -152,7 +158,7 @@ export class ReminderStore {
                 notification.type === "charged"
                     ? translate("ReminderText_charged")
                     : translate("ReminderText_nearlyCharged", { time: formatClockTime(notification.completeAt, settingsStore.units) }),
-            isTimeSensitive: isReminderTimeSensitive(stateStore.state?.chargeKw ?? null)
+            isTimeSensitive: this.isTimeSensitive
         }
     }
 

@@ -1,6 +1,6 @@
 import { CHARGING } from "__tests__/support/carState"
 import { listAlertTitles, refreshAt, reportAt, signInAndClose } from "__tests__/support/closedApp"
-import { advanceTime, createPhone, getTimeAfter, startSignedIn, syncReadings } from "__tests__/support/phone"
+import { advanceTime, createPhone, getTimeAfter, restartSignedIn, setForeground, startSignedIn, syncReadings } from "__tests__/support/phone"
 import { MINUTE_MS } from "models/time"
 
 const listFireTimes = ({ reminderScheduler }) =>
@@ -103,4 +103,16 @@ test("a changed limit leaves no time or reminder until the car's new estimate", 
     await syncReadings(app, { minutesToTarget: 98 })
     expect(app.car.stateStore.completeAt).toBe(getTimeAfter(100))
     expect(listFireTimes(app.phone)).toEqual([getTimeAfter(90)])
+})
+
+test("a limit that was changed in the car before the charge does not cancel the reminder when the app reads it", async () => {
+    const phone = await signInAndClose()
+    await refreshAt(phone, 60, { ...CHARGING, targetPct: 100 })
+
+    reportAt(phone, 62, { targetPct: 100 })
+    await setForeground(phone, true)
+    const { car } = await restartSignedIn(phone)
+
+    expect(car.stateStore.state.targetPct).toBe(100)
+    expect(listFireTimes(phone)).toEqual([getTimeAfter(90)])
 })
