@@ -43,7 +43,7 @@ test.each([
         { method: "getCarState", vin: CAR_A.vin },
         { method: "getCarState", vin: CAR_B.vin },
         // Car A's level has changed, so it may have moved.
-        { method: "getCarState", vin: CAR_A.vin, groups: ["odometer", "location"] }
+        { method: "getCarState", vin: CAR_A.vin, groups: ["health", "odometer", "location"] }
     ])
     expect(phone.keychain.promptCount).toBe(0)
 })
