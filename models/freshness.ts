@@ -46,8 +46,10 @@ export const getFreshness = (
 }
 
 /** Whether a condition that cannot last, such as a charge or a climate run, still counts. One failed read does not end it. */
-export const isReportRecent = (state: CarState, group: StateGroup, now: EpochMs): boolean =>
+const isReportRecent = (state: CarState, group: StateGroup, now: EpochMs): boolean =>
     getFreshness({ state, failedGroups: [] }, group, now).status === "current"
+
+export const isClimateRunning = (state: CarState | null, now: EpochMs): boolean => state?.climateOn === true && isReportRecent(state, "climate", now)
 
 /** Returns the time of `group` if "Last updated" would misrepresent its readings, and otherwise `null`. */
 export const getOutdatedTime = (knowledge: CarKnowledge, group: StateGroup, now: EpochMs): EpochMs | null => {

@@ -15,7 +15,7 @@ const styles = StyleSheet.create({ actions: { paddingVertical: spacing.lg } })
 const DISPLAYED_GROUPS: StateGroup[] = ["climate"]
 
 const Climate = (): ReactElement => {
-    const { climateStore, profile } = useSelectedCar()
+    const { climateStore, freshnessStore, profile } = useSelectedCar()
     const actions: CommandAction[] = [climateStore.quickHeatAction, { type: "cool" }, { type: "stopClimate" }]
 
     return (
@@ -26,7 +26,7 @@ const Climate = (): ReactElement => {
                     <View style={styles.actions}>
                         <ActionButtons actions={actions} buttonSize={84} />
                     </View>
-                    <SeatHeating car={profile} isClimateOn={state.climateOn === true} />
+                    <SeatHeating car={profile} isClimateOn={freshnessStore.isClimateRunning} />
                 </>
             )}
         </CarScreen>

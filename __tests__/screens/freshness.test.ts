@@ -82,6 +82,7 @@ test("a charge that was reported a day ago is not stated as under way", async ()
 
     expect(screen.getByText("Was charging")).toBeOnTheScreen()
     expect(screen.queryByText("11 kW")).toBeNull()
+    expect(screen.queryByText("This charge")).toBeNull()
 })
 
 test.each([

@@ -10,7 +10,8 @@ import { translate } from "utils/i18n"
 
 const ActiveChargeChart = ({ state }: CarStateProps): ReactElement | null => {
     const { clockStore, settingsStore } = useStore()
-    const { stateStore, chargeRecorderStore } = useSelectedCar()
+    const { chargeRecorderStore, freshnessStore } = useSelectedCar()
+    const { completeAt, isCurrent } = freshnessStore.activity
     const readings = chargeRecorderStore.activeSamples.map((sample) => ({ ...sample, isReading: true }))
     const first = readings[0]
     const last = readings.at(-1)
@@ -19,11 +20,10 @@ const ActiveChargeChart = ({ state }: CarStateProps): ReactElement | null => {
         chargeRecorderStore.loadObservations()
     }, [chargeRecorderStore])
 
-    if (!first || !last) {
+    if (!first || !last || (!isCurrent && completeAt === null)) {
         return null
     }
 
-    const { completeAt } = stateStore
     const { targetPct } = state
     const canProject = completeAt !== null && completeAt > last.time && targetPct !== null && targetPct > last.batteryPct
     const addedPct = last.batteryPct - first.batteryPct

@@ -1,9 +1,11 @@
 import { computedStruct, makeAutoObservable, observableRef } from "mobx"
 import { DEFAULT_TEMP_C, getHeatedSeats, heatedSeatsSchema, Seat, SEATS } from "models/climate"
 import { CommandAction } from "models/command"
+import { isClimateRunning } from "models/freshness"
 import { defineRecord } from "services/storage/StoredRecord"
 import { ActionStore } from "stores/car/ActionStore"
 import { CarStateStore } from "stores/car/CarStateStore"
+import { ClockStore } from "stores/ClockStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { z } from "zod"
 
@@ -15,6 +17,7 @@ const CLIMATE_RECORD = defineRecord({
 
 interface ClimateStoreDependencies extends PersistenceDependencies {
     actionStore: ActionStore
+    clockStore: ClockStore
     stateStore: CarStateStore
 }
 
@@ -30,11 +33,15 @@ export class ClimateStore {
     get heatedSeats(): Seat[] {
         const { state } = this.dependencies.stateStore
 
-        return state?.climateOn ? getHeatedSeats(state) : this.savedSeats
+        return state && this.isRunning ? getHeatedSeats(state) : this.savedSeats
     }
 
     get quickHeatAction(): CommandAction {
         return { type: "heat", params: { heatedSeats: this.heatedSeats } }
+    }
+
+    private get isRunning(): boolean {
+        return isClimateRunning(this.dependencies.stateStore.state, this.dependencies.clockStore.now)
     }
 
     load(): Promise<void> {
@@ -46,7 +53,7 @@ export class ClimateStore {
         const { state } = stateStore
         const heatedSeats = SEATS.filter((other) => (other === seat ? isHeated : this.heatedSeats.includes(other)))
 
-        if (state?.climateOn) {
+        if (state && this.isRunning) {
             await actionStore.requestAction({ type: "seatToggle", params: { heatedSeats, tempC: state.requestedTempC ?? DEFAULT_TEMP_C } })
         } else {
             this.savedSeats = heatedSeats

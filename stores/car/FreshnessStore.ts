@@ -1,7 +1,7 @@
 import { compareStructural, computed, computedStruct, makeAutoObservable } from "mobx"
 import { StateGroup } from "models/carState"
 import { Motion } from "models/carStatus"
-import { Activity, CarKnowledge, Freshness, getActivity, getFreshness, getOutdatedTime, isReportRecent } from "models/freshness"
+import { Activity, CarKnowledge, Freshness, getActivity, getFreshness, getOutdatedTime, isClimateRunning } from "models/freshness"
 import { EpochMs } from "models/time"
 import { VisibilityStore } from "stores/account/VisibilityStore"
 import { CarStateStore } from "stores/car/CarStateStore"
@@ -49,7 +49,7 @@ export class FreshnessStore {
     get isClimateRunning(): boolean {
         const { clockStore, stateStore } = this.dependencies
 
-        return stateStore.state?.climateOn === true && isReportRecent(stateStore.state, "climate", clockStore.now)
+        return isClimateRunning(stateStore.state, clockStore.now)
     }
 
     get failedDisplayedGroups(): StateGroup[] {

@@ -224,3 +224,13 @@ test("a climate run is no longer stated once its report is old", async () => {
     await advanceTime(30 * MINUTE_MS)
     expect(app.car.freshnessStore.isClimateRunning).toBe(false)
 })
+
+test("a seat choice does not restart a climate run whose report is old", async () => {
+    const app = await startSignedIn()
+    await syncReadings(app, { climateOn: true })
+    await advanceTime(HOUR_MS)
+
+    await app.car.climateStore.setSeatHeated("frontLeft", true)
+
+    expect(app.api.getCalls("sendCommand")).toEqual([])
+})
