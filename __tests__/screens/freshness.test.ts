@@ -87,7 +87,7 @@ test("a charge that was reported a day ago is not stated as under way", async ()
 
 test.each([
     ["Boot unlocked", { locked: true, bootLocked: false }],
-    ["Service due soon", { isServiceDue: true, isServiceDueSoon: true }]
+    ["Service due soon", { isServiceDueSoon: true }]
 ])("Overview says %j", async (expectedText, readings) => {
     await launchWithReadings(readings)
 

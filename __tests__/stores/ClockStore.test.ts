@@ -1,5 +1,15 @@
 import { CHARGING } from "__tests__/support/carState"
-import { advanceTime, createPhone, getTimeAfter, restartSignedIn, setOnline, START_TIME, startSignedIn, syncReadings } from "__tests__/support/phone"
+import {
+    advanceTime,
+    createPhone,
+    getTimeAfter,
+    restartSignedIn,
+    setForeground,
+    setOnline,
+    START_TIME,
+    startSignedIn,
+    syncReadings
+} from "__tests__/support/phone"
 import { selectSnapshotEntry } from "models/displaySnapshot"
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "models/time"
 
@@ -60,6 +70,14 @@ describe.each([45 * SECOND_MS, 5 * MINUTE_MS, HOUR_MS].flatMap((errorMs) => [err
             await syncReadings(app, CHARGING)
 
             expectSameSecond(app.phone.reminderScheduler.pendingReminders[0].fireAt, Date.now() + 30 * MINUTE_MS)
+        })
+
+        test("the first wake-up is requested for 2 true minutes after the owner leaves", async () => {
+            const { phone } = await startWithClockError(clockErrorMs)
+
+            await setForeground(phone, false)
+
+            expectSameSecond(phone.refreshScheduler.nextRefreshAt, Date.now() + 2 * MINUTE_MS)
         })
 
         test("a widget becomes stale after 30 true minutes", async () => {

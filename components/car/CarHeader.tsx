@@ -6,7 +6,6 @@ import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { translate } from "utils/i18n"
 import { spacing } from "utils/theme"
 
 const styles = StyleSheet.create({
