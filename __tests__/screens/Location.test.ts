@@ -1,4 +1,5 @@
 import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native"
+import { answerConfirmation } from "__tests__/support/confirmation"
 import { holdAction } from "__tests__/support/gestures"
 import { createPhone } from "__tests__/support/phone"
 import { launchSignedIn, launchWithReadings, NATIVE_VIEWS, openTab, pressButton } from "__tests__/support/renderApp"
@@ -158,7 +159,7 @@ test("a denied location permission offers the system settings", async () => {
     phone.location.isGrantedOnRequest = false
 
     await pressButton("Show me and my car")
-    await pressButton("Open settings")
+    await answerConfirmation("Open settings")
 
     expect(phone.location.openSettingsCount).toBe(1)
 })
