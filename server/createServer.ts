@@ -31,8 +31,8 @@ export interface ServerOptions {
     logStream?: LogStream
 }
 
-const closeDependenciesOnClose = (server: FastifyInstance, config: Config, dependencies: RouteDependencies): void => {
-    const { polestar, sessions, commands, sharedState, timings } = dependencies
+const closeDependenciesOnClose = (server: FastifyInstance, dependencies: RouteDependencies): void => {
+    const { polestar, sessions, commands, sharedState, isClustered, timings } = dependencies
     let deadline = 0
 
     server.addHook("preClose", async () => {
@@ -41,8 +41,8 @@ const closeDependenciesOnClose = (server: FastifyInstance, config: Config, depen
     server.addHook("onClose", async () => {
         await sessions.close()
 
-        // Without Redis, no process could read the results afterwards.
-        if (config.redisUrl !== undefined) {
+        // Otherwise no process could read the results afterwards.
+        if (isClustered) {
             await commands.waitForFollowedCommands(deadline)
         }
 
@@ -67,7 +67,8 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
     const sessions = new SessionService(polestar.identity, new TokenCipher(config.tokenEncryptionKeys), sharedState, timings, server.log)
     const signInLimiter = new SignInLimiter(sharedState, config.tokenEncryptionKeys[0])
     const commands = new CommandRegistry(polestar.commands, sharedState, timings)
-    const dependencies: RouteDependencies = { polestar, sessions, signInLimiter, sharedState, commands, stationIndex, timings }
+    const isClustered = config.redisUrl !== undefined
+    const dependencies: RouteDependencies = { polestar, sessions, signInLimiter, sharedState, isClustered, commands, stationIndex, timings }
 
     server.removeContentTypeParser("text/plain")
     server.setValidatorCompiler(validatorCompiler)
@@ -80,7 +81,7 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
     // Fastify's hooks do not run for a malformed URL or during a shutdown.
     server.server.prependListener("request", (_request, response) => response.setHeader("cache-control", "no-store"))
     server.addHook("onResponse", logResponse)
-    closeDependenciesOnClose(server, config, dependencies)
+    closeDependenciesOnClose(server, dependencies)
     drainRequestsOnClose(server)
 
     await server.register(websocket, WEBSOCKET_OPTIONS)

@@ -24,6 +24,13 @@ export const testSharedStateContract = (connect) => {
             expect(await otherState.getValue(key)).toBe("é🔑")
         })
 
+        it("is deleted by another process", async () => {
+            await state.setValue(key, "value", MINUTE_MS)
+            await otherState.deleteValue(key)
+
+            expect(await state.getValue(key)).toBeUndefined()
+        })
+
         it("expires", async () => {
             await state.setValue(key, "value", 10)
 

@@ -11,6 +11,8 @@ export interface RouteDependencies {
     sessions: SessionService
     signInLimiter: SignInLimiter
     sharedState: SharedState
+    /** Whether other processes can share `sharedState`, and continue when this one stops. */
+    isClustered: boolean
     commands: CommandRegistry
     stationIndex: StationIndex | undefined
     timings: Timings

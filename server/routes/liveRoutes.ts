@@ -2,6 +2,7 @@ import { WebsocketPluginOptions } from "@fastify/websocket"
 import { FastifyRequest } from "fastify"
 import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
 import { CarStateUpdate, StateGroup } from "models/carState"
+import { SECOND_MS } from "models/time"
 import { MAX_LIVE_CONNECTIONS_PER_ACCOUNT, MAX_PAYLOAD_BYTES } from "server/limits"
 import { createTimeoutError } from "server/polestar/runWithTimeout"
 import { countRead } from "server/rateLimits/countRequest"
@@ -13,6 +14,9 @@ import { Session } from "server/session/TokenCipher"
 
 const GOING_AWAY_CLOSE_CODE = 1001
 const TOO_MANY_CONNECTIONS_CLOSE_CODE = 4429
+/** Phones that reconnect all at once would delay the other processes' streams. */
+const CLUSTER_CLOSE_DURATION_MS = 12 * SECOND_MS
+const MAX_CLOSE_INTERVAL_MS = 25
 
 export const WEBSOCKET_OPTIONS: WebsocketPluginOptions = {
     options: { maxPayload: MAX_PAYLOAD_BYTES },
@@ -29,7 +33,14 @@ const requireUpgrade = async (request: FastifyRequest): Promise<void> => {
     }
 }
 
-export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, sessions, commands, sharedState, timings }) => {
+const closeForShutdown = (connections: LiveConnection[], maxDurationMs: number): void => {
+    const intervalMs = Math.min(maxDurationMs / connections.length, MAX_CLOSE_INTERVAL_MS)
+
+    connections.forEach((connection, index) => setTimeout(() => connection.close(GOING_AWAY_CLOSE_CODE, "serverShutdown"), index * intervalMs))
+}
+
+export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, dependencies) => {
+    const { polestar, sessions, commands, sharedState, isClustered, timings } = dependencies
     const connections = new Set<LiveConnection>()
     const connectionsByAccount = new Map<string, Set<LiveConnection>>()
 
@@ -89,5 +100,5 @@ export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (se
         }
     })
 
-    server.addHook("preClose", async () => connections.forEach((connection) => connection.close(GOING_AWAY_CLOSE_CODE, "serverShutdown")))
+    server.addHook("preClose", async () => closeForShutdown([...connections], isClustered ? CLUSTER_CLOSE_DURATION_MS : 0))
 }

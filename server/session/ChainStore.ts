@@ -50,6 +50,10 @@ export class ChainStore {
         await this.state.setValue(getLinkKey(link), ciphertext, STORED_LINK_TTL_MS)
     }
 
+    async deleteLink(claims: RefreshClaims): Promise<void> {
+        await this.state.deleteValue(getLinkKey(claims))
+    }
+
     private async loadLink(claims: RefreshClaims): Promise<StoredLink | undefined> {
         const ciphertext = await this.state.getValue(getLinkKey(claims))
 

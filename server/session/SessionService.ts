@@ -153,6 +153,7 @@ export class SessionService {
 
         // An outage of the shared state rejects at once, and the revocation continues with the presented tokens.
         await Promise.all([storedLink, revocation])
+        await this.chains.deleteLink(link)
     }
 
     /** Returns the session's final stored link. */

@@ -21,6 +21,10 @@ export class MemoryState implements SharedState {
         this.getCache(key).set(key, value, { ttl: ttlMs })
     }
 
+    async deleteValue(key: StateKey): Promise<void> {
+        this.getCache(key).delete(key)
+    }
+
     async claimKey(key: StateKey, value: string, ttlMs: number): Promise<boolean> {
         const cache = this.getCache(key)
 

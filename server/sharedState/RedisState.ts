@@ -86,6 +86,10 @@ export class RedisState implements SharedState {
         await this.client.set(key, value, "PX", ttlMs).catch(throwOutageError)
     }
 
+    async deleteValue(key: StateKey): Promise<void> {
+        await this.client.del(key).catch(throwOutageError)
+    }
+
     async claimKey(key: StateKey, value: string, ttlMs: number): Promise<boolean> {
         return (await this.client.set(key, value, "PX", ttlMs, "NX").catch(throwOutageError)) === "OK"
     }

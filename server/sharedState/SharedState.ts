@@ -15,6 +15,7 @@ export interface Counter {
 export interface SharedState {
     getValue(key: StateKey): Promise<string | undefined>
     setValue(key: StateKey, value: string, ttlMs: number): Promise<void>
+    deleteValue(key: StateKey): Promise<void>
     /** Sets `key` only if it has no value. Of concurrent callers, one receives `true`. */
     claimKey(key: StateKey, value: string, ttlMs: number): Promise<boolean>
     /** Deletes `key` only if it holds `value`. */

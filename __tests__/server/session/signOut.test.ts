@@ -1,6 +1,7 @@
 import { createClient, createCommand, matchError, signIn, startSignedIn, waitForAssertion, waitUntil } from "__tests__/support/backend"
 import { refreshTokens, requestRefresh, requestSignOut } from "__tests__/support/serverSessions"
 import { TEST_VINS } from "dev/testLogins"
+import { MemoryState } from "server/sharedState/MemoryState"
 
 const VIN = TEST_VINS.parked
 const INVALID_TOKEN = matchError(401, "invalidToken")
@@ -98,4 +99,18 @@ describe("revocation at the maker", () => {
 
         expect(await requestRefresh(serverUrl, (await refresh).refreshToken)).toMatchObject(INVALID_TOKEN)
     })
+})
+
+it("a sign-out deletes the session's stored maker tokens", async () => {
+    const { owner } = await startSignedIn()
+    const setValue = jest.spyOn(MemoryState.prototype, "setValue")
+
+    await owner.refreshTokens()
+
+    const [state] = setValue.mock.contexts
+    const [linkKey] = setValue.mock.lastCall
+
+    await owner.signOut()
+
+    expect(await state.getValue(linkKey)).toBeUndefined()
 })
