@@ -148,12 +148,13 @@ test.each([
 
 test("a scheduling failure is reported until the next foreground succeeds", async () => {
     const app = await startSignedIn()
-    jest.spyOn(app.phone.reminderScheduler, "schedule").mockRejectedValueOnce(new Error("Alarm limit"))
+    const failingSchedule = jest.spyOn(app.phone.reminderScheduler, "schedule").mockRejectedValue(new Error("Alarm limit"))
 
     await syncReadings(app, CHARGING)
     expect(app.car.reminderStore.hasSchedulingFailed).toBe(true)
 
     await setForeground(app.phone, false)
+    failingSchedule.mockRestore()
     await setForeground(app.phone, true)
     expect(app.car.reminderStore.hasSchedulingFailed).toBe(false)
     expect(listReminderTimes(app.phone)).toEqual(["10:30"])
