@@ -9,25 +9,25 @@ const RUN_OPTIONS = { seed: 20270108, numRuns: 60 }
 const BACKGROUND_METHODS = ["getCars", "getCarState", "refreshTokens"]
 
 /** A signed-in phone whose next keychain writes follow `writeOutcomes`. */
-const createWorld = async (hasPasscode) => {
+const createContext = async (hasPasscode) => {
     const { phone, root } = await startSignedIn(createPhone({ hasPasscode }))
-    const world = { phone, root, writeOutcomes: [] }
+    const context = { phone, root, writeOutcomes: [] }
 
     for (const method of ["write", "remove"]) {
         const changeItem = phone.keychain[method].bind(phone.keychain)
 
         phone.keychain[method] = (...args) => {
-            const outcome = world.writeOutcomes.shift()
+            const outcome = context.writeOutcomes.shift()
 
             if (outcome === "processEnd") {
-                return new Promise(() => endProcess(world))
+                return new Promise(() => endProcess(context))
             }
 
             return outcome === "failure" ? Promise.reject(new Error("Keystore failure")) : changeItem(...args)
         }
     }
 
-    return world
+    return context
 }
 
 const endProcess = ({ phone }) => {
@@ -35,32 +35,32 @@ const endProcess = ({ phone }) => {
     phone.lifecycle.setForeground(false)
 }
 
-const ensureProcess = (world) => (world.root = world.root.signal.aborted ? startProcess(world.phone) : world.root)
+const ensureProcess = (context) => (context.root = context.root.signal.aborted ? startProcess(context.phone) : context.root)
 
 /** Resolves the account once the owner can see it, or `null` if the process has ended again. */
-const showApp = async (world) => {
-    world.phone.lifecycle.setForeground(true)
-    ensureProcess(world).initialize()
+const showApp = async (context) => {
+    context.phone.lifecycle.setForeground(true)
+    ensureProcess(context).initialize()
     await advanceTime()
 
-    return world.root.signal.aborted ? null : world.root.authStore.accountStore
+    return context.root.signal.aborted ? null : context.root.authStore.accountStore
 }
 
 /** No step waits for the work that it starts, so a delayed refresh overlaps the following steps. */
 const STEPS = {
-    refreshInForeground: async (world) => void (await showApp(world))?.carListStore.selectedCar.refreshStore.refreshNow(),
-    refreshInBackground: (world) => {
-        world.phone.lifecycle.setForeground(false)
-        ensureProcess(world).refreshInBackground()
+    refreshInForeground: async (context) => void (await showApp(context))?.carListStore.selectedCar.refreshStore.refreshNow(),
+    refreshInBackground: (context) => {
+        context.phone.lifecycle.setForeground(false)
+        ensureProcess(context).refreshInBackground()
     },
-    setBackgroundRefresh: async (world, isOn) => void (await showApp(world))?.backgroundRefreshStore.setEnabled(isOn),
-    setWatchActions: async (world, isOn) => void (await showApp(world))?.tokenKeyStore.setWatchActions(isOn),
+    setBackgroundRefresh: async (context, isOn) => void (await showApp(context))?.backgroundRefreshStore.setEnabled(isOn),
+    setWatchActions: async (context, isOn) => void (await showApp(context))?.tokenKeyStore.setWatchActions(isOn),
     setOnline: ({ phone }, isOnline) => phone.network.setOnline(isOnline),
-    runTimers: (_world, durationMs) => advanceTime(durationMs),
-    suspendProcess: (_world, durationMs) => jest.setSystemTime(Date.now() + durationMs),
+    runTimers: (_context, durationMs) => advanceTime(durationMs),
+    suspendProcess: (_context, durationMs) => jest.setSystemTime(Date.now() + durationMs),
     endProcess,
     delayRefreshResponses: ({ phone }, delayMs) => phone.api.delayResponses("refreshTokens", delayMs),
-    setWriteOutcomes: (world, outcomes) => (world.writeOutcomes = [...outcomes]),
+    setWriteOutcomes: (context, outcomes) => (context.writeOutcomes = [...outcomes]),
     restartServer: ({ phone }) => phone.api.sessions.clearStoredLinks()
 }
 
@@ -86,11 +86,11 @@ const FAULT_STEPS = [
 /** A lost response that the server then forgets is unrecoverable, so these steps are drawn apart from `FAULT_STEPS`. */
 const FORGETTING_STEPS = [drawStep("restartServer", 3), drawStep("suspendProcess", 2, fc.constant(8 * DAY_MS))]
 
-const checkSession = async (world) => {
-    const { phone } = world
+const checkSession = async (context) => {
+    const { phone } = context
 
-    endProcess(world)
-    world.writeOutcomes = []
+    endProcess(context)
+    context.writeOutcomes = []
     phone.api.delayResponses("refreshTokens", 0)
     phone.network.setOnline(true)
     jest.setSystemTime(Date.now() + HOUR_MS)
@@ -114,14 +114,14 @@ test.each([
 
     await fc.assert(
         fc.asyncProperty(fc.boolean(), stepsArbitrary, async (hasPasscode, steps) => {
-            const world = await createWorld(hasPasscode)
+            const context = await createContext(hasPasscode)
 
             for (const { name, argument } of steps) {
-                await STEPS[name](world, argument)
+                await STEPS[name](context, argument)
                 await advanceTime()
             }
 
-            await checkSession(world)
+            await checkSession(context)
         }),
         RUN_OPTIONS
     )
