@@ -68,7 +68,7 @@ test("earlier months can be reached", async () => {
 
     await pressButton("Earlier months")
 
-    expect(screen.getByText("1 March 2026 · Home")).toBeOnTheScreen()
+    expect(screen.getByText("1 March · Home")).toBeOnTheScreen()
 })
 
 describe("a charge", () => {

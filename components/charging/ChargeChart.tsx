@@ -39,7 +39,7 @@ interface ChargeChartProps {
 
 /** The battery level over time, dashed wherever it was not read. */
 const ChargeChart = ({ title, detail, points, isRapid, dashCaption }: ChargeChartProps): ReactElement | null => {
-    const { clockStore, settingsStore } = useStore()
+    const { settingsStore } = useStore()
     const first = points[0]
     const last = points.at(-1)
 
@@ -48,8 +48,8 @@ const ChargeChart = ({ title, detail, points, isRapid, dashCaption }: ChargeChar
     }
 
     const segments = listSegments(points, isRapid)
-    const describeTime = ({ time }: PlotPoint): string => formatTime(time, clockStore.now, settingsStore.units)
-    const describePoint = (point: PlotPoint): string => `${formatPercent(point.batteryPct)}, ${describeTime(point)}`
+    const describePoint = ({ batteryPct, time }: PlotPoint): string =>
+        `${formatPercent(batteryPct)} · ${formatTime(time, first.time, settingsStore.units)}`
 
     return (
         <View style={styles.card}>
@@ -76,10 +76,10 @@ const ChargeChart = ({ title, detail, points, isRapid, dashCaption }: ChargeChar
                     <ChargePlot first={first} last={last} segments={segments} />
                     <View style={styles.axis}>
                         <AppText variant="caption" color="textSecondary">
-                            {describeTime(first)}
+                            {describePoint(first)}
                         </AppText>
                         <AppText variant="caption" color="textSecondary" style={styles.endLabel}>
-                            {last !== first && describeTime(last)}
+                            {last !== first && describePoint(last)}
                         </AppText>
                     </View>
                 </View>

@@ -24,11 +24,13 @@ const ChargeFacts = ({ charge }: ChargeFactsProps): ReactElement => {
     const { units } = settingsStore
     const location = useAccountStore().savedLocationStore.findLocation(charge.locationId)
     const hasEnteredLevel = charge.startLevel.accuracy === "entered" || charge.endLevel.accuracy === "entered"
+    const start = { label: translate("Charge_Started"), value: describeTime(charge.startTime, clockStore.now, units) }
+    const end = { label: translate("Charge_Ended"), value: describeTime(charge.endTime, clockStore.now, units) }
+    const times = start.value === end.value ? [{ ...start, label: translate("Charge_Time") }] : [start, end]
 
     const facts = [
         { label: translate("Charge_Location"), value: describeLocation(charge, location) },
-        { label: translate("Charge_Started"), value: describeTime(charge.startTime, clockStore.now, units) },
-        { label: translate("Charge_Ended"), value: describeTime(charge.endTime, clockStore.now, units) },
+        ...times,
         { label: translate("Charge_Duration"), value: describeDuration(charge) },
         { label: translate("Charge_LevelSource"), value: hasEnteredLevel ? translate("Accuracy_Entered") : null },
         { label: translate("Charge_PeakPower"), value: charge.peakKw === null ? null : formatPower(charge.peakKw) },

@@ -17,13 +17,12 @@ export const formatEnergy = (kwh: number): string => `${i18n.numberToDelimited(N
 
 const describeDay = (time: EpochMs, now: EpochMs): string => {
     const dayCount = differenceInCalendarDays(now, time)
-    const datePattern = new Date(time).getFullYear() === new Date(now).getFullYear() ? "%-d %B" : "%-d %B %Y"
 
     if (dayCount === 0 || dayCount === 1) {
         return translate(dayCount === 0 ? "Charge_Today" : "Charge_Yesterday")
     }
 
-    return i18n.strftime(new Date(time), dayCount <= MAX_WEEKDAY_DISTANCE ? "%A" : datePattern)
+    return i18n.strftime(new Date(time), dayCount <= MAX_WEEKDAY_DISTANCE ? "%A" : "%-d %B")
 }
 
 /** Returns "Tuesday 08:05", "Last night" or "6 January". It gives a time of day only if the start was seen or estimated. */

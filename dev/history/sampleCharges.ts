@@ -49,7 +49,7 @@ const observeCharge = (kind: keyof typeof CHARGER_BY_KIND, day: Date, startPct: 
     return [
         { time: getTime(startPct), batteryPct: startPct, status: "connected" },
         ...levels
-            .filter((batteryPct) => kind !== "rapid" || batteryPct < startPct + 12 || batteryPct > TARGET_PCT - 12)
+            .filter((batteryPct) => kind !== "rapid" || batteryPct < startPct + 8 || batteryPct > TARGET_PCT - 8)
             .map((batteryPct) => ({
                 ...readings,
                 time: getTime(batteryPct),

@@ -62,6 +62,7 @@ export default {
     Charge_UnknownLocation: "Not known",
     Charge_Started: "Start",
     Charge_Ended: "End",
+    Charge_Time: "Time",
     Charge_Duration: "Duration",
     Charge_LevelSource: "Levels",
     Charge_PeakPower: "Peak power seen",

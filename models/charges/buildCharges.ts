@@ -23,6 +23,10 @@ const getLevel = (point: ChargePoint): ChargeLevel => ({
     pct: point.batteryPct
 })
 
+/** A car at its limit also reports "charging" while the cable powers its cabin heating. */
+const markDoneAtLimit = (observation: Observation): Observation =>
+    isCharging(observation) && observation.batteryPct === observation.targetPct ? { ...observation, status: "done" } : observation
+
 const isTooFastForAc = (step: Step): boolean => getRisePct(step) - MAX_DRIFT_PCT > (MAX_AC_PCT_PER_HOUR * (step.to.time - step.from.time)) / HOUR_MS
 
 const joinPeriods = (periods: Period[]): Period[] => {
@@ -93,7 +97,7 @@ export const buildCharges = (observations: Observation[]): DetectedCharge[] => {
     })
 
     return stays.flatMap((stay, index) => {
-        const points = [gaps[index - 1]?.arrival ?? [], stay.observations, gaps[index]?.departure ?? []].flat()
+        const points = [gaps[index - 1]?.arrival ?? [], stay.observations.map(markDoneAtLimit), gaps[index]?.departure ?? []].flat()
 
         return [buildCharge(points, stay) ?? [], buildCharge(gaps[index]?.enRoute ?? [], UNKNOWN_SITE) ?? []].flat()
     })

@@ -66,9 +66,16 @@ const wasDueToFinish = ({ from, latestStartTime }: Drive): boolean =>
         ? from.completeAt !== null && from.completeAt <= latestStartTime
         : from.schedule !== null && intersectWithWindow({ start: from.time, end: latestStartTime }, from.schedule).length > 0
 
+/** The limit is read less often than the battery, so a level above it means that the owner has raised it. */
+const getLimitPct = ({ from, to }: Drive): number => {
+    const reachedPct = Math.max(from.batteryPct, showsCharge(to) ? 0 : to.batteryPct - MAX_DRIFT_PCT)
+
+    return from.targetPct === null || reachedPct > from.targetPct ? 100 : from.targetPct
+}
+
 const inferDeparture = (drive: Drive): ChargePoint | null => {
     const { from, to, usedPct, latestStartTime } = drive
-    const limitPct = from.targetPct ?? 100
+    const limitPct = getLimitPct(drive)
     const hasStartedUnseen =
         from.status === "connected" && limitPct - from.batteryPct > MAX_DRIFT_PCT && hasSurplus(drive, from.batteryPct, MAX_DRIFT_PCT)
 

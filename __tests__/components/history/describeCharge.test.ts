@@ -27,7 +27,7 @@ test.each([
     ["01-03 21:00", "01-04 07:00", "Sunday night"],
     ["01-07 07:00", "01-07 21:00", "Yesterday"],
     ["01-03 21:00", "01-06 07:00", "Sunday – Wednesday"],
-    ["2026-12-20 21:00", "2026-12-21 07:00", "20 December 2026"]
+    ["2026-12-20 21:00", "2026-12-21 07:00", "20 December"]
 ])("an unseen charge between %s and %s is dated %j", (firstTime, secondTime, expectedText) => {
     const [charge] = buildFromRows([firstTime, 38, "unplugged"], [secondTime, 80, "unplugged"])
 

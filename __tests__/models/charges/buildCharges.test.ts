@@ -117,6 +117,16 @@ test("an end that was not seen is estimated from the completion time, where the 
     expect(charge.samples.at(-1).time).toBe(parseTime("19:00"))
 })
 
+test("cabin heating at the next reading does not make a charge last all night", () => {
+    const charges = buildFromRows(["19:00", 50, "charging", { completeAt: parseTime("21:36") }], ["01-09 07:00", 80, "charging"])
+
+    expect(charges).toMatchObject([{ chargingPeriods: [{ start: parseTime("19:00"), end: parseTime("21:36") }] }])
+})
+
+test("a charge beyond an outdated limit is one charge", () => {
+    expect(listLevels(buildFromRows(["10:00", 12, "charging"], ["20:00", 96, "unplugged", { odometerKm: 1018 }]))).toEqual(["12 to 96"])
+})
+
 test("cabin heating on the cable does not extend a finished charge", () => {
     const charges = buildFromRows(
         ["01:00", 60, "charging"],
