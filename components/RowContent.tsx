@@ -25,7 +25,7 @@ export interface RowTextProps {
     icon?: IconDefinition
     iconColor?: ColorName
     title: string
-    hint?: string
+    hint?: ReactNode
 }
 
 interface RowContentProps extends RowTextProps {

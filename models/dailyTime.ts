@@ -20,6 +20,15 @@ export const splitDailyTime = (time: DailyTime): { hour: number; minute: number 
     minute: Number(time.slice(3))
 })
 
+export const getDailyTime = (date: Date): DailyTime => createDailyTime(date.getHours(), date.getMinutes())
+
+/** Returns `time` on a fixed day without a daylight saving change, on which every wall-clock time exists. */
+export const toReferenceDate = (time: DailyTime): Date => {
+    const { hour, minute } = splitDailyTime(time)
+
+    return new Date(2025, 0, 15, hour, minute)
+}
+
 /** Returns the minutes from `start` to the next occurrence of `end`, which may be on the next day. Equal times give 0. */
 export const countMinutesBetween = (start: DailyTime, end: DailyTime): number => {
     const from = splitDailyTime(start)

@@ -1,12 +1,23 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
+import { DailyTime, toReferenceDate } from "models/dailyTime"
 import { EpochMs, MINUTE_MS } from "models/time"
 import { Units } from "models/units"
+import { Figure } from "utils/formatMeasurement"
 import { i18n, translate } from "utils/i18n"
 
 /** A weekday identifies a day only within this distance of today. */
 export const MAX_WEEKDAY_DISTANCE = 6
 
 export const formatClockTime = (time: EpochMs, { clock }: Units): string => i18n.strftime(new Date(time), clock === "24h" ? "%H:%M" : "%-I:%M %P")
+
+export const formatDailyTime = (time: DailyTime, units: Units): string => formatClockTime(toReferenceDate(time).getTime(), units)
+
+/** Splits a formatted time such as "7:30 am" into its digits and its day period. */
+export const getClockFigure = (clockText: string): Figure => {
+    const [value = "", unit = ""] = clockText.split(" ")
+
+    return { value, unit }
+}
 
 /** Returns "Sunday" for a day within a week of `now`, otherwise "4 Jan" or "4 Jan 2026". */
 const formatDay = (time: EpochMs, now: EpochMs): string => {

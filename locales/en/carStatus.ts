@@ -56,6 +56,10 @@ export default {
     Summary_LockUnknown: "Lock unknown",
     Summary_UpdateFailed: "Could not update",
 
+    SettingStatus_Waiting: "{{value}} waiting for the car",
+    SettingStatus_Refused: "change refused",
+    SettingStatus_Unconfirmed: "change not confirmed",
+
     ClimateState_WasRunning: "Was running",
 
     Lock_Locked: "Locked",
