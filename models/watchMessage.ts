@@ -1,11 +1,10 @@
-import { QUICK_ACTION_TYPES } from "models/command"
-import { SnapshotCommand } from "models/displaySnapshot"
+import { SnapshotCommand, WATCH_ACTION_TYPES } from "models/displaySnapshot"
 import { z } from "zod"
 
 /** `sentAt` is the watch's time in milliseconds since the Unix epoch. */
 export const watchRequestSchema = z.object({
     requestId: z.guid(),
-    type: z.enum(QUICK_ACTION_TYPES),
+    type: z.enum(WATCH_ACTION_TYPES),
     carId: z.string(),
     sentAt: z.number()
 })

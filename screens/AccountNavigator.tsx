@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer, NavigationState, Theme, useNavigationContainerRef } from "@react-navigation/native"
 import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
-import { OVERVIEW_PATH, URL_PREFIX } from "models/displaySnapshot"
+import { parseLinkUrl } from "models/appLink"
 import { SelectedCarContext } from "providers/StoreContext"
 import { ReactElement, useEffect, useRef } from "react"
 import { Linking } from "react-native"
@@ -25,7 +25,7 @@ const AccountNavigator = (): ReactElement => {
     // A widget's link can arrive while the app is locked, when there is no navigator to receive it.
     useEffect(() => {
         const subscription = Linking.addEventListener("url", ({ url }) => {
-            if (url === URL_PREFIX + OVERVIEW_PATH) {
+            if (parseLinkUrl(url)) {
                 savedStateRef.current = undefined
                 navigationRef.current?.reset({ routes: [{ name: "Tabs" }] })
             }

@@ -21,7 +21,7 @@ interface SnapshotStoreDependencies extends Pick<Services, "snapshotPublisher"> 
     watchRelayStore: WatchRelayStore
 }
 
-/** Publishes the selected car to widgets, watches and car displays whenever the displayed content changes. */
+/** Publishes the visible cars to widgets, watches and car displays whenever the displayed content changes. */
 export class SnapshotStore {
     private publishedSnapshot: DisplaySnapshot | null = null
     private readonly queue = new PQueue({ concurrency: 1 })
@@ -61,13 +61,13 @@ export class SnapshotStore {
         const { carListStore, lockSettingsStore } = authStore.accountStore
         const { selectedCar } = carListStore
 
-        if (!selectedCar?.freshnessStore.knowledge) {
+        if (selectedCar === null) {
             return buildMessageSnapshot(translate("Snapshot_NoData"))
         }
 
         const source = {
-            ...selectedCar.freshnessStore.knowledge,
-            car: selectedCar.profile,
+            visibleCars: carListStore.visibleCars.map(({ freshnessStore, profile }) => ({ car: profile, knowledge: freshnessStore.knowledge })),
+            selectedCarId: selectedCar.profile.carId,
             units: settingsStore.units,
             areWatchActionsAllowed: lockSettingsStore.areWatchActionsAllowed,
             watchCommand: watchRelayStore.latestCommand,

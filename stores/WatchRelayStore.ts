@@ -100,8 +100,9 @@ export class WatchRelayStore {
             return createRefusal(requestId, "CommandRefusal_wrongCar")
         }
 
+        const action = type === "heat" ? selectedCar.climateStore.quickHeatAction : { type }
         // With the watch's id and time, the server also refuses a request that is repeated or delayed from here on.
-        const submission = await selectedCar.commandStore.submitCommand({ type }, "watch", {
+        const submission = await selectedCar.commandStore.submitCommand(action, "watch", {
             id: requestId,
             createdAt: toIsoTime(clockStore.toServerTime(sentAt))
         })

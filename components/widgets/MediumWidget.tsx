@@ -12,7 +12,8 @@ import { spacing } from "utils/theme"
 
 const MediumWidget = ({ car, entry, isCompact }: CarWidgetProps): ReactElement => (
     <WidgetCard
-        accessibilityTexts={[car.nickname, car.batteryText + car.batteryUnitText, car.rangeText, entry.statusText, entry.lockText, entry.updatedText]}
+        accessibilityTexts={[entry.headlineText, entry.rangeText, entry.statusText, entry.lockText, entry.updatedText]}
+        linkUrl={entry.linkUrl}
         isCompact={isCompact}
     >
         <WidgetHeader
@@ -27,13 +28,13 @@ const MediumWidget = ({ car, entry, isCompact }: CarWidgetProps): ReactElement =
         />
         <FlexWidget style={{ width: "match_parent" }}>
             <FlexWidget style={{ width: "match_parent", flexDirection: "row", alignItems: "center", flexGap: spacing.sm }}>
-                <WidgetBatteryFigure car={car} isCompact={isCompact} />
+                <WidgetBatteryFigure entry={entry} isCompact={isCompact} />
                 <FlexWidget style={{ width: 0, flex: 1, alignItems: "flex-end" }}>
-                    <WidgetText text={car.rangeText} style={{ fontSize: isCompact ? 15 : 19, fontWeight: "600" }} />
+                    <WidgetText text={entry.rangeText} style={{ fontSize: isCompact ? 15 : 19, fontWeight: "600" }} />
                     <WidgetText text={entry.statusText} maxLines={2} style={{ textAlign: "right" }} />
                 </FlexWidget>
             </FlexWidget>
-            <WidgetBatteryBar batteryPct={car.batteryPct} targetPct={car.targetPct} />
+            <WidgetBatteryBar batteryPct={entry.batteryPct} targetPct={car.targetPct} />
         </FlexWidget>
     </WidgetCard>
 )

@@ -1,5 +1,6 @@
 import WidgetCard from "components/widgets/WidgetCard"
 import WidgetText from "components/widgets/WidgetText"
+import { buildLinkUrl } from "models/appLink"
 import { ReactElement } from "react"
 
 interface MessageWidgetProps {
@@ -7,7 +8,7 @@ interface MessageWidgetProps {
 }
 
 const MessageWidget = ({ message }: MessageWidgetProps): ReactElement => (
-    <WidgetCard accessibilityTexts={[message]}>
+    <WidgetCard accessibilityTexts={[message]} linkUrl={buildLinkUrl({ destination: "overview", carId: null })}>
         <WidgetText
             text={message}
             maxLines={4}

@@ -8,12 +8,12 @@ import { ReactElement } from "react"
 import { FlexWidget } from "react-native-android-widget"
 
 const SmallWidget = ({ car, entry, isCompact }: CarWidgetProps): ReactElement => (
-    <WidgetCard accessibilityTexts={[car.nickname, car.batteryText + car.batteryUnitText, entry.lockText, entry.updatedText]} isCompact={isCompact}>
+    <WidgetCard accessibilityTexts={[entry.headlineText, entry.lockText, entry.updatedText]} linkUrl={entry.linkUrl} isCompact={isCompact}>
         <WidgetHeader title={car.nickname} locked={car.locked} />
         <FlexWidget style={{ width: "match_parent" }}>
             {entry.isStale && <WidgetText text={entry.updatedText} maxLines={2} style={{ fontSize: 11 }} />}
-            <WidgetBatteryFigure car={car} isCompact={isCompact} />
-            {!(isCompact && entry.isStale) && <WidgetBatteryBar batteryPct={car.batteryPct} />}
+            <WidgetBatteryFigure entry={entry} isCompact={isCompact} />
+            {!(isCompact && entry.isStale) && <WidgetBatteryBar batteryPct={entry.batteryPct} />}
         </FlexWidget>
     </WidgetCard>
 )

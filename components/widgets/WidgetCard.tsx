@@ -1,4 +1,3 @@
-import { OVERVIEW_PATH, URL_PREFIX } from "models/displaySnapshot"
 import { ReactElement, ReactNode } from "react"
 import { FlexWidget } from "react-native-android-widget"
 import { colors, radii, spacing } from "utils/theme"
@@ -6,15 +5,16 @@ import { colors, radii, spacing } from "utils/theme"
 interface WidgetCardProps {
     /** The widget is a bitmap, so TalkBack reads only these. */
     accessibilityTexts: string[]
+    linkUrl: string
     isCompact?: boolean
     children: ReactNode
 }
 
-const WidgetCard = ({ accessibilityTexts, isCompact = false, children }: WidgetCardProps): ReactElement => (
+const WidgetCard = ({ accessibilityTexts, linkUrl, isCompact = false, children }: WidgetCardProps): ReactElement => (
     <FlexWidget
         accessibilityLabel={accessibilityTexts.join(", ")}
         clickAction="OPEN_URI"
-        clickActionData={{ uri: URL_PREFIX + OVERVIEW_PATH }}
+        clickActionData={{ uri: linkUrl }}
         style={{
             width: "match_parent",
             height: "match_parent",

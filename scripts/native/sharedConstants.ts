@@ -1,5 +1,6 @@
+import { URL_PREFIX } from "models/appLink"
 import { COMMAND_TIMEOUT_MS, commandResultSchema, CommandStatus, HOLD_DURATION_MS, QUICK_ACTION_TYPES } from "models/command"
-import { OVERVIEW_PATH, SNAPSHOT_VERSION, URL_PREFIX } from "models/displaySnapshot"
+import { SNAPSHOT_VERSION } from "models/displaySnapshot"
 import { findCaptures, getSource, NativeFiles, PHONE_PACKAGE, COMMON_PACKAGE, WEAR_PACKAGE } from "scripts/native/nativeFiles"
 import { HEADLESS_TASK_NAMES, NATIVE_EVENT_NAMES, WATCH_PAYLOAD_KEYS, WIDGET_NAMES } from "services/platformBridge/constants"
 
@@ -30,7 +31,7 @@ const buildExpectedSnippets = (files: NativeFiles): Record<string, string[]> => 
 
     return {
         [SWIFT_CONSTANTS_PATH]: [
-            `overviewUrl = "${URL_PREFIX}${OVERVIEW_PATH}"`,
+            `overviewUrl = "${URL_PREFIX}overview"`,
             `snapshotVersion = ${SNAPSHOT_VERSION}\n`,
             `holdDurationMs: Double = ${HOLD_DURATION_MS}\n`,
             `commandTimeoutMs: Double = ${COMMAND_TIMEOUT_MS}\n`,

@@ -1,13 +1,19 @@
 // The native code in android/ and ios/ uses the same values.
 
 /** The Android headless tasks. `watchRequest` receives `{ nodeId, requestJson }`. */
-export const HEADLESS_TASK_NAMES = { keepAlive: "UrsaKeepAlive", refresh: "UrsaRefresh", watchRequest: "UrsaWatchRequest" } as const
+export const HEADLESS_TASK_NAMES = {
+    carLeft: "UrsaCarLeft",
+    keepAlive: "UrsaKeepAlive",
+    refresh: "UrsaRefresh",
+    watchRequest: "UrsaWatchRequest"
+} as const
 
 /** The values of `onNativeEvent`. Only iOS emits `refreshRequested`. */
 export const NATIVE_EVENT_NAMES = {
     refreshRequested: "refreshRequested",
     phoneSceneActive: "phoneSceneActive",
-    phoneSceneBackground: "phoneSceneBackground"
+    phoneSceneBackground: "phoneSceneBackground",
+    requestQueued: "requestQueued"
 } as const
 
 /** The class names of the Android widget providers. */

@@ -1,84 +1,61 @@
-import { addDays } from "date-fns/addDays"
-import { eachDayOfInterval } from "date-fns/eachDayOfInterval"
+import { buildLinkUrl } from "models/appLink"
 import { OwnedCar } from "models/car"
-import { STATE_GROUPS } from "models/carState"
-import { getReportedAt, STALE_AGE_MS } from "models/carStatus"
-import { QUICK_ACTION_TYPES } from "models/command"
+import { getReportedAt } from "models/carStatus"
 import { isCommandSupported } from "models/commandDefinitions"
-import { DisplaySnapshot, SNAPSHOT_VERSION, SnapshotCommand, SnapshotEntry } from "models/displaySnapshot"
-import { CarKnowledge, getActivity, getFreshness, getOutdatedTime } from "models/freshness"
+import { DisplaySnapshot, SNAPSHOT_VERSION, SnapshotCar, SnapshotCommand, WATCH_ACTION_TYPES } from "models/displaySnapshot"
+import { CarKnowledge } from "models/freshness"
 import { EpochMs } from "models/time"
 import { Units } from "models/units"
-import { describeCarStatus, describeLock } from "utils/describeCar"
-import { formatDistance, formatPower, getPercentFigure, UNKNOWN_VALUE } from "utils/formatMeasurement"
-import { formatTime, MAX_WEEKDAY_DISTANCE } from "utils/formatTime"
+import { buildTimeline } from "services/snapshot/buildTimeline"
 import { translate } from "utils/i18n"
 
-interface SnapshotSource extends CarKnowledge {
+interface VisibleCar {
     car: OwnedCar
+    knowledge: CarKnowledge | null
+}
+
+interface SnapshotSource {
+    visibleCars: VisibleCar[]
+    selectedCarId: string
     units: Units
     areWatchActionsAllowed: boolean
     watchCommand: SnapshotCommand | null
-    /** Surfaces compare `validFrom` with the device's clock. */
     toDeviceTime(time: EpochMs): EpochMs
 }
 
-const buildEntryTexts = (source: SnapshotSource, time: EpochMs): Omit<SnapshotEntry, "validFrom"> => {
-    const { state, units } = source
-    const { completeAt } = getActivity(source, time)
+const buildSnapshotCar = ({ car, knowledge }: VisibleCar, source: SnapshotSource, now: EpochMs): SnapshotCar => {
+    const { areWatchActionsAllowed, selectedCarId, toDeviceTime, units, watchCommand } = source
+    const { capabilities, carId, nickname } = car
+    const isSelected = carId === selectedCarId
+    const reportedAt = knowledge && getReportedAt(knowledge.state, "battery")
 
     return {
-        isStale: getFreshness(source, "battery", time).status !== "current",
-        updatedText: translate("Snapshot_Updated", { time: formatTime(Date.parse(state.updatedAt), time, units) }),
-        statusText: describeCarStatus(source, time, units),
-        completeAtText: completeAt === null ? UNKNOWN_VALUE : formatTime(completeAt, time, units),
-        lockText: describeLock(state.locked, getOutdatedTime(source, "exterior", time), time, units)
+        carId,
+        nickname,
+        targetPct: knowledge?.state.targetPct ?? null,
+        locked: knowledge?.state.locked ?? null,
+        reportedAt: reportedAt === null ? null : toDeviceTime(reportedAt),
+        heatUrl: buildLinkUrl({ destination: "heat", carId }),
+        lockUrl: buildLinkUrl({ destination: "lock", carId }),
+        allowedActions: isSelected && areWatchActionsAllowed ? WATCH_ACTION_TYPES.filter((type) => isCommandSupported(type, capabilities)) : [],
+        actionsHint: areWatchActionsAllowed ? null : translate("Watch_ActionsNotAllowed"),
+        command: isSelected ? watchCommand : null,
+        timeline: knowledge ? buildTimeline({ ...knowledge, car, units, toDeviceTime }, now) : []
     }
 }
 
-/** Returns the future times at which a text can change: when a report becomes old, the completion time, and each midnight until every day is a date. */
-const listChangeTimes = ({ state, completeAt }: SnapshotSource, now: EpochMs): EpochMs[] => {
-    const expiryTimes = STATE_GROUPS.map((group) => (getReportedAt(state, group) ?? 0) + STALE_AGE_MS)
-    const lastDay = addDays(Math.max(now, Date.parse(state.updatedAt), completeAt ?? now), MAX_WEEKDAY_DISTANCE + 1)
-    const midnights = eachDayOfInterval({ start: now, end: lastDay }).map((day) => day.getTime())
+export const buildMessageSnapshot = (message: string): DisplaySnapshot => ({
+    version: SNAPSHOT_VERSION,
+    cars: [],
+    selectedCarId: null,
+    missingCarMessage: message,
+    noDataMessage: message
+})
 
-    return [...new Set([...expiryTimes, completeAt ?? now, ...midnights])].filter((time) => time > now).sort((first, second) => first - second)
-}
-
-const buildTimeline = (source: SnapshotSource, now: EpochMs): SnapshotEntry[] => {
-    const candidates = [
-        { validFrom: 0, texts: buildEntryTexts(source, now) },
-        ...listChangeTimes(source, now).map((time) => ({ validFrom: source.toDeviceTime(time), texts: buildEntryTexts(source, time) }))
-    ]
-
-    return candidates
-        .filter(({ texts }, index) => JSON.stringify(texts) !== JSON.stringify(candidates[index - 1]?.texts))
-        .map(({ validFrom, texts }) => ({ validFrom, ...texts }))
-}
-
-export const buildMessageSnapshot = (message: string): DisplaySnapshot => ({ version: SNAPSHOT_VERSION, car: null, message })
-
-export const buildDisplaySnapshot = (source: SnapshotSource, now: EpochMs): DisplaySnapshot => {
-    const { car, state, units, areWatchActionsAllowed, watchCommand } = source
-    const batteryFigure = getPercentFigure(state.batteryPct)
-
-    return {
-        version: SNAPSHOT_VERSION,
-        message: null,
-        car: {
-            carId: car.carId,
-            nickname: car.nickname,
-            batteryPct: state.batteryPct,
-            targetPct: state.targetPct,
-            batteryText: batteryFigure.value,
-            batteryUnitText: batteryFigure.unit,
-            rangeText: formatDistance(state.rangeKm, units),
-            powerText: formatPower(getActivity(source, now).isCurrent ? state.chargeKw : null),
-            locked: state.locked,
-            allowedActions: areWatchActionsAllowed ? QUICK_ACTION_TYPES.filter((type) => isCommandSupported(type, car.capabilities)) : [],
-            actionsHint: areWatchActionsAllowed ? null : translate("Watch_ActionsNotAllowed"),
-            command: watchCommand,
-            timeline: buildTimeline(source, now)
-        }
-    }
-}
+export const buildDisplaySnapshot = (source: SnapshotSource, now: EpochMs): DisplaySnapshot => ({
+    version: SNAPSHOT_VERSION,
+    cars: source.visibleCars.map((visibleCar) => buildSnapshotCar(visibleCar, source, now)),
+    selectedCarId: source.selectedCarId,
+    missingCarMessage: translate("Snapshot_MissingCar"),
+    noDataMessage: translate("Snapshot_NoData")
+})

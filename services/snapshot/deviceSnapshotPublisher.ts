@@ -7,10 +7,11 @@ import { WidgetRenderer } from "services/widgets/WidgetRenderer"
 
 export const createDeviceSnapshotPublisher = (renderWidget: WidgetRenderer): SnapshotPublisher => ({
     publish: async (snapshot) => {
-        const snapshotJson = JSON.stringify(snapshot)
+        // A watch shows only the selected car, and its transport limits the payload size.
+        const watchSnapshot = { ...snapshot, cars: snapshot.cars.filter(({ carId }) => carId === snapshot.selectedCarId) }
 
-        PlatformBridge.publishSnapshot(snapshotJson)
-        deviceWatchLink.sendSnapshot(snapshotJson)
+        PlatformBridge.publishSnapshot(JSON.stringify(snapshot))
+        deviceWatchLink.sendSnapshot(JSON.stringify(watchSnapshot))
 
         if (Platform.OS === "android") {
             await updateAndroidWidgets(snapshot, renderWidget)

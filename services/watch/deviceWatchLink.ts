@@ -16,7 +16,5 @@ export const deviceWatchLink: WatchLink = {
 
         AppRegistry.registerHeadlessTask(HEADLESS_TASK_NAMES.watchRequest, () => runTask)
     },
-    sendSnapshot: () => {
-        // PlatformBridge.publishSnapshot writes the Wear data item.
-    }
+    sendSnapshot: (snapshotJson) => PlatformBridge.sendWatchSnapshot(snapshotJson)
 }

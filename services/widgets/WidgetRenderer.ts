@@ -3,5 +3,12 @@ import { EpochMs } from "models/time"
 import { ReactElement } from "react"
 import { WidgetInfo } from "react-native-android-widget"
 
-/** Returns the content of one Android widget. `snapshot` is null when no readable snapshot exists. */
-export type WidgetRenderer = (widgetInfo: WidgetInfo, snapshot: DisplaySnapshot | null, now: EpochMs) => ReactElement
+export interface WidgetData {
+    /** `null` when no readable snapshot exists. */
+    snapshot: DisplaySnapshot | null
+    /** `null` for a widget that follows the selected car. */
+    carId: string | null
+}
+
+/** Returns the content of one Android widget. */
+export type WidgetRenderer = (widgetInfo: WidgetInfo, data: WidgetData, now: EpochMs) => ReactElement
