@@ -1,12 +1,16 @@
 import { useNativeViews } from "hooks/useNativeViews"
 import { memo, ReactElement } from "react"
-import { colors } from "utils/theme"
+import { GradientName, gradients } from "utils/theme"
+
+interface BrandGradientProps {
+    gradient?: GradientName
+}
 
 /** Fills its parent with Ursa's gradient. */
-const BrandGradient = (): ReactElement => {
+const BrandGradient = ({ gradient = "brand" }: BrandGradientProps): ReactElement => {
     const { GradientView } = useNativeViews()
 
-    return <GradientView colors={[colors.gradientStart, colors.gradientEnd]} direction="diagonal" />
+    return <GradientView colors={[...gradients[gradient]]} direction="diagonal" />
 }
 
 export default memo(BrandGradient)

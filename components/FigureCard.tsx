@@ -3,7 +3,7 @@ import BrandGradient from "components/BrandGradient"
 import { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { Figure } from "utils/formatMeasurement"
-import { radii, spacing } from "utils/theme"
+import { GradientName, radii, spacing } from "utils/theme"
 
 const styles = StyleSheet.create({
     card: { padding: spacing.lg, gap: spacing.xs, borderRadius: radii.card, overflow: "hidden" },
@@ -14,14 +14,16 @@ const styles = StyleSheet.create({
 
 interface FigureCardProps {
     label?: string
-    figure: Figure
+    /** Omitted when `children` draw the figure. */
+    figure?: Figure
+    gradient?: GradientName
     badge?: ReactNode
     children?: ReactNode
 }
 
 /** The gradient card with a screen's one large figure. */
-const FigureCard = ({ label, figure, badge, children }: FigureCardProps): ReactElement => {
-    const figureView = (
+const FigureCard = ({ label, figure, gradient, badge, children }: FigureCardProps): ReactElement => {
+    const figureView = figure && (
         <View accessible aria-label={figure.value + figure.unit} style={styles.figure}>
             <AppText variant="figure" color="textOnPrimary">
                 {figure.value}
@@ -34,7 +36,7 @@ const FigureCard = ({ label, figure, badge, children }: FigureCardProps): ReactE
 
     return (
         <View style={styles.card}>
-            <BrandGradient />
+            <BrandGradient gradient={gradient} />
             <View>
                 <View style={styles.top}>
                     {label === undefined ? (

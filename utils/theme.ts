@@ -19,6 +19,7 @@ export const colors = {
     destructive: "#ff7ec5",
     gradientStart: "#0077d6",
     gradientEnd: "#b80fa8",
+    gradientHeating: "#c2410c",
     gradientShade: "#00000047",
     carBody: "#d5d9e2",
     carGlass: "#161b26",
@@ -28,6 +29,12 @@ export const colors = {
     skyDriving: "#181f4a"
 } as const
 export type ColorName = keyof typeof colors
+
+export const gradients = {
+    brand: [colors.gradientStart, colors.gradientEnd],
+    heating: [colors.gradientEnd, colors.gradientHeating]
+} as const
+export type GradientName = keyof typeof gradients
 
 export const typography = {
     figure: { fontSize: 56, lineHeight: 64, fontWeight: "700", letterSpacing: -1.5 },

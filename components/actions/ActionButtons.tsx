@@ -14,16 +14,24 @@ const styles = StyleSheet.create({
 interface ActionButtonsProps {
     actions: CommandAction[]
     buttonSize: number
+    /** The action whose button is filled: the running mode, or the screen's main action. */
+    highlightedType?: CommandType
 }
 
-const ActionButtons = ({ actions, buttonSize }: ActionButtonsProps): ReactElement => {
+const ActionButtons = ({ actions, buttonSize, highlightedType }: ActionButtonsProps): ReactElement => {
     const [heldType, setHeldType] = useState<CommandType | null>(null)
 
     return (
         <View style={styles.group}>
             <View style={styles.buttons}>
                 {actions.map((action) => (
-                    <HoldButton key={action.type} action={action} size={buttonSize} onHoldChange={setHeldType} />
+                    <HoldButton
+                        key={action.type}
+                        action={action}
+                        size={buttonSize}
+                        isHighlighted={action.type === highlightedType}
+                        onHoldChange={setHeldType}
+                    />
                 ))}
             </View>
             <ActionHint types={actions.map(({ type }) => type)} heldType={heldType} idleHint={translate("Hold_Hint")} />

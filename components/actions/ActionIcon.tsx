@@ -37,11 +37,21 @@ const APPEARANCE_BY_TYPE: Record<CommandType, { icon: IconDefinition; color?: Co
     saveClimateTimer: { icon: faCheck }
 }
 
+/** Returns the colours of an action's filled disc: a climate mode's own colour, or else the primary one. */
+export const getHighlightColors = (type: CommandType): { fill: ColorName; icon: ColorName } => {
+    const { color } = APPEARANCE_BY_TYPE[type]
+
+    return color ? { fill: color, icon: "background" } : { fill: "primary", icon: "textOnPrimary" }
+}
+
 interface ActionIconProps {
     type: CommandType
     size: number
+    color?: ColorName
 }
 
-const ActionIcon = ({ type, size }: ActionIconProps): ReactElement => <Icon size={size} {...APPEARANCE_BY_TYPE[type]} />
+const ActionIcon = ({ type, size, color = APPEARANCE_BY_TYPE[type].color }: ActionIconProps): ReactElement => (
+    <Icon icon={APPEARANCE_BY_TYPE[type].icon} size={size} color={color} />
+)
 
 export default ActionIcon

@@ -13,15 +13,16 @@ const styles = StyleSheet.create({ button: { alignItems: "center", gap: spacing.
 
 interface HoldButtonProps extends HoldControlProps {
     size: number
+    isHighlighted: boolean
 }
 
-const HoldButton = ({ size, ...controlProps }: HoldButtonProps): ReactElement => {
+const HoldButton = ({ size, isHighlighted, ...controlProps }: HoldButtonProps): ReactElement => {
     const hold = useHoldToConfirm(controlProps)
     const gesture = useHoldGesture(hold)
 
     return (
         <HoldTarget hold={hold} gesture={gesture} style={styles.button}>
-            <HoldDisc hold={hold} size={size} />
+            <HoldDisc hold={hold} size={size} isHighlighted={isHighlighted} />
             <AppText style={styles.label} variant="captionBold" color={hold.isEnabled ? "text" : "textSecondary"}>
                 {translate(`Action_${hold.type}`)}
             </AppText>

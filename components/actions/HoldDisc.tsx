@@ -1,4 +1,4 @@
-import ActionIcon from "components/actions/ActionIcon"
+import ActionIcon, { getHighlightColors } from "components/actions/ActionIcon"
 import { Hold } from "hooks/useHoldToConfirm"
 import { ReactElement } from "react"
 import { ActivityIndicator, StyleSheet, View } from "react-native"
@@ -23,11 +23,13 @@ interface HoldDiscProps {
     hold: Hold
     size: number
     color?: ColorName
+    isHighlighted?: boolean
 }
 
 /** An action's icon inside its timer ring, or a spinner while its command is unfinished. */
-const HoldDisc = ({ hold, size, color = "surface" }: HoldDiscProps): ReactElement => {
+const HoldDisc = ({ hold, size, color = "surface", isHighlighted = false }: HoldDiscProps): ReactElement => {
     const { type, progress, isEnabled, isCommandInProgress } = hold
+    const highlight = isHighlighted ? getHighlightColors(type) : undefined
     const ringSize = size + 2 * RING_OUTSET
     const center = { cx: ringSize / 2, cy: ringSize / 2 }
     const ring = { ...center, r: (ringSize - RING_WIDTH) / 2, strokeWidth: RING_WIDTH, fill: "none" }
@@ -40,7 +42,7 @@ const HoldDisc = ({ hold, size, color = "surface" }: HoldDiscProps): ReactElemen
         <View
             style={[
                 styles.disc,
-                { width: size, height: size, backgroundColor: colors[color] },
+                { width: size, height: size, backgroundColor: colors[highlight?.fill ?? color] },
                 !isEnabled && !isCommandInProgress && styles.disabled
             ]}
         >
@@ -58,7 +60,11 @@ const HoldDisc = ({ hold, size, color = "surface" }: HoldDiscProps): ReactElemen
                     />
                 </Svg>
             </Animated.View>
-            {isCommandInProgress ? <ActivityIndicator color={colors.text} /> : <ActionIcon type={type} size={Math.max(18, size * ICON_SIZE_RATIO)} />}
+            {isCommandInProgress ? (
+                <ActivityIndicator color={colors[highlight?.icon ?? "text"]} />
+            ) : (
+                <ActionIcon type={type} color={highlight?.icon} size={Math.max(18, size * ICON_SIZE_RATIO)} />
+            )}
         </View>
     )
 }
