@@ -78,8 +78,6 @@ export const getSeatRole = (seat: Seat, steeringSide: Car["steeringSide"]): Seat
     return seat === driverSeat ? "driver" : "passenger"
 }
 
-export const getHeatedSeats = (readings: Partial<CarReadings>): Seat[] => SEATS.filter((seat) => readings[`${seat}SeatHeated`])
-
 export const canHeatSeat = (seat: Seat, capabilities: Capabilities): boolean =>
     (isFrontSeat(seat) ? capabilities.canHeatFrontSeats : capabilities.canHeatRearSeats) !== false
 

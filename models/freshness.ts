@@ -49,7 +49,14 @@ export const getFreshness = (
 const isReportRecent = (state: CarState, group: StateGroup, now: EpochMs): boolean =>
     getFreshness({ state, failedGroups: [] }, group, now).status === "current"
 
-export const isClimateRunning = (state: CarState | null, now: EpochMs): boolean => state?.climateOn === true && isReportRecent(state, "climate", now)
+export const getClimateEndTime = (state: CarState): EpochMs | null => {
+    const reportedAt = getReportedAt(state, "climate")
+
+    return reportedAt === null || state.climateMinutesLeft === null ? null : reportedAt + state.climateMinutesLeft * MINUTE_MS
+}
+
+export const isClimateRunning = (state: CarState | null, now: EpochMs): boolean =>
+    state?.climateOn === true && isReportRecent(state, "climate", now) && now < (getClimateEndTime(state) ?? Infinity)
 
 /** Returns the time of `group` if "Last updated" would misrepresent its readings, and otherwise `null`. */
 export const getOutdatedTime = (knowledge: CarKnowledge, group: StateGroup, now: EpochMs): EpochMs | null => {

@@ -1,6 +1,7 @@
 import ActionButtons from "components/actions/ActionButtons"
 import CarScreen from "components/car/CarScreen"
 import ClimateCard from "components/climate/ClimateCard"
+import ClimateDraftBar from "components/climate/ClimateDraftBar"
 import SeatHeating from "components/climate/SeatHeating"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
@@ -10,26 +11,30 @@ import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { spacing } from "utils/theme"
 
-const styles = StyleSheet.create({ actions: { paddingVertical: spacing.lg } })
+const styles = StyleSheet.create({ actions: { paddingTop: spacing.sm } })
 
 const DISPLAYED_GROUPS: StateGroup[] = ["climate"]
 
 const Climate = (): ReactElement => {
-    const { climateStore, freshnessStore, profile } = useSelectedCar()
-    const actions: CommandAction[] = [climateStore.quickHeatAction, { type: "cool" }, { type: "stopClimate" }]
+    const { climateStore, freshnessStore } = useSelectedCar()
+    const actions: CommandAction[] = [climateStore.quickHeatAction, climateStore.createStartAction("cool"), { type: "stopClimate" }]
+    const runningPreset = freshnessStore.isClimateRunning ? climateStore.runningPreset : null
 
     return (
-        <CarScreen groups={DISPLAYED_GROUPS}>
-            {(state) => (
-                <>
-                    <ClimateCard state={state} />
-                    <View style={styles.actions}>
-                        <ActionButtons actions={actions} buttonSize={84} />
-                    </View>
-                    <SeatHeating car={profile} isClimateOn={freshnessStore.isClimateRunning} />
-                </>
-            )}
-        </CarScreen>
+        <>
+            <CarScreen groups={DISPLAYED_GROUPS}>
+                {(state) => (
+                    <>
+                        <ClimateCard state={state} />
+                        <View style={styles.actions}>
+                            <ActionButtons actions={actions} buttonSize={64} highlightedType={runningPreset ?? undefined} />
+                        </View>
+                        <SeatHeating />
+                    </>
+                )}
+            </CarScreen>
+            <ClimateDraftBar />
+        </>
     )
 }
 

@@ -61,12 +61,13 @@ test("Quick Heat, Quick Cool and Turn off each change the car's climate", async 
 
 test("in a right-hand-drive car, the driver's toggle heats the front right seat", async () => {
     const app = await openCar(TEST_VINS.parked, { isLive: true })
-    const { climateStore, profile } = app.car
+    const { climateRunStore, climateStore, profile } = app.car
     const driverSeat = SEATS.find((seat) => getSeatRole(seat, profile.steeringSide) === "driver")
     app.control.updateCar(app.vin, { climateOn: true, requestedTempC: 21.5 })
     await waitUntil(() => app.state.climateOn)
 
-    await climateStore.setSeatHeated(driverSeat, true)
+    climateStore.setSeatLevel(driverSeat, 3)
+    await climateRunStore.applyDraft()
     await waitForOutcome(app)
 
     expect(app.control.getCar(app.vin).readings).toMatchObject({ frontRightSeatHeated: true, frontLeftSeatHeated: false, requestedTempC: 21.5 })

@@ -93,7 +93,7 @@ export const ALL_DATA = {
     ],
     batteryPct: 55,
     completeAt: 1799404800000,
-    heatedSeats: ["frontRight"],
+    seatLevels: { frontLeft: 0, frontRight: 3, rearLeft: 0, rearRight: 0 },
     problemIds: ["lock", "low-rl", "veryLow-rl"]
 }
 
@@ -110,7 +110,7 @@ export const readAllData = async (root: RootStore) => {
         cars: carListStore.cars.map(({ profile: { carId, registration, hidden } }) => ({ carId, registration, hidden })),
         batteryPct: stateStore.state?.batteryPct,
         completeAt: stateStore.completeAt,
-        heatedSeats: climateStore.heatedSeats,
+        seatLevels: climateStore.choice.seatLevels,
         problemIds: Object.keys(alertStore.status.eventByProblemId)
     }
 }

@@ -1,35 +1,44 @@
-import AppText from "components/AppText"
-import SeatToggle from "components/climate/SeatToggle"
+import SeatTile from "components/climate/SeatTile"
 import Footnote from "components/Footnote"
+import SwitchRow from "components/SwitchRow"
 import TileGrid from "components/TileGrid"
-import { Car } from "models/car"
+import { useSelectedCar } from "hooks/useStore"
+import { observer } from "mobx-react"
 import { canHeatSeat, SEATS } from "models/climate"
 import { ReactElement } from "react"
 import { translate } from "utils/i18n"
 
-interface SeatHeatingProps {
-    car: Car
-    isClimateOn: boolean
-}
-
-/** The four seats, arranged as in the car. */
-const SeatHeating = ({ car, isClimateOn }: SeatHeatingProps): ReactElement => {
-    const canHeatAnySeat = SEATS.some((seat) => canHeatSeat(seat, car.capabilities))
+/** The seats that the car can heat, arranged as in the car, and its steering wheel. */
+const SeatHeating = (): ReactElement => {
+    const { climateStore, profile } = useSelectedCar()
+    const seats = SEATS.filter((seat) => canHeatSeat(seat, profile.capabilities))
+    const wheel = climateStore.steeringWheelControl
+    const controls = [wheel, ...seats.map((seat) => climateStore.getSeatControl(seat))]
+    const notes = [
+        controls.some(({ value, status }) => value && status === "saved") && translate("Climate_SeatsSaved"),
+        seats.length < SEATS.length && translate(seats.length === 0 ? "Climate_SeatsUnsupported" : "Climate_OtherSeatsUnsupported")
+    ].filter(Boolean)
 
     return (
         <>
-            <AppText role="heading" variant="heading">
-                {translate("Action_seatToggle")}
-            </AppText>
-            <TileGrid>
-                {SEATS.map((seat) => (
-                    <SeatToggle key={seat} car={car} seat={seat} isClimateOn={isClimateOn} />
-                ))}
-            </TileGrid>
-            {!canHeatAnySeat && <Footnote text={translate("Climate_SeatsUnsupported")} />}
-            {canHeatAnySeat && !isClimateOn && <Footnote text={translate("Climate_SeatsSaved")} />}
+            {seats.length > 0 && (
+                <TileGrid>
+                    {seats.map((seat) => (
+                        <SeatTile key={seat} seat={seat} />
+                    ))}
+                </TileGrid>
+            )}
+            {profile.capabilities.canHeatSteeringWheel !== false && (
+                <SwitchRow
+                    title={translate("Climate_SteeringWheel")}
+                    hint={wheel.value || wheel.status !== "saved" ? translate(`ControlStatus_${wheel.status}`) : undefined}
+                    isOn={wheel.value}
+                    onChange={(isOn) => climateStore.setSteeringWheelHeated(isOn)}
+                />
+            )}
+            {notes.length > 0 && <Footnote text={notes.join(" ")} />}
         </>
     )
 }
 
-export default SeatHeating
+export default observer(SeatHeating)

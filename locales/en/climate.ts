@@ -1,10 +1,44 @@
 export default {
+    Climate_Cabin: "Cabin",
     Climate_Running: "Running",
     Climate_Off: "Off",
-    Climate_SetTo: "Set to {{temperature}}",
-    Climate_SeatsUnsupported: "This car does not let an app choose which seats to heat.",
+    Climate_MinutesLeft: "{{minutes}} min left",
     Climate_NoTemperature: "This car has not reported its cabin temperature.",
-    Climate_SeatsSaved: "The climate is off. Your choice is saved for the next Quick Heat.",
+    Climate_FixedTemperature: "This car chooses its own temperature.",
+    Climate_SteeringWheel: "Steering wheel",
+    Climate_SeatsSaved: "Saved heating starts with Quick Heat.",
+    Climate_SeatsUnsupported: "This car does not let an app heat its seats.",
+    Climate_OtherSeatsUnsupported: "This car does not let an app heat its other seats.",
+
+    ClimateMode_heating: "Heating",
+    ClimateMode_cooling: "Cooling",
+    ClimateMode_ventilating: "Airing",
+
+    ClimateRow_heating: "Heating to {{temperature}}",
+    ClimateRow_cooling: "Cooling to {{temperature}}",
+    ClimateRow_ventilating: "Airing at {{temperature}}",
+    ClimateRow_running: "Climate on at {{temperature}}",
+    ClimateRow_Off: "Climate off",
+    ClimateRow_WasRunning: "Climate was running",
+    ClimateRow_Cabin: "Cabin {{temperature}}",
+    ClimateRow_Hold_heat: "Hold to heat",
+    ClimateRow_Hold_cool: "Hold to cool",
+
+    ClimateDraft_Title: "Changes not sent",
+    ClimateDraft_Apply: "Apply",
+
+    Temperature_saved: "{{action}}: {{temperature}}",
+    Temperature_unsent: "{{temperature}} · not sent",
+    Temperature_sending: "Setting {{temperature}}…",
+    Temperature_active: "Set to {{temperature}}",
+    Temperature_Unreported: "Setting not reported",
+    Temperature_Lower: "Lower the {{action}} temperature",
+    Temperature_Raise: "Raise the {{action}} temperature",
+
+    ControlStatus_saved: "Saved",
+    ControlStatus_unsent: "Not sent",
+    ControlStatus_sending: "Sending…",
+    ControlStatus_active: "Heating",
 
     Seat_driver: "Driver",
     Seat_passenger: "Passenger",
@@ -12,9 +46,10 @@ export default {
     Seat_frontRight: "Front right",
     Seat_rearLeft: "Rear left",
     Seat_rearRight: "Rear right",
+    Seat_Hint: "Changes the seat's heating level",
 
-    SeatStatus_On: "On",
-    SeatStatus_Off: "Off",
-    SeatStatus_Saved: "Saved",
-    SeatStatus_Unsupported: "Unavailable"
+    SeatLevel_0: "Heat off",
+    SeatLevel_1: "Low",
+    SeatLevel_2: "Medium",
+    SeatLevel_3: "High"
 }

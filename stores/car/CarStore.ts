@@ -12,7 +12,9 @@ import { CarProfileStore } from "stores/car/CarProfileStore"
 import { CarStateStore } from "stores/car/CarStateStore"
 import { ChargeHistoryStore } from "stores/car/ChargeHistoryStore"
 import { ChargeRecorderStore } from "stores/car/ChargeRecorderStore"
+import { ClimateRunStore } from "stores/car/ClimateRunStore"
 import { ClimateStore } from "stores/car/ClimateStore"
+import { ClimateTimerStore } from "stores/car/ClimateTimerStore"
 import { CommandStore } from "stores/car/CommandStore"
 import { FreshnessStore } from "stores/car/FreshnessStore"
 import { LiveStreamStore } from "stores/car/LiveStreamStore"
@@ -51,7 +53,9 @@ export class CarStore {
     readonly alertStore: AlertStore
     readonly chargeHistoryStore: ChargeHistoryStore
     readonly chargeRecorderStore: ChargeRecorderStore
+    readonly climateRunStore: ClimateRunStore
     readonly climateStore: ClimateStore
+    readonly climateTimerStore: ClimateTimerStore
     readonly commandStore: CommandStore
     readonly freshnessStore: FreshnessStore
     readonly liveStreamStore: LiveStreamStore
@@ -92,7 +96,12 @@ export class CarStore {
         this.refreshStore = new RefreshStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
         this.commandStore = new CommandStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
         this.actionStore = new ActionStore({ ...shared, commandStore: this.commandStore })
-        this.climateStore = new ClimateStore({ ...shared, actionStore: this.actionStore })
+
+        const climateDependencies = { ...shared, actionStore: this.actionStore, commandStore: this.commandStore, freshnessStore: this.freshnessStore }
+
+        this.climateRunStore = new ClimateRunStore(climateDependencies)
+        this.climateStore = new ClimateStore({ ...climateDependencies, climateRunStore: this.climateRunStore })
+        this.climateTimerStore = new ClimateTimerStore({ ...climateDependencies, syncStore: this.syncStore })
     }
 
     get profile(): OwnedCar {
@@ -119,6 +128,9 @@ export class CarStore {
         this.reminderStore.start()
         this.actionStore.start()
         this.commandStore.start()
+        this.climateRunStore.start()
+        this.climateStore.start()
+        this.climateTimerStore.start()
         this.refreshStore.start()
         this.liveStreamStore.start()
     }

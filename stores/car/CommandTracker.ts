@@ -135,7 +135,11 @@ export class CommandTracker {
 
     addRefusal(errorCode: ApiErrorCode, retryAfterMs?: number): void {
         if (this.isFollowed && !this.isFinal) {
-            this.record = { ...this.record, refusalText: describeError(errorCode, retryAfterMs) }
+            // The server checks a timer against a fresh list, which may have changed since the app read it.
+            const isTimerListOutdated = errorCode === "invalidRequest" && this.effectGroup === "climateTimers"
+            const refusalText = isTimerListOutdated ? translate("Command_TimersChanged") : describeError(errorCode, retryAfterMs)
+
+            this.record = { ...this.record, refusalText }
             this.addEvidence({ serverStatus: "failed" })
         }
     }

@@ -230,7 +230,8 @@ test("a seat choice does not restart a climate run whose report is old", async (
     await syncReadings(app, { climateOn: true })
     await advanceTime(HOUR_MS)
 
-    await app.car.climateStore.setSeatHeated("frontLeft", true)
+    app.car.climateStore.setSeatLevel("frontLeft", 3)
+    await advanceTime(MINUTE_MS)
 
     expect(app.api.getCalls("sendCommand")).toEqual([])
 })
