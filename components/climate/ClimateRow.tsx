@@ -1,5 +1,4 @@
 import HoldRow from "components/actions/HoldRow"
-import { CarStateProps } from "components/car/CarStateProps"
 import { describeClimate, formatTargetTemperature } from "components/climate/describeClimate"
 import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
@@ -9,9 +8,15 @@ import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
 /** The climate in one row, with one hold that starts or stops it. The screen must display the `climate` group. */
-const ClimateRow = ({ state }: CarStateProps): ReactElement => {
+const ClimateRow = (): ReactElement | null => {
     const { clockStore, settingsStore } = useStore()
-    const { climateStore, freshnessStore } = useSelectedCar()
+    const { climateStore, freshnessStore, stateStore } = useSelectedCar()
+    const { state } = stateStore
+
+    if (state === null) {
+        return null
+    }
+
     const { units } = settingsStore
     const { isClimateRunning } = freshnessStore
     const { cabinTempC, climateOn, requestedTempC } = state
