@@ -1,4 +1,5 @@
 import { openCar, runAction, startConnectedApp, waitUntil } from "__tests__/support/connectedApp"
+import { getSnapshotCar } from "__tests__/support/snapshot"
 import { TEST_VINS } from "dev/testLogins"
 import { HOUR_MS, MINUTE_MS } from "models/time"
 
@@ -20,7 +21,7 @@ test("a car that waits for its schedule says so on the widget and has no reminde
     control.updateCar(vin, { chargeState: "connected", isChargeScheduled: true })
     await root.refreshInBackground()
 
-    expect(phone.recorded.snapshots.at(-1).car.timeline[0].statusText).toBe("Waiting for schedule")
+    expect(getSnapshotCar(phone).timeline[0].statusText).toBe("Waiting for schedule")
     expect(phone.reminderScheduler.pendingReminders).toEqual([])
 })
 

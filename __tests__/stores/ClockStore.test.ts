@@ -10,6 +10,7 @@ import {
     startSignedIn,
     syncReadings
 } from "__tests__/support/phone"
+import { getSnapshotCar } from "__tests__/support/snapshot"
 import { selectSnapshotEntry } from "models/displaySnapshot"
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "models/time"
 
@@ -82,7 +83,7 @@ describe.each([45 * SECOND_MS, 5 * MINUTE_MS, HOUR_MS].flatMap((errorMs) => [err
 
         test("a widget becomes stale after 30 true minutes", async () => {
             const { phone } = await startWithClockError(clockErrorMs)
-            const { timeline } = phone.recorded.snapshots.at(-1).car
+            const { timeline } = getSnapshotCar(phone)
 
             expect(selectSnapshotEntry(timeline, Date.now() + 29.9 * MINUTE_MS).isStale).toBe(false)
             expect(selectSnapshotEntry(timeline, Date.now() + 30 * MINUTE_MS).isStale).toBe(true)

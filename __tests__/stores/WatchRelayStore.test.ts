@@ -8,13 +8,12 @@ import {
     startHeadless,
     startSignedIn
 } from "__tests__/support/phone"
+import { getSnapshotCar } from "__tests__/support/snapshot"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 import { HOUR_MS, toIsoTime } from "models/time"
 import { translate } from "utils/i18n"
 
 const REQUEST_ID = "0B0E6F0E-6C0B-4A53-9F55-3F1C2F8D7A01"
-
-const getSnapshotCar = (phone) => phone.recorded.snapshots.at(-1).car
 
 const createRequest = (phone, changes = {}) =>
     JSON.stringify({ requestId: REQUEST_ID, type: "lock", carId: getSnapshotCar(phone).carId, sentAt: Date.now(), ...changes })
@@ -156,4 +155,20 @@ test.each([
 
     expect(await relayRequest(startHeadless(phone), createRequest(phone))).toMatchObject([expectedReply])
     expect(phone.keychain.promptCount).toBe(0)
+})
+
+test("Quick Heat uses the temperature that the owner saved on the phone", async () => {
+    const { phone, api, root, car } = await startSignedIn()
+    car.climateStore.setTemperature("heat", 24)
+
+    await relayRequest(root, createRequest(phone, { type: "heat" }))
+
+    expect(listRelayedCommands(api)).toMatchObject([{ vin: CAR_A.vin, request: { type: "heat", params: { tempC: 24 } } }])
+})
+
+test("a request for a visible car that is not selected is refused", async () => {
+    const { phone, root, account } = await startSignedIn()
+    const { carId } = account.carListStore.findCar(CAR_B.vin).profile
+
+    expect(await relayRequest(root, createRequest(phone, { type: "heat", carId }))).toEqual([createRefusal("CommandRefusal_wrongCar")])
 })

@@ -4,6 +4,7 @@ import { requestWidgetUpdate } from "react-native-android-widget"
 import { faClock } from "@fortawesome/free-solid-svg-icons/faClock"
 import { faLock } from "@fortawesome/free-solid-svg-icons/faLock"
 import { faLockOpen } from "@fortawesome/free-solid-svg-icons/faLockOpen"
+import { buildMessageSnapshot } from "services/snapshot/buildDisplaySnapshot"
 
 // The library draws nothing on iOS, so both Jest projects load it as on Android.
 jest.mock("react-native-android-widget", () => {
@@ -19,6 +20,13 @@ const MIDNIGHT = Date.parse("2027-01-08T00:00:00Z")
 const ENTRY = {
     validFrom: 0,
     isStale: false,
+    batteryPct: 64,
+    batteryText: "64",
+    batteryUnitText: "%",
+    rangeText: "312 km",
+    powerText: "11 kW",
+    headlineText: "Snow · 64%",
+    linkUrl: "ursa://charging?car=car",
     updatedText: "Updated 14:30",
     statusText: "Charging · complete at 15:40",
     completeAtText: "15:40",
@@ -27,12 +35,7 @@ const ENTRY = {
 const CAR = {
     carId: "car",
     nickname: "Snow",
-    batteryPct: 64,
     targetPct: 80,
-    batteryText: "64",
-    batteryUnitText: "%",
-    rangeText: "312 km",
-    powerText: "11 kW",
     locked: true,
     allowedActions: [],
     actionsHint: null,
@@ -44,12 +47,19 @@ const CAR = {
     ]
 }
 
-const createSnapshot = (car = {}) => ({ version: 1, car: { ...CAR, ...car }, message: null })
+const createSnapshot = (car = {}) => ({
+    cars: [
+        { ...CAR, ...car },
+        { ...CAR, carId: "other", nickname: "Ice" }
+    ],
+    selectedCarId: "car",
+    missingCarMessage: "Car not in Ursa."
+})
 const flattenTree = (node) => [node.props, ...node.children.flatMap(flattenTree)]
 
 /** Returns the values that the library passes to its native renderer. */
-const drawWidget = async (widgetName, { snapshot = createSnapshot(), now = NOW, height = 180 } = {}) => {
-    await requestWidgetUpdate({ widgetName, renderWidget: (widgetInfo) => renderWidget({ ...widgetInfo, height }, snapshot, now) })
+const drawWidget = async (widgetName, { snapshot = createSnapshot(), carId = null, now = NOW, height = 180 } = {}) => {
+    await requestWidgetUpdate({ widgetName, renderWidget: (widgetInfo) => renderWidget({ ...widgetInfo, height }, { snapshot, carId }, now) })
     const views = flattenTree(nativeAndroidWidget.drawWidgetById.mock.lastCall[0].light)
     const collectValues = (key) => views.flatMap((view) => view[key] ?? [])
 
@@ -65,10 +75,10 @@ const drawWidget = async (widgetName, { snapshot = createSnapshot(), now = NOW, 
 beforeEach(() => jest.clearAllMocks())
 
 describe.each(["SmallWidget", "MediumWidget"])("%s", (widgetName) => {
-    test("opens Overview on a tap", async () => {
+    test("opens the entry's link on a tap", async () => {
         const { root } = await drawWidget(widgetName)
 
-        expect(root).toMatchObject({ clickAction: "OPEN_URI", clickActionData: { uri: "ursa://overview" } })
+        expect(root).toMatchObject({ clickAction: "OPEN_URI", clickActionData: { uri: "ursa://charging?car=car" } })
     })
 
     test.each([
@@ -95,7 +105,7 @@ describe.each(["SmallWidget", "MediumWidget"])("%s", (widgetName) => {
     test("gives TalkBack the battery level and lock state", async () => {
         const { root } = await drawWidget(widgetName)
 
-        expect(root.accessibilityLabel).toMatch(/^Snow, 64%.*Locked/)
+        expect(root.accessibilityLabel).toMatch(/^Snow · 64%.*Locked/)
     })
 
     test("shrinks the battery figure in a low widget", async () => {
@@ -105,9 +115,21 @@ describe.each(["SmallWidget", "MediumWidget"])("%s", (widgetName) => {
     })
 
     test("shows only the message when signed out", async () => {
-        const { texts } = await drawWidget(widgetName, { snapshot: { version: 1, car: null, message: "Sign in to Ursa on your phone." } })
+        const { texts } = await drawWidget(widgetName, { snapshot: buildMessageSnapshot("Sign in to Ursa on your phone.") })
 
         expect(texts).toEqual(["Sign in to Ursa on your phone."])
+    })
+
+    test("shows the car that it is tied to", async () => {
+        const { texts } = await drawWidget(widgetName, { carId: "other" })
+
+        expect(texts[0]).toBe("Ice")
+    })
+
+    test("shows only a message when its car was removed", async () => {
+        const { texts } = await drawWidget(widgetName, { carId: "removed" })
+
+        expect(texts).toEqual(["Car not in Ursa."])
     })
 
     test("asks the owner to open the app when there is no snapshot", async () => {

@@ -6,13 +6,18 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import { TextWidget } from "react-native-android-widget"
 import { createDeviceSnapshotPublisher } from "services/snapshot/deviceSnapshotPublisher"
 
-jest.mock("@react-native-async-storage/async-storage", () => ({ setItem: jest.fn() }))
+jest.mock("@react-native-async-storage/async-storage", () => ({ getItem: async () => null, setItem: jest.fn() }))
 
-const SNAPSHOT = { version: 1, car: null, message: "Sign in to Ursa on your phone." }
+const SNAPSHOT = { version: 2, cars: [{ carId: "first" }, { carId: "second" }], selectedCarId: "second" }
+const WATCH_SNAPSHOT_JSON = JSON.stringify({ ...SNAPSHOT, cars: [{ carId: "second" }] })
 
-const publisher = createDeviceSnapshotPublisher((_widgetInfo, snapshot) => <TextWidget text={snapshot.message} />)
+const publisher = createDeviceSnapshotPublisher((_widgetInfo, { snapshot }) => <TextWidget text={snapshot.selectedCarId} />)
+
+/** The widget library does not await the renderer. */
+const waitForRedraws = () => new Promise(setImmediate)
 
 beforeEach(() => jest.clearAllMocks())
+afterEach(waitForRedraws)
 
 test("passes the snapshot to the bridge as JSON", async () => {
     await publisher.publish(SNAPSHOT)
@@ -21,23 +26,32 @@ test("passes the snapshot to the bridge as JSON", async () => {
 })
 
 describeOnPlatform("ios", () => {
-    test("updates the watch's application context", async () => {
+    test("sends the selected car to the Apple Watch", async () => {
         await publisher.publish(SNAPSHOT)
 
-        expect(nativeWatchConnectivity.updateApplicationContext).toHaveBeenCalledWith({ snapshot: JSON.stringify(SNAPSHOT) })
+        expect(nativeWatchConnectivity.updateApplicationContext).toHaveBeenCalledWith({ snapshot: WATCH_SNAPSHOT_JSON })
     })
 })
 
 describeOnPlatform("android", () => {
-    const getDrawnWidgets = () =>
-        nativeAndroidWidget.drawWidgetById.mock.calls.map(([{ light }, widgetName]) => ({ widgetName, text: light.props.text }))
+    const getDrawnWidgets = async () => {
+        await waitForRedraws()
+
+        return nativeAndroidWidget.drawWidgetById.mock.calls.map(([{ light }, widgetName]) => ({ widgetName, text: light.props.text }))
+    }
+
+    test("sends the selected car to the Wear OS watch", async () => {
+        await publisher.publish(SNAPSHOT)
+
+        expect(platformBridge.sendWatchSnapshot).toHaveBeenCalledWith(WATCH_SNAPSHOT_JSON)
+    })
 
     test("redraws both widgets", async () => {
         await publisher.publish(SNAPSHOT)
 
-        expect(getDrawnWidgets()).toEqual([
-            { widgetName: "SmallWidget", text: SNAPSHOT.message },
-            { widgetName: "MediumWidget", text: SNAPSHOT.message }
+        expect(await getDrawnWidgets()).toEqual([
+            { widgetName: "SmallWidget", text: SNAPSHOT.selectedCarId },
+            { widgetName: "MediumWidget", text: SNAPSHOT.selectedCarId }
         ])
     })
 
@@ -46,6 +60,6 @@ describeOnPlatform("android", () => {
 
         await expect(publisher.publish(SNAPSHOT)).rejects.toThrow("disk full")
 
-        expect(getDrawnWidgets()).toHaveLength(2)
+        expect(await getDrawnWidgets()).toHaveLength(2)
     })
 })

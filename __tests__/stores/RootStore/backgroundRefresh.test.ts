@@ -9,6 +9,7 @@ import {
     startHeadless,
     startSignedIn
 } from "__tests__/support/phone"
+import { getSnapshotCar } from "__tests__/support/snapshot"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 
 /** Leaves the app with live updates on. Car A's level then rises to 70%. */
@@ -26,8 +27,6 @@ const leaveApp = async ({ hasPasscode = false, watchActions = false, backgroundR
     return app
 }
 
-const getSnapshotCar = (phone) => phone.recorded.snapshots.at(-1).car
-
 test.each([
     { title: "the lock off", hasPasscode: false },
     { title: "the default settings", hasPasscode: true },
@@ -36,7 +35,7 @@ test.each([
     const { phone, api } = await leaveApp(options)
 
     await startHeadless(phone).refreshInBackground()
-    expect(getSnapshotCar(phone).batteryPct).toBe(70)
+    expect(getSnapshotCar(phone).timeline[0].batteryPct).toBe(70)
 
     await advanceTime(60_000)
     expect(api.calls).toMatchObject([
@@ -54,7 +53,7 @@ test.each([true, false])("with Background refresh off and hasPasscode %s, a cold
     await startHeadless(phone).refreshInBackground()
     await advanceTime(60_000)
 
-    expect(getSnapshotCar(phone).batteryPct).toBe(64)
+    expect(getSnapshotCar(phone).timeline[0].batteryPct).toBe(64)
     expect(api.calls).toEqual([])
     expect(phone.keychain.promptCount).toBe(0)
 })
@@ -64,7 +63,7 @@ test("a process that has passed the prompt refreshes after the app locks again",
 
     await root.refreshInBackground()
 
-    expect(getSnapshotCar(phone).batteryPct).toBe(70)
+    expect(getSnapshotCar(phone).timeline[0].batteryPct).toBe(70)
     expect(phone.keychain.promptCount).toBe(0)
 })
 
@@ -94,13 +93,13 @@ test.each([
     expect(phone.reminderScheduler.pendingReminders.map(({ fireAt }) => fireAt)).toEqual(expectedTimes)
 })
 
-test("a refresh publishes no snapshot of a car that is not selected", async () => {
+test("a refresh publishes a car that is not selected", async () => {
     const { phone, api } = await leaveApp()
     api.reportReadings(CAR_B.vin, CHARGING)
 
     await startHeadless(phone).refreshInBackground()
 
-    expect(JSON.stringify(phone.recorded.snapshots)).not.toContain(CAR_B.modelName)
+    expect(phone.recorded.snapshots.at(-1).cars.find(({ nickname }) => nickname === CAR_B.modelName).timeline[0].isCharging).toBe(true)
 })
 
 test("two cold starts raise one alert for one event", async () => {
@@ -142,6 +141,6 @@ test("a keychain that cannot be read does not end the session", async () => {
     await startHeadless(phone).refreshInBackground()
     await advanceTime()
 
-    expect(getSnapshotCar(phone).batteryPct).toBe(64)
+    expect(getSnapshotCar(phone).timeline[0].batteryPct).toBe(64)
     expect(phone.keychain.storage.items.has("tokens")).toBe(true)
 })

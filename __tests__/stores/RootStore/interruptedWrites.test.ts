@@ -1,6 +1,7 @@
 import { getAccount, startProcess } from "__tests__/support/appProcess"
 import { CHARGING } from "__tests__/support/carState"
 import { advanceTime, restartSignedIn, signIn, startApp } from "__tests__/support/phone"
+import { getSnapshotCar } from "__tests__/support/snapshot"
 import { stopAfterWrites } from "__tests__/support/stopAfterWrites"
 import { ALL_DATA, createPhoneWithStoredData, OWNER_DATA, readAllData, readOwnerData } from "__tests__/support/storedDataVersion1"
 import { CAR_A, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
@@ -91,7 +92,7 @@ test("a kill during sign-out leaves the account either whole or wiped", () =>
                 expect([...phone.storage.items.keys()]).toEqual(["settings", "notificationPermission"])
                 expect(listKeychainItems(phone)).toEqual([])
                 expect(phone.reminderScheduler.pendingReminders).toEqual([])
-                expect(phone.recorded.snapshots.at(-1).car).toBeNull()
+                expect(getSnapshotCar(phone)).toBeNull()
             }
         }
     }))

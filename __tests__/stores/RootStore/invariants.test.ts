@@ -1,5 +1,6 @@
 import { CHARGING } from "__tests__/support/carState"
 import { advanceTime, createPhone, silenceErrorLog, startApp, startSignedIn } from "__tests__/support/phone"
+import { getSnapshotCar } from "__tests__/support/snapshot"
 import { CAR_A, CAR_B, FAKE_CREDENTIALS } from "dev/fakes/cannedData"
 import fc from "fast-check"
 import { reaction } from "mobx"
@@ -24,7 +25,7 @@ const OPERATIONS = {
         }),
     sendCommand: ({ account }, { type }) => account?.carListStore.selectedCar?.actionStore.requestAction({ type }),
     sendWatchCommand: ({ root, phone }, { type }) => {
-        const request = { requestId: generateUuid(), type, carId: phone.recorded.snapshots.at(-1).car?.carId, sentAt: Date.now() }
+        const request = { requestId: generateUuid(), type, carId: getSnapshotCar(phone)?.carId, sentAt: Date.now() }
 
         // The watch link can deliver a message twice.
         root.watchRelayStore.handleRequest(JSON.stringify(request), () => undefined)
@@ -103,11 +104,14 @@ beforeEach(silenceErrorLog)
 
 test("another car's data is never visible", () =>
     assertInvariant(({ phone, account, views }) => {
-        const snapshotCars = phone.recorded.snapshots.flatMap(({ car }) => car ?? []).filter(({ batteryPct }) => batteryPct !== null)
+        const snapshotCars = phone.recorded.snapshots
+            .flatMap(({ cars }) => cars)
+            .map(({ nickname, timeline }) => ({ nickname, batteryPct: timeline[0]?.batteryPct ?? null }))
+            .filter(({ batteryPct }) => batteryPct !== null)
 
         expect(views.filter(({ selectedVin, shownVins }) => shownVins.some((vin) => vin !== selectedVin))).toEqual([])
         expect(snapshotCars.filter(({ nickname, batteryPct }) => nickname !== getCarByLevel(batteryPct).modelName)).toEqual([])
-        expect(phone.recorded.snapshots.at(-1).car?.batteryPct).toBe(account?.carListStore.selectedCar?.stateStore.state?.batteryPct)
+        expect(getSnapshotCar(phone)?.timeline[0]?.batteryPct).toBe(account?.carListStore.selectedCar?.stateStore.state?.batteryPct)
     }))
 
 test("a command reaches the backend at most once", () =>
@@ -138,6 +142,6 @@ test("nothing is stored after sign-out", () =>
             expect(phone.reminderScheduler.pendingReminders).toEqual([])
             expect(phone.recorded.alerts).toEqual([])
             expect(api.streams.size).toBe(0)
-            expect(phone.recorded.snapshots.at(-1).car).toBeNull()
+            expect(getSnapshotCar(phone)).toBeNull()
         }
     }))

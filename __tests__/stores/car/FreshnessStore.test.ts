@@ -10,6 +10,7 @@ import {
     startSignedIn,
     syncReadings
 } from "__tests__/support/phone"
+import { getSnapshotCar } from "__tests__/support/snapshot"
 import { CAR_A } from "dev/fakes/cannedData"
 import { STATE_GROUPS } from "models/carState"
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "models/time"
@@ -35,7 +36,7 @@ describe("a group that fails within a sync", () => {
     test("carries its own time in the snapshot", async () => {
         const { phone } = await startWithFailingGroup("exterior")
 
-        expect(phone.recorded.snapshots.at(-1).car.timeline[0].lockText).toBe("Unlocked as of 10:00")
+        expect(getSnapshotCar(phone).timeline[0].lockText).toBe("Unlocked as of 10:00")
     })
 
     test("is still failed after an offline restart", async () => {
