@@ -1,9 +1,11 @@
+import { checkBridgeMethods } from "scripts/native/bridgeMethods"
 import { checkClassNames } from "scripts/native/classNames"
 import { checkCodegen } from "scripts/native/codegen"
 import { NativeFiles, readNativeFiles } from "scripts/native/nativeFiles"
 import { checkPayloadKeys } from "scripts/native/payloadKeys"
 import { checkPropertyLists } from "scripts/native/propertyLists"
 import { checkSharedConstants } from "scripts/native/sharedConstants"
+import { checkSwiftRegistrations } from "scripts/native/swiftRegistrations"
 import { checkSyntax } from "scripts/native/syntax"
 import { checkXcodeProject } from "scripts/native/xcodeProject"
 
@@ -13,8 +15,10 @@ const CHECKS: Record<string, (files: NativeFiles) => string[]> = {
     "Property lists": checkPropertyLists,
     "Xcode project": checkXcodeProject,
     "Class names in manifests": checkClassNames,
+    "iOS widgets and App Shortcuts": checkSwiftRegistrations,
     "Shared constants": checkSharedConstants,
-    "Snapshot and watch request keys": checkPayloadKeys,
+    "Payload keys": checkPayloadKeys,
+    "Bridge methods": checkBridgeMethods,
     "TurboModule codegen": checkCodegen
 }
 

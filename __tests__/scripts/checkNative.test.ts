@@ -2,15 +2,13 @@ import { spawnSync } from "node:child_process"
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join, resolve } from "node:path"
-import { readNativeFiles } from "scripts/native/nativeFiles"
-
-const SPEC_PATH = "services/platformBridge/NativePlatformBridge.ts"
+import { BRIDGE_SPEC_PATH, readNativeFiles } from "scripts/native/nativeFiles"
 
 let projectDirectory
 
 beforeEach(() => {
     projectDirectory = mkdtempSync(join(tmpdir(), "ursa-native-"))
-    for (const path of [...readNativeFiles().keys(), SPEC_PATH]) {
+    for (const path of readNativeFiles().keys()) {
         cpSync(path, join(projectDirectory, path))
     }
     symlinkSync(resolve("node_modules"), join(projectDirectory, "node_modules"))
@@ -41,7 +39,7 @@ test("fails on a property list key without a value", () => {
 })
 
 test("fails on a module spec with a type that codegen does not support", () => {
-    editCopy(SPEC_PATH, "snapshotJson: string", "snapshotJson: Date")
+    editCopy(BRIDGE_SPEC_PATH, "snapshotJson: string", "snapshotJson: Date")
 
     expect(runCheckNative()).toMatchObject({ status: 1, stderr: expect.stringContaining("FAIL TurboModule codegen") })
 })

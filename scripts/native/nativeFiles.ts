@@ -9,11 +9,14 @@ export const PHONE_PACKAGE = "android/app/src/main/java/app/ursa/companion"
 export const WEAR_PACKAGE = "android/wear/src/main/java/app/ursa/companion/wear"
 export const COMMON_PACKAGE = "android/common/kotlin/app/ursa/companion/common"
 
+export const BRIDGE_SPEC_PATH = "services/platformBridge/NativePlatformBridge.ts"
+
 const FILE_PATTERNS = [
     "android/**/*.{kt,xml}",
     "ios/**/*.{swift,h,mm,plist,entitlements,xcprivacy,storyboard,xcscheme,pbxproj}",
     "ios/**/*.xcassets/Contents.json",
-    "models/displaySnapshot.ts"
+    "models/{appLink,chargeCountdown,displaySnapshot}.ts",
+    BRIDGE_SPEC_PATH
 ]
 const GENERATED_DIRECTORIES = "**/{build,Pods,DerivedData,xcuserdata}/**"
 

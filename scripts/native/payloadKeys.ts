@@ -1,8 +1,12 @@
+import { nativeRequestSchema } from "models/nativeRequest"
 import { watchRequestSchema } from "models/watchMessage"
 import { findCaptures, getSource, NativeFiles, COMMON_PACKAGE } from "scripts/native/nativeFiles"
 
 const SNAPSHOT_PATHS = ["ios/Shared/DisplaySnapshot.swift", `${COMMON_PACKAGE}/DisplaySnapshot.kt`]
 const WATCH_REQUEST_PATHS = ["ios/UrsaWatch/WatchRequest.swift", `${COMMON_PACKAGE}/WatchMessage.kt`]
+const COUNTDOWN_PATHS = ["ios/Shared/ChargeCountdown.swift"]
+const SHORTCUT_PATHS = ["ios/Ursa/LauncherShortcut.swift"]
+const NATIVE_REQUEST_PATHS = ["ios/Ursa/RequestQueue.swift"]
 
 /** Reads an interface, struct or data class that declares one property per line. A nullable key ends with "?". */
 const findKeys = (source: string, typeName: string): string[] => {
@@ -24,9 +28,14 @@ const compareKeys = (files: NativeFiles, paths: string[], typeName: string, expe
 export const checkPayloadKeys = (files: NativeFiles): string[] => {
     const modelSource = getSource(files, "models/displaySnapshot.ts")
     const snapshotTypeNames = findCaptures(modelSource, /^export interface (\w+)/gm)
+    const [linkRequestSchema, refreshCarRequestSchema] = nativeRequestSchema.options
 
     return [
         ...snapshotTypeNames.flatMap((typeName) => compareKeys(files, SNAPSHOT_PATHS, typeName, findKeys(modelSource, typeName))),
-        ...compareKeys(files, WATCH_REQUEST_PATHS, "WatchRequest", Object.keys(watchRequestSchema.shape))
+        ...compareKeys(files, WATCH_REQUEST_PATHS, "WatchRequest", Object.keys(watchRequestSchema.shape)),
+        ...compareKeys(files, COUNTDOWN_PATHS, "ChargeCountdown", findKeys(getSource(files, "models/chargeCountdown.ts"), "ChargeCountdown")),
+        ...compareKeys(files, SHORTCUT_PATHS, "LauncherShortcut", findKeys(getSource(files, "models/appLink.ts"), "LauncherShortcut")),
+        ...compareKeys(files, NATIVE_REQUEST_PATHS, "LinkRequest", Object.keys(linkRequestSchema.shape)),
+        ...compareKeys(files, NATIVE_REQUEST_PATHS, "RefreshCarRequest", Object.keys(refreshCarRequestSchema.shape))
     ]
 }

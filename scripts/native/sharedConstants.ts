@@ -1,6 +1,7 @@
-import { URL_PREFIX } from "models/appLink"
-import { COMMAND_TIMEOUT_MS, commandResultSchema, CommandStatus, HOLD_DURATION_MS, QUICK_ACTION_TYPES } from "models/command"
-import { SNAPSHOT_VERSION } from "models/displaySnapshot"
+import { buildLinkUrl, LinkDestination, SHORTCUT_IDS, URL_PREFIX } from "models/appLink"
+import { COMMAND_TIMEOUT_MS, commandResultSchema, CommandStatus, HOLD_DURATION_MS } from "models/command"
+import { SNAPSHOT_VERSION, SPOKEN_AGE_PLACEHOLDER, WATCH_ACTION_TYPES } from "models/displaySnapshot"
+import { nativeRequestSchema } from "models/nativeRequest"
 import { findCaptures, getSource, NativeFiles, PHONE_PACKAGE, COMMON_PACKAGE, WEAR_PACKAGE } from "scripts/native/nativeFiles"
 import { HEADLESS_TASK_NAMES, NATIVE_EVENT_NAMES, WATCH_PAYLOAD_KEYS, WIDGET_NAMES } from "services/platformBridge/constants"
 
@@ -8,6 +9,8 @@ const SWIFT_CONSTANTS_PATH = "ios/Shared/BridgeConstants.swift"
 
 const URL_SCHEME = URL_PREFIX.replace("://", "")
 const COMMAND_STATUSES: CommandStatus[] = [...commandResultSchema.shape.status.options, "timedOut"]
+const NATIVE_REQUEST_TYPES = nativeRequestSchema.options.map(({ shape }) => shape.type.value)
+const SWIFT_LINK_DESTINATIONS: LinkDestination[] = ["overview", "heat", "lock"]
 
 const quoteValue = (value: string): string => `"${value}"`
 const formatSwiftCases = (values: readonly string[]): string => `case ${values.join(", ")}\n`
@@ -31,15 +34,18 @@ const buildExpectedSnippets = (files: NativeFiles): Record<string, string[]> => 
 
     return {
         [SWIFT_CONSTANTS_PATH]: [
-            `overviewUrl = "${URL_PREFIX}overview"`,
+            ...SWIFT_LINK_DESTINATIONS.map((destination) => `${destination}Url = "${buildLinkUrl({ destination, carId: null })}"`),
+            `spokenAgePlaceholder = "${SPOKEN_AGE_PLACEHOLDER}"`,
             `snapshotVersion = ${SNAPSHOT_VERSION}\n`,
             `holdDurationMs: Double = ${HOLD_DURATION_MS}\n`,
             `commandTimeoutMs: Double = ${COMMAND_TIMEOUT_MS}\n`,
             formatSwiftCases(Object.values(NATIVE_EVENT_NAMES)),
             formatSwiftCases(Object.values(WATCH_PAYLOAD_KEYS))
         ],
-        "ios/Shared/DisplaySnapshot.swift": [formatSwiftCases(QUICK_ACTION_TYPES), formatSwiftCases(COMMAND_STATUSES)],
+        "ios/Shared/DisplaySnapshot.swift": [formatSwiftCases(WATCH_ACTION_TYPES), formatSwiftCases(COMMAND_STATUSES)],
         "ios/Ursa/Info.plist": [`<string>${URL_SCHEME}</string>`],
+        "ios/Ursa/LauncherShortcut.swift": [formatSwiftCases(SHORTCUT_IDS)],
+        "ios/Ursa/RequestQueue.swift": [formatSwiftCases(NATIVE_REQUEST_TYPES)],
         "ios/Ursa/Ursa.entitlements": [appGroupElement],
         "ios/Ursa/UrsaCarPlay.entitlements": [appGroupElement],
         "ios/UrsaWidgets/UrsaWidgets.entitlements": [appGroupElement],
@@ -56,7 +62,7 @@ const buildExpectedSnippets = (files: NativeFiles): Record<string, string[]> => 
         ],
         [`${COMMON_PACKAGE}/DisplaySnapshot.kt`]: [
             `SNAPSHOT_VERSION = ${SNAPSHOT_VERSION}\n`,
-            ...[...QUICK_ACTION_TYPES, ...COMMAND_STATUSES].map((value) => `@SerialName("${value}")`)
+            ...[...WATCH_ACTION_TYPES, ...COMMAND_STATUSES].map((value) => `@SerialName("${value}")`)
         ],
         [`${WEAR_PACKAGE}/HoldButton.kt`]: [`HOLD_DURATION_MS = ${HOLD_DURATION_MS}\n`],
         [`${WEAR_PACKAGE}/WatchViewModel.kt`]: [`COMMAND_TIMEOUT_MS = ${COMMAND_TIMEOUT_MS}L`]

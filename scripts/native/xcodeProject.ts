@@ -7,6 +7,9 @@ const EMBEDDED_TARGETS = ["UrsaWidgets", "UrsaWatch"]
 const TARGETS = [APP_TARGET, ...EMBEDDED_TARGETS]
 const SOURCE_DIRECTORIES = [...TARGETS, "Shared"]
 
+const COMMENT_LINE_PATTERN = /^ *\/\/.*$/gm
+const DECLARATION_PATTERN = /^(?:struct |enum | *func | +init\()(\w+)/gm
+
 const idListSchema = z.array(z.string()).default([])
 const projectObjectSchema = z.object({
     isa: z.string(),
@@ -47,25 +50,52 @@ const checkEmbedding = (objects: ProjectObjects, targetName: string): string[] =
     return isCopied && isDependency ? [] : [`target ${APP_TARGET} must embed and depend on ${targetName}`]
 }
 
-const checkFileList = (objects: ProjectObjects, filePaths: string[]): string[] => {
-    const references = Object.values(objects)
+const listFileReferences = (objects: ProjectObjects): { id: string; path: string }[] =>
+    Object.values(objects)
         .filter(({ isa, path }) => isa === "PBXGroup" && SOURCE_DIRECTORIES.includes(path))
         .flatMap((group) => group.children.map((id) => ({ id, path: `ios/${group.path}/${objects[id]?.path}` })))
 
+const listCompiledPaths = (objects: ProjectObjects, targetName: string): string[] => {
+    const compiledIds = getPhaseFileIds(objects, targetName, "PBXSourcesBuildPhase")
+
+    return listFileReferences(objects)
+        .filter(({ id }) => compiledIds.includes(id))
+        .map(({ path }) => path)
+}
+
+const checkFileList = (objects: ProjectObjects, filePaths: string[]): string[] => {
     // A file in a target's directory belongs to that target. Any target may compile a shared file.
     const isCompiled = (filePath: string): boolean => {
         const [, directory = ""] = filePath.split("/")
         const targetNames = TARGETS.includes(directory) ? [directory] : TARGETS
-        const compiledIds = targetNames.flatMap((targetName) => getPhaseFileIds(objects, targetName, "PBXSourcesBuildPhase"))
 
-        return references.some(({ id, path }) => path === filePath && compiledIds.includes(id))
+        return targetNames.some((targetName) => listCompiledPaths(objects, targetName).includes(filePath))
     }
     const isOnDisk = (path: string): boolean => filePaths.some((filePath) => filePath === path || filePath.startsWith(`${path}/`))
 
     return [
         ...filePaths.filter((path) => /\.(swift|mm)$/.test(path) && !isCompiled(path)).map((path) => `${path} is not compiled by its target`),
-        ...references.filter(({ path }) => !isOnDisk(path)).map(({ path }) => `${path} is listed but does not exist`)
+        ...listFileReferences(objects)
+            .filter(({ path }) => !isOnDisk(path))
+            .map(({ path }) => `${path} is listed but does not exist`)
     ]
+}
+
+/** A target must compile each shared file that declares a type, function or initializer label that it uses. */
+const checkSharedFiles = (objects: ProjectObjects, files: NativeFiles, targetName: string): string[] => {
+    const compiledPaths = listCompiledPaths(objects, targetName)
+    const targetCode = compiledPaths
+        .map((path) => files.get(path))
+        .join("\n")
+        .replaceAll(COMMENT_LINE_PATTERN, "")
+    const declaredNames = findCaptures(targetCode, DECLARATION_PATTERN)
+    const omittedFiles = [...files].filter(([path]) => path.startsWith("ios/Shared/") && !compiledPaths.includes(path))
+
+    return omittedFiles.flatMap(([path, source]) =>
+        findCaptures(source, DECLARATION_PATTERN)
+            .filter((name) => !declaredNames.includes(name) && new RegExp(`\\b${name}\\b`).test(targetCode))
+            .map((name) => `target ${targetName} uses ${name} but does not compile ${path}`)
+    )
 }
 
 export const checkXcodeProject = (files: NativeFiles): string[] =>
@@ -77,5 +107,9 @@ export const checkXcodeProject = (files: NativeFiles): string[] =>
             return danglingIds.map((id) => `object ${id} is referenced but not defined`)
         }
 
-        return [...EMBEDDED_TARGETS.flatMap((targetName) => checkEmbedding(objects, targetName)), ...checkFileList(objects, [...files.keys()])]
+        return [
+            ...EMBEDDED_TARGETS.flatMap((targetName) => checkEmbedding(objects, targetName)),
+            ...checkFileList(objects, [...files.keys()]),
+            ...TARGETS.flatMap((targetName) => checkSharedFiles(objects, files, targetName))
+        ]
     })

@@ -3,6 +3,7 @@ import { Linking, Platform } from "react-native"
 import { NotificationChannel } from "services/notifications/AlertNotifier"
 import { prepareNotification } from "services/notifications/prepareNotification"
 import { NotificationPermission, ReminderScheduler } from "services/notifications/ReminderScheduler"
+import PlatformBridge from "services/platformBridge/NativePlatformBridge"
 
 const CHANNEL_ID: NotificationChannel = "reminders"
 const ID_PREFIX = "reminder:"
@@ -18,12 +19,15 @@ const getPermission = async (): Promise<NotificationPermission> => {
 
 export const notifeeReminderScheduler: ReminderScheduler = {
     schedule: async (vin, fireAt, content) => {
-        const notification = await prepareNotification({ ...content, id: ID_PREFIX + vin, channel: CHANNEL_ID })
+        const id = ID_PREFIX + vin
+        const notification = await prepareNotification({ ...content, id, channel: CHANNEL_ID })
         const { isExactAlarmAllowed } = await getPermission()
         // Without the permission, an exact alarm resolves normally and never fires.
         const alarmType = isExactAlarmAllowed ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE
 
         await notifee.createTriggerNotification(notification, { type: TriggerType.TIMESTAMP, timestamp: fireAt, alarmManager: { type: alarmType } })
+        // On iOS, Notifee's trigger holds a local time without its zone.
+        await PlatformBridge.pinNotificationTime(id, fireAt)
     },
     cancel: (id) => notifee.cancelTriggerNotification(id),
     listScheduled: async () => {

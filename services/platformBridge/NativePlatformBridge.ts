@@ -22,6 +22,8 @@ export interface Spec extends TurboModule {
     startCountdown(countdownJson: string): Promise<boolean>
     updateCountdown(countdownJson: string): Promise<void>
     endCountdown(carId: string): Promise<void>
+    /** iOS only: makes a pending notification fire at `fireAt`, in epoch milliseconds, even after a change of time zone. */
+    pinNotificationTime(notificationId: string, fireAt: number): Promise<void>
     /** Android only: resolves a JSON array of `BluetoothDevice`, which is empty while Bluetooth is off. */
     listPairedDevices(): Promise<string>
     /** Android only: takes a JSON array of the addresses whose disconnection runs the `carLeft` task. */

@@ -21,3 +21,14 @@ test("reports a misspelt watch request key", () => {
 
     expect(checkPayloadKeys(files)).toContainEqual(expect.stringContaining("WatchRequest has unexpected key sendAt"))
 })
+
+test.each([
+    ["ChargeCountdown", "ios/Shared/ChargeCountdown.swift", "completeAt"],
+    ["LauncherShortcut", "ios/Ursa/LauncherShortcut.swift", "label"],
+    ["LinkRequest", "ios/Ursa/RequestQueue.swift", "url"],
+    ["RefreshCarRequest", "ios/Ursa/RequestQueue.swift", "requestId"]
+])("reports a key that Swift's %s lacks", (typeName, path, key) => {
+    const files = editFile(path, `let ${key}:`, "let other:")
+
+    expect(checkPayloadKeys(files)).toContain(`${path}: ${typeName} lacks key ${key}`)
+})

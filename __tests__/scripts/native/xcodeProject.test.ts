@@ -27,3 +27,12 @@ test("reports a listed file that does not exist", () => {
 
     expect(checkXcodeProject(files)).toEqual([`${PROJECT_PATH}: ios/Ursa/AppDelegate.swift is listed but does not exist`])
 })
+
+test.each([
+    ["type", "let car: CarEntity", "uses CarEntity but does not compile ios/Shared/CarEntity.swift"],
+    ["extension method", "manager.createDirectoryExcludedFromBackup(at: url)", "does not compile ios/Shared/FileManager+Backup.swift"]
+])("reports a shared %s that a target uses without its file", (_description, source, expectedMessage) => {
+    const files = readNativeFiles().set("ios/UrsaWatch/RootView.swift", source)
+
+    expect(checkXcodeProject(files)).toEqual([expect.stringContaining(expectedMessage)])
+})

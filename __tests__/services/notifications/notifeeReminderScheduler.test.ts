@@ -1,5 +1,6 @@
 import { nativeNotifee } from "__tests__/support/device/nativeNotifee"
 import { describeOnPlatform } from "__tests__/support/device/platform"
+import { platformBridge } from "__tests__/support/device/platformBridge"
 import { AlarmType, AndroidNotificationSetting, AuthorizationStatus } from "@notifee/react-native"
 import { HOUR_MS } from "models/time"
 import { Linking } from "react-native"
@@ -61,6 +62,15 @@ test.each([
 })
 
 describeOnPlatform("ios", () => {
+    test("pins the reminder to fireAt once Notifee has created it", async () => {
+        const { notification } = await scheduleReminder()
+        const [createCallOrder] = nativeNotifee.createTriggerNotification.mock.invocationCallOrder
+        const [pinCallOrder] = platformBridge.pinNotificationTime.mock.invocationCallOrder
+
+        expect(platformBridge.pinNotificationTime).toHaveBeenCalledWith(notification.id, FIRE_AT)
+        expect(pinCallOrder).toBeGreaterThan(createCallOrder)
+    })
+
     test.each([
         [true, "timeSensitive"],
         [false, "active"]

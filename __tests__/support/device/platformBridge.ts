@@ -8,6 +8,7 @@ export const platformBridge = {
     publishSnapshot: jest.fn(),
     sendWatchReply: jest.fn(),
     extendBackgroundTime: jest.fn(),
+    pinNotificationTime: jest.fn(),
     setAppSwitcherPrivacy: jest.fn(),
     isPhoneSceneForeground: jest.fn(),
     onNativeEvent: (listener) => {
