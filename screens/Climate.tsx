@@ -3,6 +3,7 @@ import CarScreen from "components/car/CarScreen"
 import ClimateCard from "components/climate/ClimateCard"
 import ClimateDraftBar from "components/climate/ClimateDraftBar"
 import SeatHeating from "components/climate/SeatHeating"
+import TimerList from "components/climateTimers/TimerList"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { StateGroup } from "models/carState"
@@ -13,7 +14,7 @@ import { spacing } from "utils/theme"
 
 const styles = StyleSheet.create({ actions: { paddingTop: spacing.sm } })
 
-const DISPLAYED_GROUPS: StateGroup[] = ["climate"]
+const DISPLAYED_GROUPS: StateGroup[] = ["climate", "climateTimers"]
 
 const Climate = (): ReactElement => {
     const { climateStore, freshnessStore } = useSelectedCar()
@@ -30,6 +31,7 @@ const Climate = (): ReactElement => {
                             <ActionButtons actions={actions} buttonSize={64} highlightedType={runningPreset ?? undefined} />
                         </View>
                         <SeatHeating />
+                        <TimerList />
                     </>
                 )}
             </CarScreen>

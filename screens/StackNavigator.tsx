@@ -8,6 +8,7 @@ import ChargeHistory from "screens/ChargeHistory"
 import ChargeHistoryEntry from "screens/ChargeHistoryEntry"
 import ChargeHistorySettings from "screens/ChargeHistorySettings"
 import ChargeLimit from "screens/ChargeLimit"
+import ClimateTimer from "screens/ClimateTimer"
 import Intro from "screens/Intro"
 import { StackParamList } from "screens/routes"
 import SettingsAbout from "screens/SettingsAbout"
@@ -42,6 +43,7 @@ const StackNavigator = (): ReactElement => (
         <Stack.Screen name="ChargeAdd" component={ChargeAdd} options={{ title: translate("ChargeForm_AddTitle") }} />
         <Stack.Screen name="ChargeHistorySettings" component={ChargeHistorySettings} options={{ title: translate("HistorySettings_Title") }} />
         <Stack.Screen name="BatteryCapacity" component={BatteryCapacity} options={{ title: translate("Capacity_Title") }} />
+        <Stack.Screen name="ClimateTimer" component={ClimateTimer} options={{ title: translate("Timer_Title") }} />
         <Stack.Screen name="SettingsCars" component={SettingsCars} options={{ title: translate("Cars_Title") }} />
         <Stack.Screen name="SettingsCar" component={SettingsCar} options={{ title: translate("Car_Title") }} />
         <Stack.Screen name="SettingsAlerts" component={SettingsAlerts} options={{ title: translate("Alerts_Title") }} />

@@ -5,6 +5,7 @@ import { ChargeKey } from "models/charges/charge"
 export type StackParamList = {
     Tabs: undefined
     ChargeLimit: undefined
+    ClimateTimer: { timerId?: string }
     ChargeHistory: undefined
     ChargeHistoryEntry: ChargeKey
     ChargeCorrection: ChargeKey
