@@ -54,7 +54,9 @@ export const chargeSchema = detectedChargeSchema.extend({
     isLocationEntered: z.boolean(),
     /** The tariff of the charge's day, and its average over `chargingPeriods`. `isElsewhere` marks the tariff for everywhere else. */
     price: z.object({ tariff: tariffSchema, averagePerKwh: z.number().nonnegative(), isElsewhere: z.boolean() }).nullable(),
-    enteredCost: moneySchema.nullable()
+    enteredCost: moneySchema.nullable(),
+    /** When the owner added or last corrected the charge. A restore keeps the later correction. */
+    correctedAt: timeSchema.optional()
 })
 export type Charge = z.infer<typeof chargeSchema>
 

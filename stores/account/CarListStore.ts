@@ -120,6 +120,11 @@ export class CarListStore {
         }
     }
 
+    /** No car joins or leaves `cars` while `task` runs. */
+    runWithFixedList<Result>(task: () => Promise<Result>): Promise<Result> {
+        return this.queue.add(task)
+    }
+
     async flush(): Promise<void> {
         await Promise.all([this.queue.onIdle(), ...this.cars.map((car) => car.flush())])
     }

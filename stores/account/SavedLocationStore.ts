@@ -10,7 +10,7 @@ import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { v4 as generateUuid } from "uuid"
 import { z } from "zod"
 
-const SAVED_LOCATIONS_RECORD = defineRecord({
+export const SAVED_LOCATIONS_RECORD = defineRecord({
     key: "savedLocations",
     kind: "ownerData",
     schema: z

@@ -6,7 +6,7 @@ import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { v4 as generateUuid } from "uuid"
 import { z } from "zod"
 
-const PREFERENCES_RECORD = defineRecord({
+export const PREFERENCES_RECORD = defineRecord({
     key: "preferences",
     kind: "ownerData",
     schema: z
@@ -14,7 +14,9 @@ const PREFERENCES_RECORD = defineRecord({
             carId: z.string().default(""),
             nickname: z.string().default(""),
             hidden: z.boolean().default(false),
-            enteredCapacityKwh: z.number().positive().nullable().default(null)
+            enteredCapacityKwh: z.number().positive().nullable().default(null),
+            /** Kept for the energy and cost of a car that has left the list. */
+            reportedCapacityKwh: z.number().positive().nullable().default(null)
         })
         .prefault({})
 })
@@ -31,6 +33,7 @@ export class CarProfileStore {
     nickname = PREFERENCES_RECORD.defaults.nickname
     hidden = PREFERENCES_RECORD.defaults.hidden
     enteredCapacityKwh = PREFERENCES_RECORD.defaults.enteredCapacityKwh
+    reportedCapacityKwh = PREFERENCES_RECORD.defaults.reportedCapacityKwh
 
     constructor(
         private details: Car,
@@ -52,17 +55,21 @@ export class CarProfileStore {
 
     /** The battery's usable capacity. */
     get capacityKwh(): number | null {
-        return this.enteredCapacityKwh ?? getUsableCapacityKwh(this.details)
+        return this.enteredCapacityKwh ?? this.reportedCapacityKwh
     }
 
     async load(): Promise<void> {
         await persistStore(this, PREFERENCES_RECORD, this.dependencies)
 
-        runInAction(() => (this.carId ||= generateUuid()))
+        runInAction(() => {
+            this.carId ||= generateUuid()
+            this.setDetails(this.details)
+        })
     }
 
     setDetails(details: Car): void {
         this.details = details
+        this.reportedCapacityKwh = getUsableCapacityKwh(details)
     }
 
     /** `nickname` has passed `nicknameSchema`. */

@@ -2,11 +2,13 @@ import { makeObservable, observable, observableRef, observableShallow, reaction,
 import { Charge, ChargeKey, DetectedCharge } from "models/charges/charge"
 import { applyCorrection, ChargeCorrection, createMissedCharge, mergeDetectedCharge, MissedCharge } from "models/charges/chargeChanges"
 import { applyPricing } from "models/charges/chargeCost"
+import { ChargeMerge, mergeCharges } from "models/charges/mergeCharges"
 import { MAX_DRIFT_PCT } from "models/charges/observation"
 import { Month } from "models/month"
 import PQueue from "p-queue"
 import { ChargeArchive } from "services/storage/ChargeArchive"
 import { SavedLocationStore } from "stores/account/SavedLocationStore"
+import { ClockStore } from "stores/ClockStore"
 import { PersistenceDependencies } from "stores/persistStore"
 import { translate } from "utils/i18n"
 import { v4 as generateUuid } from "uuid"
@@ -15,6 +17,7 @@ import { v4 as generateUuid } from "uuid"
 const RECENT_MONTH_COUNT = 2
 
 interface ChargeHistoryStoreDependencies extends PersistenceDependencies {
+    clockStore: ClockStore
     savedLocationStore: SavedLocationStore
     signal: AbortSignal
 }
@@ -66,16 +69,27 @@ export class ChargeHistoryStore {
 
     /** Resolves the charges of the months that pass `includesMonth`, oldest first, without keeping them. Rejects when the storage fails. */
     readCharges(includesMonth: (month: Month) => boolean = () => true): Promise<Charge[]> {
-        return this.queue.add(async () => {
-            const months = (await this.archive.listMonths()).filter(includesMonth)
-
-            return (await Promise.all(months.map((month) => this.readMonth(month)))).flat()
-        })
+        return this.queue.add(async () => this.readChargesOfMonths((await this.archive.listMonths()).filter(includesMonth)))
     }
 
     /** Adds those of `charges` whose id is new, and resolves their number. Rejects when the storage fails. */
     importCharges(charges: Charge[]): Promise<number> {
         return this.queue.add(() => this.archive.addCharges(charges.map((charge) => this.priceCharge(charge))))
+    }
+
+    /** Applies `mergeCharges`. Rejects when the storage fails. */
+    restoreCharges(charges: Charge[]): Promise<ChargeMerge> {
+        return this.queue.add(async () => {
+            const merge = mergeCharges(await this.readChargesOfMonths(await this.archive.listMonths()), charges)
+
+            await this.archive.addCharges(merge.addedCharges.map((charge) => this.priceCharge(charge)))
+
+            for (const charge of merge.updatedCharges) {
+                await this.updateCharge(charge, () => charge)
+            }
+
+            return merge
+        })
     }
 
     /** `previous` is the version that was last saved. If the owner has deleted it, it returns only when the car charges further. */
@@ -93,13 +107,13 @@ export class ChargeHistoryStore {
     }
 
     addMissedCharge(missedCharge: MissedCharge): Promise<boolean> {
-        const charge = createMissedCharge(generateUuid(), missedCharge)
+        const charge = this.markCorrected(createMissedCharge(generateUuid(), missedCharge))
 
         return this.saveChange(() => this.updateCharge(charge, () => charge))
     }
 
     correctCharge(key: ChargeKey, correction: ChargeCorrection): Promise<boolean> {
-        return this.saveChange(() => this.updateCharge(key, (stored) => stored && applyCorrection(stored, correction)))
+        return this.saveChange(() => this.updateCharge(key, (stored) => stored && this.markCorrected(applyCorrection(stored, correction))))
     }
 
     deleteCharge(key: ChargeKey): Promise<boolean> {
@@ -127,6 +141,10 @@ export class ChargeHistoryStore {
         }
     }
 
+    private markCorrected(charge: Charge): Charge {
+        return { ...charge, correctedAt: this.dependencies.clockStore.getTime() }
+    }
+
     private priceCharge(charge: Charge): Charge {
         return applyPricing(charge, this.dependencies.savedLocationStore.pricing)
     }
@@ -150,6 +168,10 @@ export class ChargeHistoryStore {
     /** Prices on reading too, for a charge that a change of prices did not reach because the process ended. */
     private async readMonth(month: Month): Promise<Charge[]> {
         return (await this.archive.readMonth(month)).map((charge) => this.priceCharge(charge))
+    }
+
+    private async readChargesOfMonths(months: Month[]): Promise<Charge[]> {
+        return (await Promise.all(months.map((month) => this.readMonth(month)))).flat()
     }
 
     private async readMonths(requestedMonths: Month[]): Promise<void> {
