@@ -5,6 +5,7 @@ import { createElement } from "react"
 import { AppRegistry } from "react-native"
 import { createDeviceServices } from "services/createDeviceServices"
 import { registerBackgroundHandlers } from "services/registerBackgroundHandlers"
+import { registerWidgetConfiguration } from "services/widgets/registerWidgetConfiguration"
 import { RootStore } from "stores/RootStore"
 import { name as appName } from "./app.json"
 
@@ -14,9 +15,14 @@ void store.initialize()
 
 registerBackgroundHandlers({
     refresh: () => store.refreshInBackground(),
+    handleCarLeft: () => store.handleCarLeft(),
+    handleDismissal: () => store.initialize().then(() => store.flush()),
+    handleLink: (url) => store.linkStore.handleLink(url),
     handleWatchRequest: (requestJson, sendReply) => store.watchRelayStore.handleRequest(requestJson, sendReply),
     renderWidget
 })
+
+registerWidgetConfiguration(() => require("screens/WidgetConfiguration").default, renderWidget)
 
 // A headless start never calls this function, so it loads no screen and none of their libraries.
 AppRegistry.registerComponent(appName, () => {

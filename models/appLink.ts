@@ -1,3 +1,5 @@
+import { AlertType } from "models/carAlert"
+
 export const URL_PREFIX = "ursa://"
 
 /** `heat` and `lock` open the screen with that control. Any web page can open a link, so none sends a command. */
@@ -20,6 +22,8 @@ export interface LauncherShortcut {
     label: string
     url: string
 }
+
+export const getAlertDestination = (type: AlertType): LinkDestination => (type === "unsecured" || type === "lowTyre" ? "overview" : "charging")
 
 export const buildLinkUrl = ({ destination, carId }: AppLink): string => URL_PREFIX + destination + (carId === null ? "" : `?car=${carId}`)
 

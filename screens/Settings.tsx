@@ -3,6 +3,7 @@ import { faCircleInfo } from "@fortawesome/free-solid-svg-icons/faCircleInfo"
 import { faCirclePlay } from "@fortawesome/free-solid-svg-icons/faCirclePlay"
 import { faFingerprint } from "@fortawesome/free-solid-svg-icons/faFingerprint"
 import { faRuler } from "@fortawesome/free-solid-svg-icons/faRuler"
+import { faStopwatch } from "@fortawesome/free-solid-svg-icons/faStopwatch"
 import { faTowerBroadcast } from "@fortawesome/free-solid-svg-icons/faTowerBroadcast"
 import { useNavigation } from "@react-navigation/native"
 import AppText from "components/AppText"
@@ -49,6 +50,13 @@ const Settings = (): ReactElement => {
                 onChange={(isOn) => settingsStore.setLiveUpdates(isOn)}
             />
             <ReminderSwitch />
+            <SwitchRow
+                icon={faStopwatch}
+                title={translate("Countdown_SwitchTitle")}
+                hint={translate("Countdown_SwitchHint")}
+                isOn={settingsStore.isCountdownOn}
+                onChange={(isOn) => settingsStore.setCountdownOn(isOn)}
+            />
             <AlertsRow onPress={() => navigation.navigate("SettingsAlerts")} />
             <LinkRow
                 icon={faRuler}

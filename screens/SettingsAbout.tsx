@@ -1,6 +1,7 @@
 import AppText from "components/AppText"
 import FigureCard from "components/FigureCard"
 import ScrollScreen from "components/ScrollScreen"
+import PrivacyPolicyRow from "components/settings/PrivacyPolicyRow"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { translate } from "utils/i18n"
@@ -26,6 +27,7 @@ const SettingsAbout = (): ReactElement => (
                 <AppText color="textSecondary">{translate(`About_${section}Text`)}</AppText>
             </View>
         ))}
+        <PrivacyPolicyRow />
     </ScrollScreen>
 )
 

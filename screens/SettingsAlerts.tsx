@@ -4,6 +4,7 @@ import { faLockOpen } from "@fortawesome/free-solid-svg-icons/faLockOpen"
 import { faPlugCircleExclamation } from "@fortawesome/free-solid-svg-icons/faPlugCircleExclamation"
 import { faPlugCircleXmark } from "@fortawesome/free-solid-svg-icons/faPlugCircleXmark"
 import Footnote from "components/Footnote"
+import LeavingCarRow from "components/leavingCar/LeavingCarRow"
 import ScrollScreen from "components/ScrollScreen"
 import RequirementList from "components/setUp/RequirementList"
 import SwitchRow from "components/SwitchRow"
@@ -12,6 +13,7 @@ import { useAccountStore, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ALERT_TYPES } from "models/carAlert"
 import { ReactElement } from "react"
+import { StackScreenProps } from "screens/routes"
 import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
@@ -23,7 +25,7 @@ const ICON_BY_ALERT_TYPE = {
     lowTyre: faGaugeSimple
 }
 
-const SettingsAlerts = (): ReactElement => {
+const SettingsAlerts = ({ navigation }: StackScreenProps<"SettingsAlerts">): ReactElement => {
     const { clockStore, settingsStore } = useStore()
     const { lastRefreshAt } = useAccountStore().wakeUpStore
 
@@ -31,6 +33,7 @@ const SettingsAlerts = (): ReactElement => {
         <ScrollScreen placement="stack">
             <Footnote isHeading text={translate("Requirements_Heading")} />
             <RequirementList />
+            <LeavingCarRow onPress={() => navigation.navigate("SettingsLeavingCar")} />
             <ValueRow
                 title={translate("LastRefresh_Title")}
                 value={lastRefreshAt === null ? translate("LastRefresh_None") : formatTime(lastRefreshAt, clockStore.now, settingsStore.units)}

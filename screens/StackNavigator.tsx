@@ -15,6 +15,7 @@ import SettingsAbout from "screens/SettingsAbout"
 import SettingsAlerts from "screens/SettingsAlerts"
 import SettingsCar from "screens/SettingsCar"
 import SettingsCars from "screens/SettingsCars"
+import SettingsLeavingCar from "screens/SettingsLeavingCar"
 import SettingsUnits from "screens/SettingsUnits"
 import TabNavigator from "screens/TabNavigator"
 import { translate } from "utils/i18n"
@@ -47,6 +48,7 @@ const StackNavigator = (): ReactElement => (
         <Stack.Screen name="SettingsCars" component={SettingsCars} options={{ title: translate("Cars_Title") }} />
         <Stack.Screen name="SettingsCar" component={SettingsCar} options={{ title: translate("Car_Title") }} />
         <Stack.Screen name="SettingsAlerts" component={SettingsAlerts} options={{ title: translate("Alerts_Title") }} />
+        <Stack.Screen name="SettingsLeavingCar" component={SettingsLeavingCar} options={{ title: translate("LeavingCar_ScreenTitle") }} />
         <Stack.Screen name="SettingsUnits" component={SettingsUnits} options={{ title: translate("Units_Title") }} />
         <Stack.Screen name="SettingsAbout" component={SettingsAbout} options={{ title: translate("About_Title") }} />
         <Stack.Screen name="SettingsIntro" options={{ headerShown: false, animation: "fade" }}>

@@ -15,6 +15,7 @@ export type StackParamList = {
     SettingsCars: undefined
     SettingsCar: { vin: string }
     SettingsAlerts: undefined
+    SettingsLeavingCar: undefined
     SettingsUnits: undefined
     SettingsIntro: undefined
     SettingsAbout: undefined

@@ -1,7 +1,10 @@
 import { Api } from "services/api/Api"
 import { RefreshScheduler } from "services/backgroundRefresh/RefreshScheduler"
+import { Bluetooth } from "services/bluetooth/Bluetooth"
+import { CountdownDisplay } from "services/countdown/CountdownDisplay"
 import { Haptics } from "services/haptics/Haptics"
 import { AppLifecycle } from "services/lifecycle/AppLifecycle"
+import { LinkService } from "services/links/LinkService"
 import { LocationService } from "services/location/LocationService"
 import { MapsApp } from "services/map/MapsApp"
 import { NetworkMonitor } from "services/network/NetworkMonitor"
@@ -17,9 +20,12 @@ import { Keychain } from "services/tokens/Keychain"
 export interface Services {
     alertNotifier: AlertNotifier
     api: Api
+    bluetooth: Bluetooth
+    countdownDisplay: CountdownDisplay
     haptics: Haptics
     keychain: Keychain
     lifecycle: AppLifecycle
+    links: LinkService
     location: LocationService
     mapsApp: MapsApp
     network: NetworkMonitor

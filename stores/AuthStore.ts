@@ -189,8 +189,9 @@ export class AuthStore {
     }
 
     private async clearNotifications(): Promise<void> {
-        const { alertNotifier, refreshScheduler, reminderScheduler } = this.dependencies
+        const { alertNotifier, bluetooth, refreshScheduler, reminderScheduler } = this.dependencies
 
+        bluetooth.setCarDevices([])
         refreshScheduler.scheduleRefresh(null)
         const reminders = await reminderScheduler.listScheduled()
 

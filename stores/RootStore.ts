@@ -4,12 +4,16 @@ import { RecordStorage } from "services/storage/RecordStorage"
 import { TokenVault } from "services/tokens/TokenVault"
 import { AuthStore } from "stores/AuthStore"
 import { ClockStore } from "stores/ClockStore"
+import { CountdownStore } from "stores/CountdownStore"
 import { DeviceStore } from "stores/DeviceStore"
+import { LinkStore } from "stores/LinkStore"
 import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
+import { runLeavingCarRefresh } from "stores/runLeavingCarRefresh"
 import { SettingsStore } from "stores/SettingsStore"
 import { SnapshotStore } from "stores/SnapshotStore"
 import { UnreadableDataStore } from "stores/UnreadableDataStore"
 import { WatchRelayStore } from "stores/WatchRelayStore"
+import { translate } from "utils/i18n"
 import { createErrorLogger } from "utils/logging"
 
 const logError = createErrorLogger("RootStore")
@@ -23,7 +27,9 @@ export class RootStore {
     readonly signal: AbortSignal
     readonly authStore: AuthStore
     readonly clockStore: ClockStore
+    readonly countdownStore: CountdownStore
     readonly deviceStore: DeviceStore
+    readonly linkStore: LinkStore
     readonly notificationPermissionStore: NotificationPermissionStore
     readonly settingsStore: SettingsStore
     readonly snapshotStore: SnapshotStore
@@ -65,6 +71,8 @@ export class RootStore {
             settingsStore: this.settingsStore,
             watchRelayStore: this.watchRelayStore
         })
+        this.countdownStore = new CountdownStore({ ...shared, authStore: this.authStore, settingsStore: this.settingsStore })
+        this.linkStore = new LinkStore({ ...shared, authStore: this.authStore })
         makeObservable<this, "setStatus">(this, { status: observable, setStatus: action })
 
         // A background launch before the phone's first unlock cannot read the storage; the first foreground can.
@@ -86,9 +94,20 @@ export class RootStore {
         await this.flush()
     }
 
+    /** Runs when the car's Bluetooth disconnects on Android, and for the "Refresh my car" intent on iOS. Resolves the intent's reply. */
+    async handleCarLeft(): Promise<string> {
+        await this.initialize()
+        const reply = this.status === "ready" ? await runLeavingCarRefresh(this) : translate("Snapshot_OpenApp")
+        await this.flush()
+
+        return reply
+    }
+
     /** Resolves when pending writes, notifications and snapshots are done, after which the system may suspend the process. */
     async flush(): Promise<void> {
         await Promise.all([this.authStore.accountStore?.flush(), this.snapshotStore.flush()])
+        // A countdown names the reminder, so it is updated after the account.
+        await this.countdownStore.flush()
         await this.recordStorage.flush()
     }
 
@@ -101,12 +120,15 @@ export class RootStore {
         try {
             await Promise.all([
                 this.clockStore.load(),
+                this.countdownStore.load(),
                 this.unreadableDataStore.load(),
                 this.settingsStore.load(),
                 this.notificationPermissionStore.load()
             ])
             await this.authStore.load()
             this.snapshotStore.start()
+            this.countdownStore.start()
+            this.linkStore.start()
             this.setStatus("ready")
         } catch (error) {
             logError(error)

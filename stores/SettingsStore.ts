@@ -15,6 +15,7 @@ const SETTINGS_RECORD = defineRecord({
             introSeen: z.boolean().default(false),
             liveUpdates: z.boolean().default(false),
             reminderOn: z.boolean().default(true),
+            isCountdownOn: z.boolean().default(true),
             isAlertOnByType: z.record(z.enum(ALERT_TYPES), z.boolean().default(true)).prefault({}),
             stationFilter: z.enum(STATION_FILTERS).default("all"),
             chosenUnits: unitsSchema.partial().default({})
@@ -31,6 +32,7 @@ export class SettingsStore {
     introSeen = SETTINGS_RECORD.defaults.introSeen
     liveUpdates = SETTINGS_RECORD.defaults.liveUpdates
     reminderOn = SETTINGS_RECORD.defaults.reminderOn
+    isCountdownOn = SETTINGS_RECORD.defaults.isCountdownOn
     isAlertOnByType = SETTINGS_RECORD.defaults.isAlertOnByType
     stationFilter = SETTINGS_RECORD.defaults.stationFilter
     chosenUnits = SETTINGS_RECORD.defaults.chosenUnits
@@ -60,6 +62,10 @@ export class SettingsStore {
         this.reminderOn = isOn
     }
 
+    setCountdownOn(isOn: boolean): void {
+        this.isCountdownOn = isOn
+    }
+
     setAlertOn(type: AlertType, isOn: boolean): void {
         this.isAlertOnByType[type] = isOn
     }
@@ -68,6 +74,7 @@ export class SettingsStore {
     resetAccountSwitches(): void {
         this.liveUpdates = SETTINGS_RECORD.defaults.liveUpdates
         this.reminderOn = SETTINGS_RECORD.defaults.reminderOn
+        this.isCountdownOn = SETTINGS_RECORD.defaults.isCountdownOn
         this.isAlertOnByType = SETTINGS_RECORD.defaults.isAlertOnByType
     }
 

@@ -1,3 +1,5 @@
+import { FakeBluetooth } from "dev/fakes/FakeBluetooth"
+import { FakeCountdownDisplay } from "dev/fakes/FakeCountdownDisplay"
 import { FakeKeychain } from "dev/fakes/FakeKeychain"
 import { FakeLifecycle } from "dev/fakes/FakeLifecycle"
 import { FakeLocation } from "dev/fakes/FakeLocation"
@@ -5,6 +7,7 @@ import { FakeNetwork } from "dev/fakes/FakeNetwork"
 import { FakeRefreshScheduler } from "dev/fakes/FakeRefreshScheduler"
 import { FakeReminderScheduler } from "dev/fakes/FakeReminderScheduler"
 import { FakeStorage } from "dev/fakes/FakeStorage"
+import { LauncherShortcut } from "models/appLink"
 import { DisplaySnapshot } from "models/displaySnapshot"
 import { HapticEffect } from "services/haptics/Haptics"
 import { Destination } from "services/map/MapsApp"
@@ -17,11 +20,15 @@ interface RecordedOutput {
     alerts: AlertContent[]
     destinations: Destination[]
     hapticEffects: HapticEffect[]
+    openedUrls: string[]
+    shortcutLists: LauncherShortcut[][]
     snapshots: DisplaySnapshot[]
     toasts: ToastMessage[]
 }
 
 export interface FakeServices extends Omit<Services, "api"> {
+    bluetooth: FakeBluetooth
+    countdownDisplay: FakeCountdownDisplay
     keychain: FakeKeychain
     lifecycle: FakeLifecycle
     location: FakeLocation
@@ -34,11 +41,13 @@ export interface FakeServices extends Omit<Services, "api"> {
 
 /** Creates an in-memory phone. The caller adds the `api`. */
 export const createFakeServices = (): FakeServices => {
-    const recorded: RecordedOutput = { alerts: [], destinations: [], hapticEffects: [], snapshots: [], toasts: [] }
+    const recorded: RecordedOutput = { alerts: [], destinations: [], hapticEffects: [], openedUrls: [], shortcutLists: [], snapshots: [], toasts: [] }
     const lifecycle = new FakeLifecycle()
 
     return {
         recorded,
+        bluetooth: new FakeBluetooth(),
+        countdownDisplay: new FakeCountdownDisplay(),
         keychain: new FakeKeychain(new FakeStorage(), lifecycle),
         lifecycle,
         location: new FakeLocation(),
@@ -59,6 +68,13 @@ export const createFakeServices = (): FakeServices => {
             dismissAll: async () => {
                 recorded.alerts.splice(0)
             }
+        },
+        links: {
+            getPrivacyPolicyUrl: () => "https://ursa.example/privacy",
+            openUrl: async (url) => {
+                recorded.openedUrls.push(url)
+            },
+            setLauncherShortcuts: (shortcuts) => recorded.shortcutLists.push(shortcuts)
         },
         mapsApp: {
             openDirections: async (destination) => {

@@ -26,6 +26,7 @@ export default {
     Countdown_Remaining: "left",
     Countdown_SwitchTitle: "Charge countdown",
     Countdown_SwitchHint: "Shows the time left on the lock screen",
+    NotificationChannel_countdown: "Charge countdown",
 
     Link_MissingCar: "That car is hidden or no longer in Ursa",
     Shortcut_heat: "Quick Heat",
@@ -58,7 +59,8 @@ export default {
     LeavingCar_StepOpen: "In Shortcuts, open Automation and tap +.",
     LeavingCar_StepTrigger: "Choose CarPlay, or Bluetooth and your car. Select only Disconnects, and Run Immediately.",
     LeavingCar_StepWait: "In a new shortcut, add Wait and set it to {{seconds}} seconds, so that the charge has started.",
-    LeavingCar_StepRefresh: "Add Ursa's action “Refresh my car”.",
+    LeavingCar_StepRefresh: "Add Ursa's action “Refresh my car”, and turn off its Show When Run.",
+    LeavingCar_ShortcutsApp: "Shortcuts",
     LeavingCar_OpenShortcuts: "Open Shortcuts",
 
     About_PrivacyPolicy: "Privacy policy",

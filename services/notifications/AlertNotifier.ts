@@ -1,5 +1,5 @@
 /** An Android notification channel, which the owner can silence on its own. */
-export type NotificationChannel = "alerts" | "reminders"
+export type NotificationChannel = "alerts" | "countdown" | "reminders"
 
 export interface AlertContent {
     /** A notification with the same `id` replaces the displayed one. */
@@ -8,6 +8,8 @@ export interface AlertContent {
     body: string
     /** Defaults to "alerts". */
     channel?: NotificationChannel
+    /** The link that a tap opens. Without it, a tap only opens the app. */
+    linkUrl?: string
     /** Breaks through an iPhone's Focus. */
     isTimeSensitive?: boolean
 }

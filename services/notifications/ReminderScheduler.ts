@@ -3,6 +3,7 @@ import { EpochMs } from "models/time"
 export interface ReminderContent {
     title: string
     body: string
+    linkUrl: string
     isTimeSensitive: boolean
 }
 

@@ -1,6 +1,6 @@
-import notifee, { AndroidImportance, Notification } from "@notifee/react-native"
+import notifee, { AndroidImportance, AuthorizationStatus, Notification } from "@notifee/react-native"
 import { Platform } from "react-native"
-import { AlertContent } from "services/notifications/AlertNotifier"
+import { AlertContent, NotificationChannel } from "services/notifications/AlertNotifier"
 import { translate } from "utils/i18n"
 import { colors } from "utils/theme"
 
@@ -8,19 +8,32 @@ import { colors } from "utils/theme"
 const escapeText = (text: string): string =>
     Platform.OS === "android" ? text.replace(/&/g, "&amp;").replace(/</g, "&lt;").replace(/>/g, "&gt;") : text
 
+export const isChannelAllowed = async (channel: NotificationChannel): Promise<boolean> => {
+    const [settings, isBlocked] = await Promise.all([notifee.getNotificationSettings(), notifee.isChannelBlocked(channel)])
+
+    return settings.authorizationStatus === AuthorizationStatus.AUTHORIZED && !isBlocked
+}
+
 /** Creates the Android channel if it does not exist, and returns the notification in Notifee's form. */
-export const prepareNotification = async ({ id, title, body, channel = "alerts", isTimeSensitive = false }: AlertContent): Promise<Notification> => {
+export const prepareNotification = async ({
+    id,
+    title,
+    body,
+    linkUrl,
+    channel = "alerts",
+    isTimeSensitive = false
+}: AlertContent): Promise<Notification> => {
     await notifee.createChannel({
         id: channel,
         name: translate(`NotificationChannel_${channel}`),
-        importance: AndroidImportance.HIGH,
-        sound: "default"
+        ...(channel === "countdown" ? { importance: AndroidImportance.LOW, badge: false } : { importance: AndroidImportance.HIGH, sound: "default" })
     })
 
     return {
         id,
         title: escapeText(title),
         body: escapeText(body),
+        data: linkUrl === undefined ? {} : { linkUrl },
         // Without `pressAction`, a tap does not open the app.
         android: { channelId: channel, smallIcon: "ic_notification", color: colors.primary, pressAction: { id: "default" }, showTimestamp: true },
         ios: { sound: "default", interruptionLevel: isTimeSensitive ? "timeSensitive" : "active" }

@@ -10,6 +10,7 @@ import { TokenVault } from "services/tokens/TokenVault"
 import { AppLockStore } from "stores/account/AppLockStore"
 import { BackgroundRefreshStore } from "stores/account/BackgroundRefreshStore"
 import { CarListStore } from "stores/account/CarListStore"
+import { LeavingCarStore } from "stores/account/LeavingCarStore"
 import { LocationStore } from "stores/account/LocationStore"
 import { LockSettingsStore } from "stores/account/LockSettingsStore"
 import { SetUpStore } from "stores/account/SetUpStore"
@@ -43,6 +44,7 @@ export class AccountStore {
     readonly appLockStore: AppLockStore
     readonly backgroundRefreshStore: BackgroundRefreshStore
     readonly carListStore: CarListStore
+    readonly leavingCarStore: LeavingCarStore
     readonly locationStore: LocationStore
     readonly lockSettingsStore: LockSettingsStore
     readonly setUpStore: SetUpStore
@@ -98,6 +100,7 @@ export class AccountStore {
         })
         this.setUpStore = new SetUpStore(shared)
         this.wakeUpStore = new WakeUpStore({ ...shared, backgroundRefreshStore: this.backgroundRefreshStore, carListStore: this.carListStore })
+        this.leavingCarStore = new LeavingCarStore({ ...shared, wakeUpStore: this.wakeUpStore })
     }
 
     async load(): Promise<void> {
@@ -107,6 +110,7 @@ export class AccountStore {
             this.carListStore.load(),
             this.savedLocationStore.load(),
             this.lockSettingsStore.load(),
+            this.leavingCarStore.load(),
             this.setUpStore.load(),
             this.wakeUpStore.load()
         ])
@@ -119,6 +123,7 @@ export class AccountStore {
         this.carListStore.start()
         this.setUpStore.start()
         this.wakeUpStore.start()
+        this.leavingCarStore.start()
     }
 
     /** Refreshes every visible car, unless Background refresh is off or paused. */

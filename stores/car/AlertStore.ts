@@ -1,4 +1,5 @@
 import { makeAutoObservable, observableStruct, reaction } from "mobx"
+import { buildLinkUrl, getAlertDestination } from "models/appLink"
 import {
     ALERT_RULES,
     ALERT_TYPES,
@@ -137,6 +138,7 @@ export class AlertStore {
                 id: `${type}-${carId}`,
                 title,
                 body: translate("Alert_Body", { text, time }),
+                linkUrl: buildLinkUrl({ destination: getAlertDestination(type), carId }),
                 isTimeSensitive: type === "chargeStopped"
             })
         }

@@ -1,4 +1,5 @@
 import { compareStructural, makeAutoObservable, observableStruct, reaction, runInAction } from "mobx"
+import { buildLinkUrl } from "models/appLink"
 import { calculateReminderTime, isReminderTimeSensitive } from "models/chargeTiming"
 import { planReminder, ReminderNotification, reminderStatusSchema } from "models/reminderPlan"
 import { EpochMs, MINUTE_MS } from "models/time"
@@ -158,6 +159,7 @@ export class ReminderStore {
                 notification.type === "charged"
                     ? translate("ReminderText_charged")
                     : translate("ReminderText_nearlyCharged", { time: formatClockTime(notification.completeAt, settingsStore.units) }),
+            linkUrl: buildLinkUrl({ destination: "charging", carId: profileStore.carId }),
             isTimeSensitive: this.isTimeSensitive
         }
     }
