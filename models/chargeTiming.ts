@@ -6,7 +6,7 @@ const COMPLETE_AT_TOLERANCE_MS = 3 * MINUTE_MS
 /** For this long after a limit change, a car can still repeat its estimate for the old limit. */
 const ESTIMATE_LAG_MS = 3 * MINUTE_MS
 const REMINDER_LEAD_MS = 10 * MINUTE_MS
-const MAX_HOME_CHARGER_KW = 22
+export const MAX_HOME_CHARGER_KW = 22
 /** A finished charge can report a level just below its limit. */
 const LIMIT_TOLERANCE_PCT = 2
 

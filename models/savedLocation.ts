@@ -1,6 +1,5 @@
-import { distance as calculateDistanceKm } from "geokdbush"
 import { dailyTimeSchema } from "models/dailyTime"
-import { Position, positionSchema } from "models/position"
+import { calculateDistanceM, Position, positionSchema } from "models/position"
 import { tariffSchema } from "models/tariff"
 import { z } from "zod"
 
@@ -27,8 +26,6 @@ export const savedLocationSchema = z.object({
 })
 export type SavedLocation = z.infer<typeof savedLocationSchema>
 export type NewSavedLocation = Omit<z.input<typeof savedLocationSchema>, "id">
-
-export const calculateDistanceM = (from: Position, to: Position): number => calculateDistanceKm(from.lon, from.lat, to.lon, to.lat) * 1000
 
 /** Returns the nearest of `locations` within `LOCATION_RADIUS_M` of `position`. */
 export const findLocationAt = (locations: SavedLocation[], position: Position | null): SavedLocation | null => {

@@ -1,11 +1,11 @@
 import { CarState, StateGroup } from "models/carState"
 import { getPosition, getReportedAt } from "models/carStatus"
+import { MAX_HOME_CHARGER_KW } from "models/chargeTiming"
 import { dailyWindowSchema } from "models/dailyWindow"
 import { positionSchema } from "models/position"
 import { EpochMs, MINUTE_MS } from "models/time"
 import { z } from "zod"
 
-export const MAX_AC_POWER_KW = 22
 /** A parked car's level moves by up to this much with the battery's temperature. */
 export const MAX_DRIFT_PCT = 3
 /** Readings this close together leave no time for a drive, and they time a start or an end. */
@@ -48,7 +48,7 @@ const getStatus = ({ chargeState, isDriving }: CarState, isDrivingCurrent: boole
 
 /** Low power alone proves nothing, because a rapid charge slows down near the limit. */
 export const detectRapidCharger = ({ chargeKw, chargingType }: CarState): boolean | null => {
-    if (chargeKw !== null && chargeKw > MAX_AC_POWER_KW) {
+    if (chargeKw !== null && chargeKw > MAX_HOME_CHARGER_KW) {
         return true
     }
 

@@ -1,7 +1,6 @@
 import { hasCable, MAX_CONTINUOUS_GAP_MS, MAX_DRIFT_PCT, Observation } from "models/charges/observation"
-import { Position } from "models/position"
-import { calculateDistanceM } from "models/savedLocation"
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "models/time"
+import { calculateDistanceM, Position } from "models/position"
+import { DAY_MS, HOUR_MS } from "models/time"
 
 const MAX_PARKED_DISTANCE_KM = 0.5
 

@@ -1,5 +1,6 @@
 import { Charge, chargeSampleSchema, createCharge } from "models/charges/charge"
-import { MAX_AC_POWER_KW, Observation, observationSchema } from "models/charges/observation"
+import { Observation, observationSchema } from "models/charges/observation"
+import { MAX_HOME_CHARGER_KW } from "models/chargeTiming"
 import { getMonth } from "models/month"
 import { ChargeArchive, OPEN_CHARGES_RECORD } from "services/storage/ChargeArchive"
 import { getCarKeyPrefix } from "services/storage/keyPrefixes"
@@ -30,7 +31,7 @@ const PAGE_KEY_PATTERN = /^chargeHistory\/([^/]+)\/\d+$/
 /** `splitRecordsByCar` writes these. */
 const RECENT_KEY_PATTERN = /^cars\/([^/]+)\/recentCharges$/
 
-const isRapidSession = ({ peakKw }: Session): boolean => peakKw !== null && peakKw > MAX_AC_POWER_KW
+const isRapidSession = ({ peakKw }: Session): boolean => peakKw !== null && peakKw > MAX_HOME_CHARGER_KW
 
 const convertToCharge = (session: Session): Charge => {
     const { samples, peakKw, odometerKm, isStartMissed, isEndMissed } = session
