@@ -18,6 +18,7 @@ import { ClimateTimerStore } from "stores/car/ClimateTimerStore"
 import { CommandStore } from "stores/car/CommandStore"
 import { FreshnessStore } from "stores/car/FreshnessStore"
 import { LiveStreamStore } from "stores/car/LiveStreamStore"
+import { PresenceStore } from "stores/car/PresenceStore"
 import { RefreshStore } from "stores/car/RefreshStore"
 import { ReminderStore } from "stores/car/ReminderStore"
 import { StationStore } from "stores/car/StationStore"
@@ -59,6 +60,7 @@ export class CarStore {
     readonly commandStore: CommandStore
     readonly freshnessStore: FreshnessStore
     readonly liveStreamStore: LiveStreamStore
+    readonly presenceStore: PresenceStore
     readonly profileStore: CarProfileStore
     readonly refreshStore: RefreshStore
     readonly reminderStore: ReminderStore
@@ -91,9 +93,15 @@ export class CarStore {
         this.syncStore = new SyncStore(shared)
         this.liveStreamStore = new LiveStreamStore(shared)
         this.freshnessStore = new FreshnessStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
+        this.presenceStore = new PresenceStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
         this.reminderStore = new ReminderStore(shared)
         this.alertStore = new AlertStore({ ...shared, syncStore: this.syncStore })
-        this.refreshStore = new RefreshStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
+        this.refreshStore = new RefreshStore({
+            ...shared,
+            liveStreamStore: this.liveStreamStore,
+            presenceStore: this.presenceStore,
+            syncStore: this.syncStore
+        })
         this.commandStore = new CommandStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
         this.actionStore = new ActionStore({ ...shared, commandStore: this.commandStore })
 
@@ -112,6 +120,7 @@ export class CarStore {
         await Promise.all([
             this.alertStore.load(),
             this.climateStore.load(),
+            this.presenceStore.load(),
             this.profileStore.load(),
             this.commandStore.load(),
             this.reminderStore.load(),
@@ -124,6 +133,7 @@ export class CarStore {
         this.chargeHistoryStore.start()
         this.chargeRecorderStore.start()
         this.syncStore.start()
+        this.presenceStore.start()
         this.alertStore.start()
         this.reminderStore.start()
         this.actionStore.start()

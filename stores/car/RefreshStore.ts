@@ -8,12 +8,14 @@ import { VisibilityStore } from "stores/account/VisibilityStore"
 import { CarProfileStore } from "stores/car/CarProfileStore"
 import { CarStateStore } from "stores/car/CarStateStore"
 import { LiveStreamStore } from "stores/car/LiveStreamStore"
+import { PresenceStore } from "stores/car/PresenceStore"
 import { SyncStore } from "stores/car/SyncStore"
 import { ClockStore } from "stores/ClockStore"
 
 interface RefreshStoreDependencies extends Pick<Services, "network"> {
     clockStore: ClockStore
     liveStreamStore: LiveStreamStore
+    presenceStore: PresenceStore
     profileStore: CarProfileStore
     signal: AbortSignal
     stateStore: CarStateStore
@@ -92,14 +94,14 @@ export class RefreshStore {
     }
 
     private createPlan(trigger: RefreshSituation["trigger"]): RefreshPlan | null {
-        const { clockStore, isSelected, liveStreamStore, profileStore, stateStore, syncStore, visibilityStore } = this.dependencies
+        const { clockStore, isSelected, liveStreamStore, presenceStore, profileStore, stateStore, syncStore, visibilityStore } = this.dependencies
 
         return planRefresh({
             trigger,
             now: clockStore.getTime(),
             isSelected: isSelected(),
             isPluggedIn: stateStore.state !== null && isPluggedIn(stateStore.state),
-            mayHaveMoved: syncStore.mayHaveMoved,
+            mayHaveMoved: syncStore.mayHaveMoved || presenceStore.needsPosition,
             // The maker's cloud may answer for the settings of a car on order, which must keep its empty state.
             supportedGroups: stateStore.state ? getSupportedGroups(profileStore.profile.capabilities) : STATE_GROUPS,
             displayedGroups: visibilityStore.displayedGroups,
