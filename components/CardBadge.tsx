@@ -15,18 +15,20 @@ const styles = StyleSheet.create({
         paddingVertical: 5,
         borderRadius: radii.card,
         backgroundColor: colors.gradientShade
-    }
+    },
+    warning: { backgroundColor: colors.warning }
 })
 
 interface CardBadgeProps {
     icon: IconDefinition
     text: string
+    isWarning?: boolean
 }
 
-const CardBadge = ({ icon, text }: CardBadgeProps): ReactElement => (
-    <View style={styles.badge}>
-        <Icon icon={icon} size={12} />
-        <AppText variant="captionBold" color="textOnPrimary">
+const CardBadge = ({ icon, text, isWarning = false }: CardBadgeProps): ReactElement => (
+    <View style={[styles.badge, isWarning && styles.warning]}>
+        <Icon icon={icon} size={12} color={isWarning ? "background" : "text"} />
+        <AppText variant="captionBold" color={isWarning ? "background" : "textOnPrimary"}>
             {text}
         </AppText>
     </View>

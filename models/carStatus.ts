@@ -5,6 +5,8 @@ import { EpochMs, MINUTE_MS } from "models/time"
 /** A charging car reports about every 5 minutes, with gaps of up to 30. */
 export const STALE_AGE_MS = 30 * MINUTE_MS
 
+const LOW_BATTERY_PCT = 20
+
 export const OPENING_FIELDS = [
     "frontLeftDoorOpen",
     "frontRightDoorOpen",
@@ -22,6 +24,8 @@ type OpeningField = (typeof OPENING_FIELDS)[number]
 export type Motion = "driving" | "parked" | "charging"
 
 export const isPluggedIn = ({ chargeState }: CarReadings): boolean => chargeState !== null && chargeState !== "disconnected"
+
+export const isBatteryLow = (batteryPct: number | null): boolean => batteryPct !== null && batteryPct <= LOW_BATTERY_PCT
 
 export const getOpenParts = (readings: CarReadings): OpeningField[] => OPENING_FIELDS.filter((field) => readings[field])
 

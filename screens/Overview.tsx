@@ -14,9 +14,9 @@ import { StyleSheet, View } from "react-native"
 
 const styles = StyleSheet.create({ dashboard: { flex: 1, flexDirection: "row" } })
 
-/** The first tab. In an expanded window it becomes the combined dashboard, with the map beside it and sliders for its actions. */
 const DISPLAYED_GROUPS: StateGroup[] = ["battery", "chargeLimit", "exterior", "climate", "health", "odometer", "availability"]
 
+/** The first tab. In an expanded window it becomes the combined dashboard, with the map beside it and sliders for its actions. */
 const Overview = (): ReactElement => {
     const isDashboard = useContext(ExpandedLayoutContext)
     const [isTyrePanelOpen, setIsTyrePanelOpen] = useState(false)

@@ -15,6 +15,9 @@ export const describeChargeState = ({ chargeState, isChargeScheduled }: CarState
     return translate(chargeState === "connected" && isChargeScheduled ? "ChargeState_scheduled" : `ChargeState_${chargeState}`)
 }
 
+export const appendChargeState = (status: string, { chargeState }: CarState): string =>
+    chargeState === null || chargeState === "charging" || chargeState === "fault" ? status : translate(`Summary_${chargeState}`, { status })
+
 /** Says in one line what the car is doing: "Parked", "Charging · complete at 15:40" or "Was charging · Friday 10:00". */
 export const describeCarStatus = (knowledge: CarKnowledge, now: EpochMs, units: Units): string => {
     const { state } = knowledge

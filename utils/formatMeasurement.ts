@@ -22,9 +22,11 @@ const formatInteger = (value: number): string => i18n.numberToDelimited(Math.rou
 const createFigure = (value: number | null, unit: string): Figure =>
     value === null ? { value: UNKNOWN_VALUE, unit: "" } : { value: formatInteger(value), unit }
 
-const joinFigure = ({ value, unit }: Figure): string => `${value} ${unit}`.trim()
+export const joinFigure = ({ value, unit }: Figure): string => `${value} ${unit}`.trim()
 
 export const getPercentFigure = (percent: number | null): Figure => createFigure(percent, "%")
+
+export const getCurrentFigure = (amps: number | null): Figure => createFigure(amps, "A")
 
 export const getEnergyFigure = (kwh: number | null): Figure => createFigure(kwh, "kWh")
 
@@ -39,7 +41,7 @@ export const formatPercent = (percent: number | null): string => {
 
 export const formatTemperature = (celsius: number | null, units: Units): string => joinFigure(getTemperatureFigure(celsius, units))
 
-export const formatCurrent = (amps: number | null): string => joinFigure(createFigure(amps, "A"))
+export const formatCurrent = (amps: number | null): string => joinFigure(getCurrentFigure(amps))
 
 /** Keeps one decimal below 10 kW, where 3.7 and 7.4 kW chargers are. */
 export const roundPowerKw = (kw: number): number => Number(kw.toFixed(kw < 10 ? 1 : 0))
@@ -48,8 +50,12 @@ export const formatPower = (kw: number | null): string => (kw === null ? UNKNOWN
 
 export const convertDistance = (km: number, { distance }: Units): number => (distance === "mi" ? km / KM_PER_MILE : km)
 
-export const formatDistance = (km: number | null, units: Units): string =>
-    joinFigure(createFigure(km === null ? null : convertDistance(km, units), units.distance))
+export const getDistanceFigure = (km: number | null, units: Units): Figure => createFigure(km === null ? null : convertDistance(km, units), units.distance)
+
+export const formatDistance = (km: number | null, units: Units): string => joinFigure(getDistanceFigure(km, units))
+
+export const formatConsumption = (kwhPer100Km: number, units: Units): string =>
+    `${(kwhPer100Km / convertDistance(1, units)).toFixed(1)} kWh/100 ${units.distance}`
 
 /** Formats the distance to a nearby site: "450 m", "1.2 km" or "0.3 mi". */
 export const formatShortDistance = (metres: number, units: Units): string => {

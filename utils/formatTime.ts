@@ -12,6 +12,9 @@ export const formatClockTime = (time: EpochMs, { clock }: Units): string => i18n
 
 export const formatDailyTime = (time: DailyTime, units: Units): string => formatClockTime(toReferenceDate(time).getTime(), units)
 
+/** Formats a full hour for an axis: "18:00" or "6 pm". */
+export const formatHour = (time: DailyTime, { clock }: Units): string => (clock === "24h" ? time : i18n.strftime(toReferenceDate(time), "%-I %P"))
+
 /** Splits a formatted time such as "7:30 am" into its digits and its day period. */
 export const getClockFigure = (clockText: string): Figure => {
     const [value = "", unit = ""] = clockText.split(" ")

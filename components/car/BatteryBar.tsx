@@ -1,4 +1,5 @@
 import AppText from "components/AppText"
+import { isBatteryLow } from "models/carStatus"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { colors, radii, spacing } from "utils/theme"
@@ -6,6 +7,7 @@ import { colors, radii, spacing } from "utils/theme"
 const styles = StyleSheet.create({
     track: { height: 8, marginVertical: 6, borderRadius: radii.round, backgroundColor: colors.gradientShade },
     level: { height: "100%", borderRadius: radii.round, backgroundColor: colors.textOnPrimary },
+    lowLevel: { backgroundColor: colors.warning },
     limitMarker: { position: "absolute", top: -4, bottom: -4, width: 2, marginLeft: -1, backgroundColor: colors.textOnPrimary },
     captions: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", justifyContent: "space-between", columnGap: spacing.sm }
 })
@@ -21,7 +23,7 @@ interface BatteryBarProps {
 const BatteryBar = ({ batteryPct, targetPct, title, detail }: BatteryBarProps): ReactElement => (
     <>
         <View style={styles.track}>
-            {batteryPct !== null && <View style={[styles.level, { width: `${batteryPct}%` }]} />}
+            {batteryPct !== null && <View testID="battery-level" style={[styles.level, isBatteryLow(batteryPct) && styles.lowLevel, { width: `${batteryPct}%` }]} />}
             {targetPct !== null && <View style={[styles.limitMarker, { left: `${targetPct}%` }]} />}
         </View>
         <View style={styles.captions}>

@@ -4,14 +4,13 @@ import CarImage from "components/overview/CarImage"
 import Touchable from "components/Touchable"
 import { useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
+import { isBatteryLow } from "models/carStatus"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { CarStore } from "stores/car/CarStore"
 import { formatPercent } from "utils/formatMeasurement"
 import { translate } from "utils/i18n"
 import { colors, radii, spacing } from "utils/theme"
-
-const LOW_BATTERY_PCT = 20
 
 const styles = StyleSheet.create({
     option: {
@@ -67,7 +66,7 @@ const CarOption = ({ car, isSelected, onPress }: CarOptionProps): ReactElement =
                     </AppText>
                 )}
             </View>
-            <AppText variant="heading" color={batteryPct !== null && batteryPct <= LOW_BATTERY_PCT ? "warning" : "text"}>
+            <AppText variant="heading" color={isBatteryLow(batteryPct) ? "warning" : "text"}>
                 {formatPercent(batteryPct)}
             </AppText>
         </Touchable>

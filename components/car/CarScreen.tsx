@@ -1,5 +1,6 @@
 import CarHeader from "components/car/CarHeader"
 import MissingStateMessage from "components/car/MissingStateMessage"
+import ReadFailureNotice from "components/car/ReadFailureNotice"
 import ScrollScreen, { ScreenPlacement } from "components/ScrollScreen"
 import UnreadableDataNotice from "components/UnreadableDataNotice"
 import { useDisplayedGroups } from "hooks/useDisplayedGroups"
@@ -13,6 +14,7 @@ import { colors } from "utils/theme"
 interface CarScreenProps {
     /** The groups whose readings `children` shows. They are kept current while the screen is focused. */
     groups: readonly StateGroup[]
+    /** A `stack` screen has the navigator's header instead of the car switcher. */
     placement?: ScreenPlacement
     children: (state: CarState) => ReactNode
 }
@@ -44,8 +46,7 @@ const CarScreen = ({ groups, placement = "tab", children }: CarScreenProps): Rea
                 />
             }
         >
-            <CarHeader />
-            <UnreadableDataNotice />
+            {placement === "stack" ? <ReadFailureNotice /> : <><CarHeader /><UnreadableDataNotice /></>}
             {state ? <Fragment key={state.vin}>{children(state)}</Fragment> : <MissingStateMessage />}
         </ScrollScreen>
     )

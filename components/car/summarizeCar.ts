@@ -3,7 +3,7 @@ import { Motion } from "models/carStatus"
 import { CarKnowledge, getActivity, getFreshness } from "models/freshness"
 import { EpochMs } from "models/time"
 import { Units } from "models/units"
-import { describeCarStatus } from "utils/describeCar"
+import { appendChargeState, describeCarStatus } from "utils/describeCar"
 import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 import { ColorName } from "utils/theme"
@@ -48,9 +48,6 @@ const getHeadline = (state: CarState, motion: Motion): Headline => {
         ? { text: translate("Lock_Locked"), color: "textSecondary", group: "exterior" }
         : { text: translate("Lock_Unlocked"), color: "warning", group: "exterior" }
 }
-
-const appendChargeState = (status: string, { chargeState }: CarState): string =>
-    chargeState === null || chargeState === "charging" || chargeState === "fault" ? status : translate(`Summary_${chargeState}`, { status })
 
 const summarizeMissingState = ({ hasReadFailed, isReading }: SummaryInput): CarSummary =>
     hasReadFailed

@@ -3,13 +3,15 @@ import { faPlug } from "@fortawesome/free-solid-svg-icons/faPlug"
 import BatteryBar from "components/car/BatteryBar"
 import { CarStateProps } from "components/car/CarStateProps"
 import CardBadge from "components/CardBadge"
+import { describeNextStep } from "components/charging/describeCharging"
 import FigureCard from "components/FigureCard"
 import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
+import { getUpcomingStart } from "models/scheduledCharge"
 import { ReactElement } from "react"
 import { describeChargeState } from "utils/describeCar"
 import { formatDistance, formatPercent, getPercentFigure, UNKNOWN_VALUE } from "utils/formatMeasurement"
-import { formatClockTime, formatDayUnlessToday, formatDuration } from "utils/formatTime"
+import { formatClockTime, formatDayUnlessToday, formatDuration, getClockFigure } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
 const describeRemainingTime = (remainingMs: number, targetPct: number | null): string => {
@@ -23,33 +25,43 @@ const describeRemainingTime = (remainingMs: number, targetPct: number | null): s
     })
 }
 
-/** Shows the completion time during a charge, and the battery level otherwise. */
+/** Shows the completion time during a charge, the start time before a scheduled one, and the battery level otherwise. */
 const ChargingCard = ({ state }: CarStateProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
     const { activity, currentMotion } = useSelectedCar().freshnessStore
     const { completeAt } = activity
     const { batteryPct, targetPct, chargeState } = state
+    const { now } = clockStore
     const { units } = settingsStore
     const isCharging = currentMotion === "charging"
+    const startAt = getUpcomingStart(state, now)
+    const range = formatDistance(state.rangeKm, units)
     const status = chargeState === "charging" && !isCharging ? translate("ChargeState_WasCharging") : describeChargeState(state)
-    const badge = <CardBadge icon={isCharging ? faBolt : faPlug} text={status} />
+    const badge = <CardBadge icon={isCharging ? faBolt : faPlug} text={status} isWarning={chargeState === "fault"} />
 
-    if (!isCharging && completeAt === null) {
+    if (startAt !== null) {
         return (
-            <FigureCard label={translate("Charging_Battery")} figure={getPercentFigure(batteryPct)} badge={badge}>
-                <BatteryBar batteryPct={batteryPct} targetPct={targetPct} title={formatDistance(state.rangeKm, units)} />
+            <FigureCard label={translate("Charging_StartsAt")} figure={getClockFigure(formatClockTime(startAt, units))} badge={badge}>
+                <BatteryBar batteryPct={batteryPct} targetPct={targetPct} title={formatPercent(batteryPct)} detail={range} />
             </FigureCard>
         )
     }
 
-    const day = completeAt === null ? null : formatDayUnlessToday(completeAt, clockStore.now)
-    const [digits = UNKNOWN_VALUE, dayPeriod = ""] = completeAt === null ? [] : formatClockTime(completeAt, units).split(" ")
-    const remainingMs = completeAt === null ? 0 : completeAt - clockStore.now
+    if (!isCharging && completeAt === null) {
+        return (
+            <FigureCard label={translate("Charging_Battery")} figure={getPercentFigure(batteryPct)} badge={badge}>
+                <BatteryBar batteryPct={batteryPct} targetPct={targetPct} title={range} detail={describeNextStep(state, now, units)} />
+            </FigureCard>
+        )
+    }
+
+    const day = completeAt === null ? null : formatDayUnlessToday(completeAt, now)
+    const remainingMs = completeAt === null ? 0 : completeAt - now
 
     return (
         <FigureCard
             label={day ? translate("Charging_CompleteOnDayAt", { day }) : translate("Charging_CompleteAt")}
-            figure={{ value: digits, unit: dayPeriod }}
+            figure={getClockFigure(completeAt === null ? UNKNOWN_VALUE : formatClockTime(completeAt, units))}
             badge={badge}
         >
             <BatteryBar

@@ -1,16 +1,30 @@
 import BatteryBar from "components/car/BatteryBar"
 import { CarStateProps } from "components/car/CarStateProps"
 import FigureCard from "components/FigureCard"
+import { describeOverviewStatus } from "components/overview/describeOverviewStatus"
 import LockBadge from "components/overview/LockBadge"
-import { useSelectedCar, useStore } from "hooks/useStore"
+import { useDisplayedGroups } from "hooks/useDisplayedGroups"
+import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
+import { StateGroup } from "models/carState"
+import { isWaitingForSchedule } from "models/scheduledCharge"
 import { ReactElement } from "react"
-import { describeCarStatus } from "utils/describeCar"
 import { formatDistance, getPercentFigure } from "utils/formatMeasurement"
+
+const POSITION_GROUPS: StateGroup[] = ["location"]
+const SCHEDULE_GROUPS: StateGroup[] = ["chargeSchedule"]
+const NO_GROUPS: StateGroup[] = []
 
 const BatteryCard = ({ state }: CarStateProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
-    const { knowledge } = useSelectedCar().freshnessStore
+    const { savedLocationStore } = useAccountStore()
+    const { freshnessStore, stateStore } = useSelectedCar()
+    const { knowledge } = freshnessStore
+    const locationName = savedLocationStore.findLocationAt(stateStore.position)?.name ?? null
+
+    // Each group costs a maker call per poll, so it is read only while the status line can show it.
+    useDisplayedGroups(savedLocationStore.locations.length > 0 ? POSITION_GROUPS : NO_GROUPS)
+    useDisplayedGroups(isWaitingForSchedule(state) ? SCHEDULE_GROUPS : NO_GROUPS)
 
     return (
         <FigureCard figure={getPercentFigure(state.batteryPct)} badge={<LockBadge state={state} />}>
@@ -18,7 +32,7 @@ const BatteryCard = ({ state }: CarStateProps): ReactElement => {
                 batteryPct={state.batteryPct}
                 targetPct={state.targetPct}
                 title={formatDistance(state.rangeKm, settingsStore.units)}
-                detail={knowledge ? describeCarStatus(knowledge, clockStore.now, settingsStore.units) : undefined}
+                detail={knowledge ? describeOverviewStatus(knowledge, locationName, clockStore.now, settingsStore.units) : undefined}
             />
         </FigureCard>
     )

@@ -16,6 +16,8 @@ const STAGE_HEIGHT = 160
 const LAYER_PROPS = { width: "100%", height: "100%", viewBox: `0 0 ${STAGE_WIDTH} ${STAGE_HEIGHT}`, style: StyleSheet.absoluteFill }
 const PARKING_BAY_PATH = "M52 96 L10 150 H380 L338 96"
 const SKY_COLOR_BY_MOTION = { charging: colors.skyCharging, parked: colors.skyParked, driving: colors.skyDriving }
+/** Evenly spaced stops that fade the outer sixth of each side, so that the scene has no edge in a window wider than itself. */
+const EDGE_FADE_COLORS = [colors.background, ...Array<string>(5).fill(`${colors.background}00`), colors.background]
 
 const styles = StyleSheet.create({
     scene: { flexGrow: 1, justifyContent: "center", marginHorizontal: -spacing.lg },
@@ -48,13 +50,15 @@ const CarScene = ({ children }: CarSceneProps): ReactElement => {
             <View style={styles.sky}>
                 <GradientView colors={[colors.background, SKY_COLOR_BY_MOTION[motion]]} direction="vertical" />
             </View>
-            <View accessible role="img" aria-label={translate(`Scene_${motion}`)} style={styles.stage}>
+            {motion === "driving" && (
                 <Svg {...LAYER_PROPS}>
-                    {motion === "driving" && <RoadDrawing />}
-                    {motion === "parked" && (
-                        <Path d={PARKING_BAY_PATH} fill="none" stroke={colors.textSecondary} strokeWidth={3} strokeLinejoin="round" />
-                    )}
+                    <RoadDrawing />
                 </Svg>
+            )}
+            <GradientView colors={EDGE_FADE_COLORS} direction="horizontal" />
+            <View accessible role="img" aria-label={translate(`Scene_${motion}`)} style={styles.stage}>
+                {motion === "parked" && (<Svg {...LAYER_PROPS}>
+<Path d={PARKING_BAY_PATH} fill="none" stroke={colors.textSecondary} strokeWidth={3} strokeLinejoin="round" /></Svg>)}
                 <CarImage imageUrl={profile.imageUrl} style={[styles.car, isAtCharger && styles.carAtCharger]} />
                 {isAtCharger && (
                     <Svg {...LAYER_PROPS}>

@@ -1,26 +1,38 @@
 import ActionSliders from "components/actions/ActionSliders"
 import { CarStateProps } from "components/car/CarStateProps"
 import PowerTiles from "components/charging/PowerTiles"
+import ScheduleOverrideRow from "components/charging/ScheduleOverrideRow"
+import ClimateRow from "components/climate/ClimateRow"
+import CarHealthRow from "components/health/CarHealthRow"
 import CarScene from "components/overview/CarScene"
-import OverviewTiles from "components/overview/OverviewTiles"
 import TyreTile from "components/overview/TyreTile"
+import Tile from "components/Tile"
 import TileGrid from "components/TileGrid"
+import { useSelectedCar } from "hooks/useStore"
+import { observer } from "mobx-react"
 import { ReactElement } from "react"
+import { formatPercent } from "utils/formatMeasurement"
+import { translate } from "utils/i18n"
 
 interface DashboardControlsProps extends CarStateProps {
     onOpenTyres: () => void
 }
 
-const DashboardControls = ({ state, onOpenTyres }: DashboardControlsProps): ReactElement => (
+const DashboardControls = ({ state, onOpenTyres }: DashboardControlsProps): ReactElement => {
+ const { currentMotion } = useSelectedCar().freshnessStore
+
+ return (
     <>
         <CarScene />
         <TileGrid>
-            <PowerTiles state={state} />
+            {currentMotion === "charging" ? <PowerTiles state={state} /> : <Tile label={translate("ChargeLimit_Title")} value={formatPercent(state.targetPct)} />}
             <TyreTile state={state} onPress={onOpenTyres} />
         </TileGrid>
         <ActionSliders />
-        <OverviewTiles state={state} />
+<ScheduleOverrideRow />
+        <ClimateRow />
+<CarHealthRow state={state} />
     </>
-)
+)}
 
-export default DashboardControls
+export default observer(DashboardControls)

@@ -17,6 +17,7 @@ const LockBadge = ({ state }: CarStateProps): ReactElement => {
         <CardBadge
             icon={state.locked === null ? faCircleQuestion : lockIcon}
             text={describeLock(state.locked, outdatedLockTime, clockStore.now, settingsStore.units)}
+            isWarning={state.locked === false}
         />
     )
 }

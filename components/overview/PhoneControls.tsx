@@ -1,8 +1,10 @@
 import ActionButtons from "components/actions/ActionButtons"
 import { CarStateProps } from "components/car/CarStateProps"
+import ClimateRow from "components/climate/ClimateRow"
+import CarHealthRow from "components/health/CarHealthRow"
 import CarScene from "components/overview/CarScene"
-import OverviewTiles from "components/overview/OverviewTiles"
 import TyreHandle from "components/overview/TyreHandle"
+import { observer } from "mobx-react"
 import { QUICK_ACTION_TYPES } from "models/command"
 import { ReactElement } from "react"
 
@@ -17,9 +19,10 @@ const PhoneControls = ({ state, onOpenTyres }: PhoneControlsProps): ReactElement
         <CarScene>
             <TyreHandle state={state} onPress={onOpenTyres} />
         </CarScene>
-        <ActionButtons actions={QUICK_ACTIONS} buttonSize={64} />
-        <OverviewTiles state={state} />
+        <ActionButtons actions={QUICK_ACTIONS} highlightedType={state.locked === false ? "lock" : undefined} buttonSize={64} />
+        <ClimateRow />
+<CarHealthRow state={state} />
     </>
 )
 
-export default PhoneControls
+export default observer(PhoneControls)

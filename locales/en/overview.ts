@@ -1,7 +1,4 @@
 export default {
-    Overview_Cabin: "Cabin",
-    Overview_Odometer: "Odometer",
-
     Scene_parked: "Your car in a parking bay",
     Scene_driving: "Your car on the road",
     Scene_charging: "Your car at a charger",

@@ -1,0 +1,49 @@
+import { faScrewdriverWrench } from "@fortawesome/free-solid-svg-icons/faScrewdriverWrench"
+import { useNavigation } from "@react-navigation/native"
+import AppText from "components/AppText"
+import { CarStateProps } from "components/car/CarStateProps"
+import { listHealthWarnings } from "components/health/describeHealth"
+import { describeService } from "components/health/describeService"
+import LinkRow from "components/LinkRow"
+import { useSelectedCar, useStore } from "hooks/useStore"
+import { observer } from "mobx-react"
+import { ReactElement } from "react"
+import { StackNavigation } from "screens/routes"
+import { formatDistance } from "utils/formatMeasurement"
+import { formatTime } from "utils/formatTime"
+import { translate } from "utils/i18n"
+
+/** The link to the Car screen. A warning replaces its odometer and next service. */
+const CarHealthRow = ({ state }: CarStateProps): ReactElement => {
+    const navigation = useNavigation<StackNavigation>()
+    const { clockStore, settingsStore } = useStore()
+    const outdatedAt = useSelectedCar().freshnessStore.getOutdatedTime("odometer")
+    const { now } = clockStore
+    const { units } = settingsStore
+    const warnings = listHealthWarnings(state)
+
+    const describeOdometer = (km: number): string => {
+        const distance = formatDistance(km, units)
+
+        return outdatedAt === null ? distance : translate("Health_OdometerAsOf", { distance, time: formatTime(outdatedAt, now, units) })
+    }
+
+    const details = [state.odometerKm !== null && describeOdometer(state.odometerKm), describeService(state, now, units)?.summary]
+    const warningText = (
+        <AppText variant="caption" color="warning">
+            {warnings.length === 1 ? warnings[0] : translate("Health_WarningCount", { warningCount: warnings.length })}
+        </AppText>
+    )
+
+    return (
+        <LinkRow
+            icon={faScrewdriverWrench}
+            iconColor={warnings.length > 0 ? "warning" : "accent"}
+            title={translate("Car_Title")}
+            hint={warnings.length > 0 ? warningText : details.filter(Boolean).join(" · ")}
+            onPress={() => navigation.navigate("CarHealth")}
+        />
+    )
+}
+
+export default observer(CarHealthRow)

@@ -1,0 +1,14 @@
+import CarScreen from "components/car/CarScreen"
+import ScheduleEditor from "components/charging/ScheduleEditor"
+import { StateGroup } from "models/carState"
+import { ReactElement } from "react"
+
+const DISPLAYED_GROUPS: StateGroup[] = ["chargeSchedule"]
+
+const ChargeSchedule = (): ReactElement => (
+    <CarScreen groups={DISPLAYED_GROUPS} placement="stack">
+        {(state) => <ScheduleEditor state={state} />}
+    </CarScreen>
+)
+
+export default ChargeSchedule
