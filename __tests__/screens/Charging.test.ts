@@ -31,6 +31,13 @@ test.each([
     expect(screen.queryByText("Complete at")).toBeNull()
 })
 
+test("an idle car shows what happens next, and no power", async () => {
+    await openCharging({ chargeState: "disconnected", chargeKw: 0, chargeAmps: 0 })
+
+    expect(screen.getByText("Plug in to reach the 80% limit")).toBeOnTheScreen()
+    expect(screen.queryByText(/^0 (kW|A)$/)).toBeNull()
+})
+
 test("a completion time on another day names the day", async () => {
     await openCharging({ ...CHARGING, minutesToTarget: 2100 }, createPhone({ now: Date.parse("2027-01-08T20:00:00Z") }))
 
@@ -73,7 +80,7 @@ describe("charge limit", () => {
         await holdAction("setChargeLimit")
         await advanceApp(60_000)
 
-        expect(screen.getByText("Current limit")).toBeOnTheScreen()
+        expect(screen.getByText("Active")).toBeOnTheScreen()
         expect(screen.getByRole("radio", { name: "80%", checked: true })).toBeOnTheScreen()
         expect(screen.getByText(expectedText)).toBeOnTheScreen()
     })
@@ -84,7 +91,7 @@ describe("charge limit", () => {
         await holdAction("setChargeLimit")
         await advanceApp(5000)
 
-        expect(screen.getByText("Current limit")).toBeOnTheScreen()
+        expect(screen.getByText("Active")).toBeOnTheScreen()
         expect(screen.getByLabelText("90%")).toBeOnTheScreen()
     })
 })

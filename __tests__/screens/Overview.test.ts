@@ -17,6 +17,7 @@ import {
 import fallbackImage from "assets/car.png"
 import { CAR_A, NORMAL_TYRES } from "dev/fakes/cannedData"
 import { DAY_MS } from "models/time"
+import { colors } from "utils/theme"
 
 describe("car image", () => {
     const imageUrl = "https://images.example.com/car.png"
@@ -127,6 +128,23 @@ describe("status", () => {
         await launchWithReadings(readings)
 
         expect(screen.getByRole("alert")).toHaveTextContent(expectedText)
+    })
+
+    test.each([
+        [20, colors.warning],
+        [21, colors.textOnPrimary]
+    ])("a level of %i%% has a bar in %s", async (batteryPct, expectedColor) => {
+        await launchWithReadings({ batteryPct })
+
+        expect(screen.getByTestId("battery-level")).toHaveStyle({ backgroundColor: expectedColor })
+    })
+
+    test("a car at a saved location is parked there", async () => {
+        const { account } = await launchWithReadings({ lat: 51.5, lon: -2.5 })
+
+        await applyChange(() => account.savedLocationStore.addLocation({ name: "Home", position: { lat: 51.5, lon: -2.5 }, tariff: null }))
+
+        expect(screen.getByText("Parked at Home · not plugged in")).toBeOnTheScreen()
     })
 
     test("data from 3 days ago shows its day beside the Live badge", async () => {

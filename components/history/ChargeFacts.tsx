@@ -1,19 +1,11 @@
-import AppText from "components/AppText"
+import FactCard from "components/FactCard"
 import { capitalizeText, describeDuration, describeLocation, describeTime } from "components/history/describeCharge"
 import { useAccountStore, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { Charge } from "models/charges/charge"
 import { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
 import { formatDistance, formatPower } from "utils/formatMeasurement"
 import { translate } from "utils/i18n"
-import { colors, radii, spacing } from "utils/theme"
-
-const styles = StyleSheet.create({
-    card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.row, backgroundColor: colors.surface },
-    fact: { flexDirection: "row", gap: spacing.lg },
-    value: { flex: 1, minWidth: "40%", textAlign: "right" }
-})
 
 interface ChargeFactsProps {
     charge: Charge
@@ -37,21 +29,7 @@ const ChargeFacts = ({ charge }: ChargeFactsProps): ReactElement => {
         { label: translate("Charge_Odometer"), value: charge.odometerKm === null ? null : formatDistance(charge.odometerKm, units) }
     ]
 
-    return (
-        <View style={styles.card}>
-            {facts.map(
-                ({ label, value }) =>
-                    value !== null && (
-                        <View key={label} accessible style={styles.fact}>
-                            <AppText color="textSecondary">{label}</AppText>
-                            <AppText variant="label" style={styles.value}>
-                                {capitalizeText(value)}
-                            </AppText>
-                        </View>
-                    )
-            )}
-        </View>
-    )
+    return <FactCard facts={facts.map(({ label, value }) => ({ label, value: value && capitalizeText(value) }))} />
 }
 
 export default observer(ChargeFacts)
