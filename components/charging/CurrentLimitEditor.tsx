@@ -1,5 +1,3 @@
-import { faMinus } from "@fortawesome/free-solid-svg-icons/faMinus"
-import { faPlus } from "@fortawesome/free-solid-svg-icons/faPlus"
 import AppText from "components/AppText"
 import { CarStateProps } from "components/car/CarStateProps"
 import SettingBadge from "components/charging/SettingBadge"
@@ -46,8 +44,8 @@ const CurrentLimitEditor = ({ state }: CarStateProps): ReactElement | null => {
                     <AppText variant="label" color="textOnPrimary" style={styles.range}>
                         {translate("CurrentLimit_Range", { min, max: formatCurrent(max) })}
                     </AppText>
-                    <StepButton icon={faMinus} label={translate("CurrentLimit_Decrease")} isDisabled={amps <= min} onPress={() => stepAmps(-1)} />
-                    <StepButton icon={faPlus} label={translate("CurrentLimit_Increase")} isDisabled={amps >= max} onPress={() => stepAmps(1)} />
+                    <StepButton direction={-1} valueText={formatCurrent(amps)} label={translate("CurrentLimit_Decrease")} isDisabled={amps <= min} onPress={() => stepAmps(-1)} />
+                    <StepButton direction={1} valueText={formatCurrent(amps)} label={translate("CurrentLimit_Increase")} isDisabled={amps >= max} onPress={() => stepAmps(1)} />
                 </View>
             </FigureCard>
             <OptionGrid
