@@ -19,7 +19,13 @@ interface OptionGridProps<Option> {
 const OptionGrid = <Option extends number>({ label, options, selectedValue, formatOption, onSelect }: OptionGridProps<Option>): ReactElement => (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map((option) => (
-            <OptionPill key={option} title={formatOption(option)} isSelected={option === selectedValue} style={styles.option} onPress={() => onSelect(option)} />
+            <OptionPill
+                key={option}
+                title={formatOption(option)}
+                isSelected={option === selectedValue}
+                style={styles.option}
+                onPress={() => onSelect(option)}
+            />
         ))}
     </View>
 )

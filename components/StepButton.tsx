@@ -22,7 +22,13 @@ interface StepButtonProps {
 
 /** The minus or plus button on a `FigureCard`. */
 const StepButton = ({ direction, label, valueText, isDisabled, onPress }: StepButtonProps): ReactElement => (
-    <Touchable aria-label={label} aria-valuetext={valueText} disabled={isDisabled} style={[styles.button, isDisabled && styles.disabled]} onPress={onPress}>
+    <Touchable
+        aria-label={label}
+        aria-valuetext={valueText}
+        disabled={isDisabled}
+        style={[styles.button, isDisabled && styles.disabled]}
+        onPress={onPress}
+    >
         <Icon icon={direction < 0 ? faMinus : faPlus} size={16} color="textOnPrimary" />
     </Touchable>
 )

@@ -5,6 +5,7 @@ import commands from "locales/en/commands"
 import common from "locales/en/common"
 import errors from "locales/en/errors"
 import forms from "locales/en/forms"
+import health from "locales/en/health"
 import history from "locales/en/history"
 import location from "locales/en/location"
 import notifications from "locales/en/notifications"
@@ -21,6 +22,7 @@ export default {
     ...common,
     ...errors,
     ...forms,
+    ...health,
     ...history,
     ...location,
     ...notifications,

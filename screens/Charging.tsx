@@ -46,9 +46,27 @@ const Charging = (): ReactElement => {
                     <ActiveChargeChart state={state} />
                     <ReminderSwitch />
                     <SectionHeading title={translate("Charging_Settings")} />
-                    <ChargeSettingRow state={state} type="setChargeSchedule" icon={faClock} title={translate("Schedule_Title")} onPress={() => navigation.navigate("ChargeSchedule")} />
-                    <ChargeSettingRow state={state} type="setChargeLimit" icon={faSliders} title={translate("ChargeLimit_Title")} onPress={() => navigation.navigate("ChargeLimit")} />
-                    <ChargeSettingRow state={state} type="setCurrentLimit" icon={faGaugeHigh} title={translate("CurrentLimit_Title")} onPress={() => navigation.navigate("CurrentLimit")} />
+                    <ChargeSettingRow
+                        state={state}
+                        type="setChargeSchedule"
+                        icon={faClock}
+                        title={translate("Schedule_Title")}
+                        onPress={() => navigation.navigate("ChargeSchedule")}
+                    />
+                    <ChargeSettingRow
+                        state={state}
+                        type="setChargeLimit"
+                        icon={faSliders}
+                        title={translate("ChargeLimit_Title")}
+                        onPress={() => navigation.navigate("ChargeLimit")}
+                    />
+                    <ChargeSettingRow
+                        state={state}
+                        type="setCurrentLimit"
+                        icon={faGaugeHigh}
+                        title={translate("CurrentLimit_Title")}
+                        onPress={() => navigation.navigate("CurrentLimit")}
+                    />
                     <ChargeHistoryRow onPress={() => navigation.navigate("ChargeHistory")} />
                 </>
             )}

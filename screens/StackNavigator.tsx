@@ -2,13 +2,16 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import HistoryHeaderButtons from "components/history/HistoryHeaderButtons"
 import { ReactElement } from "react"
 import BatteryCapacity from "screens/BatteryCapacity"
+import CarHealth from "screens/CarHealth"
 import ChargeAdd from "screens/ChargeAdd"
 import ChargeCorrection from "screens/ChargeCorrection"
 import ChargeHistory from "screens/ChargeHistory"
 import ChargeHistoryEntry from "screens/ChargeHistoryEntry"
 import ChargeHistorySettings from "screens/ChargeHistorySettings"
 import ChargeLimit from "screens/ChargeLimit"
+import ChargeSchedule from "screens/ChargeSchedule"
 import ClimateTimer from "screens/ClimateTimer"
+import CurrentLimit from "screens/CurrentLimit"
 import Intro from "screens/Intro"
 import { StackParamList } from "screens/routes"
 import SettingsAbout from "screens/SettingsAbout"
@@ -25,6 +28,9 @@ const Stack = createNativeStackNavigator<StackParamList>()
 const StackNavigator = (): ReactElement => (
     <Stack.Navigator screenOptions={{ headerShadowVisible: false, headerBackTitle: translate("Button_Back") }}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+        <Stack.Screen name="CarHealth" component={CarHealth} />
+        <Stack.Screen name="ChargeSchedule" component={ChargeSchedule} options={{ title: translate("Schedule_Title") }} />
+        <Stack.Screen name="CurrentLimit" component={CurrentLimit} options={{ title: translate("CurrentLimit_Title") }} />
         <Stack.Screen name="ChargeLimit" component={ChargeLimit} options={{ title: translate("ChargeLimit_Title") }} />
         <Stack.Screen
             name="ChargeHistory"

@@ -4,7 +4,10 @@ import { ChargeKey } from "models/charges/charge"
 
 export type StackParamList = {
     Tabs: undefined
+    CarHealth: undefined
+    ChargeSchedule: undefined
     ChargeLimit: undefined
+    CurrentLimit: undefined
     ClimateTimer: { timerId?: string }
     ChargeHistory: undefined
     ChargeHistoryEntry: ChargeKey

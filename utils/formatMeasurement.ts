@@ -50,7 +50,8 @@ export const formatPower = (kw: number | null): string => (kw === null ? UNKNOWN
 
 export const convertDistance = (km: number, { distance }: Units): number => (distance === "mi" ? km / KM_PER_MILE : km)
 
-export const getDistanceFigure = (km: number | null, units: Units): Figure => createFigure(km === null ? null : convertDistance(km, units), units.distance)
+export const getDistanceFigure = (km: number | null, units: Units): Figure =>
+    createFigure(km === null ? null : convertDistance(km, units), units.distance)
 
 export const formatDistance = (km: number | null, units: Units): string => joinFigure(getDistanceFigure(km, units))
 

@@ -23,7 +23,9 @@ interface BatteryBarProps {
 const BatteryBar = ({ batteryPct, targetPct, title, detail }: BatteryBarProps): ReactElement => (
     <>
         <View style={styles.track}>
-            {batteryPct !== null && <View testID="battery-level" style={[styles.level, isBatteryLow(batteryPct) && styles.lowLevel, { width: `${batteryPct}%` }]} />}
+            {batteryPct !== null && (
+                <View testID="battery-level" style={[styles.level, isBatteryLow(batteryPct) && styles.lowLevel, { width: `${batteryPct}%` }]} />
+            )}
             {targetPct !== null && <View style={[styles.limitMarker, { left: `${targetPct}%` }]} />}
         </View>
         <View style={styles.captions}>

@@ -46,7 +46,14 @@ const CarScreen = ({ groups, placement = "tab", children }: CarScreenProps): Rea
                 />
             }
         >
-            {placement === "stack" ? <ReadFailureNotice /> : <><CarHeader /><UnreadableDataNotice /></>}
+            {placement === "stack" ? (
+                <ReadFailureNotice />
+            ) : (
+                <>
+                    <CarHeader />
+                    <UnreadableDataNotice />
+                </>
+            )}
             {state ? <Fragment key={state.vin}>{children(state)}</Fragment> : <MissingStateMessage />}
         </ScrollScreen>
     )

@@ -39,7 +39,13 @@ const ChargeLimitEditor = ({ state }: CarStateProps): ReactElement => {
                     detail={profile.nickname}
                 />
             </FigureCard>
-            <OptionGrid label={translate("ChargeLimit_Title")} options={CHARGE_LIMITS_PCT} selectedValue={displayedPct} formatOption={formatPercent} onSelect={setChosenPct} />
+            <OptionGrid
+                label={translate("ChargeLimit_Title")}
+                options={CHARGE_LIMITS_PCT}
+                selectedValue={displayedPct}
+                formatOption={formatPercent}
+                onSelect={setChosenPct}
+            />
             <SettingFooter
                 state={state}
                 type="setChargeLimit"

@@ -44,8 +44,20 @@ const CurrentLimitEditor = ({ state }: CarStateProps): ReactElement | null => {
                     <AppText variant="label" color="textOnPrimary" style={styles.range}>
                         {translate("CurrentLimit_Range", { min, max: formatCurrent(max) })}
                     </AppText>
-                    <StepButton direction={-1} valueText={formatCurrent(amps)} label={translate("CurrentLimit_Decrease")} isDisabled={amps <= min} onPress={() => stepAmps(-1)} />
-                    <StepButton direction={1} valueText={formatCurrent(amps)} label={translate("CurrentLimit_Increase")} isDisabled={amps >= max} onPress={() => stepAmps(1)} />
+                    <StepButton
+                        direction={-1}
+                        valueText={formatCurrent(amps)}
+                        label={translate("CurrentLimit_Decrease")}
+                        isDisabled={amps <= min}
+                        onPress={() => stepAmps(-1)}
+                    />
+                    <StepButton
+                        direction={1}
+                        valueText={formatCurrent(amps)}
+                        label={translate("CurrentLimit_Increase")}
+                        isDisabled={amps >= max}
+                        onPress={() => stepAmps(1)}
+                    />
                 </View>
             </FigureCard>
             <OptionGrid
@@ -55,7 +67,12 @@ const CurrentLimitEditor = ({ state }: CarStateProps): ReactElement | null => {
                 formatOption={formatCurrent}
                 onSelect={setChosenAmps}
             />
-            <SettingFooter state={state} type="setCurrentLimit" action={isChanged ? { type: "setCurrentLimit", params: { amps } } : null} hint={translate("CurrentLimit_Hint")} />
+            <SettingFooter
+                state={state}
+                type="setCurrentLimit"
+                action={isChanged ? { type: "setCurrentLimit", params: { amps } } : null}
+                hint={translate("CurrentLimit_Hint")}
+            />
         </>
     )
 }

@@ -38,11 +38,18 @@ const ScheduleEditor = ({ state }: CarStateProps): ReactElement => {
 
     return (
         <>
-            <FigureCard label={describeDuration(schedule)} badge={<SettingBadge isChanged={isChanged} isPending={state.pendingChargeSchedule !== null} />}>
+            <FigureCard
+                label={describeDuration(schedule)}
+                badge={<SettingBadge isChanged={isChanged} isPending={state.pendingChargeSchedule !== null} />}
+            >
                 <ScheduleWindow schedule={schedule} />
             </FigureCard>
             <SwitchRow title={translate("Schedule_Switch")} isOn={schedule.isOn} onChange={(isOn) => setEdits({ ...edits, isOn })} />
-            <DailyTimeRow title={translate("Schedule_Start")} value={schedule.start} onChange={(start) => setEdits({ ...edits, start, isOn: true })} />
+            <DailyTimeRow
+                title={translate("Schedule_Start")}
+                value={schedule.start}
+                onChange={(start) => setEdits({ ...edits, start, isOn: true })}
+            />
             <DailyTimeRow title={translate("Schedule_Stop")} value={schedule.stop} onChange={(stop) => setEdits({ ...edits, stop, isOn: true })} />
             {!isValid && <Notice text={translate("Schedule_EqualTimes")} />}
             <SettingFooter

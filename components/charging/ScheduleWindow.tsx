@@ -52,7 +52,13 @@ const ScheduleWindow = ({ schedule: { isOn, start, stop } }: ScheduleWindowProps
     return (
         <>
             <AppText variant="figure" color="textOnPrimary" style={{ fontSize }}>
-                {isOn ? <>{renderTime(start)} – {renderTime(stop)}</> : translate("Schedule_AnyTime")}
+                {isOn ? (
+                    <>
+                        {renderTime(start)} – {renderTime(stop)}
+                    </>
+                ) : (
+                    translate("Schedule_AnyTime")
+                )}
             </AppText>
             <View style={styles.track}>
                 <View style={[styles.segment, { left: toTrackLength(startMinutes), width }]} />

@@ -30,7 +30,11 @@ const SettingFooter = ({ state, type, action, hint }: SettingFooterProps): React
     return (
         <>
             <View style={styles.status}>
-                <SettingStatus activeText={activeText && translate("ChargeSetting_InCar", { value: activeText })} pendingText={pendingText} failedCommand={null} />
+                <SettingStatus
+                    activeText={activeText && translate("ChargeSetting_InCar", { value: activeText })}
+                    pendingText={pendingText}
+                    failedCommand={null}
+                />
             </View>
             <CommandFailureNotice type={type} />
             {action ? (

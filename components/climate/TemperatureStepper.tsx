@@ -1,9 +1,6 @@
-import { faMinus } from "@fortawesome/free-solid-svg-icons/faMinus"
-import { faPlus } from "@fortawesome/free-solid-svg-icons/faPlus"
 import AppText from "components/AppText"
 import { formatTargetTemperature } from "components/climate/describeClimate"
-import Icon from "components/Icon"
-import Touchable from "components/Touchable"
+import StepButton from "components/StepButton"
 import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { getTempRangeC } from "models/capabilities"
@@ -11,18 +8,16 @@ import { ClimatePreset, stepTemperature } from "models/climateChoice"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { translate } from "utils/i18n"
-import { colors, opacities, radii, spacing } from "utils/theme"
+import { spacing } from "utils/theme"
 
 const STEPS = [
-    { direction: -1, icon: faMinus, labelKey: "Temperature_Lower" },
-    { direction: 1, icon: faPlus, labelKey: "Temperature_Raise" }
+    { direction: -1, labelKey: "Temperature_Lower" },
+    { direction: 1, labelKey: "Temperature_Raise" }
 ] as const
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs },
-    text: { flex: 1 },
-    button: { alignItems: "center", justifyContent: "center", borderRadius: radii.round, backgroundColor: colors.gradientShade },
-    disabled: { opacity: opacities.disabled }
+    text: { flex: 1 }
 })
 
 interface TemperatureStepperProps {
@@ -43,21 +38,19 @@ const TemperatureStepper = ({ preset }: TemperatureStepperProps): ReactElement =
             <AppText variant="label" color="textOnPrimary" style={styles.text}>
                 {translate(isUnreported ? "Temperature_Unreported" : `Temperature_${status}`, { action, temperature })}
             </AppText>
-            {STEPS.map(({ direction, icon, labelKey }) => {
+            {STEPS.map(({ direction, labelKey }) => {
                 const nextTempC = stepTemperature(value, direction, units)
                 const isDisabled = nextTempC < min || nextTempC > max
 
                 return (
-                    <Touchable
+                    <StepButton
                         key={direction}
-                        aria-label={translate(labelKey, { action })}
-                        aria-valuetext={temperature}
-                        disabled={isDisabled}
-                        style={[styles.button, isDisabled && styles.disabled]}
+                        direction={direction}
+                        label={translate(labelKey, { action })}
+                        valueText={temperature}
+                        isDisabled={isDisabled}
                         onPress={() => climateStore.setTemperature(preset, nextTempC)}
-                    >
-                        <Icon icon={icon} size={16} color="textOnPrimary" />
-                    </Touchable>
+                    />
                 )
             })}
         </View>

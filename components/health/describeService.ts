@@ -54,7 +54,12 @@ export const describeService = (state: CarState, now: EpochMs, units: Units): Se
     }
 
     if (countdowns.some(({ remaining }) => remaining === 0)) {
-        return { label: translate("Service_Next"), figure: { value: translate("Service_DueNow"), unit: "" }, detail: null, summary: translate("Service_DueSummary") }
+        return {
+            label: translate("Service_Next"),
+            figure: { value: translate("Service_DueNow"), unit: "" },
+            detail: null,
+            summary: translate("Service_DueSummary")
+        }
     }
 
     return {

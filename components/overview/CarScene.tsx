@@ -57,8 +57,11 @@ const CarScene = ({ children }: CarSceneProps): ReactElement => {
             )}
             <GradientView colors={EDGE_FADE_COLORS} direction="horizontal" />
             <View accessible role="img" aria-label={translate(`Scene_${motion}`)} style={styles.stage}>
-                {motion === "parked" && (<Svg {...LAYER_PROPS}>
-<Path d={PARKING_BAY_PATH} fill="none" stroke={colors.textSecondary} strokeWidth={3} strokeLinejoin="round" /></Svg>)}
+                {motion === "parked" && (
+                    <Svg {...LAYER_PROPS}>
+                        <Path d={PARKING_BAY_PATH} fill="none" stroke={colors.textSecondary} strokeWidth={3} strokeLinejoin="round" />
+                    </Svg>
+                )}
                 <CarImage imageUrl={profile.imageUrl} style={[styles.car, isAtCharger && styles.carAtCharger]} />
                 {isAtCharger && (
                     <Svg {...LAYER_PROPS}>

@@ -19,20 +19,25 @@ interface DashboardControlsProps extends CarStateProps {
 }
 
 const DashboardControls = ({ state, onOpenTyres }: DashboardControlsProps): ReactElement => {
- const { currentMotion } = useSelectedCar().freshnessStore
+    const { currentMotion } = useSelectedCar().freshnessStore
 
- return (
-    <>
-        <CarScene />
-        <TileGrid>
-            {currentMotion === "charging" ? <PowerTiles state={state} /> : <Tile label={translate("ChargeLimit_Title")} value={formatPercent(state.targetPct)} />}
-            <TyreTile state={state} onPress={onOpenTyres} />
-        </TileGrid>
-        <ActionSliders />
-<ScheduleOverrideRow />
-        <ClimateRow />
-<CarHealthRow state={state} />
-    </>
-)}
+    return (
+        <>
+            <CarScene />
+            <TileGrid>
+                {currentMotion === "charging" ? (
+                    <PowerTiles state={state} />
+                ) : (
+                    <Tile label={translate("ChargeLimit_Title")} value={formatPercent(state.targetPct)} />
+                )}
+                <TyreTile state={state} onPress={onOpenTyres} />
+            </TileGrid>
+            <ActionSliders />
+            <ScheduleOverrideRow />
+            <ClimateRow />
+            <CarHealthRow state={state} />
+        </>
+    )
+}
 
 export default observer(DashboardControls)

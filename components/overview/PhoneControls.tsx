@@ -21,7 +21,7 @@ const PhoneControls = ({ state, onOpenTyres }: PhoneControlsProps): ReactElement
         </CarScene>
         <ActionButtons actions={QUICK_ACTIONS} highlightedType={state.locked === false ? "lock" : undefined} buttonSize={64} />
         <ClimateRow />
-<CarHealthRow state={state} />
+        <CarHealthRow state={state} />
     </>
 )
 

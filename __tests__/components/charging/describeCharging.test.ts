@@ -4,7 +4,8 @@ import { START_TIME } from "__tests__/support/phone"
 import { describeNextStep } from "components/charging/describeCharging"
 import { DAY_MS } from "models/time"
 
-const describeReadings = (readings, now = START_TIME) => describeNextStep(createState({ batteryPct: 40, targetPct: 80, ...readings }), now, { clock: "24h" })
+const describeReadings = (readings, now = START_TIME) =>
+    describeNextStep(createState({ batteryPct: 40, targetPct: 80, ...readings }), now, { clock: "24h" })
 
 test.each([
     ["Plug in to reach the 80% limit", { chargeState: "disconnected" }],

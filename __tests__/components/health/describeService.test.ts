@@ -3,7 +3,8 @@ import { START_TIME } from "__tests__/support/phone"
 import { describeService } from "components/health/describeService"
 import { DAY_MS } from "models/time"
 
-const describeCountdowns = (daysToService, kmToService, now = START_TIME) => describeService(createState({ daysToService, kmToService }), now, { distance: "km" })
+const describeCountdowns = (daysToService, kmToService, now = START_TIME) =>
+    describeService(createState({ daysToService, kmToService }), now, { distance: "km" })
 
 test.each([
     [41, 11580, { figure: { value: "41", unit: "days" }, detail: "or 11,580 km, whichever comes first" }],
