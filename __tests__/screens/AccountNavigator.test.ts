@@ -1,17 +1,17 @@
 import { screen } from "@testing-library/react-native"
 import { createPhone } from "__tests__/support/phone"
 import { applyChange, launchSignedIn, openTab, pressButton } from "__tests__/support/renderApp"
-import { Linking } from "react-native"
+import { CAR_B } from "dev/fakes/cannedData"
 
-const openLink = (url) => applyChange(() => jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url }))
+const openLink = (root, url) => applyChange(() => root.linkStore.handleLink(url))
 
 const leaveFromSettings = async () => {
-    const { phone } = await launchSignedIn(createPhone({ hasPasscode: true }))
+    const app = await launchSignedIn(createPhone({ hasPasscode: true }))
 
     await openTab("Settings")
-    await applyChange(() => phone.lifecycle.setForeground(false))
+    await applyChange(() => app.phone.lifecycle.setForeground(false))
 
-    return phone
+    return app
 }
 
 test("no account screen stays rendered in the background", async () => {
@@ -21,7 +21,7 @@ test("no account screen stays rendered in the background", async () => {
 })
 
 test("unlocking the app returns to the screen that the owner left", async () => {
-    const phone = await leaveFromSettings()
+    const { phone } = await leaveFromSettings()
 
     await applyChange(() => phone.lifecycle.setForeground(true))
 
@@ -29,7 +29,7 @@ test("unlocking the app returns to the screen that the owner left", async () => 
 })
 
 test("Retry unlocks the app after a cancelled prompt", async () => {
-    const phone = await leaveFromSettings()
+    const { phone } = await leaveFromSettings()
     phone.keychain.isPromptAccepted = false
     await applyChange(() => phone.lifecycle.setForeground(true))
     phone.keychain.isPromptAccepted = true
@@ -39,21 +39,30 @@ test("Retry unlocks the app after a cancelled prompt", async () => {
     expect(screen.queryByText("Ursa is locked")).toBeNull()
 })
 
-test("a widget's link opens Overview", async () => {
-    await launchSignedIn()
+test("a link closes the open screens and opens its tab", async () => {
+    const { root } = await launchSignedIn()
     await openTab("Settings")
     await pressButton("About")
 
-    await openLink("ursa://overview")
+    await openLink(root, "ursa://lock")
 
-    expect(screen.getByRole("button", { name: "Boot" })).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name: "Lock" })).toBeOnTheScreen()
 })
 
-test("a widget's link that arrives while the app is locked opens Overview after the unlock", async () => {
-    const phone = await leaveFromSettings()
+test("the Heat shortcut opens Climate", async () => {
+    const { root } = await launchSignedIn()
 
-    await openLink("ursa://overview")
+    await openLink(root, "ursa://heat")
+
+    expect(screen.getAllByText(/Cool/)[0]).toBeOnTheScreen()
+})
+
+test("a link that arrives while the app is locked opens its car and tab after the unlock", async () => {
+    const { phone, root, account } = await leaveFromSettings()
+
+    await openLink(root, `ursa://charging?car=${account.carListStore.findCar(CAR_B.vin).profile.carId}`)
     await applyChange(() => phone.lifecycle.setForeground(true))
 
-    expect(screen.getByRole("button", { name: "Boot" })).toBeOnTheScreen()
+    expect(screen.getByText(CAR_B.modelName)).toBeOnTheScreen()
+    expect(screen.getByText("Charge limit")).toBeOnTheScreen()
 })

@@ -2,14 +2,19 @@ import { nativeAndroidWidget } from "__tests__/support/device/nativeAndroidWidge
 import { nativeWatchConnectivity } from "__tests__/support/device/nativeWatchConnectivity"
 import { describeOnPlatform } from "__tests__/support/device/platform"
 import { emitNativeEvent, platformBridge } from "__tests__/support/device/platformBridge"
-import notifee from "@notifee/react-native"
+import notifee, { EventType } from "@notifee/react-native"
 import { AppRegistry, DeviceEventEmitter } from "react-native"
 import { TextWidget } from "react-native-android-widget"
 import BackgroundFetch from "react-native-background-fetch"
 import { registerBackgroundHandlers } from "services/registerBackgroundHandlers"
 import { deviceWatchLink } from "services/watch/deviceWatchLink"
 
-jest.mock("@notifee/react-native", () => ({ onBackgroundEvent: jest.fn() }))
+jest.mock("@notifee/react-native", () => ({
+    EventType: { DISMISSED: 0, PRESS: 1, DELIVERED: 3 },
+    getInitialNotification: jest.fn(async () => null),
+    onBackgroundEvent: jest.fn(),
+    onForegroundEvent: jest.fn()
+}))
 jest.mock("@react-native-async-storage/async-storage", () => ({ getItem: async () => null }))
 jest.mock("react-native-background-fetch", () => ({ configure: jest.fn(async () => 2), finish: jest.fn(), registerHeadlessTask: jest.fn() }))
 jest.mock("react-native-bootsplash", () => ({}))
@@ -20,6 +25,9 @@ const REPLY = { requestId: "1", status: "sent", message: "Locking…" }
 const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask").mockReturnValue(undefined)
 const handlers = {
     refresh: jest.fn(async () => undefined),
+    handleCarLeft: jest.fn(async () => "Refreshed"),
+    handleDismissal: jest.fn(async () => undefined),
+    handleLink: jest.fn(),
     handleWatchRequest: jest.fn(async (_requestJson, sendReply) => sendReply(REPLY)),
     renderWidget: () => <TextWidget text="Widget" />
 }
@@ -37,8 +45,38 @@ beforeEach(() => {
     registerBackgroundHandlers(handlers)
 })
 
-test("registers a handler for Notifee's background events", () => {
-    expect(notifee.onBackgroundEvent).toHaveBeenCalledTimes(1)
+describe("a notification", () => {
+    const detail = { notification: { data: { linkUrl: "ursa://charging?car=1" } } }
+
+    const emitEvent = (type, methodName = "onBackgroundEvent") => notifee[methodName].mock.lastCall[0]({ type, detail })
+
+    test.each(["onBackgroundEvent", "onForegroundEvent"])("opens its link on a tap through %s", async (methodName) => {
+        await emitEvent(EventType.PRESS, methodName)
+
+        expect(handlers.handleLink).toHaveBeenCalledWith("ursa://charging?car=1")
+    })
+
+    test("opens its link when the tap started the process", async () => {
+        notifee.getInitialNotification.mockResolvedValueOnce(detail)
+
+        registerBackgroundHandlers(handlers)
+        await new Promise(setImmediate)
+
+        expect(handlers.handleLink).toHaveBeenCalledWith("ursa://charging?car=1")
+    })
+
+    test("reports its dismissal", async () => {
+        await emitEvent(EventType.DISMISSED)
+
+        expect(handlers.handleDismissal).toHaveBeenCalledTimes(1)
+    })
+
+    test("does nothing on delivery", async () => {
+        await emitEvent(EventType.DELIVERED)
+
+        expect(handlers.handleDismissal).not.toHaveBeenCalled()
+        expect(handlers.handleLink).not.toHaveBeenCalled()
+    })
 })
 
 describe("periodic refresh", () => {
@@ -89,6 +127,12 @@ describeOnPlatform("android", () => {
 
         expect(handlers.refresh).not.toHaveBeenCalled()
         expect(BackgroundFetch.finish).toHaveBeenCalledWith("task")
+    })
+
+    test("handles the car's Bluetooth disconnection", async () => {
+        await runHeadlessTask("UrsaCarLeft")
+
+        expect(handlers.handleCarLeft).toHaveBeenCalledTimes(1)
     })
 
     test("refreshes at Android Auto's request", async () => {

@@ -1,7 +1,7 @@
-import notifee, { AlarmType, AndroidNotificationSetting, AuthorizationStatus, TriggerType } from "@notifee/react-native"
+import notifee, { AlarmType, AndroidNotificationSetting, TriggerType } from "@notifee/react-native"
 import { Linking, Platform } from "react-native"
 import { NotificationChannel } from "services/notifications/AlertNotifier"
-import { prepareNotification } from "services/notifications/prepareNotification"
+import { isChannelAllowed, prepareNotification } from "services/notifications/prepareNotification"
 import { NotificationPermission, ReminderScheduler } from "services/notifications/ReminderScheduler"
 import PlatformBridge from "services/platformBridge/NativePlatformBridge"
 
@@ -9,10 +9,10 @@ const CHANNEL_ID: NotificationChannel = "reminders"
 const ID_PREFIX = "reminder:"
 
 const getPermission = async (): Promise<NotificationPermission> => {
-    const [settings, isChannelBlocked] = await Promise.all([notifee.getNotificationSettings(), notifee.isChannelBlocked(CHANNEL_ID)])
+    const [settings, isGranted] = await Promise.all([notifee.getNotificationSettings(), isChannelAllowed(CHANNEL_ID)])
 
     return {
-        isGranted: settings.authorizationStatus === AuthorizationStatus.AUTHORIZED && !isChannelBlocked,
+        isGranted,
         isExactAlarmAllowed: settings.android.alarm !== AndroidNotificationSetting.DISABLED
     }
 }

@@ -7,6 +7,7 @@ export const nativeNotifee = {
     createChannel: jest.fn(async () => undefined),
     createTriggerNotification: jest.fn(async () => undefined),
     displayNotification: jest.fn(async () => undefined),
+    getDisplayedNotifications: jest.fn(),
     getNotificationSettings: jest.fn(),
     getTriggerNotifications: jest.fn(),
     isChannelBlocked: jest.fn(),

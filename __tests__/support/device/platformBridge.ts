@@ -3,9 +3,13 @@ import { NativeModules } from "react-native"
 // Importing a file of this directory installs a mock native module, so it must precede the import of the code under test.
 
 const listeners = new Set()
+const pendingRequests = []
 
 export const platformBridge = {
     publishSnapshot: jest.fn(),
+    sendWatchSnapshot: jest.fn(),
+    takePendingRequests: () => pendingRequests.splice(0),
+    finishRequest: jest.fn(),
     sendWatchReply: jest.fn(),
     extendBackgroundTime: jest.fn(),
     pinNotificationTime: jest.fn(),
@@ -19,6 +23,11 @@ export const platformBridge = {
 }
 
 export const emitNativeEvent = (eventName) => listeners.forEach((listener) => listener(eventName))
+
+export const queueNativeRequest = (request) => {
+    pendingRequests.push(JSON.stringify(request))
+    emitNativeEvent("requestQueued")
+}
 
 NativeModules.PlatformBridge = platformBridge
 
