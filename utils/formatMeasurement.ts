@@ -56,7 +56,7 @@ export const getDistanceFigure = (km: number | null, units: Units): Figure =>
 export const formatDistance = (km: number | null, units: Units): string => joinFigure(getDistanceFigure(km, units))
 
 export const formatConsumption = (kwhPer100Km: number, units: Units): string =>
-    `${(kwhPer100Km / convertDistance(1, units)).toFixed(1)} kWh/100 ${units.distance}`
+    `${(kwhPer100Km / convertDistance(1, units)).toFixed(1)} kWh/100\u00a0${units.distance}`
 
 /** Formats the distance to a nearby site: "450 m", "1.2 km" or "0.3 mi". */
 export const formatShortDistance = (metres: number, units: Units): string => {

@@ -80,7 +80,7 @@ describe("charge limit", () => {
         await holdAction("setChargeLimit")
         await advanceApp(60_000)
 
-        expect(screen.getByText("Active")).toBeOnTheScreen()
+        expect(screen.getByText("In the car")).toBeOnTheScreen()
         expect(screen.getByRole("radio", { name: "80%", checked: true })).toBeOnTheScreen()
         expect(screen.getByText(expectedText)).toBeOnTheScreen()
     })
@@ -91,7 +91,7 @@ describe("charge limit", () => {
         await holdAction("setChargeLimit")
         await advanceApp(5000)
 
-        expect(screen.getByText("Active")).toBeOnTheScreen()
+        expect(screen.getByText("In the car")).toBeOnTheScreen()
         expect(screen.getByLabelText("90%")).toBeOnTheScreen()
     })
 })

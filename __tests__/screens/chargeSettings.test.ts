@@ -105,7 +105,7 @@ describe("current limit", () => {
 
         await sendAction("setCurrentLimit")
 
-        expect(screen.getByText("16 A · change refused", { includeHiddenElements: true })).toBeTruthy()
+        expect(screen.getByText("16 A · change refused", { includeHiddenElements: true })).toBeOnTheScreen()
     })
 })
 
@@ -135,4 +135,15 @@ test.each([
     await openCharging({ chargeState: "connected", isChargeScheduled: true }, { [capability]: false })
 
     expect(screen.queryByText(title)).toBeNull()
+})
+
+test("a setting that could not be read says so, and has no editor", async () => {
+    const { api } = await launchSignedIn()
+    api.failingGroups = ["currentLimit"]
+
+    await openTab("Charging")
+    await advanceApp(100)
+
+    expect(screen.getByText("Could not be read")).toBeOnTheScreen()
+    expect(screen.queryByRole("button", { name: "Current limit" })).toBeNull()
 })

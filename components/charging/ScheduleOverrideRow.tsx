@@ -27,7 +27,7 @@ const ScheduleOverrideRow = (): ReactElement | null => {
                 icon={faBolt}
                 iconColor="charging"
                 discColor={type === "chargeNow" ? "primary" : undefined}
-                title={translate(`Override_Title_${type}`)}
+                title={translate(`Action_${type}`)}
                 hint={translate(`Override_Hint_${type}`)}
             />
             <CommandFailureNotice type={type} />

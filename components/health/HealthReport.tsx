@@ -19,7 +19,7 @@ const HealthReport = ({ state }: CarStateProps): ReactElement => {
     const { units } = settingsStore
     const service = describeService(state, clockStore.now, units)
     const serviceWarning = getServiceWarning(state)
-    const warnings = [...(serviceWarning ? [translate(`Attention_Service_${serviceWarning}`)] : []), ...listHealthWarnings(state)]
+    const warnings = listHealthWarnings(state)
     const softwareFacts = [
         { label: translate("Software_Installed"), value: softwareVersion },
         { label: translate("Software_Update"), value: describeSoftwareUpdate(state.softwareUpdate, clockStore.now, units) }
@@ -32,6 +32,7 @@ const HealthReport = ({ state }: CarStateProps): ReactElement => {
                     {service.detail !== null && <AppText color="textOnPrimary">{service.detail}</AppText>}
                 </FigureCard>
             )}
+            {serviceWarning && <Notice text={translate(`Attention_Service_${serviceWarning}`)} />}
             {warnings.length > 0 && <Notice text={warnings.join("\n")} />}
             <FactCard facts={listPassedChecks(state)} footer={<GroupAge group="health" />} />
             <FactCard facts={listDistanceFacts(state, units)} footer={<GroupAge group="odometer" />} />

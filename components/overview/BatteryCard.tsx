@@ -4,26 +4,23 @@ import FigureCard from "components/FigureCard"
 import { describeOverviewStatus } from "components/overview/describeOverviewStatus"
 import LockBadge from "components/overview/LockBadge"
 import { useDisplayedGroups } from "hooks/useDisplayedGroups"
-import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
+import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { StateGroup } from "models/carState"
 import { isWaitingForSchedule } from "models/scheduledCharge"
 import { ReactElement } from "react"
 import { formatDistance, getPercentFigure } from "utils/formatMeasurement"
 
-const POSITION_GROUPS: StateGroup[] = ["location"]
 const SCHEDULE_GROUPS: StateGroup[] = ["chargeSchedule"]
 const NO_GROUPS: StateGroup[] = []
 
 const BatteryCard = ({ state }: CarStateProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
-    const { savedLocationStore } = useAccountStore()
-    const { freshnessStore, stateStore } = useSelectedCar()
+    const { freshnessStore, presenceStore } = useSelectedCar()
     const { knowledge } = freshnessStore
-    const locationName = savedLocationStore.findLocationAt(stateStore.position)?.name ?? null
+    const locationName = presenceStore.currentLocation?.name ?? null
 
-    // Each group costs a maker call per poll, so it is read only while the status line can show it.
-    useDisplayedGroups(savedLocationStore.locations.length > 0 ? POSITION_GROUPS : NO_GROUPS)
+    // The schedule costs a maker call per poll, so it is read only while the status line shows it.
     useDisplayedGroups(isWaitingForSchedule(state) ? SCHEDULE_GROUPS : NO_GROUPS)
 
     return (

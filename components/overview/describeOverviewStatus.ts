@@ -17,13 +17,13 @@ const describeParkedCar = (state: CarState, locationName: string | null, now: Ep
 
 /** Extends `describeCarStatus` for a parked car: "Parked at Home · not plugged in" or "Parked · charges at 23:30". */
 export const describeOverviewStatus = (knowledge: CarKnowledge, locationName: string | null, now: EpochMs, units: Units): string => {
-    const { state, failedGroups } = knowledge
+    const { state } = knowledge
 
     if (getMotion(state) !== "parked" || state.chargeState === null) {
         return describeCarStatus(knowledge, now, units)
     }
 
-    const status = describeParkedCar(state, failedGroups.includes("location") ? null : locationName, now, units)
+    const status = describeParkedCar(state, locationName, now, units)
     const outdatedAt = getOutdatedTime(knowledge, "battery", now)
 
     return outdatedAt === null ? status : translate("Summary_AsOf", { status, time: formatTime(outdatedAt, now, units) })

@@ -23,12 +23,10 @@ export default {
     NextStep_Scheduled: "Starts at the time set in the car",
     NextStep_WasDue: "Was due to start {{time}}",
 
-    Override_Title_chargeNow: "Charge now",
     Override_Hint_chargeNow: "Hold to skip the schedule",
-    Override_Title_resumeSchedule: "Outside the schedule",
-    Override_Hint_resumeSchedule: "Hold to go back to it",
+    Override_Hint_resumeSchedule: "Hold to pause until it starts",
 
-    ChargeSetting_Active: "Active",
+    ChargeSetting_Active: "In the car",
     ChargeSetting_Waiting: "Waiting",
     ChargeSetting_NotSaved: "Not saved",
     ChargeSetting_InCar: "In the car now: {{value}}",
@@ -38,7 +36,7 @@ export default {
     Schedule_Window: "{{start}} to {{stop}}",
     Schedule_Off: "Off",
     Schedule_Label: "Charges",
-    Schedule_DailyLabel: "Every day · {{duration}}",
+    Schedule_DailyLabel: "{{duration}} a day",
     Schedule_AnyTime: "At any time",
     Schedule_Switch: "Use schedule",
     Schedule_Start: "Start",

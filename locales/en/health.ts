@@ -4,7 +4,7 @@ export default {
     Service_DueNow: "Due now",
     Service_Day: "day",
     Service_Days: "days",
-    Service_Alternative: "or {{distance}}, whichever comes first",
+    Service_Alternative: "or {{distance}}",
     Service_Summary: "service in {{remaining}}",
     Service_DueSummary: "service due",
     Service_OverdueSummary: "service overdue",

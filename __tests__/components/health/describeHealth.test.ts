@@ -22,6 +22,6 @@ test("a consumption follows its own trip meter, in the owner's unit", () => {
     expect(listDistanceFacts(state, { distance: "mi" })).toEqual([
         { label: "Manual trip", value: "100 mi" },
         { label: "Automatic trip", value: "10 mi" },
-        { label: "Consumption", value: "32.2 kWh/100 mi" }
+        { label: "Consumption", value: "32.2 kWh/100\u00a0mi" }
     ])
 })

@@ -7,7 +7,7 @@ const describeCountdowns = (daysToService, kmToService, now = START_TIME) =>
     describeService(createState({ daysToService, kmToService }), now, { distance: "km" })
 
 test.each([
-    [41, 11580, { figure: { value: "41", unit: "days" }, detail: "or 11,580 km, whichever comes first" }],
+    [41, 11580, { figure: { value: "41", unit: "days" }, detail: "or 11,580 km" }],
     [1, null, { summary: "service in 1 day", detail: null }],
     [null, 900, { summary: "service in 900 km", detail: null }],
     [41, 0, { summary: "service due" }],
