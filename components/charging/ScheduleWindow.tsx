@@ -1,11 +1,11 @@
 import AppText from "components/AppText"
 import { useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
-import { countMinutesBetween, DailyTime, MINUTES_PER_DAY } from "models/dailyTime"
 import { ChargeSchedule } from "models/chargeSchedule"
+import { countMinutesBetween, DailyTime, MINUTES_PER_DAY } from "models/dailyTime"
 import { ReactElement } from "react"
 import { DimensionValue, StyleSheet, useWindowDimensions, View } from "react-native"
-import { formatDailyTime, formatHour, getClockFigure } from "utils/formatTime"
+import { formatDailyTime, formatHour } from "utils/formatTime"
 import { translate } from "utils/i18n"
 import { colors, radii, spacing } from "utils/theme"
 
@@ -14,7 +14,7 @@ const AXIS_START = "12:00"
 const AXIS_TIMES = [AXIS_START, "18:00", "00:00", "06:00", AXIS_START]
 const MAX_FONT_SIZE = 48
 /** Two times fit on one line at this font size per unit of window width. */
-const FONT_SIZE_RATIO = 0.105
+const FONT_SIZE_RATIO_BY_CLOCK = { "24h": 0.105, "12h": 0.075 }
 
 const styles = StyleSheet.create({
     track: { height: 8, marginBottom: spacing.xs, borderRadius: radii.round, overflow: "hidden", backgroundColor: colors.gradientShade },
@@ -31,34 +31,15 @@ interface ScheduleWindowProps {
 /** The hours in which the car may charge, as text and on a 24-hour axis. */
 const ScheduleWindow = ({ schedule: { isOn, start, stop } }: ScheduleWindowProps): ReactElement => {
     const { units } = useStore().settingsStore
-    const fontSize = Math.min(MAX_FONT_SIZE, useWindowDimensions().width * FONT_SIZE_RATIO)
+    const fontSize = Math.min(MAX_FONT_SIZE, useWindowDimensions().width * FONT_SIZE_RATIO_BY_CLOCK[units.clock])
     const startMinutes = isOn ? countMinutesBetween(AXIS_START, start) : 0
     const width = toTrackLength(isOn ? countMinutesBetween(start, stop) : MINUTES_PER_DAY)
-
-    const renderTime = (time: DailyTime): ReactElement => {
-        const { value, unit } = getClockFigure(formatDailyTime(time, units))
-
-        return (
-            <>
-                {value}
-                <AppText variant="label" color="textOnPrimary" style={{ letterSpacing: 0 }}>
-                    {unit && ` ${unit}`}
-                </AppText>
-            </>
-        )
-    }
 
     // The second segment is the part of the window that wraps past the end of the axis.
     return (
         <>
             <AppText variant="figure" color="textOnPrimary" style={{ fontSize }}>
-                {isOn ? (
-                    <>
-                        {renderTime(start)} – {renderTime(stop)}
-                    </>
-                ) : (
-                    translate("Schedule_AnyTime")
-                )}
+                {isOn ? `${formatDailyTime(start, units)} – ${formatDailyTime(stop, units)}` : translate("Schedule_AnyTime")}
             </AppText>
             <View style={styles.track}>
                 <View style={[styles.segment, { left: toTrackLength(startMinutes), width }]} />
