@@ -4,7 +4,7 @@ import { createPhone } from "__tests__/support/phone"
 import { advanceApp, launchSignedIn, openTab, pressButton, selectOption } from "__tests__/support/renderApp"
 import { CAR_A } from "dev/fakes/cannedData"
 
-const CHARGING = { chargeState: "charging", chargeKw: 11, chargeAmps: 16, minutesToTarget: 70 }
+const CHARGING = { chargeState: "charging", chargeKw: 11, chargeAmps: 15, minutesToTarget: 70 }
 
 const openCharging = async (readings, phone = createPhone()) => {
     phone.api.reportReadings(CAR_A.vin, readings)
@@ -14,7 +14,7 @@ const openCharging = async (readings, phone = createPhone()) => {
     return app
 }
 
-test.each(["Complete at", "64%", "16 A", "11 kW", "11:10", "1 h 10 min to 80%"])("a charge shows %j", async (expectedText) => {
+test.each(["Complete at", "64%", "15 A", "11 kW", "11:10", "1 h 10 min to 80%"])("a charge shows %j", async (expectedText) => {
     await openCharging(CHARGING)
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen()

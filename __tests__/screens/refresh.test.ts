@@ -53,7 +53,7 @@ test("the end of a charge shows within 30 s", async () => {
     api.reportReadings(CAR_A.vin, { chargeState: "done" })
     await advanceApp(30 * SECOND_MS)
 
-    expect(screen.getByText("Charging complete")).toBeOnTheScreen()
+    expect(screen.getByText("Parked · charging complete")).toBeOnTheScreen()
 })
 
 test("Overview shows an opened bonnet within a minute", async () => {
@@ -66,9 +66,9 @@ test("Overview shows an opened bonnet within a minute", async () => {
 })
 
 test.each([
-    ["Charging", ["battery", "chargeLimit"], () => openTab("Charging")],
+    ["Charging", ["battery", "chargeLimit", "chargeSchedule", "currentLimit"], () => openTab("Charging")],
     ["Charge limit", ["battery", "chargeLimit"], openChargeLimit],
-    ["Climate", ["climate"], () => openTab("Climate")],
+    ["Climate", ["climate", "climateTimers"], () => openTab("Climate")],
     ["Settings", [], () => openTab("Settings")]
 ])("%s replaces the displayed groups with %j", async (_screenName, expectedGroups, openScreen) => {
     const { account } = await launchSignedIn()
