@@ -11,6 +11,7 @@ const ESM_PACKAGES = [
     "openid-client",
     "p-queue",
     "p-timeout",
+    "plist",
     "tinyqueue",
     "flatqueue",
     "uuid"
