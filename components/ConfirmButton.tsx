@@ -1,6 +1,6 @@
 import ConfirmSheet from "components/ConfirmSheet"
 import PillButton from "components/PillButton"
-import { ReactElement, useState } from "react"
+import { ReactElement, ReactNode, useState } from "react"
 
 interface ConfirmButtonProps {
     title: string
@@ -8,10 +8,12 @@ interface ConfirmButtonProps {
     consequence: string
     isDestructive?: boolean
     onConfirm: () => void
+    /** Shown in the sheet, above its buttons. */
+    children?: ReactNode
 }
 
 /** A button that asks for confirmation first. */
-const ConfirmButton = ({ title, question, consequence, isDestructive = true, onConfirm }: ConfirmButtonProps): ReactElement => {
+const ConfirmButton = ({ title, question, consequence, isDestructive = true, onConfirm, children }: ConfirmButtonProps): ReactElement => {
     const [isConfirming, setIsConfirming] = useState(false)
 
     return (
@@ -25,7 +27,9 @@ const ConfirmButton = ({ title, question, consequence, isDestructive = true, onC
                     isDestructive={isDestructive}
                     onConfirm={onConfirm}
                     onClose={() => setIsConfirming(false)}
-                />
+                >
+                    {children}
+                </ConfirmSheet>
             )}
         </>
     )

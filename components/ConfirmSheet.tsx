@@ -1,6 +1,6 @@
 import ModalSheet from "components/ModalSheet"
 import PillButton from "components/PillButton"
-import { ReactElement } from "react"
+import { ReactElement, ReactNode } from "react"
 import { translate } from "utils/i18n"
 
 export const DOUBLE_TAP_INTERVAL_MS = 500
@@ -14,10 +14,21 @@ interface ConfirmSheetProps {
     onConfirm: () => void
     /** Called on confirmation too. */
     onClose: () => void
+    /** Shown above the buttons. */
+    children?: ReactNode
 }
 
 /** It can open under the finger, so the second tap of a double tap neither confirms nor closes it. */
-const ConfirmSheet = ({ title, text, confirmTitle, cancelTitle, isDestructive = false, onConfirm, onClose }: ConfirmSheetProps): ReactElement => {
+const ConfirmSheet = ({
+    title,
+    text,
+    confirmTitle,
+    cancelTitle,
+    isDestructive = false,
+    onConfirm,
+    onClose,
+    children
+}: ConfirmSheetProps): ReactElement => {
     const handleConfirm = (): void => {
         onClose()
         onConfirm()
@@ -25,6 +36,7 @@ const ConfirmSheet = ({ title, text, confirmTitle, cancelTitle, isDestructive = 
 
     return (
         <ModalSheet title={title} text={text} inputDelayMs={DOUBLE_TAP_INTERVAL_MS} onClose={onClose}>
+            {children}
             <PillButton title={confirmTitle} variant={isDestructive ? "outlined" : "primary"} isDestructive={isDestructive} onPress={handleConfirm} />
             <PillButton title={cancelTitle ?? translate("Button_Cancel")} variant="outlined" onPress={onClose} />
         </ModalSheet>

@@ -1,3 +1,4 @@
+import BackupOffer from "components/backup/BackupOffer"
 import ConfirmButton from "components/ConfirmButton"
 import { useStore } from "hooks/useStore"
 import { ReactElement } from "react"
@@ -12,7 +13,9 @@ const SignOutButton = (): ReactElement => {
             question={translate("SignOut_ConfirmTitle")}
             consequence={translate("SignOut_ConfirmText")}
             onConfirm={() => authStore.signOut()}
-        />
+        >
+            <BackupOffer />
+        </ConfirmButton>
     )
 }
 

@@ -1,3 +1,4 @@
+import backup from "locales/en/backup"
 import carStatus from "locales/en/carStatus"
 import charging from "locales/en/charging"
 import climate from "locales/en/climate"
@@ -15,6 +16,7 @@ import settings from "locales/en/settings"
 import surfaces from "locales/en/surfaces"
 
 export default {
+    ...backup,
     ...carStatus,
     ...charging,
     ...climate,

@@ -1,3 +1,4 @@
+import { faBoxArchive } from "@fortawesome/free-solid-svg-icons/faBoxArchive"
 import { faCarSide } from "@fortawesome/free-solid-svg-icons/faCarSide"
 import { faCircleInfo } from "@fortawesome/free-solid-svg-icons/faCircleInfo"
 import { faCirclePlay } from "@fortawesome/free-solid-svg-icons/faCirclePlay"
@@ -77,6 +78,12 @@ const Settings = (): ReactElement => {
             {lockSettingsStore.biometricLock && <WatchActionsSwitch />}
 
             <Footnote isHeading text={translate("Settings_App")} />
+            <LinkRow
+                icon={faBoxArchive}
+                title={translate("Backup_Title")}
+                hint={translate("Backup_RowHint")}
+                onPress={() => navigation.navigate("SettingsBackup")}
+            />
             <LinkRow icon={faCirclePlay} title={translate("Settings_ReplayIntro")} onPress={() => navigation.navigate("SettingsIntro")} />
             <LinkRow icon={faCircleInfo} title={translate("About_Title")} onPress={() => navigation.navigate("SettingsAbout")} />
 

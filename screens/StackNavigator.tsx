@@ -5,6 +5,7 @@ import BatteryCapacity from "screens/BatteryCapacity"
 import CarHealth from "screens/CarHealth"
 import ChargeAdd from "screens/ChargeAdd"
 import ChargeCorrection from "screens/ChargeCorrection"
+import ChargeExport from "screens/ChargeExport"
 import ChargeHistory from "screens/ChargeHistory"
 import ChargeHistoryEntry from "screens/ChargeHistoryEntry"
 import ChargeHistorySettings from "screens/ChargeHistorySettings"
@@ -16,6 +17,7 @@ import Intro from "screens/Intro"
 import { StackParamList } from "screens/routes"
 import SettingsAbout from "screens/SettingsAbout"
 import SettingsAlerts from "screens/SettingsAlerts"
+import SettingsBackup from "screens/SettingsBackup"
 import SettingsCar from "screens/SettingsCar"
 import SettingsCars from "screens/SettingsCars"
 import SettingsLeavingCar from "screens/SettingsLeavingCar"
@@ -40,6 +42,7 @@ const StackNavigator = (): ReactElement => (
                 headerRight: () => (
                     <HistoryHeaderButtons
                         onAddCharge={() => navigation.navigate("ChargeAdd")}
+                        onExport={() => navigation.navigate("ChargeExport")}
                         onOpenSettings={() => navigation.navigate("ChargeHistorySettings")}
                     />
                 )
@@ -48,6 +51,7 @@ const StackNavigator = (): ReactElement => (
         <Stack.Screen name="ChargeHistoryEntry" component={ChargeHistoryEntry} />
         <Stack.Screen name="ChargeCorrection" component={ChargeCorrection} options={{ title: translate("Charge_Correct") }} />
         <Stack.Screen name="ChargeAdd" component={ChargeAdd} options={{ title: translate("ChargeForm_AddTitle") }} />
+        <Stack.Screen name="ChargeExport" component={ChargeExport} options={{ title: translate("Export_Title") }} />
         <Stack.Screen name="ChargeHistorySettings" component={ChargeHistorySettings} options={{ title: translate("HistorySettings_Title") }} />
         <Stack.Screen name="BatteryCapacity" component={BatteryCapacity} options={{ title: translate("Capacity_Title") }} />
         <Stack.Screen name="ClimateTimer" component={ClimateTimer} options={{ title: translate("Timer_Title") }} />
@@ -56,6 +60,7 @@ const StackNavigator = (): ReactElement => (
         <Stack.Screen name="SettingsAlerts" component={SettingsAlerts} options={{ title: translate("Alerts_Title") }} />
         <Stack.Screen name="SettingsLeavingCar" component={SettingsLeavingCar} options={{ title: translate("LeavingCar_ScreenTitle") }} />
         <Stack.Screen name="SettingsUnits" component={SettingsUnits} options={{ title: translate("Units_Title") }} />
+        <Stack.Screen name="SettingsBackup" component={SettingsBackup} options={{ title: translate("Backup_Title") }} />
         <Stack.Screen name="SettingsAbout" component={SettingsAbout} options={{ title: translate("About_Title") }} />
         <Stack.Screen name="SettingsIntro" options={{ headerShown: false, animation: "fade" }}>
             {({ navigation }) => <Intro onClose={() => navigation.goBack()} />}

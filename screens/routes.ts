@@ -12,6 +12,7 @@ export type StackParamList = {
     ChargeHistory: undefined
     ChargeHistoryEntry: ChargeKey
     ChargeCorrection: ChargeKey
+    ChargeExport: undefined
     ChargeAdd: undefined
     ChargeHistorySettings: undefined
     BatteryCapacity: undefined
@@ -20,6 +21,7 @@ export type StackParamList = {
     SettingsAlerts: undefined
     SettingsLeavingCar: undefined
     SettingsUnits: undefined
+    SettingsBackup: undefined
     SettingsIntro: undefined
     SettingsAbout: undefined
 }

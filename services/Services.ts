@@ -2,6 +2,7 @@ import { Api } from "services/api/Api"
 import { RefreshScheduler } from "services/backgroundRefresh/RefreshScheduler"
 import { Bluetooth } from "services/bluetooth/Bluetooth"
 import { CountdownDisplay } from "services/countdown/CountdownDisplay"
+import { FileService } from "services/files/FileService"
 import { Haptics } from "services/haptics/Haptics"
 import { AppLifecycle } from "services/lifecycle/AppLifecycle"
 import { LinkService } from "services/links/LinkService"
@@ -22,6 +23,7 @@ export interface Services {
     api: Api
     bluetooth: Bluetooth
     countdownDisplay: CountdownDisplay
+    files: FileService
     haptics: Haptics
     keychain: Keychain
     lifecycle: AppLifecycle

@@ -6,6 +6,7 @@ import { deviceBluetooth } from "services/bluetooth/deviceBluetooth"
 import { getBackendUrl } from "services/config/backendUrl"
 import { liveActivityDisplay } from "services/countdown/liveActivityDisplay"
 import { ongoingNotificationDisplay } from "services/countdown/ongoingNotificationDisplay"
+import { deviceFileService } from "services/files/deviceFileService"
 import { deviceHaptics } from "services/haptics/deviceHaptics"
 import { deviceAppLifecycle } from "services/lifecycle/deviceAppLifecycle"
 import { deviceLinkService } from "services/links/deviceLinkService"
@@ -27,6 +28,7 @@ export const createDeviceServices = (renderWidget: WidgetRenderer): Services => 
     api: createHttpApi(getBackendUrl(), WebSocket, xhrFetch),
     bluetooth: deviceBluetooth,
     countdownDisplay: Platform.OS === "ios" ? liveActivityDisplay : ongoingNotificationDisplay,
+    files: deviceFileService,
     haptics: deviceHaptics,
     keychain: deviceKeychain,
     lifecycle: deviceAppLifecycle,

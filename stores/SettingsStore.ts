@@ -7,7 +7,7 @@ import { DeviceStore } from "stores/DeviceStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { z } from "zod"
 
-const SETTINGS_RECORD = defineRecord({
+export const SETTINGS_RECORD = defineRecord({
     key: "settings",
     kind: "ownerData",
     schema: z

@@ -1,5 +1,6 @@
 import { FakeBluetooth } from "dev/fakes/FakeBluetooth"
 import { FakeCountdownDisplay } from "dev/fakes/FakeCountdownDisplay"
+import { FakeFileService } from "dev/fakes/FakeFileService"
 import { FakeKeychain } from "dev/fakes/FakeKeychain"
 import { FakeLifecycle } from "dev/fakes/FakeLifecycle"
 import { FakeLocation } from "dev/fakes/FakeLocation"
@@ -29,6 +30,7 @@ interface RecordedOutput {
 export interface FakeServices extends Omit<Services, "api"> {
     bluetooth: FakeBluetooth
     countdownDisplay: FakeCountdownDisplay
+    files: FakeFileService
     keychain: FakeKeychain
     lifecycle: FakeLifecycle
     location: FakeLocation
@@ -48,6 +50,7 @@ export const createFakeServices = (): FakeServices => {
         recorded,
         bluetooth: new FakeBluetooth(),
         countdownDisplay: new FakeCountdownDisplay(),
+        files: new FakeFileService(),
         keychain: new FakeKeychain(new FakeStorage(), lifecycle),
         lifecycle,
         location: new FakeLocation(),
@@ -57,7 +60,8 @@ export const createFakeServices = (): FakeServices => {
         storage: new FakeStorage(),
         region: {
             getDefaultUnits: () => ({ distance: "km", pressure: "bar", temperature: "celsius", clock: "24h" }),
-            getDefaultCurrency: () => "GBP"
+            getDefaultCurrency: () => "GBP",
+            getSeparators: () => ({ decimal: ".", list: "," })
         },
         haptics: { play: (effect) => recorded.hapticEffects.push(effect) },
         toaster: { show: (toast) => recorded.toasts.push(toast), hide: () => recorded.toasts.splice(0) },

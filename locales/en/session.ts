@@ -18,7 +18,8 @@ export default {
 
     SignOut_Button: "Sign out",
     SignOut_ConfirmTitle: "Sign out of Ursa?",
-    SignOut_ConfirmText: "This removes your cars, their names, reminders and charging history from this phone. The history cannot be restored.",
+    SignOut_ConfirmText:
+        "This removes your cars, their names, reminders, places and charging history from this phone. Only a backup can bring the history back.",
     SignOut_Failed: "Some data could not be removed. Ursa will try again when it next opens.",
 
     Keychain_PromptTitle: "Confirm it's you",

@@ -1,5 +1,8 @@
-import { getCountry, getCurrencies, getTemperatureUnit, uses24HourClock, usesMetricSystem } from "react-native-localize"
+import { getCountry, getCurrencies, getNumberFormatSettings, getTemperatureUnit, uses24HourClock, usesMetricSystem } from "react-native-localize"
 import { Region } from "services/region/Region"
+
+/** These write a decimal point, yet separate lists with a semicolon. */
+const SEMICOLON_COUNTRIES = ["CH", "LI"]
 
 export const deviceRegion: Region = {
     getDefaultUnits: () => {
@@ -13,5 +16,10 @@ export const deviceRegion: Region = {
             clock: uses24HourClock() ? "24h" : "12h"
         }
     },
-    getDefaultCurrency: () => getCurrencies()[0] ?? "USD"
+    getDefaultCurrency: () => getCurrencies()[0] ?? "USD",
+    getSeparators: () => {
+        const decimal = getNumberFormatSettings().decimalSeparator === "," ? "," : "."
+
+        return { decimal, list: decimal === "," || SEMICOLON_COUNTRIES.includes(getCountry()) ? ";" : "," }
+    }
 }

@@ -9,7 +9,10 @@ import { TokenRefresher } from "services/tokens/TokenRefresher"
 import { TokenVault } from "services/tokens/TokenVault"
 import { AppLockStore } from "stores/account/AppLockStore"
 import { BackgroundRefreshStore } from "stores/account/BackgroundRefreshStore"
+import { BackupStore } from "stores/account/BackupStore"
 import { CarListStore } from "stores/account/CarListStore"
+import { ChargeExportStore } from "stores/account/ChargeExportStore"
+import { FileTransferStore } from "stores/account/FileTransferStore"
 import { LeavingCarStore } from "stores/account/LeavingCarStore"
 import { LocationStore } from "stores/account/LocationStore"
 import { LockSettingsStore } from "stores/account/LockSettingsStore"
@@ -43,7 +46,10 @@ export class AccountStore {
     readonly apiSession: ApiSession
     readonly appLockStore: AppLockStore
     readonly backgroundRefreshStore: BackgroundRefreshStore
+    readonly backupStore: BackupStore
     readonly carListStore: CarListStore
+    readonly chargeExportStore: ChargeExportStore
+    readonly fileTransferStore: FileTransferStore
     readonly leavingCarStore: LeavingCarStore
     readonly locationStore: LocationStore
     readonly lockSettingsStore: LockSettingsStore
@@ -101,6 +107,12 @@ export class AccountStore {
         this.setUpStore = new SetUpStore(shared)
         this.wakeUpStore = new WakeUpStore({ ...shared, backgroundRefreshStore: this.backgroundRefreshStore, carListStore: this.carListStore })
         this.leavingCarStore = new LeavingCarStore({ ...shared, wakeUpStore: this.wakeUpStore })
+        this.fileTransferStore = new FileTransferStore({ ...shared, visibilityStore: this.visibilityStore })
+
+        const fileStores = { carListStore: this.carListStore, fileTransferStore: this.fileTransferStore, savedLocationStore: this.savedLocationStore }
+
+        this.backupStore = new BackupStore({ ...shared, ...fileStores })
+        this.chargeExportStore = new ChargeExportStore({ ...shared, ...fileStores })
     }
 
     async load(): Promise<void> {
@@ -121,6 +133,7 @@ export class AccountStore {
         this.appLockStore.start()
         this.backgroundRefreshStore.start()
         this.carListStore.start()
+        this.fileTransferStore.start()
         this.setUpStore.start()
         this.wakeUpStore.start()
         this.leavingCarStore.start()

@@ -1,8 +1,9 @@
-import { getCountry, uses24HourClock, usesMetricSystem } from "react-native-localize"
+import { getCountry, getNumberFormatSettings, uses24HourClock, usesMetricSystem } from "react-native-localize"
 import { deviceRegion } from "services/region/deviceRegion"
 
 jest.mock("react-native-localize", () => ({
     getCountry: jest.fn(),
+    getNumberFormatSettings: jest.fn(),
     getTemperatureUnit: jest.fn(),
     uses24HourClock: jest.fn(),
     usesMetricSystem: jest.fn()
@@ -26,4 +27,15 @@ test.each([
     uses24HourClock.mockReturnValue(is24Hour)
 
     expect(deviceRegion.getDefaultUnits().clock).toBe(expectedClock)
+})
+
+test.each([
+    { country: "GB", decimal: ".", list: "," },
+    { country: "SE", decimal: ",", list: ";" },
+    { country: "CH", decimal: ".", list: ";" }
+])("separates cells with $list in $country", ({ country, decimal, list }) => {
+    getCountry.mockReturnValue(country)
+    getNumberFormatSettings.mockReturnValue({ decimalSeparator: decimal })
+
+    expect(deviceRegion.getSeparators()).toEqual({ decimal, list })
 })
