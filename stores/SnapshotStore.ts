@@ -1,9 +1,8 @@
-import { compareStructural, reaction } from "mobx"
+import { compareStructural, computed, computedStruct, makeObservable, reaction } from "mobx"
 import { DisplaySnapshot } from "models/displaySnapshot"
-import { EpochMs } from "models/time"
 import PQueue from "p-queue"
 import { Services } from "services/Services"
-import { buildDisplaySnapshot, buildMessageSnapshot } from "services/snapshot/buildDisplaySnapshot"
+import { buildDisplaySnapshot, buildMessageSnapshot, SnapshotSource } from "services/snapshot/buildDisplaySnapshot"
 import { AuthStore } from "stores/AuthStore"
 import { ClockStore } from "stores/ClockStore"
 import { SettingsStore } from "stores/SettingsStore"
@@ -26,15 +25,47 @@ export class SnapshotStore {
     private publishedSnapshot: DisplaySnapshot | null = null
     private readonly queue = new PQueue({ concurrency: 1 })
 
-    constructor(private readonly dependencies: SnapshotStoreDependencies) {}
+    constructor(private readonly dependencies: SnapshotStoreDependencies) {
+        makeObservable<this, "snapshot" | "source">(this, { snapshot: computed, source: computedStruct })
+    }
+
+    /** A structural copy, so that a poll or a clock tick that changes nothing builds no timeline. A change of time zone builds one. */
+    private get source(): (Omit<SnapshotSource, "toDeviceTime"> & { timezoneOffset: number }) | null {
+        const { authStore, clockStore, settingsStore, watchRelayStore } = this.dependencies
+        const { accountStore } = authStore
+
+        if (!accountStore?.carListStore.selectedCar) {
+            return null
+        }
+
+        return {
+            visibleCars: accountStore.carListStore.visibleCars.map(({ freshnessStore: { knowledge }, profile }) => ({
+                car: profile,
+                knowledge: knowledge && { ...knowledge, state: { ...knowledge.state } }
+            })),
+            selectedCarId: accountStore.carListStore.selectedCar.profile.carId,
+            units: settingsStore.units,
+            areWatchActionsAllowed: accountStore.lockSettingsStore.areWatchActionsAllowed,
+            watchCommand: watchRelayStore.latestCommand,
+            timezoneOffset: new Date(clockStore.now).getTimezoneOffset()
+        }
+    }
+
+    private get snapshot(): DisplaySnapshot {
+        const { authStore, clockStore } = this.dependencies
+
+        return this.source
+            ? buildDisplaySnapshot({ ...this.source, toDeviceTime: (time) => clockStore.toDeviceTime(time) }, clockStore.getTime())
+            : buildMessageSnapshot(translate(authStore.accountStore ? "Snapshot_NoData" : "Snapshot_SignedOut"))
+    }
 
     start(): void {
         const { clockStore, signal } = this.dependencies
 
         // This also runs on each clock tick, which retries a publication that failed.
         reaction(
-            () => this.buildSnapshot(clockStore.now),
-            (snapshot) => this.queue.add(() => this.publishIfChanged(snapshot)).catch(logError),
+            () => ({ snapshot: this.snapshot, now: clockStore.now }),
+            ({ snapshot }) => this.queue.add(() => this.publishIfChanged(snapshot)).catch(logError),
             { fireImmediately: true, signal }
         )
     }
@@ -49,31 +80,5 @@ export class SnapshotStore {
             await this.dependencies.snapshotPublisher.publish(snapshot)
             this.publishedSnapshot = snapshot
         }
-    }
-
-    private buildSnapshot(now: EpochMs): DisplaySnapshot {
-        const { authStore, clockStore, settingsStore, watchRelayStore } = this.dependencies
-
-        if (authStore.accountStore === null) {
-            return buildMessageSnapshot(translate("Snapshot_SignedOut"))
-        }
-
-        const { carListStore, lockSettingsStore } = authStore.accountStore
-        const { selectedCar } = carListStore
-
-        if (selectedCar === null) {
-            return buildMessageSnapshot(translate("Snapshot_NoData"))
-        }
-
-        const source = {
-            visibleCars: carListStore.visibleCars.map(({ freshnessStore, profile }) => ({ car: profile, knowledge: freshnessStore.knowledge })),
-            selectedCarId: selectedCar.profile.carId,
-            units: settingsStore.units,
-            areWatchActionsAllowed: lockSettingsStore.areWatchActionsAllowed,
-            watchCommand: watchRelayStore.latestCommand,
-            toDeviceTime: (time: EpochMs) => clockStore.toDeviceTime(time)
-        }
-
-        return buildDisplaySnapshot(source, now)
     }
 }

@@ -14,7 +14,7 @@ interface VisibleCar {
     knowledge: CarKnowledge | null
 }
 
-interface SnapshotSource {
+export interface SnapshotSource {
     visibleCars: VisibleCar[]
     selectedCarId: string
     units: Units
