@@ -4,12 +4,15 @@ import ClimateCard from "components/climate/ClimateCard"
 import ClimateDraftBar from "components/climate/ClimateDraftBar"
 import SeatHeating from "components/climate/SeatHeating"
 import TimerList from "components/climateTimers/TimerList"
+import Footnote from "components/Footnote"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { StateGroup } from "models/carState"
+import { canHeatSeat, SEATS } from "models/climate"
 import { CommandAction } from "models/command"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { translate } from "utils/i18n"
 import { spacing } from "utils/theme"
 
 const styles = StyleSheet.create({ actions: { paddingTop: spacing.sm } })
@@ -17,9 +20,11 @@ const styles = StyleSheet.create({ actions: { paddingTop: spacing.sm } })
 const DISPLAYED_GROUPS: StateGroup[] = ["climate", "climateTimers"]
 
 const Climate = (): ReactElement => {
-    const { climateStore, freshnessStore } = useSelectedCar()
+    const { climateStore, commandStore, freshnessStore, profile } = useSelectedCar()
     const actions: CommandAction[] = [climateStore.quickHeatAction, climateStore.createStartAction("cool"), { type: "stopClimate" }]
-    const runningPreset = freshnessStore.isClimateRunning ? climateStore.runningPreset : null
+    const { runningPreset } = climateStore
+    const isPresetActive = runningPreset !== null && freshnessStore.isClimateRunning && commandStore.activeCommand?.type !== runningPreset
+    const canHeatAnySeat = SEATS.some((seat) => canHeatSeat(seat, profile.capabilities))
 
     return (
         <>
@@ -28,10 +33,15 @@ const Climate = (): ReactElement => {
                     <>
                         <ClimateCard state={state} />
                         <View style={styles.actions}>
-                            <ActionButtons actions={actions} buttonSize={64} highlightedType={runningPreset ?? undefined} />
+                            <ActionButtons
+                                actions={actions}
+                                buttonSize={canHeatAnySeat ? 64 : 84}
+                                highlightedType={isPresetActive ? runningPreset : undefined}
+                            />
                         </View>
                         <SeatHeating />
                         <TimerList />
+                        {!canHeatAnySeat && <Footnote text={translate("Climate_SeatsUnsupported")} />}
                     </>
                 )}
             </CarScreen>

@@ -33,12 +33,13 @@ const DISPLAYED_GROUPS: StateGroup[] = ["climateTimers"]
 const ClimateTimer = ({ navigation, route }: StackScreenProps<"ClimateTimer">): ReactElement => {
     const { clockStore, settingsStore } = useStore()
     const { climateTimerStore, profile } = useSelectedCar()
-    const { isFull, latestCommand } = climateTimerStore
+    const { failedCommand, isFull, latestCommand } = climateTimerStore
     const entry = climateTimerStore.findEditableEntry(route.params.timerId)
     const { values, setReadyAt, setIsRepeating, pressWeekday } = useTimerDraft(entry?.timer)
     const [earlierCommandId] = useState(latestCommand?.id)
     const ownCommand = latestCommand?.id === earlierCommandId ? null : latestCommand
     const isDone = ownCommand?.status === "confirmed" || ownCommand?.status === "waiting"
+    const isFailureRelevant = ownCommand !== null || (entry !== undefined && failedCommand?.params.timerId === entry.timer.timerId)
     const hasWeekday = values.weekdays.length > 0
     const hasFreeSlot = entry !== undefined || !isFull || isDone
     const actions: CommandAction[] = [
@@ -84,7 +85,7 @@ const ClimateTimer = ({ navigation, route }: StackScreenProps<"ClimateTimer">): 
             )}
             {!hasWeekday && <Notice text={translate("Timer_ChooseWeekday")} />}
             {!hasFreeSlot && <Notice text={translate("Timer_NoFreeSlot")} />}
-            {ownCommand && <CommandFailureNotice type={ownCommand.type} />}
+            {failedCommand && isFailureRelevant && <CommandFailureNotice type={failedCommand.type} />}
             {actions.length > 0 && (
                 <View style={styles.actions}>
                     <ActionButtons actions={actions} buttonSize={64} highlightedType="saveClimateTimer" />

@@ -7,9 +7,12 @@ import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { translate } from "utils/i18n"
-import { spacing } from "utils/theme"
+import { colors, radii, spacing } from "utils/theme"
 
-const styles = StyleSheet.create({ bar: { flexGrow: 0, paddingBottom: spacing.sm } })
+const styles = StyleSheet.create({
+    bar: { flexGrow: 0, paddingBottom: spacing.sm },
+    outline: { borderWidth: 1, borderColor: colors.warning, borderRadius: radii.row + 1 }
+})
 
 /** It lies outside the scrolling content, so that it is always in view and moves no control under the finger. */
 const ClimateDraftBar = (): ReactElement | null => {
@@ -25,9 +28,11 @@ const ClimateDraftBar = (): ReactElement | null => {
 
     return (
         <View style={[screenStyles.content, styles.bar]}>
-            <RowContent title={title} hint={refusal ? translate(`CommandRefusal_${refusal}`) : commandStore.getLastFailure("seatToggle")?.error}>
-                <PillButton title={translate("ClimateDraft_Apply")} isBusy={refusal === "busy"} onPress={() => climateRunStore.applyDraft()} />
-            </RowContent>
+            <View style={styles.outline}>
+                <RowContent title={title} hint={refusal ? translate(`CommandRefusal_${refusal}`) : commandStore.getLastFailure("seatToggle")?.error}>
+                    <PillButton title={translate("ClimateDraft_Apply")} isBusy={refusal === "busy"} onPress={() => climateRunStore.applyDraft()} />
+                </RowContent>
+            </View>
         </View>
     )
 }

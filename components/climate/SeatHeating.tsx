@@ -16,7 +16,7 @@ const SeatHeating = (): ReactElement => {
     const controls = [wheel, ...seats.map((seat) => climateStore.getSeatControl(seat))]
     const notes = [
         controls.some(({ value, status }) => value && status === "saved") && translate("Climate_SeatsSaved"),
-        seats.length < SEATS.length && translate(seats.length === 0 ? "Climate_SeatsUnsupported" : "Climate_OtherSeatsUnsupported")
+        seats.length > 0 && seats.length < SEATS.length && translate("Climate_OtherSeatsUnsupported")
     ].filter(Boolean)
 
     return (

@@ -10,24 +10,23 @@ import { colors, radii, sizes, spacing } from "utils/theme"
 
 /** As on the car's own button, the first press selects the highest level. */
 const NEXT_LEVEL: Record<SeatLevel, SeatLevel> = { 0: 3, 3: 2, 2: 1, 1: 0 }
-const BAR_HEIGHTS = [10, 14, 18]
+const BAR_HEIGHTS = [8, 12, 16]
 
 const styles = StyleSheet.create({
     tile: {
         flexGrow: 1,
         flexBasis: "46%",
         minHeight: sizes.minRowHeight,
-        flexDirection: "row",
-        alignItems: "center",
+        justifyContent: "center",
         paddingHorizontal: spacing.lg,
         paddingVertical: spacing.sm,
         borderRadius: radii.row,
         backgroundColor: colors.surface
     },
     heated: { backgroundColor: colors.warningSurface },
-    texts: { flex: 1 },
+    level: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between", gap: spacing.xs },
     bars: { flexDirection: "row", alignItems: "flex-end", gap: 3 },
-    bar: { width: 6, borderRadius: 2 }
+    bar: { width: 7, borderRadius: 2 }
 })
 
 interface SeatTileProps {
@@ -50,18 +49,18 @@ const SeatTile = ({ seat }: SeatTileProps): ReactElement => {
             style={[styles.tile, status === "active" && styles.heated]}
             onPress={() => climateStore.setSeatLevel(seat, NEXT_LEVEL[level])}
         >
-            <View style={styles.texts}>
-                <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
-                    {name}
-                </AppText>
+            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
+                {name}
+            </AppText>
+            <View style={styles.level}>
                 <AppText variant="caption" color={status === "unsent" ? "warning" : "textSecondary"} numberOfLines={1} adjustsFontSizeToFit>
                     {statusText ?? levelText}
                 </AppText>
-            </View>
-            <View style={styles.bars}>
-                {BAR_HEIGHTS.map((height, index) => (
-                    <View key={height} style={[styles.bar, { height, backgroundColor: index < level ? barColor : colors.outline }]} />
-                ))}
+                <View style={styles.bars}>
+                    {BAR_HEIGHTS.map((height, index) => (
+                        <View key={height} style={[styles.bar, { height, backgroundColor: index < level ? barColor : colors.outline }]} />
+                    ))}
+                </View>
             </View>
         </Touchable>
     )

@@ -5,7 +5,12 @@ import { EpochMs } from "models/time"
 import { formatDuration } from "utils/formatTime"
 import { i18n, translate, TranslationKey } from "utils/i18n"
 
-const KEY_BY_WEEKDAY_SET: Record<string, TranslationKey> = { "1234567": "Timer_EveryDay", "12345": "Timer_Workdays", "67": "Timer_Weekends" }
+const KEY_BY_WEEKDAY_SET: Record<string, TranslationKey> = {
+    "": "Timer_NoWeekday",
+    "1234567": "Timer_EveryDay",
+    "12345": "Timer_Workdays",
+    "67": "Timer_Weekends"
+}
 const KEY_BY_DAY_DISTANCE: Record<number, TranslationKey> = { 0: "Timer_Today", 1: "Timer_Tomorrow", 7: "Timer_NextWeek" }
 
 const describeWeekdays = (weekdays: Weekday[]): string => {

@@ -41,14 +41,14 @@ export class ClimateStore {
     /** The preset that started the run or, for a run that began elsewhere, the one that matches the car's mode. */
     get runningPreset(): ClimatePreset | null {
         const { climateRunStore, profileStore, stateStore } = this.dependencies
-        const { editedSettings } = climateRunStore
+        const settings = climateRunStore.editedSettings ?? climateRunStore.reportedSettings
         const { lastPreset } = this.choice
 
-        if (editedSettings === null) {
+        if (settings === null) {
             return null
         }
 
-        if (profileStore.profile.capabilities.canSetTemperature !== false && editedSettings.tempC === this.getPresetSettings(lastPreset).tempC) {
+        if (profileStore.profile.capabilities.canSetTemperature !== false && settings.tempC === this.getPresetSettings(lastPreset).tempC) {
             return lastPreset
         }
 
@@ -137,9 +137,11 @@ export class ClimateStore {
     private getControl<Value>(preset: ClimatePreset, getValue: (settings: ClimateSettings) => Value): ClimateControl<Value> {
         const { editedSettings, sentSettings, reportedSettings, isSendScheduled } = this.dependencies.climateRunStore
         const savedValue = getValue(this.getPresetSettings(preset))
+        const reportedValue = reportedSettings && getValue(reportedSettings)
 
+        // While the climate is being turned off, the car still reports its run.
         if (editedSettings === null || sentSettings === null) {
-            return { value: savedValue, status: "saved" }
+            return { value: savedValue, status: savedValue && savedValue === reportedValue ? "active" : "saved" }
         }
 
         const editedValue = getValue(editedSettings)
@@ -148,8 +150,6 @@ export class ClimateStore {
         if (editedValue !== getValue(sentSettings)) {
             return { value, status: isSendScheduled ? "sending" : "unsent" }
         }
-
-        const reportedValue = reportedSettings && getValue(reportedSettings)
 
         if (!editedValue && !reportedValue) {
             return { value, status: "saved" }

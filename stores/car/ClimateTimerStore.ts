@@ -84,8 +84,9 @@ export class ClimateTimerStore {
 
     setTimerOn(timer: ClimateTimer, isOn: boolean): Promise<void> {
         const { actionStore, clockStore } = this.dependencies
-        const weekdays = timer.isRepeating ? timer.weekdays : [getOneOffWeekday(timer) ?? getNextWeekday(timer.readyAt, clockStore.getTime())]
+        const isRepeating = timer.isRepeating && timer.weekdays.length > 0
+        const weekdays = isRepeating ? timer.weekdays : [getOneOffWeekday(timer) ?? getNextWeekday(timer.readyAt, clockStore.getTime())]
 
-        return actionStore.requestAction(this.createSaveAction({ ...timer, weekdays, isOn }))
+        return actionStore.requestAction(this.createSaveAction({ ...timer, weekdays, isRepeating, isOn }))
     }
 }
