@@ -11,11 +11,13 @@ interface FormScreenProps {
     hasChanges: boolean
     /** Returns whether the form was valid and is saved, which closes the screen. */
     onSave: () => boolean | Promise<boolean>
+    /** Shown below the Save button. */
+    footer?: ReactNode
     children: ReactNode
 }
 
 /** A stack screen with a Save button. It stays clear of the keyboard, and asks before it discards changes. */
-const FormScreen = ({ hasChanges, onSave, children }: FormScreenProps): ReactElement => {
+const FormScreen = ({ hasChanges, onSave, footer, children }: FormScreenProps): ReactElement => {
     const navigation = useNavigation()
     const headerHeight = useHeaderHeight()
     const [status, setStatus] = useState<"editing" | "saving" | "saved">("editing")
@@ -40,6 +42,7 @@ const FormScreen = ({ hasChanges, onSave, children }: FormScreenProps): ReactEle
             <ScrollScreen placement="stack">
                 {children}
                 <PillButton title={translate("Form_Save")} isBusy={status !== "editing"} onPress={saveForm} />
+                {footer}
             </ScrollScreen>
             {blockedAction && (
                 <ConfirmSheet

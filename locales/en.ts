@@ -11,6 +11,7 @@ import history from "locales/en/history"
 import location from "locales/en/location"
 import notifications from "locales/en/notifications"
 import overview from "locales/en/overview"
+import savedLocations from "locales/en/savedLocations"
 import session from "locales/en/session"
 import settings from "locales/en/settings"
 import surfaces from "locales/en/surfaces"
@@ -29,6 +30,7 @@ export default {
     ...location,
     ...notifications,
     ...overview,
+    ...savedLocations,
     ...session,
     ...settings,
     ...surfaces

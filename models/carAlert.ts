@@ -118,17 +118,17 @@ const getDueTime = ({ eventByProblemId, stayStartedAt }: AlertStatus, { id, type
     return delayMs === 0 ? 0 : Math.max(event.since, stayStartedAt) + delayMs
 }
 
-const listProblems = (type: AlertType): CarProblem[] => CAR_PROBLEMS.filter((problem) => problem.type === type)
+export const listProblems = (type: AlertType): CarProblem[] => CAR_PROBLEMS.filter((problem) => problem.type === type)
 
-export const getNextDueTime = (status: AlertStatus, type: AlertType): EpochMs | null => {
-    const dueAt = Math.min(...listProblems(type).map((problem) => getDueTime(status, problem)))
+export const getNextDueTime = (status: AlertStatus, problems: CarProblem[]): EpochMs | null => {
+    const dueAt = Math.min(...problems.map((problem) => getDueTime(status, problem)))
 
     return dueAt === Infinity ? null : dueAt
 }
 
-/** Returns the problems that an alert of `type` would report now, however old their reading is. */
-export const listDueProblems = (status: AlertStatus, type: AlertType, now: EpochMs): CarProblem[] =>
-    listProblems(type).filter((problem) => getDueTime(status, problem) <= now)
+/** Returns those of `problems` that an alert would report now, however old their reading is. */
+export const listDueProblems = (status: AlertStatus, problems: CarProblem[], now: EpochMs): CarProblem[] =>
+    problems.filter((problem) => getDueTime(status, problem) <= now)
 
 export const markAlerted = (status: AlertStatus, problems: CarProblem[], now: EpochMs): AlertStatus => ({
     ...status,

@@ -1,7 +1,9 @@
 import { CarState, StateGroup } from "models/carState"
-import { getMotion, getReportedAt, isPluggedIn, isStale } from "models/carStatus"
+import { getMotion, getPosition, getReportedAt, isPluggedIn, isStale } from "models/carStatus"
 import { isRapidCharging } from "models/chargeTiming"
+import { calculateDistanceM } from "models/position"
 import { hasActivity } from "models/refreshPlan"
+import { LOCATION_RADIUS_M } from "models/savedLocation"
 import { EpochMs, MINUTE_MS } from "models/time"
 import { z } from "zod"
 
@@ -22,7 +24,12 @@ export type PositionStatus = "confirmed" | "unconfirmed" | "outdated"
 
 const getReportTime = (state: CarState, group: StateGroup): EpochMs => getReportedAt(state, group) ?? 0
 
-const hasNewReport = (previous: CarState, state: CarState, group: StateGroup): boolean => getReportTime(state, group) > getReportTime(previous, group)
+const hasChangedPosition = (previous: CarState, state: CarState): boolean => {
+    const from = getPosition(previous)
+    const to = getPosition(state)
+
+    return from !== null && to !== null && calculateDistanceM(from, to) > LOCATION_RADIUS_M
+}
 
 const hasStayedPluggedIn = (previous: CarState, state: CarState): boolean =>
     isPluggedIn(previous) &&
@@ -32,9 +39,9 @@ const hasStayedPluggedIn = (previous: CarState, state: CarState): boolean =>
 
 /** A short drive can leave every reading as it was, but its doors cause a new exterior report. */
 const mayHaveLeft = (previous: CarState, state: CarState): boolean =>
-    hasNewReport(previous, state, "exterior") || (hasActivity(previous, state) && !hasStayedPluggedIn(previous, state))
+    getReportTime(state, "exterior") > getReportTime(previous, "exterior") || (hasActivity(previous, state) && !hasStayedPluggedIn(previous, state))
 
-/** Returns the time of a reading that shows the car to have arrived somewhere, or 0. */
+/** Returns the time of a reading that shows an arrival which the position may not, or 0. */
 const getArrivalTime = (previous: CarState, state: CarState): EpochMs => {
     if (isRapidCharging(state) && !isRapidCharging(previous)) {
         return getReportTime(state, "battery")
@@ -42,7 +49,7 @@ const getArrivalTime = (previous: CarState, state: CarState): EpochMs => {
 
     const hasOdometerRisen = (state.odometerKm ?? 0) > (previous.odometerKm ?? Infinity)
 
-    return hasOdometerRisen && !hasNewReport(previous, state, "location") ? getReportTime(state, "odometer") : 0
+    return hasOdometerRisen && !hasChangedPosition(previous, state) ? getReportTime(state, "odometer") : 0
 }
 
 /** `includesPosition`: whether `state` has the newest position that the maker holds. */

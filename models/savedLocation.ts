@@ -27,6 +27,10 @@ export const savedLocationSchema = z.object({
 export type SavedLocation = z.infer<typeof savedLocationSchema>
 export type NewSavedLocation = Omit<z.input<typeof savedLocationSchema>, "id">
 
+/** What applies while a car is at the location. */
+export const locationSettingsSchema = savedLocationSchema.pick({ isReminderSilent: true, isUnlockedAlertOn: true, plugInReminder: true })
+export type LocationSettings = z.infer<typeof locationSettingsSchema>
+
 /** Returns the nearest of `locations` within `LOCATION_RADIUS_M` of `position`. */
 export const findLocationAt = (locations: SavedLocation[], position: Position | null): SavedLocation | null => {
     if (position === null) {

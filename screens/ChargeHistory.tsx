@@ -1,8 +1,10 @@
 import { faClockRotateLeft } from "@fortawesome/free-solid-svg-icons/faClockRotateLeft"
+import { faLocationDot } from "@fortawesome/free-solid-svg-icons/faLocationDot"
 import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTriangleExclamation"
 import ChargeRow from "components/history/ChargeRow"
 import MonthBars from "components/history/MonthBars"
 import MonthCard from "components/history/MonthCard"
+import LinkRow from "components/LinkRow"
 import LoadingMessage from "components/LoadingMessage"
 import Notice from "components/Notice"
 import PillButton from "components/PillButton"
@@ -67,15 +69,24 @@ const ChargeHistory = ({ navigation }: StackScreenProps<"ChargeHistory">): React
         const month = chosenMonth ?? barMonths.filter((barMonth) => months.includes(barMonth)).at(-1) ?? lastBarMonth
         const charges = chargeHistoryStore.getCharges(month) ?? []
         const previousCharges = chargeHistoryStore.getCharges(shiftMonth(month, -1)) ?? []
+        const summary = summarizeMonth(charges, previousCharges, profileStore.capacityKwh)
         const hasEarlierMonths = months.some((other) => other <= shiftMonth(lastBarMonth, -BAR_COUNT))
 
         return (
             <>
-                <MonthCard month={month} summary={summarizeMonth(charges, previousCharges, profileStore.capacityKwh)} />
+                <MonthCard month={month} summary={summary} />
                 {profileStore.capacityKwh === null && (
                     <Notice
                         text={translate("History_NoCapacity")}
                         action={{ title: translate("History_EnterCapacity"), onPress: () => navigation.navigate("BatteryCapacity") }}
+                    />
+                )}
+                {profileStore.capacityKwh !== null && summary.unpricedCount > 0 && (
+                    <LinkRow
+                        icon={faLocationDot}
+                        title={translate("Places_AddPrices")}
+                        hint={translate("Places_AddPricesHint")}
+                        onPress={() => navigation.navigate("SavedLocations")}
                     />
                 )}
                 <MonthBars

@@ -18,6 +18,7 @@ import {
 } from "components/history/describeCharge"
 import LinkRow from "components/LinkRow"
 import RowContent from "components/RowContent"
+import ChargeLocationRow from "components/savedLocations/ChargeLocationRow"
 import ScrollScreen from "components/ScrollScreen"
 import StatusMessage from "components/StatusMessage"
 import Touchable from "components/Touchable"
@@ -92,6 +93,11 @@ const ChargeHistoryEntry = ({ navigation, route }: StackScreenProps<"ChargeHisto
                 </RowContent>
             </Touchable>
             <ChargeFacts charge={charge} />
+            <ChargeLocationRow
+                charge={charge}
+                onAdd={(position) => navigation.navigate("SavedLocationAdd", { position, source: "charge" })}
+                onEdit={(id) => navigation.navigate("SavedLocationEdit", { id })}
+            />
             <LinkRow icon={faPen} title={translate("Charge_Correct")} hint={translate("Charge_CorrectHint")} onPress={openCorrection} />
             <ConfirmButton
                 title={translate("Charge_Delete")}

@@ -2,6 +2,7 @@ import ConfirmButton from "components/ConfirmButton"
 import Footnote from "components/Footnote"
 import CurrencyRow from "components/history/CurrencyRow"
 import RowContent from "components/RowContent"
+import SavedLocationsRow from "components/savedLocations/SavedLocationsRow"
 import ScrollScreen from "components/ScrollScreen"
 import Touchable from "components/Touchable"
 import ValuePill from "components/ValuePill"
@@ -23,6 +24,7 @@ const ChargeHistorySettings = ({ navigation }: StackScreenProps<"ChargeHistorySe
 
     return (
         <ScrollScreen placement="stack">
+            <SavedLocationsRow onPress={() => navigation.navigate("SavedLocations")} />
             <Touchable onPress={() => navigation.navigate("BatteryCapacity")}>
                 <RowContent
                     title={translate("Capacity_Title")}

@@ -11,6 +11,7 @@ import AppText from "components/AppText"
 import ReminderSwitch from "components/charging/ReminderSwitch"
 import Footnote from "components/Footnote"
 import LinkRow from "components/LinkRow"
+import SavedLocationsRow from "components/savedLocations/SavedLocationsRow"
 import ScrollScreen from "components/ScrollScreen"
 import AlertsRow from "components/settings/AlertsRow"
 import BackgroundRefreshSwitch from "components/settings/BackgroundRefreshSwitch"
@@ -41,6 +42,7 @@ const Settings = (): ReactElement => {
                 hint={carNames.join(", ")}
                 onPress={() => navigation.navigate("SettingsCars")}
             />
+            <SavedLocationsRow onPress={() => navigation.navigate("SavedLocations")} />
 
             <Footnote isHeading text={translate("Settings_Preferences")} />
             <SwitchRow

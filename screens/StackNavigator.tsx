@@ -13,8 +13,12 @@ import ChargeLimit from "screens/ChargeLimit"
 import ChargeSchedule from "screens/ChargeSchedule"
 import ClimateTimer from "screens/ClimateTimer"
 import CurrentLimit from "screens/CurrentLimit"
+import ElsewherePrice from "screens/ElsewherePrice"
 import Intro from "screens/Intro"
 import { StackParamList } from "screens/routes"
+import SavedLocationAdd from "screens/SavedLocationAdd"
+import SavedLocationEdit from "screens/SavedLocationEdit"
+import SavedLocations from "screens/SavedLocations"
 import SettingsAbout from "screens/SettingsAbout"
 import SettingsAlerts from "screens/SettingsAlerts"
 import SettingsBackup from "screens/SettingsBackup"
@@ -55,6 +59,10 @@ const StackNavigator = (): ReactElement => (
         <Stack.Screen name="ChargeHistorySettings" component={ChargeHistorySettings} options={{ title: translate("HistorySettings_Title") }} />
         <Stack.Screen name="BatteryCapacity" component={BatteryCapacity} options={{ title: translate("Capacity_Title") }} />
         <Stack.Screen name="ClimateTimer" component={ClimateTimer} options={{ title: translate("Timer_Title") }} />
+        <Stack.Screen name="SavedLocations" component={SavedLocations} options={{ title: translate("Places_Title") }} />
+        <Stack.Screen name="SavedLocationAdd" component={SavedLocationAdd} options={{ title: translate("Place_Title") }} />
+        <Stack.Screen name="SavedLocationEdit" component={SavedLocationEdit} options={{ title: translate("Place_Title") }} />
+        <Stack.Screen name="ElsewherePrice" component={ElsewherePrice} options={{ title: translate("Elsewhere_Title") }} />
         <Stack.Screen name="SettingsCars" component={SettingsCars} options={{ title: translate("Cars_Title") }} />
         <Stack.Screen name="SettingsCar" component={SettingsCar} options={{ title: translate("Car_Title") }} />
         <Stack.Screen name="SettingsAlerts" component={SettingsAlerts} options={{ title: translate("Alerts_Title") }} />

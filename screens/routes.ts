@@ -1,6 +1,7 @@
 import { NavigationProp } from "@react-navigation/native"
 import { NativeStackScreenProps } from "@react-navigation/native-stack"
 import { ChargeKey } from "models/charges/charge"
+import { Position } from "models/position"
 
 export type StackParamList = {
     Tabs: undefined
@@ -16,6 +17,10 @@ export type StackParamList = {
     ChargeAdd: undefined
     ChargeHistorySettings: undefined
     BatteryCapacity: undefined
+    SavedLocations: undefined
+    SavedLocationAdd: { position: Position; source: "car" | "charge" }
+    SavedLocationEdit: { id: string }
+    ElsewherePrice: undefined
     SettingsCars: undefined
     SettingsCar: { vin: string }
     SettingsAlerts: undefined

@@ -1,7 +1,7 @@
 import { createState, createTyres } from "__tests__/support/carState"
 import { getTimeAfter } from "__tests__/support/phone"
 import { NORMAL_TYRES } from "dev/fakes/cannedData"
-import { ALERT_TYPES, alertStatusSchema, listDueProblems, markAlerted, trackEvents } from "models/carAlert"
+import { ALERT_TYPES, alertStatusSchema, listDueProblems, listProblems, markAlerted, trackEvents } from "models/carAlert"
 
 /** Applies the readings that arrive at each minute, and returns the minute of each alert. `ageMinutes` is a reading's age on arrival. */
 const listAlertMinutes = (readingsByMinute) => {
@@ -15,7 +15,7 @@ const listAlertMinutes = (readingsByMinute) => {
 
         state = createState(readings, getTimeAfter(minute - ageMinutes), previousState)
         status = trackEvents(status, previousState, state, now)
-        const alerts = ALERT_TYPES.map((type) => listDueProblems(status, type, now)).filter((problems) => problems.length > 0)
+        const alerts = ALERT_TYPES.map((type) => listDueProblems(status, listProblems(type), now)).filter((problems) => problems.length > 0)
         status = markAlerted(status, alerts.flat(), now)
 
         return alerts.map(() => minute)

@@ -12,13 +12,15 @@ import { translate } from "utils/i18n"
 const ReminderSwitch = (): ReactElement => {
     const { clockStore, notificationPermissionStore, settingsStore } = useStore()
     const { backgroundRefreshStore } = useAccountStore()
-    const { reminderStore, stateStore } = useSelectedCar()
+    const { presenceStore, reminderStore, stateStore } = useSelectedCar()
     const { remindedAt, scheduledFor } = reminderStore.status
     const { isBackgroundRefreshAllowed, isDenied, isExactAlarmMissing, isMissing } = notificationPermissionStore
     const isOn = settingsStore.reminderOn && !isMissing
+    const scheduledHintKey = presenceStore.isReminderSilent ? "Place_SilentReminderHint" : "Reminder_ScheduledHint"
 
     const describeTime = (time: EpochMs): string =>
-        translate(time === scheduledFor && time > clockStore.now ? "Reminder_ScheduledHint" : "Reminder_SentHint", {
+        translate(time === scheduledFor && time > clockStore.now ? scheduledHintKey : "Reminder_SentHint", {
+            name: presenceStore.currentLocation?.name ?? "",
             time: formatTime(time, clockStore.now, settingsStore.units)
         })
 

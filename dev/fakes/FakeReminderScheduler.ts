@@ -1,5 +1,5 @@
 import { EpochMs } from "models/time"
-import { NotificationPermission, ReminderContent, ReminderScheduler, ScheduledReminder } from "services/notifications/ReminderScheduler"
+import { NotificationPermission, ReminderContent, ReminderKind, ReminderScheduler, ScheduledReminder } from "services/notifications/ReminderScheduler"
 
 type RecordedReminder = ScheduledReminder & { content: ReminderContent }
 
@@ -22,12 +22,12 @@ export class FakeReminderScheduler implements ReminderScheduler {
         return this.reminders.filter(({ fireAt }) => fireAt <= Date.now())
     }
 
-    async schedule(vin: string, fireAt: EpochMs, content: ReminderContent): Promise<void> {
+    async schedule(vin: string, fireAt: EpochMs, content: ReminderContent, kind: ReminderKind = "charge"): Promise<void> {
         if (fireAt <= Date.now()) {
             throw new Error(`fireAt ${fireAt} is not in the future`)
         }
 
-        const reminder = { id: `reminder-${vin}`, vin, fireAt, content }
+        const reminder = { id: `${kind}-${vin}`, kind, vin, fireAt, content }
 
         this.scheduleCalls.push(reminder)
         this.removePendingReminder(reminder.id)

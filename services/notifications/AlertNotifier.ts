@@ -1,5 +1,5 @@
-/** An Android notification channel, which the owner can silence on its own. */
-export type NotificationChannel = "alerts" | "countdown" | "reminders"
+/** An Android notification channel, which the owner can silence on its own. It also decides the sound on iOS. */
+export type NotificationChannel = "alerts" | "countdown" | "plugInReminders" | "reminders" | "silentReminders"
 
 export interface AlertContent {
     /** A notification with the same `id` replaces the displayed one. */

@@ -2,11 +2,11 @@ import notifee, { AlarmType, AndroidNotificationSetting, TriggerType } from "@no
 import { Linking, Platform } from "react-native"
 import { NotificationChannel } from "services/notifications/AlertNotifier"
 import { isChannelAllowed, prepareNotification } from "services/notifications/prepareNotification"
-import { NotificationPermission, ReminderScheduler } from "services/notifications/ReminderScheduler"
+import { NotificationPermission, REMINDER_KINDS, ReminderKind, ReminderScheduler } from "services/notifications/ReminderScheduler"
 import PlatformBridge from "services/platformBridge/NativePlatformBridge"
 
 const CHANNEL_ID: NotificationChannel = "reminders"
-const ID_PREFIX = "reminder:"
+const ID_PREFIX_BY_KIND: Record<ReminderKind, string> = { charge: "reminder:", plugIn: "plugIn:" }
 
 const getPermission = async (): Promise<NotificationPermission> => {
     const [settings, isGranted] = await Promise.all([notifee.getNotificationSettings(), isChannelAllowed(CHANNEL_ID)])
@@ -18,9 +18,9 @@ const getPermission = async (): Promise<NotificationPermission> => {
 }
 
 export const notifeeReminderScheduler: ReminderScheduler = {
-    schedule: async (vin, fireAt, content) => {
-        const id = ID_PREFIX + vin
-        const notification = await prepareNotification({ ...content, id, channel: CHANNEL_ID })
+    schedule: async (vin, fireAt, content, kind) => {
+        const id = ID_PREFIX_BY_KIND[kind] + vin
+        const notification = await prepareNotification({ ...content, id })
         const { isExactAlarmAllowed } = await getPermission()
         // Without the permission, an exact alarm resolves normally and never fires.
         const alarmType = isExactAlarmAllowed ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE
@@ -33,11 +33,13 @@ export const notifeeReminderScheduler: ReminderScheduler = {
     listScheduled: async () => {
         const triggerNotifications = await notifee.getTriggerNotifications()
 
-        return triggerNotifications.flatMap(({ notification: { id }, trigger }) =>
-            id?.startsWith(ID_PREFIX) && trigger.type === TriggerType.TIMESTAMP
-                ? [{ id, vin: id.slice(ID_PREFIX.length), fireAt: trigger.timestamp }]
+        return triggerNotifications.flatMap(({ notification: { id }, trigger }) => {
+            const kind = REMINDER_KINDS.find((candidate) => id?.startsWith(ID_PREFIX_BY_KIND[candidate]))
+
+            return id && kind && trigger.type === TriggerType.TIMESTAMP
+                ? [{ id, kind, vin: id.slice(ID_PREFIX_BY_KIND[kind].length), fireAt: trigger.timestamp }]
                 : []
-        )
+        })
     },
     permission: getPermission,
     requestPermission: async () => {

@@ -4,6 +4,8 @@ import { AlertContent, NotificationChannel } from "services/notifications/AlertN
 import { translate } from "utils/i18n"
 import { colors } from "utils/theme"
 
+const SILENT_CHANNELS: NotificationChannel[] = ["countdown", "silentReminders"]
+
 /** On Android, Notifee parses a title or body as HTML, and either can contain a car's nickname. */
 const escapeText = (text: string): string =>
     Platform.OS === "android" ? text.replace(/&/g, "&amp;").replace(/</g, "&lt;").replace(/>/g, "&gt;") : text
@@ -23,10 +25,12 @@ export const prepareNotification = async ({
     channel = "alerts",
     isTimeSensitive = false
 }: AlertContent): Promise<Notification> => {
+    const isSilent = SILENT_CHANNELS.includes(channel)
+
     await notifee.createChannel({
         id: channel,
         name: translate(`NotificationChannel_${channel}`),
-        ...(channel === "countdown" ? { importance: AndroidImportance.LOW, badge: false } : { importance: AndroidImportance.HIGH, sound: "default" })
+        ...(isSilent ? { importance: AndroidImportance.LOW, badge: false } : { importance: AndroidImportance.HIGH, sound: "default" })
     })
 
     return {
@@ -36,6 +40,6 @@ export const prepareNotification = async ({
         data: linkUrl === undefined ? {} : { linkUrl },
         // Without `pressAction`, a tap does not open the app.
         android: { channelId: channel, smallIcon: "ic_notification", color: colors.primary, pressAction: { id: "default" }, showTimestamp: true },
-        ios: { sound: "default", interruptionLevel: isTimeSensitive ? "timeSensitive" : "active" }
+        ios: isSilent ? { interruptionLevel: "passive" } : { sound: "default", interruptionLevel: isTimeSensitive ? "timeSensitive" : "active" }
     }
 }

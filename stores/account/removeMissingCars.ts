@@ -27,13 +27,12 @@ const removeCarIfExpired = async (vin: string, dependencies: MissingCarDependenc
     const carStorage = recordStorage.createScope(getCarKeyPrefix(vin))
     const missingSince = await carStorage.read(MISSING_SINCE_RECORD)
     const isExpired = missingSince !== null && clockStore.getTime() - missingSince >= MAX_MISSING_DURATION_MS
+    // A missing car has no stores that follow the switch or see a cable.
+    const keepsChargeReminder = !isExpired && settingsStore.reminderOn
+    const reminders = (await reminderScheduler.listScheduled()).filter((reminder) => reminder.vin === vin)
+    const obsoleteReminders = reminders.filter(({ kind }) => kind !== "charge" || !keepsChargeReminder)
 
-    // A missing car has no `ReminderStore` to follow the switch.
-    if (isExpired || !settingsStore.reminderOn) {
-        const reminders = (await reminderScheduler.listScheduled()).filter((reminder) => reminder.vin === vin)
-
-        await Promise.all(reminders.map(({ id }) => reminderScheduler.cancel(id)))
-    }
+    await Promise.all(obsoleteReminders.map(({ id }) => reminderScheduler.cancel(id)))
 
     if (missingSince === null) {
         await carStorage.write(MISSING_SINCE_RECORD, clockStore.getTime())
@@ -42,7 +41,10 @@ const removeCarIfExpired = async (vin: string, dependencies: MissingCarDependenc
     }
 }
 
-/** Removes the reminder and the `cache/` records of each car that has been missing from `listedVins` for three days. Its owner data stays. */
+/**
+ * Cancels the plug-in reminder of each car that is missing from `listedVins`.
+ * After three days, its charge reminder and `cache/` records go too. Its owner data stays.
+ */
 export const removeMissingCars = async (listedVins: string[], dependencies: MissingCarDependencies): Promise<void> => {
     const carKeys = await dependencies.recordStorage.listKeys(CARS_KEY_PREFIX)
     const cachedVins = new Set(carKeys.flatMap((key) => CACHE_KEY_PATTERN.exec(key)?.[1] ?? []))

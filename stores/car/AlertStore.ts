@@ -8,6 +8,7 @@ import {
     getNextDueTime,
     getReadingTime,
     listDueProblems,
+    listProblems,
     markAlerted,
     trackEvents
 } from "models/carAlert"
@@ -20,6 +21,7 @@ import { VisibilityStore } from "stores/account/VisibilityStore"
 import { ALERTS_RECORD } from "stores/car/alertsRecord"
 import { CarProfileStore } from "stores/car/CarProfileStore"
 import { CarStateChange, CarStateStore } from "stores/car/CarStateStore"
+import { PresenceStore } from "stores/car/PresenceStore"
 import { SyncStore } from "stores/car/SyncStore"
 import { ClockStore } from "stores/ClockStore"
 import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
@@ -35,6 +37,7 @@ const logError = createErrorLogger("AlertStore")
 interface AlertStoreDependencies extends PersistenceDependencies, Pick<Services, "alertNotifier"> {
     clockStore: ClockStore
     notificationPermissionStore: NotificationPermissionStore
+    presenceStore: PresenceStore
     profileStore: CarProfileStore
     settingsStore: SettingsStore
     signal: AbortSignal
@@ -54,7 +57,7 @@ export class AlertStore {
 
     /** When the car will have been unlocked or open for long enough, if a new reading confirms it. */
     get unsecuredDueAt(): EpochMs | null {
-        return this.isEnabled("unsecured") ? getNextDueTime(this.status, "unsecured") : null
+        return getNextDueTime(this.status, this.listEnabledProblems("unsecured"))
     }
 
     load(): Promise<void> {
@@ -78,12 +81,17 @@ export class AlertStore {
         return this.queue.onIdle()
     }
 
-    private isEnabled(type: AlertType): boolean {
-        return this.dependencies.settingsStore.isAlertOnByType[type] && !this.dependencies.profileStore.hidden
+    /** A saved location can turn off the alert for the lock, but not for an open door or window. */
+    private listEnabledProblems(type: AlertType): CarProblem[] {
+        const { presenceStore, profileStore, settingsStore } = this.dependencies
+        const isLockIgnored = presenceStore.currentLocation?.isUnlockedAlertOn === false
+        const problems = settingsStore.isAlertOnByType[type] && !profileStore.hidden ? listProblems(type) : []
+
+        return isLockIgnored ? problems.filter(({ id }) => id !== "lock") : problems
     }
 
     private listDueProblems(type: AlertType): CarProblem[] {
-        return this.isEnabled(type) ? listDueProblems(this.status, type, this.dependencies.clockStore.getTime()) : []
+        return listDueProblems(this.status, this.listEnabledProblems(type), this.dependencies.clockStore.getTime())
     }
 
     private handleStateChange({ previousState, state, update }: CarStateChange): void {
@@ -100,7 +108,7 @@ export class AlertStore {
 
     /** A limit or odometer that cannot be read holds no alert back. Without the availability, the car may be in use. */
     private async confirmAlert(type: AlertType, receivedGroups: StateGroup[]): Promise<void> {
-        const { notificationPermissionStore, syncStore } = this.dependencies
+        const { notificationPermissionStore, presenceStore, syncStore } = this.dependencies
         const missingGroups = ALERT_RULES[type].contextGroups.filter((group) => !receivedGroups.includes(group))
 
         if (!(await notificationPermissionStore.refreshPermission())) {
@@ -109,6 +117,10 @@ export class AlertStore {
 
         if (missingGroups.length > 0) {
             await syncStore.readGroups(missingGroups)
+        }
+
+        if (type === "unsecured") {
+            await presenceStore.confirmPosition()
         }
 
         if (!(missingGroups.includes("availability") && syncStore.failedGroups.includes("availability"))) {

@@ -18,6 +18,7 @@ import { ClimateTimerStore } from "stores/car/ClimateTimerStore"
 import { CommandStore } from "stores/car/CommandStore"
 import { FreshnessStore } from "stores/car/FreshnessStore"
 import { LiveStreamStore } from "stores/car/LiveStreamStore"
+import { PlugInReminderStore } from "stores/car/PlugInReminderStore"
 import { PresenceStore } from "stores/car/PresenceStore"
 import { RefreshStore } from "stores/car/RefreshStore"
 import { ReminderStore } from "stores/car/ReminderStore"
@@ -60,6 +61,7 @@ export class CarStore {
     readonly commandStore: CommandStore
     readonly freshnessStore: FreshnessStore
     readonly liveStreamStore: LiveStreamStore
+    readonly plugInReminderStore: PlugInReminderStore
     readonly presenceStore: PresenceStore
     readonly profileStore: CarProfileStore
     readonly refreshStore: RefreshStore
@@ -94,8 +96,9 @@ export class CarStore {
         this.liveStreamStore = new LiveStreamStore(shared)
         this.freshnessStore = new FreshnessStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
         this.presenceStore = new PresenceStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
-        this.reminderStore = new ReminderStore(shared)
-        this.alertStore = new AlertStore({ ...shared, syncStore: this.syncStore })
+        this.reminderStore = new ReminderStore({ ...shared, presenceStore: this.presenceStore })
+        this.plugInReminderStore = new PlugInReminderStore({ ...shared, presenceStore: this.presenceStore })
+        this.alertStore = new AlertStore({ ...shared, presenceStore: this.presenceStore, syncStore: this.syncStore })
         this.refreshStore = new RefreshStore({
             ...shared,
             liveStreamStore: this.liveStreamStore,
@@ -120,6 +123,7 @@ export class CarStore {
         await Promise.all([
             this.alertStore.load(),
             this.climateStore.load(),
+            this.plugInReminderStore.load(),
             this.presenceStore.load(),
             this.profileStore.load(),
             this.commandStore.load(),
@@ -136,6 +140,7 @@ export class CarStore {
         this.presenceStore.start()
         this.alertStore.start()
         this.reminderStore.start()
+        this.plugInReminderStore.start()
         this.actionStore.start()
         this.commandStore.start()
         this.climateRunStore.start()
@@ -149,6 +154,7 @@ export class CarStore {
         await Promise.all([this.alertStore.flush(), this.chargeHistoryStore.flush(), this.chargeRecorderStore.flush()])
         // An alert's read of the limit can change the reminder.
         await this.reminderStore.flush()
+        await this.plugInReminderStore.flush()
     }
 
     dispose(): void {

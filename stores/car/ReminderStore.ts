@@ -9,6 +9,7 @@ import { Services } from "services/Services"
 import { defineRecord } from "services/storage/StoredRecord"
 import { CarProfileStore } from "stores/car/CarProfileStore"
 import { CarStateStore } from "stores/car/CarStateStore"
+import { PresenceStore } from "stores/car/PresenceStore"
 import { ClockStore } from "stores/ClockStore"
 import { DeviceStore } from "stores/DeviceStore"
 import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
@@ -28,6 +29,7 @@ interface ReminderStoreDependencies extends PersistenceDependencies, Pick<Servic
     clockStore: ClockStore
     deviceStore: DeviceStore
     notificationPermissionStore: NotificationPermissionStore
+    presenceStore: PresenceStore
     profileStore: CarProfileStore
     settingsStore: SettingsStore
     signal: AbortSignal
@@ -58,13 +60,15 @@ export class ReminderStore {
     }
 
     start(): void {
-        const { clockStore, deviceStore, notificationPermissionStore, profileStore, settingsStore, signal, stateStore } = this.dependencies
+        const { clockStore, deviceStore, notificationPermissionStore, presenceStore, profileStore, settingsStore, signal, stateStore } =
+            this.dependencies
 
         // The system drops alarms on a force stop and when a permission changes, so each foreground schedules them again.
         reaction(
             () => [
                 this.isSwitchedOn,
                 this.isTimeSensitive,
+                presenceStore.isReminderSilent,
                 stateStore.completeAt,
                 stateStore.hasReceivedBattery,
                 profileStore.profile.nickname,
@@ -97,7 +101,7 @@ export class ReminderStore {
     private async updateReminder(): Promise<void> {
         const { notificationPermissionStore, reminderScheduler, signal, stateStore, vin } = this.dependencies
         const [reminders, isGranted] = await Promise.all([reminderScheduler.listScheduled(), notificationPermissionStore.refreshPermission()])
-        const pendingReminder = reminders.find((reminder) => reminder.vin === vin)
+        const pendingReminder = reminders.find((reminder) => reminder.vin === vin && reminder.kind === "charge")
         const isEnabled = isGranted && this.isSwitchedOn
 
         if (signal.aborted) {
@@ -123,13 +127,13 @@ export class ReminderStore {
 
     /** The status is stored last: a process end in between can repeat a reminder, but not lose it. */
     private async applyPlan(pendingReminder: ScheduledReminder | undefined, isEnabled: boolean): Promise<void> {
-        const { alertNotifier, clockStore, profileStore, reminderScheduler, stateStore } = this.dependencies
+        const { clockStore, reminderScheduler, stateStore } = this.dependencies
         const { completeAt, state: readings } = stateStore
         const situation = { now: clockStore.getTime(), isEnabled, readings, completeAt, isPending: pendingReminder !== undefined }
         const { notification, status } = planReminder(this.status, situation)
 
         if (notification) {
-            await alertNotifier.show({ id: `${notification.type}-${profileStore.carId}`, channel: "reminders", ...this.createContent(notification) })
+            await this.showNotification(notification)
         }
 
         // Scheduling replaces a pending reminder. Notifee can finish an earlier cancel after it, which would delete the new one.
@@ -142,16 +146,34 @@ export class ReminderStore {
         runInAction(() => (this.status = status))
     }
 
+    /** A background refresh reads the position after the battery. Only a slow charge's notification can wait for it. */
+    private async showNotification(notification: ReminderNotification): Promise<void> {
+        const { alertNotifier, presenceStore, profileStore, signal } = this.dependencies
+
+        if (!this.isTimeSensitive) {
+            await presenceStore.confirmPosition()
+        }
+
+        if (!signal.aborted) {
+            await alertNotifier.show({ id: `${notification.type}-${profileStore.carId}`, ...this.createContent(notification) })
+        }
+    }
+
     private async scheduleReminder(completeAt: EpochMs, fireAt: EpochMs = calculateReminderTime(completeAt)): Promise<void> {
         const { clockStore, reminderScheduler, vin } = this.dependencies
 
         if (fireAt > clockStore.getTime()) {
-            await reminderScheduler.schedule(vin, clockStore.toDeviceTime(fireAt), this.createContent({ type: "nearlyCharged", completeAt }))
+            await reminderScheduler.schedule(
+                vin,
+                clockStore.toDeviceTime(fireAt),
+                this.createContent({ type: "nearlyCharged", completeAt }),
+                "charge"
+            )
         }
     }
 
     private createContent(notification: ReminderNotification): ReminderContent {
-        const { profileStore, settingsStore } = this.dependencies
+        const { presenceStore, profileStore, settingsStore } = this.dependencies
 
         return {
             title: translate(`ReminderHeadline_${notification.type}`, { nickname: profileStore.profile.nickname }),
@@ -159,6 +181,7 @@ export class ReminderStore {
                 notification.type === "charged"
                     ? translate("ReminderText_charged")
                     : translate("ReminderText_nearlyCharged", { time: formatClockTime(notification.completeAt, settingsStore.units) }),
+            channel: presenceStore.isReminderSilent ? "silentReminders" : "reminders",
             linkUrl: buildLinkUrl({ destination: "charging", carId: profileStore.carId }),
             isTimeSensitive: this.isTimeSensitive
         }

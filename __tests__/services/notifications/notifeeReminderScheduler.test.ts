@@ -1,20 +1,20 @@
 import { nativeNotifee } from "__tests__/support/device/nativeNotifee"
 import { describeOnPlatform } from "__tests__/support/device/platform"
 import { platformBridge } from "__tests__/support/device/platformBridge"
-import { AlarmType, AndroidNotificationSetting, AuthorizationStatus } from "@notifee/react-native"
+import { AlarmType, AndroidImportance, AndroidNotificationSetting, AuthorizationStatus } from "@notifee/react-native"
 import { HOUR_MS } from "models/time"
 import { Linking } from "react-native"
 import { notifeeReminderScheduler as scheduler } from "services/notifications/notifeeReminderScheduler"
 
 const VIN = "LPSTEST0000000001"
 const FIRE_AT = Date.now() + HOUR_MS
-const CONTENT = { title: "Snow is nearly charged", body: "Charging ends at 15:40.", isTimeSensitive: false }
+const CONTENT = { title: "Snow is nearly charged", body: "Charging ends at 15:40.", channel: "reminders", isTimeSensitive: false }
 
 const setSettings = ({ authorizationStatus = AuthorizationStatus.AUTHORIZED, alarm = AndroidNotificationSetting.ENABLED }) =>
     nativeNotifee.getNotificationSettings.mockResolvedValue({ authorizationStatus, android: { alarm } })
 
-const scheduleReminder = async ({ vin = VIN, fireAt = FIRE_AT, ...content } = {}) => {
-    await scheduler.schedule(vin, fireAt, { ...CONTENT, ...content })
+const scheduleReminder = async ({ vin = VIN, fireAt = FIRE_AT, kind = "charge", ...content } = {}) => {
+    await scheduler.schedule(vin, fireAt, { ...CONTENT, ...content }, kind)
     const [notification, trigger] = nativeNotifee.createTriggerNotification.mock.lastCall
 
     return { notification, trigger }
@@ -44,11 +44,18 @@ test("gives each car its own notification id", async () => {
     expect(second.notification.id).not.toBe(first.notification.id)
 })
 
-test("lists a scheduled reminder with its VIN and time", async () => {
-    const scheduled = await scheduleReminder()
+test("gives each kind its own notification id", async () => {
+    const first = await scheduleReminder()
+    const second = await scheduleReminder({ kind: "plugIn" })
+
+    expect(second.notification.id).not.toBe(first.notification.id)
+})
+
+test.each(["charge", "plugIn"])("lists a scheduled %s reminder with its VIN and time", async (kind) => {
+    const scheduled = await scheduleReminder({ kind })
     nativeNotifee.getTriggerNotifications.mockResolvedValue([scheduled])
 
-    expect(await scheduler.listScheduled()).toEqual([{ id: scheduled.notification.id, vin: VIN, fireAt: FIRE_AT }])
+    expect(await scheduler.listScheduled()).toEqual([{ id: scheduled.notification.id, kind, vin: VIN, fireAt: FIRE_AT }])
 })
 
 test.each([
@@ -62,6 +69,13 @@ test.each([
 })
 
 describeOnPlatform("ios", () => {
+    test("delivers a silent reminder passively and without a sound", async () => {
+        const { notification } = await scheduleReminder({ channel: "silentReminders", isTimeSensitive: true })
+
+        expect(notification.ios.interruptionLevel).toBe("passive")
+        expect(notification.ios.sound).toBeUndefined()
+    })
+
     test("pins the reminder to fireAt once Notifee has created it", async () => {
         const { notification } = await scheduleReminder()
         const [createCallOrder] = nativeNotifee.createTriggerNotification.mock.invocationCallOrder
@@ -88,6 +102,12 @@ describeOnPlatform("ios", () => {
 })
 
 describeOnPlatform("android", () => {
+    test("puts a silent reminder in a channel of low importance", async () => {
+        const { notification } = await scheduleReminder({ channel: "silentReminders" })
+
+        expect(nativeNotifee.createChannel.mock.lastCall[0]).toMatchObject({ id: notification.android.channelId, importance: AndroidImportance.LOW })
+    })
+
     test.each([
         ["ENABLED", "SET_EXACT_AND_ALLOW_WHILE_IDLE"],
         ["NOT_SUPPORTED", "SET_EXACT_AND_ALLOW_WHILE_IDLE"],
