@@ -21,6 +21,8 @@ export interface CountdownSituation {
     now: EpochMs
     knowledge: CarKnowledge
     isDisplayed: boolean
+    /** Whether a read in flight may show that the car is where the reminder is silent. */
+    isAwaitingPosition: boolean
     /** When the system removes the stored countdown by itself. One that is missing before then was dismissed. */
     expiresAt: EpochMs
 }
@@ -33,7 +35,10 @@ const isSameCharge = ({ batteryPct, completeAt }: CountdownStatus, state: CarSta
     (batteryPct === null || state.batteryPct === null || state.batteryPct >= batteryPct - MAX_LEVEL_DROP_PCT)
 
 /** Decides what happens to one car's countdown, and the status to store afterwards. */
-export const planCountdown = (stored: CountdownStatus | null, { expiresAt, isDisplayed, knowledge, now }: CountdownSituation): CountdownPlan => {
+export const planCountdown = (
+    stored: CountdownStatus | null,
+    { expiresAt, isAwaitingPosition, isDisplayed, knowledge, now }: CountdownSituation
+): CountdownPlan => {
     const { completeAt, state } = knowledge
     const { batteryPct } = state
     const { isCurrent, motion } = getActivity(knowledge, now)
@@ -52,5 +57,5 @@ export const planCountdown = (stored: CountdownStatus | null, { expiresAt, isDis
         return { action: "update", status }
     }
 
-    return isCurrent && completeAt > now ? { action: "start", status } : { action: "none", status: null }
+    return isCurrent && completeAt > now && !isAwaitingPosition ? { action: "start", status } : { action: "none", status: null }
 }

@@ -189,12 +189,16 @@ export class AuthStore {
     }
 
     private async clearNotifications(): Promise<void> {
-        const { alertNotifier, bluetooth, refreshScheduler, reminderScheduler } = this.dependencies
+        const { alertNotifier, bluetooth, countdownDisplay, refreshScheduler, reminderScheduler } = this.dependencies
 
         bluetooth.setCarDevices([])
         refreshScheduler.scheduleRefresh(null)
-        const reminders = await reminderScheduler.listScheduled()
+        const [reminders, countdownCarIds] = await Promise.all([reminderScheduler.listScheduled(), countdownDisplay.listCarIds()])
 
-        await Promise.all([...reminders.map(({ id }) => reminderScheduler.cancel(id)), alertNotifier.dismissAll()])
+        await Promise.all([
+            ...reminders.map(({ id }) => reminderScheduler.cancel(id)),
+            ...countdownCarIds.map((carId) => countdownDisplay.end(carId)),
+            alertNotifier.dismissAll()
+        ])
     }
 }

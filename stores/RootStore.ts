@@ -4,7 +4,6 @@ import { RecordStorage } from "services/storage/RecordStorage"
 import { TokenVault } from "services/tokens/TokenVault"
 import { AuthStore } from "stores/AuthStore"
 import { ClockStore } from "stores/ClockStore"
-import { CountdownStore } from "stores/CountdownStore"
 import { DeviceStore } from "stores/DeviceStore"
 import { LinkStore } from "stores/LinkStore"
 import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
@@ -27,7 +26,6 @@ export class RootStore {
     readonly signal: AbortSignal
     readonly authStore: AuthStore
     readonly clockStore: ClockStore
-    readonly countdownStore: CountdownStore
     readonly deviceStore: DeviceStore
     readonly linkStore: LinkStore
     readonly notificationPermissionStore: NotificationPermissionStore
@@ -71,7 +69,6 @@ export class RootStore {
             settingsStore: this.settingsStore,
             watchRelayStore: this.watchRelayStore
         })
-        this.countdownStore = new CountdownStore({ ...shared, authStore: this.authStore, settingsStore: this.settingsStore })
         this.linkStore = new LinkStore({ ...shared, authStore: this.authStore })
         makeObservable<this, "setStatus">(this, { status: observable, setStatus: action })
 
@@ -106,8 +103,6 @@ export class RootStore {
     /** Resolves when pending writes, notifications and snapshots are done, after which the system may suspend the process. */
     async flush(): Promise<void> {
         await Promise.all([this.authStore.accountStore?.flush(), this.snapshotStore.flush()])
-        // A countdown names the reminder, so it is updated after the account.
-        await this.countdownStore.flush()
         await this.recordStorage.flush()
     }
 
@@ -120,14 +115,12 @@ export class RootStore {
         try {
             await Promise.all([
                 this.clockStore.load(),
-                this.countdownStore.load(),
                 this.unreadableDataStore.load(),
                 this.settingsStore.load(),
                 this.notificationPermissionStore.load()
             ])
             await this.authStore.load()
             this.snapshotStore.start()
-            this.countdownStore.start()
             this.linkStore.start()
             this.setStatus("ready")
         } catch (error) {

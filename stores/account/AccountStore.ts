@@ -12,6 +12,7 @@ import { BackgroundRefreshStore } from "stores/account/BackgroundRefreshStore"
 import { BackupStore } from "stores/account/BackupStore"
 import { CarListStore } from "stores/account/CarListStore"
 import { ChargeExportStore } from "stores/account/ChargeExportStore"
+import { CountdownStore } from "stores/account/CountdownStore"
 import { FileTransferStore } from "stores/account/FileTransferStore"
 import { LeavingCarStore } from "stores/account/LeavingCarStore"
 import { LocationStore } from "stores/account/LocationStore"
@@ -50,6 +51,7 @@ export class AccountStore {
     readonly carListStore: CarListStore
     readonly chargeExportStore: ChargeExportStore
     readonly fileTransferStore: FileTransferStore
+    readonly countdownStore: CountdownStore
     readonly leavingCarStore: LeavingCarStore
     readonly locationStore: LocationStore
     readonly lockSettingsStore: LockSettingsStore
@@ -106,6 +108,7 @@ export class AccountStore {
         })
         this.setUpStore = new SetUpStore(shared)
         this.wakeUpStore = new WakeUpStore({ ...shared, backgroundRefreshStore: this.backgroundRefreshStore, carListStore: this.carListStore })
+        this.countdownStore = new CountdownStore({ ...shared, carListStore: this.carListStore })
         this.leavingCarStore = new LeavingCarStore({ ...shared, wakeUpStore: this.wakeUpStore })
         this.fileTransferStore = new FileTransferStore({ ...shared, visibilityStore: this.visibilityStore })
 
@@ -122,6 +125,7 @@ export class AccountStore {
             this.carListStore.load(),
             this.savedLocationStore.load(),
             this.lockSettingsStore.load(),
+            this.countdownStore.load(),
             this.leavingCarStore.load(),
             this.setUpStore.load(),
             this.wakeUpStore.load()
@@ -136,6 +140,7 @@ export class AccountStore {
         this.fileTransferStore.start()
         this.setUpStore.start()
         this.wakeUpStore.start()
+        this.countdownStore.start()
         this.leavingCarStore.start()
     }
 
@@ -149,6 +154,8 @@ export class AccountStore {
     /** Resolves when the pending notifications are done and every pending write is queued. */
     async flush(): Promise<void> {
         await Promise.all([this.carListStore.flush(), this.tokenRefresher.flush()])
+        // A countdown names the time of the reminder.
+        await this.countdownStore.flush()
     }
 
     dispose(): void {

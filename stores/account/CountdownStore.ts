@@ -8,7 +8,7 @@ import PQueue from "p-queue"
 import { buildCountdown } from "services/countdown/buildCountdown"
 import { Services } from "services/Services"
 import { defineRecord } from "services/storage/StoredRecord"
-import { AuthStore } from "stores/AuthStore"
+import { CarListStore } from "stores/account/CarListStore"
 import { ClockStore } from "stores/ClockStore"
 import { DeviceStore } from "stores/DeviceStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
@@ -19,7 +19,7 @@ import { z } from "zod"
 const logError = createErrorLogger("CountdownStore")
 
 const COUNTDOWNS_RECORD = defineRecord({
-    key: "countdowns",
+    key: "cache/countdowns",
     kind: "cache",
     schema: z.object({ statusByCarId: z.record(z.string(), countdownStatusSchema).default({}) }).prefault({})
 })
@@ -28,20 +28,20 @@ interface EligibleCar {
     car: OwnedCar
     knowledge: CarKnowledge
     reminderAt: EpochMs | null
+    isAwaitingPosition: boolean
 }
 
 interface CountdownStoreDependencies extends PersistenceDependencies, Pick<Services, "countdownDisplay"> {
-    authStore: AuthStore
+    carListStore: CarListStore
     clockStore: ClockStore
     deviceStore: DeviceStore
     settingsStore: SettingsStore
     signal: AbortSignal
 }
 
-/** Makes the lock screen's countdowns match what `planCountdown` decides. It outlives the account, so that it can end them at sign-out. */
+/** Makes the lock screen's countdowns match what `planCountdown` decides. */
 export class CountdownStore {
     statusByCarId = COUNTDOWNS_RECORD.defaults.statusByCarId
-    private isStarted = false
     private readonly sentCountdowns = new Map<string, ChargeCountdown>()
     private readonly queue = new PQueue({ concurrency: 1 })
 
@@ -54,17 +54,24 @@ export class CountdownStore {
     }
 
     private get eligibleCars(): EligibleCar[] {
-        const { accountStore } = this.dependencies.authStore
+        const { carListStore, settingsStore } = this.dependencies
 
-        if (accountStore === null || !this.dependencies.settingsStore.isCountdownOn) {
+        if (!settingsStore.isCountdownOn) {
             return []
         }
 
-        return accountStore.carListStore.visibleCars
-            .filter(({ stateStore }) => !accountStore.savedLocationStore.findLocationAt(stateStore.position)?.isReminderSilent)
-            .flatMap(({ freshnessStore: { knowledge }, profile, reminderStore }) =>
+        return carListStore.visibleCars
+            .filter(({ presenceStore }) => !presenceStore.isReminderSilent)
+            .flatMap(({ freshnessStore: { knowledge }, presenceStore, profile, reminderStore, syncStore }) =>
                 knowledge
-                    ? [{ car: profile, knowledge: { ...knowledge, state: { ...knowledge.state } }, reminderAt: reminderStore.status.scheduledFor }]
+                    ? [
+                          {
+                              car: profile,
+                              knowledge: { ...knowledge, state: { ...knowledge.state } },
+                              reminderAt: reminderStore.status.scheduledFor,
+                              isAwaitingPosition: presenceStore.needsPosition && syncStore.isReading
+                          }
+                      ]
                     : []
             )
     }
@@ -76,8 +83,6 @@ export class CountdownStore {
     start(): void {
         const { clockStore, deviceStore, settingsStore, signal } = this.dependencies
 
-        this.isStarted = true
-
         // A background refresh reads the position after the battery, so it waits for `flush`. Each clock tick retries a refused start.
         reaction(
             () => deviceStore.isForeground && [this.eligibleCars, settingsStore.units, clockStore.now],
@@ -88,15 +93,16 @@ export class CountdownStore {
 
     /** Updates every countdown, and records those that the owner has dismissed. */
     async flush(): Promise<void> {
-        // Until the stored account has loaded, no car is eligible.
-        if (this.isStarted) {
-            await this.queue.add(() => this.updateCountdowns()).catch(logError)
-        }
+        await this.queue.add(() => this.updateCountdowns()).catch(logError)
     }
 
     private async updateCountdowns(): Promise<void> {
         const displayedCarIds = await this.dependencies.countdownDisplay.listCarIds()
         const { eligibleCars } = this
+
+        if (this.dependencies.signal.aborted) {
+            return
+        }
 
         for (const carId of new Set([...displayedCarIds, ...Object.keys(this.statusByCarId)])) {
             if (!eligibleCars.some(({ car }) => car.carId === carId)) {
@@ -115,7 +121,7 @@ export class CountdownStore {
         const { carId } = eligibleCar.car
         const stored = this.statusByCarId[carId] ?? null
         const expiresAt = stored ? countdownDisplay.getExpiryTime(stored) : 0
-        const { action, status } = planCountdown(stored, { now: clockStore.getTime(), knowledge: eligibleCar.knowledge, isDisplayed, expiresAt })
+        const { action, status } = planCountdown(stored, { ...eligibleCar, now: clockStore.getTime(), isDisplayed, expiresAt })
 
         if (action === "start") {
             const countdown = this.buildContent(eligibleCar, status)
