@@ -77,6 +77,8 @@ describe.each([
 
     test("in any key of the current format changes no other record", async () => {
         phone.network.setOnline(false)
+        // A countdown's record follows the lock screen and the car's state, so it rightly changes when either is lost.
+        phone.countdownDisplay.isStartAllowed = false
         await startApp(phone)
         const migratedItems = [...phone.storage.items]
 
