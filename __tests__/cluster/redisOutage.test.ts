@@ -86,6 +86,21 @@ describe("when Redis fails during a maker call", () => {
         expect((await createClient(second.serverUrl, (await response).body).getCars()).status).toBe(200)
     })
 
+    it("a lost refresh response is recovered once Redis is back", async () => {
+        const { control, redis, first, second } = await startCluster()
+
+        control.addFault({ targets: ["refresh"], delayMs: 200, count: 1 })
+
+        const response = first.refreshTokens()
+
+        await waitUntil(() => control.countCalls("refresh") === 1)
+        redis.setMode("reset")
+        await response
+        redis.setMode("relay")
+
+        await waitForAssertion(async () => expect((await second.refreshTokens()).status).toBe(200))
+    })
+
     it("the command is still reported as sent", async () => {
         const { control, redis, first } = await startCluster()
 

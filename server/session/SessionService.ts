@@ -81,7 +81,7 @@ export class SessionService {
         const tokens = await this.decryptRequest(request)
         // A maker call that has started continues after this timeout, so the app's next attempt finds its result.
         const refresh = runWithTimeout(getRequestTimeoutMs(this.timings), (signal) =>
-            this.chains.runExclusively(tokens.link, (storedLink) => this.advanceChain(tokens, storedLink), signal)
+            this.chains.updateLink(tokens.link, (storedLink) => this.advanceChain(tokens, storedLink), signal)
         )
 
         this.pendingRefreshes.add(refresh)
@@ -129,12 +129,8 @@ export class SessionService {
         }
 
         const link = action === "reuse" && storedLink ? storedLink : await this.rotateLink(newestLink, tokens.scope)
-        const nextLink = { ...link, minFullGeneration }
 
-        // The maker has spent the previous token, so the phone must receive this one even if it cannot be stored.
-        await this.chains.saveLink(nextLink).catch(ignoreOutage)
-
-        return nextLink
+        return { ...link, minFullGeneration }
     }
 
     private async rotateLink(link: RefreshClaims, scope: TokenScope): Promise<StoredLink> {
@@ -162,7 +158,7 @@ export class SessionService {
         await Promise.all([link.sessionId, link.accountId].map((sessionId) => this.endedSessions.endSession(sessionId)))
 
         // The lock waits for a refresh in progress, whose tokens are then the ones that the maker accepts.
-        return this.chains.runExclusively(link, async (storedLink) => storedLink)
+        return this.chains.updateLink(link, async (storedLink) => storedLink)
     }
 
     private async retrySignOut(tokens: PresentedTokens, attempt: Promise<void>, retryCount = 0): Promise<void> {
