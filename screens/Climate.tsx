@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import ActionButtons from "components/actions/ActionButtons"
 import CarScreen from "components/car/CarScreen"
 import ClimateCard from "components/climate/ClimateCard"
@@ -12,6 +13,7 @@ import { canHeatSeat, SEATS } from "models/climate"
 import { CommandAction } from "models/command"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { StackNavigation } from "screens/routes"
 import { translate } from "utils/i18n"
 import { spacing } from "utils/theme"
 
@@ -20,6 +22,7 @@ const styles = StyleSheet.create({ actions: { paddingTop: spacing.sm } })
 const DISPLAYED_GROUPS: StateGroup[] = ["climate", "climateTimers"]
 
 const Climate = (): ReactElement => {
+    const navigation = useNavigation<StackNavigation>()
     const { climateStore, commandStore, freshnessStore, profile } = useSelectedCar()
     const actions: CommandAction[] = [climateStore.quickHeatAction, climateStore.createStartAction("cool"), { type: "stopClimate" }]
     const { runningPreset } = climateStore
@@ -40,7 +43,7 @@ const Climate = (): ReactElement => {
                             />
                         </View>
                         <SeatHeating />
-                        <TimerList />
+                        <TimerList onOpenEditor={(timerId) => navigation.navigate("ClimateTimer", { timerId })} />
                         {!canHeatAnySeat && <Footnote text={translate("Climate_SeatsUnsupported")} />}
                     </>
                 )}

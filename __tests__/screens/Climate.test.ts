@@ -106,3 +106,13 @@ test("a car that chooses its own temperature is offered none", async () => {
     expect(screen.queryByRole("button", { name: /temperature/ })).toBeNull()
     expect(screen.getByText("This car chooses its own temperature.")).toBeOnTheScreen()
 })
+
+test("one hold on Overview heats a cold cabin", async () => {
+    await launchWithReadings({ cabinTempC: 9 })
+
+    await holdAction("heat")
+    await advanceApp(5000)
+
+    expect(screen.getByText("Heating to 26 °C")).toBeOnTheScreen()
+    expect(screen.getByText("Cabin 9 °C · 30 min left")).toBeOnTheScreen()
+})

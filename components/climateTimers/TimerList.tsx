@@ -1,5 +1,4 @@
 import { faClock } from "@fortawesome/free-solid-svg-icons/faClock"
-import { useNavigation } from "@react-navigation/native"
 import CommandFailureNotice from "components/actions/CommandFailureNotice"
 import AppText from "components/AppText"
 import TimerRow from "components/climateTimers/TimerRow"
@@ -13,7 +12,6 @@ import { observer } from "mobx-react"
 import { isCommandSupported } from "models/commandDefinitions"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { StackNavigation } from "screens/routes"
 import { translate } from "utils/i18n"
 import { sizes, spacing } from "utils/theme"
 
@@ -22,8 +20,12 @@ const styles = StyleSheet.create({
     addButton: { alignItems: "flex-end", justifyContent: "center", paddingTop: spacing.xs }
 })
 
-const TimerList = (): ReactElement | null => {
-    const navigation = useNavigation<StackNavigation>()
+interface TimerListProps {
+    /** Receives no `timerId` for a new timer. */
+    onOpenEditor: (timerId?: string) => void
+}
+
+const TimerList = ({ onOpenEditor }: TimerListProps): ReactElement | null => {
     const { climateTimerStore, freshnessStore, profile, syncStore } = useSelectedCar()
     const { entries, failedCommand, isFull, maxCount } = climateTimerStore
     const { status } = freshnessStore.getFreshness("climateTimers")
@@ -34,7 +36,7 @@ const TimerList = (): ReactElement | null => {
         return null
     }
 
-    const openNewTimer = (): void => navigation.navigate("ClimateTimer", {})
+    const openNewTimer = (): void => onOpenEditor()
 
     return (
         <>
@@ -59,7 +61,7 @@ const TimerList = (): ReactElement | null => {
                 <LinkRow icon={faClock} title={translate("Timer_EmptyTitle")} hint={translate("Timer_EmptyHint")} onPress={openNewTimer} />
             )}
             {entries?.map((entry) => (
-                <TimerRow key={entry.timer.timerId} entry={entry} />
+                <TimerRow key={entry.timer.timerId} entry={entry} onEdit={() => onOpenEditor(entry.timer.timerId)} />
             ))}
             {failedCommand && !hasFailedRow && <CommandFailureNotice type={failedCommand.type} />}
             {isFull && <Footnote text={translate(maxCount === 1 ? "Timer_FullOne" : "Timer_Full", { maxCount })} />}

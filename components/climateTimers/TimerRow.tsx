@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import AppText from "components/AppText"
 import TimerStatus, { TimerEntryProps } from "components/climateTimers/TimerStatus"
 import SwitchIndicator from "components/SwitchIndicator"
@@ -7,7 +6,6 @@ import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { ActivityIndicator, StyleSheet, View } from "react-native"
-import { StackNavigation } from "screens/routes"
 import { formatDailyTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 import { colors, radii, sizes, spacing } from "utils/theme"
@@ -18,9 +16,12 @@ const styles = StyleSheet.create({
     control: { justifyContent: "center", paddingHorizontal: spacing.lg }
 })
 
+interface TimerRowProps extends TimerEntryProps {
+    onEdit: () => void
+}
+
 /** The time opens the editor, and the switch sends its change at once. */
-const TimerRow = ({ entry }: TimerEntryProps): ReactElement => {
-    const navigation = useNavigation<StackNavigation>()
+const TimerRow = ({ entry, onEdit }: TimerRowProps): ReactElement => {
     const { units } = useStore().settingsStore
     const { climateTimerStore, commandStore } = useSelectedCar()
     const { timer, pendingChange } = entry
@@ -31,12 +32,7 @@ const TimerRow = ({ entry }: TimerEntryProps): ReactElement => {
 
     return (
         <View style={styles.row}>
-            <Touchable
-                accessibilityHint={translate("Timer_EditHint")}
-                disabled={isDeleted}
-                style={styles.texts}
-                onPress={() => navigation.navigate("ClimateTimer", { timerId: timer.timerId })}
-            >
+            <Touchable accessibilityHint={translate("Timer_EditHint")} disabled={isDeleted} style={styles.texts} onPress={onEdit}>
                 <AppText variant="title" color={timer.isOn && !isDeleted ? "text" : "textSecondary"}>
                     {time}
                 </AppText>
