@@ -35,7 +35,7 @@ export interface SnapshotCar {
     /** The links that Siri's Heat and Lock intents open. */
     heatUrl: string
     lockUrl: string
-    /** The actions that the watch may request now. Only the selected car has any. */
+    /** The actions that the watch may request now. Empty unless the car is selected. */
     allowedActions: WatchActionType[]
     /** Says where to allow watch actions while they are not allowed. */
     actionsHint: string | null
