@@ -1,5 +1,6 @@
 <?xml version="1.0" encoding="utf-8"?>
 <appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:configure="app.ursa.companion.widget.WidgetConfigurationActivity"
     android:description="@string/widget_small_description"
     android:initialLayout="@layout/rn_widget"
     android:minWidth="110dp"
@@ -9,4 +10,5 @@
     android:targetCellWidth="2"
     android:targetCellHeight="2"
     android:updatePeriodMillis="1800000"
-    android:widgetCategory="home_screen" />
+    android:widgetCategory="home_screen"
+    android:widgetFeatures="reconfigurable|configuration_optional" />
