@@ -1,3 +1,5 @@
+import { checkAndroidManifest } from "scripts/native/androidManifest"
+import { checkAndroidResources } from "scripts/native/androidResources"
 import { checkBridgeMethods } from "scripts/native/bridgeMethods"
 import { checkClassNames } from "scripts/native/classNames"
 import { checkCodegen } from "scripts/native/codegen"
@@ -16,6 +18,8 @@ const CHECKS: Record<string, (files: NativeFiles) => string[]> = {
     "Xcode project": checkXcodeProject,
     "Class names in manifests": checkClassNames,
     "iOS widgets and App Shortcuts": checkSwiftRegistrations,
+    "Android manifest": checkAndroidManifest,
+    "Android resources": checkAndroidResources,
     "Shared constants": checkSharedConstants,
     "Payload keys": checkPayloadKeys,
     "Bridge methods": checkBridgeMethods,

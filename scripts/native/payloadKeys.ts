@@ -1,12 +1,15 @@
 import { nativeRequestSchema } from "models/nativeRequest"
 import { watchRequestSchema } from "models/watchMessage"
-import { findCaptures, getSource, NativeFiles, COMMON_PACKAGE } from "scripts/native/nativeFiles"
+import { findCaptures, getSource, NativeFiles, COMMON_PACKAGE, PHONE_PACKAGE } from "scripts/native/nativeFiles"
+import { bluetoothDeviceSchema } from "services/bluetooth/Bluetooth"
 
 const SNAPSHOT_PATHS = ["ios/Shared/DisplaySnapshot.swift", `${COMMON_PACKAGE}/DisplaySnapshot.kt`]
 const WATCH_REQUEST_PATHS = ["ios/UrsaWatch/WatchRequest.swift", `${COMMON_PACKAGE}/WatchMessage.kt`]
 const COUNTDOWN_PATHS = ["ios/Shared/ChargeCountdown.swift"]
-const SHORTCUT_PATHS = ["ios/Ursa/LauncherShortcut.swift"]
-const NATIVE_REQUEST_PATHS = ["ios/Ursa/RequestQueue.swift"]
+const SHORTCUT_PATHS = ["ios/Ursa/LauncherShortcut.swift", `${PHONE_PACKAGE}/shortcuts/LauncherShortcuts.kt`]
+const LINK_REQUEST_PATHS = ["ios/Ursa/RequestQueue.swift", `${PHONE_PACKAGE}/bridge/RequestQueue.kt`]
+const REFRESH_CAR_REQUEST_PATHS = ["ios/Ursa/RequestQueue.swift"]
+const PAIRED_DEVICE_PATHS = [`${PHONE_PACKAGE}/bluetooth/PairedDevices.kt`]
 
 /** Reads an interface, struct or data class that declares one property per line. A nullable key ends with "?". */
 const findKeys = (source: string, typeName: string): string[] => {
@@ -35,7 +38,8 @@ export const checkPayloadKeys = (files: NativeFiles): string[] => {
         ...compareKeys(files, WATCH_REQUEST_PATHS, "WatchRequest", Object.keys(watchRequestSchema.shape)),
         ...compareKeys(files, COUNTDOWN_PATHS, "ChargeCountdown", findKeys(getSource(files, "models/chargeCountdown.ts"), "ChargeCountdown")),
         ...compareKeys(files, SHORTCUT_PATHS, "LauncherShortcut", findKeys(getSource(files, "models/appLink.ts"), "LauncherShortcut")),
-        ...compareKeys(files, NATIVE_REQUEST_PATHS, "LinkRequest", Object.keys(linkRequestSchema.shape)),
-        ...compareKeys(files, NATIVE_REQUEST_PATHS, "RefreshCarRequest", Object.keys(refreshCarRequestSchema.shape))
+        ...compareKeys(files, LINK_REQUEST_PATHS, "LinkRequest", Object.keys(linkRequestSchema.shape)),
+        ...compareKeys(files, REFRESH_CAR_REQUEST_PATHS, "RefreshCarRequest", Object.keys(refreshCarRequestSchema.shape)),
+        ...compareKeys(files, PAIRED_DEVICE_PATHS, "PairedDevice", Object.keys(bluetoothDeviceSchema.shape))
     ]
 }

@@ -3,7 +3,7 @@ import { COMMAND_TIMEOUT_MS, commandResultSchema, CommandStatus, HOLD_DURATION_M
 import { SNAPSHOT_VERSION, SPOKEN_AGE_PLACEHOLDER, WATCH_ACTION_TYPES } from "models/displaySnapshot"
 import { nativeRequestSchema } from "models/nativeRequest"
 import { findCaptures, getSource, NativeFiles, PHONE_PACKAGE, COMMON_PACKAGE, WEAR_PACKAGE } from "scripts/native/nativeFiles"
-import { HEADLESS_TASK_NAMES, NATIVE_EVENT_NAMES, WATCH_PAYLOAD_KEYS, WIDGET_NAMES } from "services/platformBridge/constants"
+import { HEADLESS_TASK_NAMES, NATIVE_EVENT_NAMES, WATCH_PAYLOAD_KEYS } from "services/platformBridge/constants"
 
 const SWIFT_CONSTANTS_PATH = "ios/Shared/BridgeConstants.swift"
 
@@ -11,6 +11,10 @@ const URL_SCHEME = URL_PREFIX.replace("://", "")
 const COMMAND_STATUSES: CommandStatus[] = [...commandResultSchema.shape.status.options, "timedOut"]
 const NATIVE_REQUEST_TYPES = nativeRequestSchema.options.map(({ shape }) => shape.type.value)
 const SWIFT_LINK_DESTINATIONS: LinkDestination[] = ["overview", "heat", "lock"]
+const WIDGET_CONFIGURATION_ATTRIBUTES = [
+    'android:configure="app.ursa.companion.widget.WidgetConfigurationActivity"',
+    'android:widgetFeatures="reconfigurable|configuration_optional"'
+]
 
 const quoteValue = (value: string): string => `"${value}"`
 const formatSwiftCases = (values: readonly string[]): string => `case ${values.join(", ")}\n`
@@ -31,6 +35,7 @@ const buildExpectedSnippets = (files: NativeFiles): Record<string, string[]> => 
     const appGroupElement = `<string>${getStringConstant(files, SWIFT_CONSTANTS_PATH, "appGroup")}</string>`
     const requestPath = getStringConstant(files, `${COMMON_PACKAGE}/WatchMessage.kt`, "REQUEST_PATH")
     const phoneCapability = getStringConstant(files, `${COMMON_PACKAGE}/WatchMessage.kt`, "PHONE_CAPABILITY")
+    const [linkRequestSchema] = nativeRequestSchema.options
 
     return {
         [SWIFT_CONSTANTS_PATH]: [
@@ -49,17 +54,18 @@ const buildExpectedSnippets = (files: NativeFiles): Record<string, string[]> => 
         "ios/Ursa/Ursa.entitlements": [appGroupElement],
         "ios/Ursa/UrsaCarPlay.entitlements": [appGroupElement],
         "ios/UrsaWidgets/UrsaWidgets.entitlements": [appGroupElement],
-        "android/app/src/main/AndroidManifest.xml": [
-            `android:scheme="${URL_SCHEME}"`,
-            `android:pathPrefix="${requestPath}"`,
-            ...Object.values(WIDGET_NAMES).map((name) => `android:name=".widget.${name}"`)
-        ],
+        "android/app/src/main/AndroidManifest.xml": [`android:scheme="${URL_SCHEME}"`, `android:pathPrefix="${requestPath}"`],
         "android/app/src/main/res/values/wear.xml": [`<item>${phoneCapability}</item>`],
+        "android/app/src/main/res/xml/widget_small.xml": WIDGET_CONFIGURATION_ATTRIBUTES,
+        "android/app/src/main/res/xml/widget_medium.xml": WIDGET_CONFIGURATION_ATTRIBUTES,
         [`${PHONE_PACKAGE}/bridge/HeadlessTask.kt`]: Object.values(HEADLESS_TASK_NAMES).map(quoteValue),
-        [`${PHONE_PACKAGE}/bridge/PlatformBridgeModule.kt`]: [
-            quoteValue(NATIVE_EVENT_NAMES.phoneSceneActive),
-            quoteValue(NATIVE_EVENT_NAMES.phoneSceneBackground)
-        ],
+        [`${PHONE_PACKAGE}/bridge/NativeEventEmitter.kt`]: [
+            NATIVE_EVENT_NAMES.phoneSceneActive,
+            NATIVE_EVENT_NAMES.phoneSceneBackground,
+            NATIVE_EVENT_NAMES.requestQueued
+        ].map(quoteValue),
+        [`${PHONE_PACKAGE}/bridge/RequestQueue.kt`]: [`type = "${linkRequestSchema.shape.type.value}"`],
+        [`${PHONE_PACKAGE}/shortcuts/LauncherShortcuts.kt`]: SHORTCUT_IDS.map((id) => `"${id}" to R.drawable`),
         [`${COMMON_PACKAGE}/DisplaySnapshot.kt`]: [
             `SNAPSHOT_VERSION = ${SNAPSHOT_VERSION}\n`,
             ...[...WATCH_ACTION_TYPES, ...COMMAND_STATUSES].map((value) => `@SerialName("${value}")`)

@@ -2,8 +2,8 @@ import { AppState } from "react-native"
 import { deviceAppLifecycle } from "services/lifecycle/deviceAppLifecycle"
 
 /**
- * Resolves `true` once the app is active, or `false` once it is in the background. In between, as in the 700 ms by which Android
- * reports the background late, it is not yet known whether the owner has left. On Android, "active" means that the activity is resumed.
+ * Resolves `true` once the app is active, or `false` once it is in the background. In between, as while Android's activity is
+ * paused but not stopped, it is not yet known whether the owner has left. On Android, "active" means that the activity is resumed.
  */
 const waitForStableState = (): Promise<boolean> =>
     new Promise((resolve) => {

@@ -1,4 +1,5 @@
 import { editFile } from "__tests__/scripts/native/editFile"
+import { PHONE_PACKAGE } from "scripts/native/nativeFiles"
 import { checkPayloadKeys } from "scripts/native/payloadKeys"
 
 test("reports a new TypeScript key for both Swift and Kotlin", () => {
@@ -26,9 +27,12 @@ test.each([
     ["ChargeCountdown", "ios/Shared/ChargeCountdown.swift", "completeAt"],
     ["LauncherShortcut", "ios/Ursa/LauncherShortcut.swift", "label"],
     ["LinkRequest", "ios/Ursa/RequestQueue.swift", "url"],
-    ["RefreshCarRequest", "ios/Ursa/RequestQueue.swift", "requestId"]
-])("reports a key that Swift's %s lacks", (typeName, path, key) => {
-    const files = editFile(path, `let ${key}:`, "let other:")
+    ["RefreshCarRequest", "ios/Ursa/RequestQueue.swift", "requestId"],
+    ["LauncherShortcut", `${PHONE_PACKAGE}/shortcuts/LauncherShortcuts.kt`, "label"],
+    ["LinkRequest", `${PHONE_PACKAGE}/bridge/RequestQueue.kt`, "url"],
+    ["PairedDevice", `${PHONE_PACKAGE}/bluetooth/PairedDevices.kt`, "address"]
+])("reports a key that %s lacks in %s", (typeName, path, key) => {
+    const files = editFile(path, new RegExp(`(let|val) ${key}:`), "$1 other:")
 
     expect(checkPayloadKeys(files)).toContain(`${path}: ${typeName} lacks key ${key}`)
 })

@@ -1,4 +1,5 @@
 import { editFile } from "__tests__/scripts/native/editFile"
+import { PHONE_PACKAGE } from "scripts/native/nativeFiles"
 import { checkSharedConstants } from "scripts/native/sharedConstants"
 
 test.each([
@@ -14,6 +15,10 @@ test.each([
     ["Android URL scheme", "android/app/src/main/AndroidManifest.xml", 'scheme="ursa"', 'scheme="other"'],
     ["Wear message path", "android/app/src/main/AndroidManifest.xml", "/ursa/request", "/ursa/command"],
     ["headless task name", "android/app/src/main/java/app/ursa/companion/bridge/HeadlessTask.kt", "UrsaRefresh", "Refresh"],
+    ["Android event name", `${PHONE_PACKAGE}/bridge/NativeEventEmitter.kt`, "requestQueued", "linkQueued"],
+    ["Android request type", `${PHONE_PACKAGE}/bridge/RequestQueue.kt`, '"link"', '"url"'],
+    ["launcher shortcut id", `${PHONE_PACKAGE}/shortcuts/LauncherShortcuts.kt`, '"heat"', '"climate"'],
+    ["widget configuration activity", "android/app/src/main/res/xml/widget_small.xml", "WidgetConfigurationActivity", "OtherActivity"],
     ["snapshot version", "android/common/kotlin/app/ursa/companion/common/DisplaySnapshot.kt", "VERSION = ", "VERSION = 9"]
 ])("reports a different %s", (_description, path, expectedText, replacement) => {
     expect(checkSharedConstants(editFile(path, expectedText, replacement))).toEqual([expect.stringMatching(`^${path}: expected .*${expectedText}`)])

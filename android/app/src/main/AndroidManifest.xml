@@ -18,7 +18,7 @@
     <uses-permission android:name="android.permission.USE_BIOMETRIC" />
     <uses-permission android:name="android.permission.VIBRATE" />
 
-    <!-- react-native-blob-util declares these. Ursa uses it only for files in the cache directory. -->
+    <!-- react-native-blob-util declares these. Ursa reaches shared files only through the system picker. -->
     <uses-permission
         android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION"
         tools:node="remove" />
