@@ -1,4 +1,7 @@
+import { useNavigation } from "@react-navigation/native"
 import CarScreen from "components/car/CarScreen"
+import ClimateRow from "components/climate/ClimateRow"
+import CarHealthRow from "components/health/CarHealthRow"
 import DashboardMap from "components/location/DashboardMap"
 import AttentionNotice from "components/overview/AttentionNotice"
 import BackgroundRefreshNotice from "components/overview/BackgroundRefreshNotice"
@@ -11,6 +14,7 @@ import { StateGroup } from "models/carState"
 import { ExpandedLayoutContext } from "providers/LayoutProvider"
 import { ReactElement, useContext, useState } from "react"
 import { StyleSheet, View } from "react-native"
+import { StackNavigation } from "screens/routes"
 
 const styles = StyleSheet.create({ dashboard: { flex: 1, flexDirection: "row" } })
 
@@ -18,6 +22,7 @@ const DISPLAYED_GROUPS: StateGroup[] = ["battery", "chargeLimit", "exterior", "c
 
 /** The first tab. In an expanded window it becomes the combined dashboard, with the map beside it and sliders for its actions. */
 const Overview = (): ReactElement => {
+    const navigation = useNavigation<StackNavigation>()
     const isDashboard = useContext(ExpandedLayoutContext)
     const [isTyrePanelOpen, setIsTyrePanelOpen] = useState(false)
     const Controls = isDashboard ? DashboardControls : PhoneControls
@@ -31,7 +36,11 @@ const Overview = (): ReactElement => {
                     {isTyrePanelOpen ? (
                         <TyrePanel state={state} onClose={() => setIsTyrePanelOpen(false)} />
                     ) : (
-                        <Controls state={state} onOpenTyres={() => setIsTyrePanelOpen(true)} />
+                        <>
+                            <Controls state={state} onOpenTyres={() => setIsTyrePanelOpen(true)} />
+                            <ClimateRow />
+                            <CarHealthRow state={state} onPress={() => navigation.navigate("CarHealth")} />
+                        </>
                     )}
                     <BackgroundRefreshNotice />
                 </>

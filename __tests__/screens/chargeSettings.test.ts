@@ -3,11 +3,11 @@ import { NIGHT_SCHEDULE } from "__tests__/support/carSettings"
 import { holdAction } from "__tests__/support/gestures"
 import { createPhone } from "__tests__/support/phone"
 import { advanceApp, applyChange, launchSignedIn, openTab, pressButton, selectOption, toggleSwitch } from "__tests__/support/renderApp"
-import { CAR_A } from "dev/fakes/cannedData"
+import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 
 const openCharging = async (readings = {}, capabilities = {}) => {
     const phone = createPhone()
-    phone.api.cars = [{ ...CAR_A, capabilities: { ...CAR_A.capabilities, ...capabilities } }]
+    phone.api.cars = [{ ...CAR_A, capabilities: { ...CAR_A.capabilities, ...capabilities } }, CAR_B]
     phone.api.reportReadings(CAR_A.vin, readings)
     const app = await launchSignedIn(phone)
     await openTab("Charging")
@@ -95,6 +95,17 @@ describe("current limit", () => {
         simulatedCar.setOnline(true)
         await advanceApp(60_000)
         expect(screen.getByText("In the car now: 13 A")).toBeOnTheScreen()
+    })
+
+    test("a car switch discards an unsaved value", async () => {
+        const { account } = await openCharging()
+        await pressButton("Current limit")
+        await selectOption("13 A")
+
+        await applyChange(() => account.carListStore.selectCar(CAR_B.vin))
+        await advanceApp(100)
+
+        expect(screen.getByRole("radio", { name: "16 A" })).toBeChecked()
     })
 
     test("a refusal stays on its row", async () => {

@@ -1,5 +1,4 @@
 import { faScrewdriverWrench } from "@fortawesome/free-solid-svg-icons/faScrewdriverWrench"
-import { useNavigation } from "@react-navigation/native"
 import AppText from "components/AppText"
 import { CarStateProps } from "components/car/CarStateProps"
 import { listHealthWarnings } from "components/health/describeHealth"
@@ -8,14 +7,16 @@ import LinkRow from "components/LinkRow"
 import { useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
-import { StackNavigation } from "screens/routes"
 import { formatDistance } from "utils/formatMeasurement"
 import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
+interface CarHealthRowProps extends CarStateProps {
+    onPress: () => void
+}
+
 /** The link to the Car screen. A warning replaces its odometer and next service. */
-const CarHealthRow = ({ state }: CarStateProps): ReactElement => {
-    const navigation = useNavigation<StackNavigation>()
+const CarHealthRow = ({ state, onPress }: CarHealthRowProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
     const outdatedAt = useSelectedCar().freshnessStore.getOutdatedTime("odometer")
     const { now } = clockStore
@@ -41,7 +42,7 @@ const CarHealthRow = ({ state }: CarStateProps): ReactElement => {
             iconColor={warnings.length > 0 ? "warning" : "accent"}
             title={translate("Car_Title")}
             hint={warnings.length > 0 ? warningText : details.filter(Boolean).join(" · ")}
-            onPress={() => navigation.navigate("CarHealth")}
+            onPress={onPress}
         />
     )
 }

@@ -2,8 +2,6 @@ import ActionSliders from "components/actions/ActionSliders"
 import { CarStateProps } from "components/car/CarStateProps"
 import PowerTiles from "components/charging/PowerTiles"
 import ScheduleOverrideRow from "components/charging/ScheduleOverrideRow"
-import ClimateRow from "components/climate/ClimateRow"
-import CarHealthRow from "components/health/CarHealthRow"
 import CarScene from "components/overview/CarScene"
 import TyreTile from "components/overview/TyreTile"
 import Tile from "components/Tile"
@@ -34,8 +32,6 @@ const DashboardControls = ({ state, onOpenTyres }: DashboardControlsProps): Reac
             </TileGrid>
             <ActionSliders />
             <ScheduleOverrideRow />
-            <ClimateRow />
-            <CarHealthRow state={state} />
         </>
     )
 }

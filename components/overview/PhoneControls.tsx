@@ -1,7 +1,5 @@
 import ActionButtons from "components/actions/ActionButtons"
 import { CarStateProps } from "components/car/CarStateProps"
-import ClimateRow from "components/climate/ClimateRow"
-import CarHealthRow from "components/health/CarHealthRow"
 import CarScene from "components/overview/CarScene"
 import TyreHandle from "components/overview/TyreHandle"
 import { observer } from "mobx-react"
@@ -20,8 +18,6 @@ const PhoneControls = ({ state, onOpenTyres }: PhoneControlsProps): ReactElement
             <TyreHandle state={state} onPress={onOpenTyres} />
         </CarScene>
         <ActionButtons actions={QUICK_ACTIONS} highlightedType={state.locked === false ? "lock" : undefined} buttonSize={64} />
-        <ClimateRow />
-        <CarHealthRow state={state} />
     </>
 )
 

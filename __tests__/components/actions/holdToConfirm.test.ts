@@ -2,17 +2,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native"
 import { answerConfirmation } from "__tests__/support/confirmation"
 import { beginHold, FULL_HOLD_MS, holdAction, moveSlider } from "__tests__/support/gestures"
 import { createPhone, silenceErrorLog } from "__tests__/support/phone"
-import {
-    advanceApp,
-    applyChange,
-    launchSignedIn,
-    openTab,
-    pressButton,
-    resizeWindow,
-    selectOption,
-    switchCar,
-    UNFOLDED_WINDOW
-} from "__tests__/support/renderApp"
+import { advanceApp, applyChange, launchSignedIn, NATIVE_VIEWS, resizeWindow, switchCar, UNFOLDED_WINDOW } from "__tests__/support/renderApp"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 import { createElement } from "react"
 import { createGestureController } from "react-native-gesture-handler/jest-utils"
@@ -79,11 +69,10 @@ describe("hold button", () => {
     })
 
     test("a hold that began before a car switch sends nothing to the next car", async () => {
-        const { account, api } = await launchSignedIn()
-        await openTab("Charging")
-        await pressButton(/Charge limit/)
-        await selectOption("90%")
-        const gesture = createGestureController("hold-setChargeLimit")
+        const { account, api } = await launchSignedIn(createPhone(), { ...NATIVE_VIEWS, MapView: null })
+        // Without a map, the dashboard's Flash button stays mounted across a car switch.
+        await resizeWindow(UNFOLDED_WINDOW)
+        const gesture = createGestureController("hold-flash")
         await applyChange(() => gesture.begin())
 
         await applyChange(() => account.carListStore.selectCar(CAR_B.vin))
