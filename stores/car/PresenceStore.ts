@@ -68,10 +68,12 @@ export class PresenceStore {
         this.dependencies.stateStore.subscribe((change) => this.handleStateChange(change))
     }
 
-    /** Never rejects: after a failed read, `currentLocation` stays `null`. */
+    /** Never rejects. A read that has failed is left to `RefreshStore`, because a second timeout could outlast a background task. */
     async confirmPosition(): Promise<void> {
-        if (this.needsPosition) {
-            await this.dependencies.syncStore.readGroups(MOVEMENT_GROUPS)
+        const { syncStore } = this.dependencies
+
+        if (this.needsPosition && !syncStore.failedGroups.includes("location")) {
+            await syncStore.readGroups(MOVEMENT_GROUPS)
         }
     }
 
