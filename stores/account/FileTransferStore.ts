@@ -37,12 +37,12 @@ export class FileTransferStore {
 
     /** A toast reports the outcome once the owner can see it. */
     async exportFile(type: ExportType, createFile: () => Promise<TextFile>): Promise<ExportStatus> {
-        const { deviceStore, files } = this.dependencies
+        const { files } = this.dependencies
 
         const status = await this.runTransfer(type, async () => {
             const file = await createFile()
 
-            return this.isOwnerPresent() ? deviceStore.runSystemPrompt(() => files.saveFile(file)) : "cancelled"
+            return this.isOwnerPresent() ? this.runPicker(() => files.saveFile(file)) : "cancelled"
         })
 
         if (status === "saved") {
@@ -56,10 +56,10 @@ export class FileTransferStore {
 
     /** Calls `applyFile` once the app is unlocked again. */
     importFile<Result>(maxByteCount: number, applyFile: (file: OpenFileResult) => Promise<Result>): Promise<Result | "cancelled" | "failed"> {
-        const { deviceStore, files, signal, visibilityStore } = this.dependencies
+        const { files, signal, visibilityStore } = this.dependencies
 
         return this.runTransfer("restore", async () => {
-            const file = await deviceStore.runSystemPrompt(() => files.openFile(maxByteCount))
+            const file = await this.runPicker(() => files.openFile(maxByteCount))
 
             await when(() => visibilityStore.isVisible, { signal })
 
@@ -83,6 +83,13 @@ export class FileTransferStore {
         } finally {
             this.setActiveTransfer(null)
         }
+    }
+
+    /** Android delivers a picker's result before the app returns to the foreground, which is when the lock decides whether to close. */
+    private runPicker<Result>(showPicker: () => Promise<Result>): Promise<Result> {
+        const { deviceStore, signal } = this.dependencies
+
+        return deviceStore.runSystemPrompt(showPicker).finally(() => when(() => deviceStore.isForeground, { signal }))
     }
 
     private isOwnerPresent(): boolean {
