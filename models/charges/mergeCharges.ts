@@ -56,6 +56,7 @@ const hasDifferentCorrection = (stored: Charge, imported: Charge): boolean =>
 /** Whether `imported` saw a level beyond one that `stored` could only bound. */
 const isFullerRecording = (stored: Charge, imported: Charge): boolean =>
     getAddedPct(imported) > getAddedPct(stored) &&
+    [imported.startLevel, imported.endLevel].every(({ accuracy }) => accuracy !== "estimated") &&
     ((stored.startLevel.accuracy === "bounded" && imported.startLevel.pct < stored.startLevel.pct) ||
         (stored.endLevel.accuracy === "bounded" && imported.endLevel.pct > stored.endLevel.pct))
 
@@ -74,20 +75,10 @@ const mergeCharge = (stored: Charge, imported: Charge): Charge => {
 const findDuplicates = (storedCharges: Charge[], importedCharges: Charge[]): Map<Charge, Charge[]> => {
     const storedById = new Map(storedCharges.map((charge) => [charge.id, charge]))
     const importedById = new Map(importedCharges.map((charge) => [charge.id, charge]))
-    const candidates = storedCharges
-        .filter(({ id }) => !importedById.has(id))
-        .map((charge) => ({ ...createRecording(charge), matchedLevels: new Array<Interval>() }))
+    const candidates = storedCharges.filter(({ id }) => !importedById.has(id)).map(createRecording)
 
-    const matchRecording = (imported: Recording): Charge[] => {
-        // A charge passes each level once, so one with a period of several days stands for only one night of them.
-        const matches = candidates.filter(
-            (candidate) => isSameCharge(candidate, imported) && !candidate.matchedLevels.some((levels) => overlapsByHalf(levels, imported.levels))
-        )
-
-        matches.forEach(({ matchedLevels }) => matchedLevels.push(imported.levels))
-
-        return matches.map(({ charge }) => charge)
-    }
+    const matchRecording = (imported: Recording): Charge[] =>
+        candidates.filter((candidate) => isSameCharge(candidate, imported)).map(({ charge }) => charge)
 
     return new Map(
         [...importedById.values()].map((imported) => {

@@ -37,10 +37,10 @@ describe("duplicates", () => {
         expect(mergeCharges([createTestCharge("01-05 21:00", "01-06 21:00")], [imported]).addedCharges).toEqual([imported])
     })
 
-    test("lets a charge with a period of several days stand for only one night", () => {
+    test("skips charges that a stored estimate over several days already covers", () => {
         const nights = [createTestCharge("01-04 00:00", "01-04 04:00"), createTestCharge("01-06 00:00", "01-06 04:00")]
 
-        expect(mergeCharges([createTestCharge("01-03 12:00", "01-07 12:00")], nights).addedCharges).toHaveLength(1)
+        expect(mergeCharges([createTestCharge("01-03 12:00", "01-07 12:00")], nights)).toEqual(NO_CHANGE)
     })
 
     test("adds a charge that the file repeats once", () => {

@@ -163,6 +163,7 @@ describe("failures", () => {
         ["a truncated backup", "damaged", () => BACKUP_TEXT.slice(0, -40)],
         ["an invalid value in the last car", "damaged", () => BACKUP_TEXT.replace(CAR_B.vin, "B")],
         ["a backup converted to Latin-1", "damaged", () => Buffer.from(BACKUP_TEXT, "latin1").toString()],
+        ["times in seconds", "damaged", () => BACKUP_TEXT.replace(/("time": \d+)000/g, "$1")],
         ["a later version", "newerVersion", () => '{"format":"ursa-backup","version":2}'],
         ["a file over 50 MB", "tooLarge", () => BACKUP_TEXT.padEnd(50_000_001)]
     ])("rejects %s as %s and changes nothing", async (_title, error, createText) => {

@@ -2,6 +2,7 @@ import { vinSchema } from "models/car"
 import { ALERT_TYPES } from "models/carAlert"
 import { chargeSchema } from "models/charges/charge"
 import { currencySchema } from "models/money"
+import { getMonthStart } from "models/month"
 import { nicknameSchema } from "models/nickname"
 import { savedLocationSchema } from "models/savedLocation"
 import { tariffSchema } from "models/tariff"
@@ -15,6 +16,9 @@ export const MAX_BACKUP_MEGABYTES = 50
 const BACKUP_FORMAT = "ursa-backup"
 const BACKUP_VERSION = 1
 
+/** Between a charge's `month` and its `startTime`. */
+const MAX_MONTH_DIFFERENCE = 120
+
 /** What a decoder puts in place of bytes that are not UTF-8. */
 const REPLACEMENT_CHARACTER = "\uFFFD"
 
@@ -22,16 +26,19 @@ const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT), version
 
 const capacitySchema = z.number().positive().nullable()
 
+/** Rejects times in seconds, which would date a charge in 1970. */
+const datedChargeSchema = chargeSchema.refine(({ month, startTime }) => startTime.time >= getMonthStart(month, -MAX_MONTH_DIFFERENCE))
+
 const carBackupSchema = z.object({
     vin: vinSchema,
     preferences: z.object({ nickname: nicknameSchema, hidden: z.boolean(), enteredCapacityKwh: capacitySchema, reportedCapacityKwh: capacitySchema }),
     climate: CLIMATE_RECORD.schema,
-    charges: z.array(chargeSchema)
+    charges: z.array(datedChargeSchema)
 })
 export type CarBackup = z.infer<typeof carBackupSchema>
 
 const backupSchema = z.object({
-    createdAt: z.iso.datetime(),
+    createdAt: z.string(),
     settings: z.object({
         chosenUnits: unitsSchema.partial(),
         liveUpdates: z.boolean(),
