@@ -42,7 +42,7 @@ const StackNavigator = (): ReactElement => (
             name="ChargeHistory"
             component={ChargeHistory}
             options={({ navigation }) => ({
-                title: translate("History_Title"),
+                title: translate("History_ShortTitle"),
                 headerRight: () => (
                     <HistoryHeaderButtons
                         onAddCharge={() => navigation.navigate("ChargeAdd")}

@@ -4,6 +4,7 @@ export default {
     Chart_FirstSeen: "First seen {{time}}",
 
     History_Title: "Charging history",
+    History_ShortTitle: "History",
     History_LastCharge: "Last charge: {{details}}",
     History_Loading: "Opening the history…",
     History_FailedTitle: "Could not open the history",
