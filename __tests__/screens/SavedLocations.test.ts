@@ -20,7 +20,7 @@ const openList = async (locations = [], phone = createPhone()) => {
 test("saves the car's position with a name, prices and switches", async () => {
     const store = await openList()
 
-    await pressButton(/^Save where/)
+    await pressButton(/^Add a place/)
     await typeText("Name", " Home ")
     await typeText("Price per kWh", "0,28")
     await toggleSwitch("Off-peak rate")
@@ -44,7 +44,7 @@ test.each([
 ])("refuses the name %j with the price %j", async (name, price, message) => {
     const store = await openList([{ ...HOME, position: AWAY_POSITION }])
 
-    await pressButton(/^Save where/)
+    await pressButton(/^Add a place/)
     await typeText("Name", name)
     await typeText("Price per kWh", price)
     await pressButton("Save")
@@ -69,9 +69,9 @@ test("gives the time of an old position", async () => {
     phone.api.reportReadings(CAR_A.vin, HOME_POSITION, getTimeAfter(-1440))
     await openList([], phone)
 
-    await pressButton(/^Save where/)
+    await pressButton(/^Add a place/)
 
-    expect(screen.getByText(/was last seen \(Thursday 10:00\)/)).toBeOnTheScreen()
+    expect(screen.getByText(/^Within .* was last seen \(Thursday 10:00\)/)).toBeOnTheScreen()
 })
 
 test("says so when the car has no position", async () => {
