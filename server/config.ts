@@ -1,6 +1,9 @@
+import { SECOND_MS } from "models/time"
 import { z } from "zod"
 
 const KEY_LENGTH_BYTES = 32
+const MAX_PORT = 65535
+const MAX_SHUTDOWN_DELAY_S = 300
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"]
 
 export interface OAuthClientConfig {
@@ -23,9 +26,15 @@ export interface PolestarConfig {
     images?: ImageConfig
 }
 
-export interface Config {
+export interface ListenAddress {
     host: string
     port: number
+}
+
+export interface Config extends ListenAddress {
+    metricsAddress?: ListenAddress
+    /** How long the server keeps serving after a stop signal, while its readiness check fails. */
+    shutdownDelayMs: number
     trustedProxies?: string[]
     stationsFile?: string
     redisUrl?: string
@@ -37,6 +46,9 @@ export interface Config {
 const textSchema = z.string("is required")
 const listSchema = textSchema.transform((text) => text.split(/\s*,\s*/))
 const urlSchema = textSchema.pipe(z.url("must be an absolute URL"))
+
+const createIntegerSchema = (max: number): z.ZodType<number> =>
+    textSchema.refine((text) => /^\d+$/.test(text) && Number(text) <= max, `must be an integer from 0 to ${max}`).transform(Number)
 
 // Passwords and tokens travel to these addresses.
 const makerUrlSchema = urlSchema.pipe(
@@ -73,10 +85,10 @@ const variablesSchema = z.object({
     POLESTAR_REDIRECT_URI: urlSchema,
     POLESTAR_USER_AGENT: textSchema.regex(/^[ -~]+$/, "must be printable ASCII"),
     HOST: hostSchema.default("127.0.0.1"),
-    PORT: textSchema
-        .refine((text) => /^\d+$/.test(text) && Number(text) <= 65535, "must be an integer from 0 to 65535")
-        .transform(Number)
-        .default(4000),
+    PORT: createIntegerSchema(MAX_PORT).default(4000),
+    METRICS_HOST: hostSchema.default("127.0.0.1"),
+    METRICS_PORT: createIntegerSchema(MAX_PORT).optional(),
+    SHUTDOWN_DELAY_S: createIntegerSchema(MAX_SHUTDOWN_DELAY_S).default(0),
     TRUST_PROXY: listSchema.pipe(z.array(proxySchema)).optional(),
     STATIONS_FILE: textSchema.optional(),
     REDIS_URL: z.url({ protocol: /^rediss?$/, hostname: /./, error: "must be a redis:// or rediss:// URL" }).optional()
@@ -98,6 +110,8 @@ export const parseConfig = (environment: Record<string, string | undefined>): Co
     return {
         host: variables.HOST,
         port: variables.PORT,
+        metricsAddress: variables.METRICS_PORT === undefined ? undefined : { host: variables.METRICS_HOST, port: variables.METRICS_PORT },
+        shutdownDelayMs: variables.SHUTDOWN_DELAY_S * SECOND_MS,
         trustedProxies: variables.TRUST_PROXY,
         stationsFile: variables.STATIONS_FILE,
         redisUrl: variables.REDIS_URL,

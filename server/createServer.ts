@@ -7,12 +7,15 @@ import { Config } from "server/config"
 import { drainRequestsOnClose } from "server/drainRequestsOnClose"
 import { DEFAULT_TIMINGS, getRequestTimeoutMs, MAX_PAYLOAD_BYTES, Timings } from "server/limits"
 import { createLogOptions, logResponse, LogStream } from "server/logging"
+import { Metrics } from "server/metrics/Metrics"
+import { serveMetrics } from "server/metrics/serveMetrics"
 import { createPolestar } from "server/polestar/createPolestar"
 import { SignInLimiter } from "server/rateLimits/SignInLimiter"
 import { addAuthRoutes } from "server/routes/authRoutes"
 import { requireSession } from "server/routes/authentication"
 import { addCarRoutes } from "server/routes/carRoutes"
 import { addCommandRoutes } from "server/routes/commandRoutes"
+import { addHealthRoutes } from "server/routes/healthRoutes"
 import { addLiveRoutes, WEBSOCKET_OPTIONS } from "server/routes/liveRoutes"
 import { RouteDependencies } from "server/routes/RouteDependencies"
 import { sendError } from "server/routes/sendError"
@@ -29,6 +32,8 @@ export interface ServerOptions {
     timings?: Partial<Timings>
     /** Defaults to standard output. */
     logStream?: LogStream
+    /** Once it aborts, the readiness check fails. */
+    shutdownSignal?: AbortSignal
 }
 
 const closeDependenciesOnClose = (server: FastifyInstance, dependencies: RouteDependencies): void => {
@@ -63,12 +68,34 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
         frameworkErrors: sendError
     })
     const sharedState = config.redisUrl === undefined ? new MemoryState() : await RedisState.connect(config.redisUrl, server.log)
-    const polestar = createPolestar(config.polestar, sharedState, timings, server.log)
+    const metrics = new Metrics(sharedState)
+    const polestar = createPolestar(config.polestar, {
+        sharedState,
+        timings,
+        log: server.log,
+        retriesReads: true,
+        onCall: (call) => metrics.recordMakerCall(call)
+    })
     const sessions = new SessionService(polestar.identity, new TokenCipher(config.tokenEncryptionKeys), sharedState, timings, server.log)
     const signInLimiter = new SignInLimiter(sharedState, config.tokenEncryptionKeys[0])
-    const commands = new CommandRegistry(polestar.commands, sharedState, timings)
+    const commands = new CommandRegistry(polestar.commands, sharedState, timings, metrics)
     const isClustered = config.redisUrl !== undefined
-    const dependencies: RouteDependencies = { polestar, sessions, signInLimiter, sharedState, isClustered, commands, stationIndex, timings }
+    const dependencies: RouteDependencies = {
+        polestar,
+        sessions,
+        signInLimiter,
+        sharedState,
+        isClustered,
+        commands,
+        stationIndex,
+        timings,
+        metrics,
+        shutdownSignal: options.shutdownSignal
+    }
+
+    if (config.metricsAddress !== undefined) {
+        serveMetrics(server, metrics.registry, config.metricsAddress)
+    }
 
     server.removeContentTypeParser("text/plain")
     server.setValidatorCompiler(validatorCompiler)
@@ -81,6 +108,7 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
     // Fastify's hooks do not run for a malformed URL or during a shutdown.
     server.server.prependListener("request", (_request, response) => response.setHeader("cache-control", "no-store"))
     server.addHook("onResponse", logResponse)
+    server.addHook("onResponse", async (_request, reply) => metrics.recordResponse(reply))
     closeDependenciesOnClose(server, dependencies)
     drainRequestsOnClose(server)
 
@@ -92,7 +120,7 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
         await authenticatedScope.register(addCarRoutes, dependencies)
         await authenticatedScope.register(addCommandRoutes, dependencies)
     })
-    server.get("/health", async () => ({ status: "ok" }))
+    await server.register(addHealthRoutes, dependencies)
 
     return server
 }

@@ -5,6 +5,8 @@ export interface LogStream {
     write(line: string): void
 }
 
+export type FailureLog = Pick<FastifyBaseLogger, "warn" | "error">
+
 /** Fastify's own request lines and the WebSocket plugin's `path` hold the URL, and with it a VIN or a position. */
 export const createLogOptions = (stream?: LogStream): Pick<FastifyServerOptions, "logger" | "logController"> => ({
     logger: { stream, redact: ["path"] },
@@ -29,7 +31,7 @@ const describeError = (error: unknown): object | undefined =>
         : undefined
 
 /** Logs a fault of the server or the maker. The client's own errors appear only as a status. */
-export const logFailure = (log: FastifyBaseLogger, error: ServerError, context: string): void => {
+export const logFailure = (log: FailureLog, error: ServerError, context: string): void => {
     if (error.httpStatus >= 500) {
         log.error({ code: error.code, cause: describeError(error.cause) }, `${context}: ${error.message}`)
     }

@@ -1,11 +1,15 @@
+import { setTimeout as sleep } from "node:timers/promises"
 import { parseConfig } from "server/config"
 import { createServer } from "server/createServer"
 
 const startServer = async (): Promise<void> => {
     const config = parseConfig(process.env)
-    const server = await createServer(config)
+    const shutdown = new AbortController()
+    const server = await createServer(config, { shutdownSignal: shutdown.signal })
 
     const stopServer = async (): Promise<void> => {
+        shutdown.abort()
+        await sleep(config.shutdownDelayMs)
         await server.close()
         server.log.info("Server stopped")
         // A maker call that outlived its request would delay a natural exit.

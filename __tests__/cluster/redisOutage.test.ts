@@ -1,4 +1,4 @@
-import { createClient, createCommand, matchError, requestSignIn, waitForAssertion, waitUntil } from "__tests__/support/backend"
+import { createClient, createCommand, matchError, requestSignIn, sendRequest, waitForAssertion, waitUntil } from "__tests__/support/backend"
 import { startCluster, VIN } from "__tests__/support/cluster"
 
 const SERVICE_UNAVAILABLE = matchError(503, "serviceUnavailable")
@@ -10,6 +10,16 @@ describe("while Redis is down", () => {
         redis.setMode(mode)
 
         expect((await first.getState(VIN)).status).toBe(200)
+    })
+
+    it("a process stays in service and reports that it is degraded", async () => {
+        const { redis, first } = await startCluster()
+
+        redis.setMode("reset")
+
+        await waitForAssertion(async () =>
+            expect(await sendRequest("GET", `${first.serverUrl}/ready`)).toMatchObject({ status: 200, body: { status: "degraded" } })
+        )
     })
 
     it("a process starts, and relays live state", async () => {

@@ -8,6 +8,12 @@ describe("server", () => {
         expect(control.calls).toEqual([])
     })
 
+    it("is ready without Redis", async () => {
+        const { serverUrl } = await startTestBackend()
+
+        expect(await sendRequest("GET", `${serverUrl}/ready`)).toMatchObject({ status: 200, body: { status: "ready" } })
+    })
+
     it.each(["/cars", "/cars/short/state", "/cars/%zz/state", "/unknown"])("forbids caching of the response to %s", async (path) => {
         const { owner } = await startSignedIn()
 

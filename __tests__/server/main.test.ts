@@ -30,6 +30,17 @@ describe("production entry point", () => {
 })
 
 describe("SIGTERM", () => {
+    it("fails the readiness check but still serves during SHUTDOWN_DELAY_S", async () => {
+        const { server } = await startServerProcess({ environment: { SHUTDOWN_DELAY_S: "300" } })
+        const owner = await signIn(server.url)
+
+        cleanUpAfterTest(() => process.kill(server.pid, "SIGKILL"))
+        server.stop()
+        await waitUntil(async () => (await sendRequest("GET", `${server.url}/ready`)).status === 503)
+
+        expect((await owner.getCars()).status).toBe(200)
+    })
+
     it("closes a live stream with code 1001", async () => {
         const { server } = await startServerProcess()
         const owner = await signIn(server.url)

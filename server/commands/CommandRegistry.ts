@@ -4,6 +4,7 @@ import { isResultReady } from "models/commandDefinitions"
 import { EpochMs, SECOND_MS, toIsoTime } from "models/time"
 import { CommandRecord, CommandRecordStore, getRecordKey } from "server/commands/CommandRecordStore"
 import { COMMANDS_PER_ACCOUNT, COMMANDS_PER_CAR, getRequestTimeoutMs, Timings } from "server/limits"
+import { Metrics } from "server/metrics/Metrics"
 import { CommandSender } from "server/polestar/commands/CommandSender"
 import { countRequest } from "server/rateLimits/countRequest"
 import { hasErrorCode, ServerError, toServerError } from "server/ServerError"
@@ -42,7 +43,8 @@ export class CommandRegistry {
     constructor(
         private readonly sender: CommandSender,
         private readonly state: SharedState,
-        private readonly timings: Timings
+        private readonly timings: Timings,
+        private readonly metrics: Metrics
     ) {
         this.records = new CommandRecordStore(state)
     }
@@ -121,6 +123,7 @@ export class CommandRegistry {
     ): Promise<CommandResult> {
         const key = getRecordKey(session.accountId, request.id)
         const record = { ...claimedRecord }
+        let completion = Promise.resolve()
 
         try {
             // Only a new id is counted: a 429 for a repeat would tell the app that the command was not sent.
@@ -136,7 +139,11 @@ export class CommandRegistry {
 
             record.result = { ...record.result, sentAt: toIsoTime(Date.now()) }
             this.followedKeys.set(key, true)
-            await this.sender.sendCommand(command, (progress) => this.updateResult(key, record, progress))
+
+            const sentCommand = this.sender.sendCommand(command, (progress) => this.updateResult(key, record, progress))
+
+            completion = sentCommand.completion
+            await sentCommand.acceptance
             record.response = "accepted"
             await this.records.saveRecord(key, record)
 
@@ -156,6 +163,8 @@ export class CommandRegistry {
             }
 
             throw error
+        } finally {
+            completion.then(() => this.metrics.recordCommand(record))
         }
     }
 

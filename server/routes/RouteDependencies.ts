@@ -1,5 +1,6 @@
 import { CommandRegistry } from "server/commands/CommandRegistry"
 import { Timings } from "server/limits"
+import { Metrics } from "server/metrics/Metrics"
 import { Polestar } from "server/polestar/createPolestar"
 import { SignInLimiter } from "server/rateLimits/SignInLimiter"
 import { SessionService } from "server/session/SessionService"
@@ -16,4 +17,6 @@ export interface RouteDependencies {
     commands: CommandRegistry
     stationIndex: StationIndex | undefined
     timings: Timings
+    metrics: Metrics
+    shutdownSignal: AbortSignal | undefined
 }

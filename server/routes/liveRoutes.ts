@@ -40,7 +40,7 @@ const closeForShutdown = (connections: LiveConnection[], maxDurationMs: number):
 }
 
 export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, dependencies) => {
-    const { polestar, sessions, commands, sharedState, isClustered, timings } = dependencies
+    const { polestar, sessions, commands, sharedState, isClustered, timings, metrics } = dependencies
     const connections = new Set<LiveConnection>()
     const connectionsByAccount = new Map<string, Set<LiveConnection>>()
 
@@ -85,7 +85,11 @@ export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (se
         const connection = new LiveConnection(socket, timings, request.log)
 
         connections.add(connection)
-        connection.onClose(() => connections.delete(connection))
+        metrics.liveConnections.inc()
+        connection.onClose(() => {
+            connections.delete(connection)
+            metrics.liveConnections.dec()
+        })
 
         try {
             const session = await sessions.verifyAccessToken(await connection.receiveAccessToken())

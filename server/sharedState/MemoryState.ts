@@ -13,6 +13,10 @@ export class MemoryState implements SharedState {
     private readonly events = new EventEmitter().setMaxListeners(0)
     private readonly startedAt = Date.now()
 
+    isAvailable(): boolean {
+        return true
+    }
+
     async getValue(key: StateKey): Promise<string | undefined> {
         return this.getCache(key).get(key)
     }

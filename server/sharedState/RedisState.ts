@@ -78,6 +78,10 @@ export class RedisState implements SharedState {
         return state
     }
 
+    isAvailable(): boolean {
+        return this.client.status === "ready"
+    }
+
     async getValue(key: StateKey): Promise<string | undefined> {
         return (await this.client.get(key).catch(throwOutageError)) ?? undefined
     }

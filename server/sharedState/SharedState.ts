@@ -13,6 +13,8 @@ export interface Counter {
 
 /** The short-lived state that all server processes see. A method that returns a promise rejects with `serviceUnavailable` during an outage. */
 export interface SharedState {
+    /** False during a known outage. It makes no call, so it never waits. */
+    isAvailable(): boolean
     getValue(key: StateKey): Promise<string | undefined>
     setValue(key: StateKey, value: string, ttlMs: number): Promise<void>
     deleteValue(key: StateKey): Promise<void>

@@ -1,13 +1,13 @@
-import { FastifyBaseLogger } from "fastify"
 import { LRUCache } from "lru-cache"
 import { Car, vinSchema } from "models/car"
 import { ImageConfig } from "server/config"
 import { Timings } from "server/limits"
-import { logFailure } from "server/logging"
+import { FailureLog, logFailure } from "server/logging"
 import { decodeCar } from "server/polestar/cars/decodeCar"
 import { fetchImageUrls } from "server/polestar/cars/fetchImageUrls"
 import { CarInformation } from "server/polestar/generated/car_information_pb"
 import { GrpcClient } from "server/polestar/grpc/GrpcClient"
+import { MakerCallMonitor } from "server/polestar/MakerCallMonitor"
 import { runWithTimeout } from "server/polestar/runWithTimeout"
 import { ServerError, toServerError } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
@@ -20,8 +20,9 @@ export class CarService {
     constructor(
         private readonly grpc: GrpcClient,
         private readonly imageConfig: ImageConfig | undefined,
+        private readonly monitor: MakerCallMonitor,
         private readonly timings: Timings,
-        private readonly log: FastifyBaseLogger
+        private readonly log: FailureLog
     ) {
         this.carsByAccountId = new LRUCache({ max: MAX_CACHED_ACCOUNTS, ttl: timings.carListLifetimeMs, ttlAutopurge: true })
     }
@@ -69,7 +70,7 @@ export class CarService {
             return undefined
         }
 
-        return fetchImageUrls(this.imageConfig, imageAccessToken, AbortSignal.timeout(this.timings.secondaryCallTimeoutMs), (error) =>
+        return fetchImageUrls(this.imageConfig, this.monitor, imageAccessToken, AbortSignal.timeout(this.timings.secondaryCallTimeoutMs), (error) =>
             logFailure(this.log, toServerError(error), "Car image lookup failed")
         )
     }

@@ -1,5 +1,6 @@
 import { ImageConfig } from "server/config"
 import { fetchJsonFromMaker } from "server/polestar/fetchFromMaker"
+import { MakerCallMonitor } from "server/polestar/MakerCallMonitor"
 import { z } from "zod"
 
 const SIDE_VIEW_ANGLE = 0
@@ -43,18 +44,23 @@ const fetchSideViewUrl = async (config: ImageConfig, specification: Specificatio
 /** Returns the URL of each car's side view by VIN. It passes each failure to `onError` and returns the URLs that it obtained. */
 export const fetchImageUrls = async (
     config: ImageConfig,
+    monitor: MakerCallMonitor,
     accessToken: string,
     signal: AbortSignal,
     onError: (error: unknown) => void
 ): Promise<Map<string, string | undefined>> => {
     const urlsByVin = new Map<string, string | undefined>()
     const request = createPostRequest({ ...CARS_QUERY, variables: {} }, { authorization: `Bearer ${accessToken}` }, signal)
-    const response = await fetchJsonFromMaker(`${config.apiUrl}/mystar-v2/`, request, carsResponseSchema).catch(onError)
+    const response = await monitor
+        .runCall(CARS_QUERY.operationName, () => fetchJsonFromMaker(`${config.apiUrl}/mystar-v2/`, request, carsResponseSchema))
+        .catch(onError)
     const specifications = response?.data.getConsumerCarsV2.filter((specification) => specification !== null) ?? []
 
     await Promise.all(
         specifications.map((specification) =>
-            fetchSideViewUrl(config, specification, signal).then((url) => urlsByVin.set(specification.vin, url), onError)
+            monitor
+                .runCall(IMAGES_QUERY.operationName, () => fetchSideViewUrl(config, specification, signal))
+                .then((url) => urlsByVin.set(specification.vin, url), onError)
         )
     )
 

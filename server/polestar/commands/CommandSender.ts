@@ -1,5 +1,5 @@
 import { CommandRequest, CommandType, isCommandUnfinished } from "models/command"
-import { getCommandKind, isCommandSupported } from "models/commandDefinitions"
+import { getCommandKind, isCommandSupported, isResultReady } from "models/commandDefinitions"
 import { findParameterError } from "models/commandValidation"
 import { Timings } from "server/limits"
 import { CarService } from "server/polestar/cars/CarService"
@@ -16,6 +16,13 @@ type ProgressListener = (progress: CommandProgress) => void
 interface PreparedCommand {
     type: CommandType
     call: CommandCall
+}
+
+interface SentCommand {
+    /** Settles at the maker's first status. */
+    acceptance: Promise<void>
+    /** Resolves when the result is ready or the call has ended. */
+    completion: Promise<void>
 }
 
 const createUnknownOutcomeError = (cause?: unknown): ServerError =>
@@ -71,12 +78,20 @@ export class CommandSender {
         return { type: command.type, call }
     }
 
-    /** Sends `command` once and settles at the maker's first status. `onProgress` also receives the later ones, even after a timeout. */
-    sendCommand(command: PreparedCommand, onProgress: ProgressListener): Promise<void> {
+    /** Sends `command` once. `onProgress` receives each of the maker's statuses, even after a timeout. */
+    sendCommand(command: PreparedCommand, onProgress: ProgressListener): SentCommand {
+        let resolveCompletion = (): void => undefined
+        const completion = new Promise<void>((resolve) => {
+            resolveCompletion = resolve
+        })
         // Only the first call of `resolve` or `reject` counts: a reset after the first status does not fail the command.
         const acceptance = new Promise<void>((resolve, reject) => {
             const handleProgress: ProgressListener = (progress) => {
                 onProgress(progress)
+
+                if (isResultReady(command.type, { isDelivered: false, ...progress })) {
+                    resolveCompletion()
+                }
 
                 if (progress.error) {
                     reject(new ServerError(progress.error, "The maker rejected the command"))
@@ -85,13 +100,15 @@ export class CommandSender {
                 }
             }
 
-            this.readProgress(command, handleProgress).then(
-                () => reject(createUnknownOutcomeError()),
-                (error: unknown) => reject(convertCallError(error))
-            )
+            this.readProgress(command, handleProgress)
+                .then(
+                    () => reject(createUnknownOutcomeError()),
+                    (error: unknown) => reject(convertCallError(error))
+                )
+                .finally(resolveCompletion)
         })
 
-        return runWithTimeout(this.timings.makerCallTimeoutMs, () => acceptance)
+        return { acceptance: runWithTimeout(this.timings.makerCallTimeoutMs, () => acceptance), completion }
     }
 
     /** The maker has no lookup by id, so a command's result exists only on the stream of its own call. */

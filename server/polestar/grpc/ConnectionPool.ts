@@ -2,6 +2,7 @@ import { ChannelOptions, Client, credentials } from "@grpc/grpc-js"
 import { MINUTE_MS, SECOND_MS } from "models/time"
 import { cacheDiscovery, DISCOVERY_TIMEOUT_MS } from "server/polestar/cacheDiscovery"
 import { fetchJsonFromMaker } from "server/polestar/fetchFromMaker"
+import { MakerCallMonitor } from "server/polestar/MakerCallMonitor"
 import { z } from "zod"
 
 /** HTTP/2 servers commonly allow 100 concurrent streams per connection; a further call would wait behind live streams that never end. */
@@ -50,9 +51,10 @@ export class ConnectionPool {
 
     constructor(
         private readonly discoveryUrl: string,
-        private readonly userAgent: string
+        private readonly userAgent: string,
+        monitor: MakerCallMonitor
     ) {
-        this.getAddress = cacheDiscovery(() => discoverAddress(discoveryUrl))
+        this.getAddress = cacheDiscovery(() => monitor.runCall("DiscoverHost", () => discoverAddress(discoveryUrl)))
     }
 
     /** Reserves capacity for one call. */

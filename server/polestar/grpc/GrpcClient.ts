@@ -1,9 +1,10 @@
 import { create, DescMessage, DescMethodServerStreaming, DescMethodUnary, MessageInitShape, MessageShape, toBinary } from "@bufbuild/protobuf"
 import { ClientReadableStream, Metadata, ServiceError } from "@grpc/grpc-js"
-import { FastifyBaseLogger } from "fastify"
+import { FailureLog } from "server/logging"
 import { ConnectionPool } from "server/polestar/grpc/ConnectionPool"
 import { decodeMessage } from "server/polestar/grpc/decodeMessage"
 import { convertGrpcError, isTransientError } from "server/polestar/grpc/grpcErrors"
+import { getFailureOutcome, MakerCallMonitor } from "server/polestar/MakerCallMonitor"
 import { RateLimitTracker } from "server/polestar/RateLimitTracker"
 import { ServerError } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
@@ -27,7 +28,9 @@ export class GrpcClient {
     constructor(
         private readonly connectionPool: ConnectionPool,
         private readonly rateLimits: RateLimitTracker,
-        private readonly log: FastifyBaseLogger
+        private readonly monitor: MakerCallMonitor,
+        private readonly log: FailureLog,
+        private readonly retriesReads: boolean
     ) {}
 
     /** Makes exactly one call and yields its responses. Leaving the iteration, or aborting `signal`, cancels the call. */
@@ -44,6 +47,7 @@ export class GrpcClient {
             throw new ServerError("makerTimeout", `${method.name} was cancelled before it started`)
         }
 
+        const reportOutcome = this.monitor.startCall(method.name)
         // On the wire, a unary call is a stream with one response.
         const call = client.makeServerStreamRequest(
             `/${method.parent.typeName}/${method.name}`,
@@ -67,19 +71,26 @@ export class GrpcClient {
         })
 
         try {
-            yield* call
+            for await (const response of call) {
+                reportOutcome("ok")
+                yield response
+            }
+
+            reportOutcome("empty")
         } catch (reason) {
             const error = convertGrpcError(reason as ServiceError, responseHeaders)
+            const cause: unknown = signal.aborted ? signal.reason : error
 
             this.rateLimits.recordFailure(kind, session.accountId, error)
-            this.logCallFailure(method.name, signal.aborted ? signal.reason : error)
+            this.logCallFailure(method.name, cause)
+            reportOutcome(cause instanceof ServerError ? getFailureOutcome(cause) : "cancelled")
             throw error
         } finally {
             setTimeout(cancelCall, CANCELLATION_DELAY_MS).unref()
         }
     }
 
-    /** Returns the first response, because some reads exist only as streams that never end. Retries once, so it is not for commands. */
+    /** Returns the first response, because some reads exist only as streams that never end. It can retry, so it is not for commands. */
     async readResponse<Input extends DescMessage, Output extends DescMessage>(
         method: GrpcMethod<Input, Output>,
         request: MessageInitShape<Input>,
@@ -93,7 +104,9 @@ export class GrpcClient {
             throw new ServerError("makerUnavailable", `${method.name} ended without a response`)
         }
 
-        return attemptRead().catch((error: unknown) => (isTransientError(error) && !context.signal.aborted ? attemptRead() : Promise.reject(error)))
+        return attemptRead().catch((error: unknown) =>
+            this.retriesReads && isTransientError(error) && !context.signal.aborted ? attemptRead() : Promise.reject(error)
+        )
     }
 
     /** Closing a connection does not end its calls. */

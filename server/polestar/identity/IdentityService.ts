@@ -1,11 +1,11 @@
-import { FastifyBaseLogger } from "fastify"
 import { Credentials } from "models/auth"
 import { EpochMs } from "models/time"
 import { PolestarConfig } from "server/config"
 import { Timings } from "server/limits"
-import { logFailure } from "server/logging"
+import { FailureLog, logFailure } from "server/logging"
 import { LoginFlow } from "server/polestar/identity/LoginFlow"
 import { MakerTokens, OAuthClient } from "server/polestar/identity/OAuthClient"
+import { MakerCallMonitor } from "server/polestar/MakerCallMonitor"
 import { RateLimitTracker } from "server/polestar/RateLimitTracker"
 import { runWithTimeout } from "server/polestar/runWithTimeout"
 import { toServerError } from "server/ServerError"
@@ -19,6 +19,8 @@ interface Authorization {
     imageAccessToken: string | undefined
     imageRefreshToken: string | undefined
 }
+
+type RefreshTokens = Pick<RefreshClaims, "accountId" | "makerRefreshToken" | "imageRefreshToken">
 
 const toAuthorization = (app: MakerTokens, image: Partial<MakerTokens> = {}): Authorization => ({
     makerAccessToken: app.accessToken,
@@ -36,8 +38,9 @@ export class IdentityService {
     constructor(
         config: PolestarConfig,
         private readonly rateLimits: RateLimitTracker,
+        private readonly monitor: MakerCallMonitor,
         private readonly timings: Timings,
-        private readonly log: FastifyBaseLogger
+        private readonly log: FailureLog
     ) {
         this.appClient = new OAuthClient(config.issuerUrl, config.appClient)
         this.webClient = config.images && new OAuthClient(config.issuerUrl, config.images.webClient)
@@ -49,9 +52,12 @@ export class IdentityService {
         const flow = new LoginFlow(this.trustedOrigins)
         const getRemainingMs = (): number => Math.max(deadline - Date.now(), 0)
         const app = await this.rateLimits.runUnlessRateLimited("signIn", credentials.email, () =>
-            runWithTimeout(getRemainingMs(), (signal) => this.appClient.requestTokens((url) => flow.fetchCallbackUrl(url, signal, credentials)))
+            this.monitor.runCall("SignIn", () =>
+                runWithTimeout(getRemainingMs(), (signal) => this.appClient.requestTokens((url) => flow.fetchCallbackUrl(url, signal, credentials)))
+            )
         )
         const image = await this.callWebClient(
+            "SignInForImages",
             (client, signal) => client.requestTokens((url) => flow.fetchCallbackUrl(url, signal)),
             Math.min(this.timings.secondaryCallTimeoutMs, getRemainingMs())
         )
@@ -59,31 +65,36 @@ export class IdentityService {
         return { subject: app.subject, authorization: toAuthorization(app, image) }
     }
 
-    async refreshAuthorization({ accountId, makerRefreshToken, imageRefreshToken }: RefreshClaims): Promise<Authorization> {
+    async refreshAuthorization({ accountId, makerRefreshToken, imageRefreshToken }: RefreshTokens): Promise<Authorization> {
         // In sequence: if the first refresh fails, the app keeps a token in which the second is still unused.
-        const app = await this.rateLimits.runUnlessRateLimited("refresh", accountId, () => this.appClient.refreshTokens(makerRefreshToken))
-        const image = imageRefreshToken ? await this.callWebClient((client) => client.refreshTokens(imageRefreshToken)) : undefined
+        const app = await this.rateLimits.runUnlessRateLimited("refresh", accountId, () =>
+            this.monitor.runCall("RefreshToken", () => this.appClient.refreshTokens(makerRefreshToken))
+        )
+        const image = imageRefreshToken
+            ? await this.callWebClient("RefreshImageToken", (client) => client.refreshTokens(imageRefreshToken))
+            : undefined
 
         return toAuthorization(app, image ?? { refreshToken: imageRefreshToken })
     }
 
     /** A rate limit does not suspend this call, because the app discards its tokens and cannot repeat it. */
-    async revokeAuthorization({ makerRefreshToken, imageRefreshToken }: RefreshClaims): Promise<void> {
+    async revokeAuthorization({ makerRefreshToken, imageRefreshToken }: RefreshTokens): Promise<void> {
         await Promise.all([
-            this.appClient.revokeRefreshToken(makerRefreshToken),
-            imageRefreshToken && this.callWebClient((client) => client.revokeRefreshToken(imageRefreshToken))
+            this.monitor.runCall("RevokeToken", () => this.appClient.revokeRefreshToken(makerRefreshToken)),
+            imageRefreshToken && this.callWebClient("RevokeImageToken", (client) => client.revokeRefreshToken(imageRefreshToken))
         ])
     }
 
     /** A failure of the web client costs only the car images. */
     private async callWebClient<Result>(
+        method: string,
         call: (client: OAuthClient, signal: AbortSignal) => Promise<Result>,
         timeoutMs = this.timings.secondaryCallTimeoutMs
     ): Promise<Result | undefined> {
         const { webClient } = this
 
         try {
-            return webClient && (await runWithTimeout(timeoutMs, (signal) => call(webClient, signal)))
+            return webClient && (await this.monitor.runCall(method, () => runWithTimeout(timeoutMs, (signal) => call(webClient, signal))))
         } catch (error) {
             logFailure(this.log, toServerError(error), "Car image authorization failed")
 

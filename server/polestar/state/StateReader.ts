@@ -3,7 +3,7 @@ import { Timings } from "server/limits"
 import { CarService } from "server/polestar/cars/CarService"
 import { GrpcClient } from "server/polestar/grpc/GrpcClient"
 import { isTransientError, MakerRefusalError } from "server/polestar/grpc/grpcErrors"
-import { buildStateUpdate } from "server/polestar/state/GroupReport"
+import { buildStateUpdate, GroupReport } from "server/polestar/state/GroupReport"
 import { readParkedPosition, ReportReader, STATE_SOURCES } from "server/polestar/state/stateSources"
 import { runWithTimeout } from "server/polestar/runWithTimeout"
 import { Session } from "server/session/TokenCipher"
@@ -16,7 +16,7 @@ interface GroupRead {
 const createRead = (group: StateGroup): GroupRead => ({ group, readReport: STATE_SOURCES[group].readReport })
 
 /** A full sync also reads the parked position. */
-const createReads = (groups: StateGroup[]): GroupRead[] =>
+export const createReads = (groups: StateGroup[]): GroupRead[] =>
     isFullSync(groups) ? [...groups.map(createRead), { group: "location", readReport: readParkedPosition }] : groups.map(createRead)
 
 /** A refusal means that the car does not have the group. */
@@ -36,11 +36,7 @@ export class StateReader {
      */
     async readState(session: Session, vin: string, groups = STATE_GROUPS): Promise<CarStateUpdate> {
         const reads = createReads(groups)
-        const results = await Promise.allSettled(
-            reads.map(({ readReport }) =>
-                runWithTimeout(this.timings.makerCallTimeoutMs, (signal) => readReport(this.grpc, { session, vin, signal }))
-            )
-        )
+        const results = await Promise.allSettled(reads.map((read) => this.runRead(session, vin, read)))
         const reports = results.flatMap((result) => (result.status === "fulfilled" && result.value ? [result.value] : []))
 
         if (reports.length === 0 && results.some(({ status }) => status === "rejected")) {
@@ -59,5 +55,9 @@ export class StateReader {
         const failedReads = reads.filter(({ group }, index) => isFailure(results[index]) && !(group in update.reportedAtByGroup))
 
         return { ...update, failedGroups: [...new Set(failedReads.map(({ group }) => group))] }
+    }
+
+    runRead(session: Session, vin: string, { readReport }: GroupRead): Promise<GroupReport | undefined> {
+        return runWithTimeout(this.timings.makerCallTimeoutMs, (signal) => readReport(this.grpc, { session, vin, signal }))
     }
 }
