@@ -100,18 +100,25 @@ const assertInvariant = (checkInvariant) =>
         PARAMETERS
     )
 
+/** An entry's `batteryPct` can be an estimate, but its spoken text always gives the reading. */
+const getReportedLevel = (snapshotCar) => {
+    const match = /was at (\d+)%/.exec(snapshotCar?.timeline[0]?.spokenText ?? "")
+
+    return match && Number(match[1])
+}
+
 beforeEach(silenceErrorLog)
 
 test("another car's data is never visible", () =>
     assertInvariant(({ phone, account, views }) => {
         const snapshotCars = phone.recorded.snapshots
             .flatMap(({ cars }) => cars)
-            .map(({ nickname, timeline }) => ({ nickname, batteryPct: timeline[0]?.batteryPct ?? null }))
+            .map((car) => ({ nickname: car.nickname, batteryPct: getReportedLevel(car) }))
             .filter(({ batteryPct }) => batteryPct !== null)
 
         expect(views.filter(({ selectedVin, shownVins }) => shownVins.some((vin) => vin !== selectedVin))).toEqual([])
         expect(snapshotCars.filter(({ nickname, batteryPct }) => nickname !== getCarByLevel(batteryPct).modelName)).toEqual([])
-        expect(getSnapshotCar(phone)?.timeline[0]?.batteryPct).toBe(account?.carListStore.selectedCar?.stateStore.state?.batteryPct)
+        expect(getReportedLevel(getSnapshotCar(phone))).toBe(account?.carListStore.selectedCar?.stateStore.state?.batteryPct ?? null)
     }))
 
 test("a command reaches the backend at most once", () =>
