@@ -23,7 +23,7 @@ export interface CountdownSituation {
     isDisplayed: boolean
     /** Whether a read in flight may show that the car is where the reminder is silent. */
     isAwaitingPosition: boolean
-    /** When the system removes the stored countdown by itself. One that is missing before then was dismissed. */
+    /** When the system ends the stored countdown. One that is missing before then was dismissed; one still displayed after it takes no updates. */
     expiresAt: EpochMs
 }
 
@@ -47,15 +47,17 @@ export const planCountdown = (
         return { action: "none", status: { ...stored, completeAt: completeAt ?? stored.completeAt, batteryPct, isDismissed: true } }
     }
 
-    if (motion !== "charging" || completeAt === null) {
-        return { action: isDisplayed ? "end" : "none", status: null }
+    if (motion === "charging" && completeAt !== null) {
+        const status = { startedAt: now, completeAt, batteryPct, isDismissed: false }
+
+        if (stored && isDisplayed && now < expiresAt) {
+            return { action: "update", status: { ...status, startedAt: stored.startedAt } }
+        }
+
+        if (isCurrent && completeAt > now && !isAwaitingPosition) {
+            return { action: "start", status }
+        }
     }
 
-    const status = { startedAt: isDisplayed && stored ? stored.startedAt : now, completeAt, batteryPct, isDismissed: false }
-
-    if (isDisplayed) {
-        return { action: "update", status }
-    }
-
-    return isCurrent && completeAt > now && !isAwaitingPosition ? { action: "start", status } : { action: "none", status: null }
+    return { action: isDisplayed ? "end" : "none", status: null }
 }

@@ -3,6 +3,7 @@ import { EpochMs, HOUR_MS } from "models/time"
 import { CountdownDisplay } from "services/countdown/CountdownDisplay"
 
 const LIFETIME_MS = 8 * HOUR_MS
+const REMOVAL_DELAY_MS = 4 * HOUR_MS
 
 /** Behaves as Live Activities do. To dismiss a countdown as the owner, call `end`. */
 export class FakeCountdownDisplay implements CountdownDisplay {
@@ -10,7 +11,9 @@ export class FakeCountdownDisplay implements CountdownDisplay {
     private readonly activities = new Map<string, { startedAt: EpochMs; countdown: ChargeCountdown }>()
 
     get countdowns(): ChargeCountdown[] {
-        return [...this.activities.values()].filter((activity) => Date.now() < this.getExpiryTime(activity)).map(({ countdown }) => countdown)
+        return [...this.activities.values()]
+            .filter((activity) => Date.now() < this.getExpiryTime(activity) + REMOVAL_DELAY_MS)
+            .map(({ countdown }) => countdown)
     }
 
     async listCarIds(): Promise<string[]> {
@@ -18,6 +21,8 @@ export class FakeCountdownDisplay implements CountdownDisplay {
     }
 
     async start(countdown: ChargeCountdown): Promise<boolean> {
+        this.activities.delete(countdown.carId)
+
         if (this.isStartAllowed) {
             this.activities.set(countdown.carId, { startedAt: Date.now(), countdown })
         }
@@ -28,7 +33,7 @@ export class FakeCountdownDisplay implements CountdownDisplay {
     async update(countdown: ChargeCountdown): Promise<void> {
         const activity = this.activities.get(countdown.carId)
 
-        if (activity) {
+        if (activity && Date.now() < this.getExpiryTime(activity)) {
             activity.countdown = countdown
         }
     }

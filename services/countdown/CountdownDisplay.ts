@@ -3,12 +3,12 @@ import { EpochMs } from "models/time"
 
 /** Shows at most one countdown for each car on the lock screen. */
 export interface CountdownDisplay {
-    /** Includes the countdowns of an earlier process, and excludes those that the owner dismissed. */
+    /** Includes expired countdowns that are still displayed and those of an earlier process. Excludes those that the owner dismissed. */
     listCarIds(): Promise<string[]>
-    /** Resolves false if the system does not allow a countdown now. */
+    /** Replaces the car's countdown. Resolves false if the system does not allow a new one now. */
     start(countdown: ChargeCountdown): Promise<boolean>
     update(countdown: ChargeCountdown): Promise<void>
     end(carId: string): Promise<void>
-    /** Returns when the system removes a countdown by itself. */
+    /** Returns when the system ends a countdown by itself. */
     getExpiryTime(times: { startedAt: EpochMs; completeAt: EpochMs }): EpochMs
 }

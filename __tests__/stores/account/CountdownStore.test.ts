@@ -107,12 +107,33 @@ test("a start that iOS refuses in the background is made when the app opens", as
     expect(phone.countdownDisplay.countdowns).toHaveLength(1)
 })
 
-test("a countdown that iOS ended after 8 hours is started again", async () => {
-    const { phone, display } = await startCharge({ minutesToTarget: 600 })
+describe("a countdown that expired after 8 hours and is still on the lock screen", () => {
+    const startLongCharge = () => startCharge({ minutesToTarget: 600 })
 
-    await refreshAt(phone, 500, { batteryPct: 73, minutesToTarget: 100 })
+    test("is replaced while the charge continues", async () => {
+        const { phone, display } = await startLongCharge()
 
-    expect(display.countdowns).toHaveLength(1)
+        await refreshAt(phone, 500, { batteryPct: 73, minutesToTarget: 130 })
+
+        expect(display.countdowns).toMatchObject([{ completeAt: getTimeAfter(630) }])
+    })
+
+    test("is removed when the car is unplugged", async () => {
+        const { phone, display } = await startLongCharge()
+
+        await refreshAt(phone, 500, { chargeState: "disconnected" })
+
+        expect(display.countdowns).toEqual([])
+    })
+
+    test("is removed at sign-out", async () => {
+        const { root, display } = await startLongCharge()
+        jest.setSystemTime(getTimeAfter(500))
+
+        await root.authStore.signOut()
+
+        expect(display.countdowns).toEqual([])
+    })
 })
 
 test("an old report of a charge starts no countdown", async () => {
