@@ -16,7 +16,7 @@ export interface Spec extends TurboModule {
     takePendingRequests(): string[]
     /** iOS only: answers the intent that queued `requestId`. */
     finishRequest(requestId: string, replyText: string): void
-    /** iOS only: resolves the `carId` of each Live Activity that is active or stale. */
+    /** iOS only: resolves the `carId` of each Live Activity on the lock screen, including an expired one. */
     listCountdowns(): Promise<string[]>
     /** iOS only: takes a `ChargeCountdown`. Resolves false if the system refuses it, as it does in the background outside an intent. */
     startCountdown(countdownJson: string): Promise<boolean>
