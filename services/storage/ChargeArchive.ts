@@ -2,7 +2,7 @@ import { compareStructural } from "mobx"
 import { Charge, chargeSchema, compareByStartTime, detectedChargeSchema } from "models/charges/charge"
 import { observationSchema } from "models/charges/observation"
 import { Month } from "models/month"
-import { RecordStorage } from "services/storage/RecordStorage"
+import { RecordStorage, UNREADABLE_KEY_PREFIX } from "services/storage/RecordStorage"
 import { defineRecord, StoredRecord } from "services/storage/StoredRecord"
 import { z } from "zod"
 
@@ -72,5 +72,10 @@ export class ChargeArchive {
         }
 
         return addedCount
+    }
+
+    /** Removes the months that were set aside as unreadable. */
+    async removeUnreadableMonths(): Promise<void> {
+        await this.storage.remove(await this.storage.listKeys(UNREADABLE_KEY_PREFIX + MONTH_KEY_PREFIX))
     }
 }

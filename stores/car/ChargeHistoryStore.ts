@@ -121,7 +121,10 @@ export class ChargeHistoryStore {
     }
 
     clearHistory(): Promise<boolean> {
-        return this.saveChange(() => this.updateAllMonths(() => []))
+        return this.saveChange(async () => {
+            await this.updateAllMonths(() => [])
+            await this.archive.removeUnreadableMonths()
+        })
     }
 
     flush(): Promise<void> {

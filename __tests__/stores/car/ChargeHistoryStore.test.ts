@@ -111,6 +111,16 @@ describe("the owner's changes", () => {
         expect(await readAfterRestart(phone)).toEqual([])
     })
 
+    test("clearing the history also removes an unreadable month", async () => {
+        const { phone, store } = await startWithCharges(JANUARY_CHARGE)
+        const listChargeKeys = () => [...phone.storage.items.keys()].filter((key) => key.includes("/charges/"))
+        phone.storage.items.set(listChargeKeys()[0], '{"version":99,"data":[]}')
+
+        await store.clearHistory()
+
+        expect(listChargeKeys()).toEqual([])
+    })
+
     test("a change that cannot be saved is reported, and is not shown as saved", async () => {
         const { phone, store } = await startWithCharges(JANUARY_CHARGE)
         jest.spyOn(phone.storage, "setItem").mockRejectedValue(new Error("Disk full"))
