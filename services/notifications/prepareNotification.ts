@@ -1,10 +1,16 @@
-import notifee, { AndroidImportance, AuthorizationStatus, Notification } from "@notifee/react-native"
+import notifee, { AndroidChannel, AndroidImportance, AuthorizationStatus, Notification } from "@notifee/react-native"
 import { Platform } from "react-native"
 import { AlertContent, NotificationChannel } from "services/notifications/AlertNotifier"
 import { translate } from "utils/i18n"
 import { colors } from "utils/theme"
 
-const SILENT_CHANNELS: NotificationChannel[] = ["countdown", "silentReminders"]
+const AUDIBLE_CHANNEL_SETTINGS: Partial<AndroidChannel> = { importance: AndroidImportance.HIGH, sound: "default" }
+
+const SILENT_SETTINGS_BY_CHANNEL: Partial<Record<NotificationChannel, Partial<AndroidChannel>>> = {
+    // A phone's settings can keep every low-importance notification off the lock screen. A channel without `sound` plays none.
+    countdown: { importance: AndroidImportance.DEFAULT, badge: false, lights: false, vibration: false },
+    silentReminders: { importance: AndroidImportance.LOW, badge: false }
+}
 
 /** On Android, Notifee parses a title or body as HTML, and either can contain a car's nickname. */
 const escapeText = (text: string): string =>
@@ -25,12 +31,12 @@ export const prepareNotification = async ({
     channel = "alerts",
     isTimeSensitive = false
 }: AlertContent): Promise<Notification> => {
-    const isSilent = SILENT_CHANNELS.includes(channel)
+    const isSilent = channel in SILENT_SETTINGS_BY_CHANNEL
 
     await notifee.createChannel({
         id: channel,
         name: translate(`NotificationChannel_${channel}`),
-        ...(isSilent ? { importance: AndroidImportance.LOW, badge: false } : { importance: AndroidImportance.HIGH, sound: "default" })
+        ...(SILENT_SETTINGS_BY_CHANNEL[channel] ?? AUDIBLE_CHANNEL_SETTINGS)
     })
 
     return {

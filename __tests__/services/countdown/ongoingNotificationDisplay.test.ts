@@ -38,10 +38,18 @@ describeOnPlatform("android", () => {
         })
     })
 
-    test("uses a low-importance channel", async () => {
+    test("uses an importance that the lock screen shows", async () => {
         await display.start(COUNTDOWN)
 
-        expect(nativeNotifee.createChannel.mock.lastCall[0]).toMatchObject({ id: "countdown", importance: AndroidImportance.LOW })
+        expect(nativeNotifee.createChannel.mock.lastCall[0]).toMatchObject({ id: "countdown", importance: AndroidImportance.DEFAULT })
+    })
+
+    test("uses a channel without sound or vibration", async () => {
+        await display.start(COUNTDOWN)
+        const [channel] = nativeNotifee.createChannel.mock.lastCall
+
+        expect(channel.sound).toBeUndefined()
+        expect(channel.vibration).toBe(false)
     })
 
     test("lists the posted countdown, and no reminder", async () => {
