@@ -2,6 +2,7 @@ import { compareStructural, makeAutoObservable, observableRef, reaction } from "
 import { AppLink, buildLinkUrl, LauncherShortcut, LinkDestination, parseLinkUrl, SHORTCUT_IDS } from "models/appLink"
 import { isCommandSupported } from "models/commandDefinitions"
 import { Services } from "services/Services"
+import { AppLockStore } from "stores/account/AppLockStore"
 import { AuthStore } from "stores/AuthStore"
 import { DeviceStore } from "stores/DeviceStore"
 import { translate } from "utils/i18n"
@@ -20,6 +21,10 @@ export class LinkStore {
 
     constructor(private readonly dependencies: LinkStoreDependencies) {
         makeAutoObservable<this, "dependencies" | "pendingLink">(this, { dependencies: false, pendingLink: observableRef })
+    }
+
+    private get appLockStore(): AppLockStore | undefined {
+        return this.dependencies.authStore.accountStore?.appLockStore
     }
 
     private get canNavigate(): boolean {
@@ -51,6 +56,13 @@ export class LinkStore {
         reaction(
             () => deviceStore.isForeground,
             (isForeground) => !isForeground && !deviceStore.isSystemPromptOpen && this.clearLink(),
+            { signal }
+        )
+
+        // Going Home from the prompt leaves the foreground first, and fails the authentication afterwards.
+        reaction(
+            () => this.appLockStore?.isAuthenticating,
+            (isAuthenticating) => !isAuthenticating && !deviceStore.isForeground && this.appLockStore?.hasAuthenticationFailed && this.clearLink(),
             { signal }
         )
 

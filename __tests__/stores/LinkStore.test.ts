@@ -51,6 +51,39 @@ test("a link that was abandoned at the lock does not redirect the next visit", a
     expect(getResult(root)).toEqual({ destination: null, vin: CAR_A.vin })
 })
 
+describe("a link whose prompt ends in the background", () => {
+    const openLinkWithPrompt = async (isPromptAccepted) => {
+        const { phone, root, url } = await startWithLink(createPhone({ hasPasscode: true }))
+
+        await setForeground(phone, false)
+        const readItem = phone.keychain.read.bind(phone.keychain)
+        jest.spyOn(phone.keychain, "read").mockImplementationOnce((item) => readItem(item).finally(() => phone.lifecycle.setForeground(false)))
+        phone.keychain.isPromptAccepted = isPromptAccepted
+        root.linkStore.handleLink(url)
+        await setForeground(phone, true)
+
+        return { phone, root }
+    }
+
+    test("is dropped if the owner went Home from the prompt", async () => {
+        const { phone, root } = await openLinkWithPrompt(false)
+
+        phone.keychain.isPromptAccepted = true
+        await setForeground(phone, true)
+        await getAccount(root).appLockStore.authenticateOwner()
+
+        expect(getResult(root)).toEqual({ destination: null, vin: CAR_A.vin })
+    })
+
+    test("is followed if the owner passed a full-screen prompt", async () => {
+        const { phone, root } = await openLinkWithPrompt(true)
+
+        await setForeground(phone, true)
+
+        expect(getResult(root)).toEqual({ destination: "charging", vin: CAR_B.vin })
+    })
+})
+
 test("a link to a hidden car opens Overview and says why", async () => {
     const { phone, root, account, url } = await startWithLink()
     account.carListStore.setCarHidden(CAR_B.vin, true)
