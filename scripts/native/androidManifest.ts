@@ -14,6 +14,9 @@ const ACTIONS_BY_COMPONENT: Record<string, string> = {
     [`.widget.${WIDGET_NAMES.medium}`]: "android.appwidget.action.APPWIDGET_UPDATE"
 }
 
+/** The app starts this activity by its class, so it has no intent filter. */
+const CAR_PICKER_ACTIVITY = ".widget.CarPickerActivity"
+
 const REQUIRED_PERMISSIONS = [
     "ACCESS_FINE_LOCATION",
     "BLUETOOTH",
@@ -33,6 +36,9 @@ const checkComponents = (manifest: Element): string[] =>
         return component && findElement(component, "action", action) ? [] : [`expected component ${componentName} with action ${action}`]
     })
 
+const checkCarPicker = (manifest: Element): string[] =>
+    findElement(manifest, "activity", CAR_PICKER_ACTIVITY) ? [] : [`expected component ${CAR_PICKER_ACTIVITY}`]
+
 const checkPermissions = (manifest: Element): string[] =>
     REQUIRED_PERMISSIONS.filter((name) => !findElement(manifest, "uses-permission", `android.permission.${name}`)).map(
         (name) => `expected permission ${name}`
@@ -43,5 +49,5 @@ export const checkAndroidManifest = (files: NativeFiles): string[] =>
     checkEachFile(files, /^android\/app\/src\/main\/AndroidManifest\.xml$/, (source) => {
         const manifest = new DOMParser().parseFromString(source, "text/xml").documentElement
 
-        return manifest ? [...checkComponents(manifest), ...checkPermissions(manifest)] : ["expected a root element"]
+        return manifest ? [...checkComponents(manifest), ...checkCarPicker(manifest), ...checkPermissions(manifest)] : ["expected a root element"]
     })

@@ -3,7 +3,7 @@ import { checkAndroidManifest } from "scripts/native/androidManifest"
 
 const MANIFEST_PATH = "android/app/src/main/AndroidManifest.xml"
 
-test.each([".bluetooth.DisconnectionReceiver", ".widget.WidgetConfigurationActivity", ".widget.SmallWidget"])(
+test.each([".bluetooth.DisconnectionReceiver", ".widget.CarPickerActivity", ".widget.WidgetConfigurationActivity", ".widget.SmallWidget"])(
     "reports a missing %s",
     (componentName) => {
         const files = editFile(MANIFEST_PATH, componentName, ".Other")
