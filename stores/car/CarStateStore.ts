@@ -2,10 +2,12 @@ import { computedStruct, makeAutoObservable, observableShallow } from "mobx"
 import { CarState, carStateSchema, CarStateUpdate } from "models/carState"
 import { getPosition } from "models/carStatus"
 import { trackCompletion } from "models/chargeTiming"
+import { clockLagSchema, correctBatteryTime, trackClockLag } from "models/clockLag"
 import { filterUpdate } from "models/filterUpdate"
 import { mergeCarState } from "models/mergeCarState"
 import { Position } from "models/position"
 import { defineRecord } from "services/storage/StoredRecord"
+import { ClockStore } from "stores/ClockStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { z } from "zod"
 
@@ -18,6 +20,7 @@ const STATE_RECORD = defineRecord({
             completeAt: z.number().nullable().default(null),
             completeAtOnLimitRead: z.number().nullable().default(null),
             limitChangedAt: z.number().nullable().default(null),
+            clockLag: clockLagSchema.nullable().default(null),
             withheldReport: z.object({ carTime: z.number().nullable() }).nullable().default(null)
         })
         .prefault({})
@@ -32,6 +35,7 @@ export interface CarStateChange {
 }
 
 interface CarStateStoreDependencies extends PersistenceDependencies {
+    clockStore: ClockStore
     vin: string
 }
 
@@ -42,6 +46,7 @@ export class CarStateStore {
     completeAt = STATE_RECORD.defaults.completeAt
     completeAtOnLimitRead = STATE_RECORD.defaults.completeAtOnLimitRead
     limitChangedAt = STATE_RECORD.defaults.limitChangedAt
+    clockLag = STATE_RECORD.defaults.clockLag
     withheldReport = STATE_RECORD.defaults.withheldReport
     /** `false` while the battery readings come from the cache. */
     hasReceivedBattery = false
@@ -58,6 +63,11 @@ export class CarStateStore {
 
     get position(): Position | null {
         return this.state && getPosition(this.state)
+    }
+
+    /** `state`, with the battery's time corrected while a charging car's clock is known to be behind. */
+    get correctedState(): CarState | null {
+        return this.state && correctBatteryTime(this.state, this.clockLag)
     }
 
     load(): Promise<void> {
@@ -87,8 +97,13 @@ export class CarStateStore {
         const state = mergeCarState(previousState, update)
 
         this.state = Object.assign(this.state ?? {}, state)
-        Object.assign(this, trackCompletion(this, previousState, state, update))
-        this.hasReceivedBattery ||= "battery" in update.reportedAtByGroup
+
+        if ("battery" in update.reportedAtByGroup) {
+            this.hasReceivedBattery = true
+            this.clockLag = trackClockLag(this.clockLag, state, this.dependencies.clockStore.getTime())
+        }
+
+        Object.assign(this, trackCompletion(this, previousState, correctBatteryTime(state, this.clockLag), update))
         this.listeners.forEach((listener) => listener({ previousState, state, update }))
     }
 }

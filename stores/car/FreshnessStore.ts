@@ -32,9 +32,9 @@ export class FreshnessStore {
     }
 
     get knowledge(): CarKnowledge | null {
-        const { stateStore, syncStore } = this.dependencies
+        const { correctedState, completeAt } = this.dependencies.stateStore
 
-        return stateStore.state && { state: stateStore.state, completeAt: stateStore.completeAt, failedGroups: syncStore.failedGroups }
+        return correctedState && { state: correctedState, completeAt, failedGroups: this.dependencies.syncStore.failedGroups }
     }
 
     get activity(): Activity {
@@ -69,7 +69,7 @@ export class FreshnessStore {
     getFreshness(group: StateGroup): Freshness {
         const { clockStore, stateStore, syncStore } = this.dependencies
 
-        return computed(() => getFreshness({ state: stateStore.state, failedGroups: syncStore.failedGroups }, group, clockStore.now), {
+        return computed(() => getFreshness({ state: stateStore.correctedState, failedGroups: syncStore.failedGroups }, group, clockStore.now), {
             equals: compareStructural
         }).get()
     }

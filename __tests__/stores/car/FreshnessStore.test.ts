@@ -216,6 +216,31 @@ test("a car whose clock is an hour behind has its changes shown, with its own ti
     expect(app.car.freshnessStore.getFreshness("exterior")).toEqual({ status: "old", reportedAt: getTimeAfter(-59) })
 })
 
+describe("after four reports of a charge from a car whose clock is an hour behind", () => {
+    const followCharge = async () => {
+        const phone = createPhone()
+        phone.api.setCarClockError(CAR_A.vin, -HOUR_MS)
+        phone.api.reportReadings(CAR_A.vin, { ...CHARGING, minutesToTarget: 50 })
+        const { car } = await startSignedIn(phone)
+
+        for (const minutesToTarget of [45, 40, 35]) {
+            await advanceTime(5 * MINUTE_MS)
+            phone.api.reportReadings(CAR_A.vin, { minutesToTarget })
+        }
+        await advanceTime(MINUTE_MS)
+
+        return car
+    }
+
+    test("the charge is stated as under way", async () => {
+        expect((await followCharge()).freshnessStore.currentMotion).toBe("charging")
+    })
+
+    test("the reminder is set for 10 minutes before the true end", async () => {
+        expect((await followCharge()).reminderStore.status.scheduledFor).toBe(getTimeAfter(40))
+    })
+})
+
 test("a climate run is no longer stated once its report is old", async () => {
     const app = await startSignedIn()
 
