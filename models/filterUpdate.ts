@@ -9,6 +9,8 @@ const SETTING_GROUPS: StateGroup[] = ["chargeLimit", ...ON_REQUEST_GROUPS]
 const NEARLY_EMPTY_PCT = 5
 /** More than any drive uses before a report becomes old. */
 const MAX_RECENT_DROP_PCT = 70
+/** Longer than any response can be overtaken by a later one. */
+const REORDER_WINDOW_MS = 2 * MINUTE_MS
 
 /** An implausible battery report that waits for a second one. */
 export interface WithheldReport {
@@ -33,12 +35,18 @@ const isRepeated = (stored: CarState, update: CarStateUpdate, group: StateGroup)
     return carTime === null ? !SETTING_GROUPS.includes(group) && hasSameReadings(stored, update, group) : carTime === getCarTime(stored, group)
 }
 
-/** Times of receipt do not order the reports of a car whose clock is far ahead; its own timestamps do. */
+/**
+ * Times of receipt do not order the reports of a car whose clock is far ahead; its own timestamps do.
+ * An earlier timestamp that the maker still serves after `REORDER_WINDOW_MS` means that the clock was set back.
+ * The location is the exception: it has two sources, and one of them can stay frozen.
+ */
 const isEarlierByCarClock = (stored: CarState, update: CarStateUpdate, group: StateGroup): boolean => {
     const carTime = getCarTime(update, group) ?? 0
-    const isClockAhead = carTime - (getReportedAt(update, group) ?? 0) >= MINUTE_MS
+    const receivedAt = getReportedAt(update, group) ?? 0
+    const isClockAhead = carTime - receivedAt >= MINUTE_MS
+    const mayBeOvertaken = group === "location" || receivedAt - (getReportedAt(stored, group) ?? 0) < REORDER_WINDOW_MS
 
-    return isClockAhead && carTime < (getCarTime(stored, group) ?? 0)
+    return isClockAhead && mayBeOvertaken && carTime < (getCarTime(stored, group) ?? 0)
 }
 
 const isBatteryImplausible = (stored: CarState, update: CarStateUpdate): boolean => {

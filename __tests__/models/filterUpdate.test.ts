@@ -29,6 +29,16 @@ describe("with a car clock that is an hour ahead", () => {
     ])("%s is accepted", (_title, carTime) => {
         expect(getAcceptedUpdate(stored, createReceivedUpdate({ locked: true }, carTime, getTimeAfter(1))).locked).toBe(true)
     })
+
+    test("a report after the clock is set back by half an hour is accepted", () => {
+        expect(getAcceptedUpdate(stored, createReceivedUpdate({ locked: true }, getTimeAfter(35), getTimeAfter(5))).locked).toBe(true)
+    })
+
+    test("a frozen position does not replace a later one", () => {
+        const parkedState = mergeCarState(undefined, createReceivedUpdate({ lat: 51 }, getTimeAfter(60), START_TIME))
+
+        expect(getAcceptedUpdate(parkedState, createReceivedUpdate({ lat: 52 }, getTimeAfter(35), getTimeAfter(5)))).toBeNull()
+    })
 })
 
 describe("without a timestamp", () => {
