@@ -8,7 +8,8 @@ import {
     StateGroup,
     UNKNOWN_READINGS
 } from "models/carState"
-import { IsoTime } from "models/time"
+import { getReportedAt } from "models/carStatus"
+import { IsoTime, MINUTE_MS } from "models/time"
 
 /**
  * Selects a state's `updatedAt`: the battery's timestamp, or that of the first other group.
@@ -26,6 +27,20 @@ export const getCurrentGroups = (stored: CarState | undefined, update: CarStateU
         return reportedAt !== undefined && (storedReportedAt === undefined || Date.parse(reportedAt) >= Date.parse(storedReportedAt))
     })
 
+/** A remaining time counts from its group's timestamp, so it must not start again with a partial message that lacks it. */
+const ageRemainingTimes = (stored: CarState, update: CarStateUpdate): CarState => {
+    const { climateMinutesLeft, minutesToTarget } = stored
+    const getElapsedMinutes = (group: StateGroup): number =>
+        Math.max(0, (getReportedAt(update, group) ?? 0) - (getReportedAt(stored, group) ?? 0)) / MINUTE_MS
+
+    return {
+        ...stored,
+        // Whole minutes cannot be aged exactly. Without an estimate, the stored completion time stays.
+        minutesToTarget: getElapsedMinutes("battery") > 0 ? null : minutesToTarget,
+        climateMinutesLeft: climateMinutesLeft && Math.max(0, climateMinutesLeft - getElapsedMinutes("climate"))
+    }
+}
+
 /** Applies the current groups of `update` to a copy of `stored`. An absent field keeps its stored value. */
 export const mergeCarState = (stored: CarState | undefined, update: CarStateUpdate): CarState => {
     const readings: Partial<CarReadings> = {}
@@ -41,7 +56,7 @@ export const mergeCarState = (stored: CarState | undefined, update: CarStateUpda
     }
 
     return {
-        ...(stored ?? UNKNOWN_READINGS),
+        ...(stored ? ageRemainingTimes(stored, update) : UNKNOWN_READINGS),
         ...readings,
         vin: update.vin,
         source: update.source,

@@ -1,5 +1,6 @@
 import { openCar, startConnectedApp, waitUntil } from "__tests__/support/connectedApp"
 import { TEST_VINS } from "dev/testLogins"
+import { getClimateEndTime } from "models/freshness"
 
 const reportLevel = async ({ control, vin, state }, batteryPct) => {
     control.updateCar(vin, { batteryPct })
@@ -15,6 +16,19 @@ test("an event of each group reaches the store without a sync", async () => {
     await waitUntil(() => Object.entries(changes).every(([field, value]) => state[field] === value))
 
     expect(getCarState).not.toHaveBeenCalled()
+})
+
+test("a partial climate message does not extend the run", async () => {
+    const { control, vin, state } = await openCar(TEST_VINS.parked, { isLive: true })
+
+    control.updateCar(vin, { climateOn: true, climateMinutesLeft: 30 })
+    await waitUntil(() => state.climateOn)
+    const endTime = getClimateEndTime(state)
+
+    control.updateCar(vin, { climateOn: null, climateMinutesLeft: null, cabinTempC: 15 })
+    await waitUntil(() => state.cabinTempC === 15)
+
+    expect(getClimateEndTime(state)).toBeCloseTo(endTime, 0)
 })
 
 test("an expired token causes one refresh, and the stream resumes", async () => {

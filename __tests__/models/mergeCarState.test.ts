@@ -1,5 +1,7 @@
 import { createState, createUpdate } from "__tests__/support/carState"
 import { getTimeAfter, START_TIME } from "__tests__/support/phone"
+import { calculateCompleteAt } from "models/chargeTiming"
+import { getClimateEndTime } from "models/freshness"
 import { mergeCarState } from "models/mergeCarState"
 import { toIsoTime } from "models/time"
 
@@ -21,6 +23,20 @@ test("a reading that no update has carried is unknown", () => {
 
 test("an absent field of a current group keeps its stored value", () => {
     expect(createState({ batteryPct: 87 }, getTimeAfter(1), storedState).rangeKm).toBe(400)
+})
+
+describe("a partial message without the remaining time", () => {
+    test("does not move the end of a charge", () => {
+        const state = createState({ batteryPct: 70 }, getTimeAfter(20), createState({ chargeState: "charging", minutesToTarget: 40 }))
+
+        expect(calculateCompleteAt(getTimeAfter(40), state)).toBe(getTimeAfter(40))
+    })
+
+    test("does not move the end of a climate run", () => {
+        const state = createState({ cabinTempC: 19 }, getTimeAfter(20), createState({ climateOn: true, climateMinutesLeft: 30 }))
+
+        expect(getClimateEndTime(state)).toBe(getTimeAfter(30))
+    })
 })
 
 test("null replaces a stored value", () => {
