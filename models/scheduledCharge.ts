@@ -2,6 +2,7 @@ import { addDays } from "date-fns/addDays"
 import { CarState } from "models/carState"
 import { getReportedAt } from "models/carStatus"
 import { ChargeSchedule, isWithinWindow } from "models/chargeSchedule"
+import { isRapidCharging } from "models/chargeTiming"
 import { getDailyTime } from "models/dailyTime"
 import { setTimeOfDay } from "models/dailyWindow"
 import { CarKnowledge, getActivity } from "models/freshness"
@@ -43,7 +44,7 @@ export const getOverrideCommandType = (knowledge: CarKnowledge, now: EpochMs): "
         return "chargeNow"
     }
 
-    const isChargingOnAc = motion === "charging" && isCurrent && state.chargingType !== "dc"
+    const isChargingOnAc = motion === "charging" && isCurrent && !isRapidCharging(state)
 
     return isChargingOnAc && getDelayedStart(state.chargeSchedule, now) !== null ? "resumeSchedule" : null
 }

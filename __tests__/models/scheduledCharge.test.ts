@@ -36,6 +36,7 @@ describe("getOverrideCommandType", () => {
         ["a charge outside the window", CHARGING, "21:00", "resumeSchedule"],
         ["a charge inside the window", CHARGING, "01:00", null],
         ["a DC charge", { ...CHARGING, chargingType: "dc" }, "21:00", null],
+        ["a 150 kW charge without a reported type", { ...CHARGING, chargingType: null, chargeKw: 150 }, "21:00", null],
         ["a charge with the schedule off", { ...CHARGING, chargeSchedule: { ...NIGHT_SCHEDULE, isOn: false } }, "21:00", null]
     ])("%s", (_name, readings, time, expected) => {
         expect(getType(readings, time)).toBe(expected)
