@@ -8,7 +8,11 @@ import { i18n, translate } from "utils/i18n"
 /** A weekday identifies a day only within this distance of today. */
 export const MAX_WEEKDAY_DISTANCE = 6
 
-export const formatClockTime = (time: EpochMs, { clock }: Units): string => i18n.strftime(new Date(time), clock === "24h" ? "%H:%M" : "%-I:%M %P")
+/** Keeps "am" and "pm" on the line of their digits. */
+const NO_BREAK_SPACE = "\u00a0"
+
+export const formatClockTime = (time: EpochMs, { clock }: Units): string =>
+    i18n.strftime(new Date(time), clock === "24h" ? "%H:%M" : `%-I:%M${NO_BREAK_SPACE}%P`)
 
 export const formatDailyTime = (time: DailyTime, units: Units): string => formatClockTime(toReferenceDate(time).getTime(), units)
 
@@ -17,7 +21,7 @@ export const formatHour = (time: DailyTime, { clock }: Units): string => (clock 
 
 /** Splits a formatted time such as "7:30 am" into its digits and its day period. */
 export const getClockFigure = (clockText: string): Figure => {
-    const [value = "", unit = ""] = clockText.split(" ")
+    const [value = "", unit = ""] = clockText.split(NO_BREAK_SPACE)
 
     return { value, unit }
 }
