@@ -33,6 +33,16 @@ test.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
+test("Quick Cool is not announced as cooling when the car heats a cold cabin", async () => {
+    await openClimate({ cabinTempC: 5 })
+
+    await holdAction("cool")
+    await advanceApp(5000)
+
+    expect(screen.getByText("Climate started")).toBeOnTheScreen()
+    expect(screen.queryByText(/Cooling/)).toBeNull()
+})
+
 test("a hold on Turn off stops the climate", async () => {
     await openClimate({ climateOn: true })
 
@@ -104,7 +114,7 @@ test("a car that chooses its own temperature is offered none", async () => {
     await openWithCapabilities(POLESTAR_2_CAPABILITIES)
 
     expect(screen.queryByRole("button", { name: /temperature/ })).toBeNull()
-    expect(screen.getByText("This car chooses its own temperature.")).toBeOnTheScreen()
+    expect(screen.getByText(/^This car chooses its own temperature/)).toBeOnTheScreen()
 })
 
 test("one hold on Overview heats a cold cabin", async () => {

@@ -10,7 +10,7 @@ import { translate } from "utils/i18n"
 /** The climate in one row, with one hold that starts or stops it. The screen must display the `climate` group. */
 const ClimateRow = (): ReactElement | null => {
     const { clockStore, settingsStore } = useStore()
-    const { climateStore, freshnessStore, stateStore } = useSelectedCar()
+    const { climateStore, freshnessStore, profile, stateStore } = useSelectedCar()
     const { state } = stateStore
 
     if (state === null) {
@@ -38,7 +38,7 @@ const ClimateRow = (): ReactElement | null => {
         cabinTempC !== null && translate("ClimateRow_Cabin", { temperature: formatTemperature(cabinTempC, units) }),
         minutesLeft !== null && translate("Climate_MinutesLeft", { minutes: minutesLeft }),
         outdatedTime !== null && translate("CarState_AsOf", { time: formatTime(outdatedTime, clockStore.now, units) }),
-        !isClimateRunning && translate(`ClimateRow_Hold_${preset}`)
+        !isClimateRunning && translate(profile.capabilities.canSetTemperature === false ? "ClimateRow_HoldToStart" : `ClimateRow_Hold_${preset}`)
     ]
 
     return (

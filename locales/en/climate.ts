@@ -4,7 +4,7 @@ export default {
     Climate_Off: "Off",
     Climate_MinutesLeft: "{{minutes}} min left",
     Climate_NoTemperature: "This car has not reported its cabin temperature.",
-    Climate_FixedTemperature: "This car chooses its own temperature.",
+    Climate_FixedTemperature: "This car chooses its own temperature, so Quick Heat and Quick Cool do the same.",
     Climate_SteeringWheel: "Steering wheel",
     Climate_SeatsSaved: "Saved heating starts with Quick Heat.",
     Climate_SeatsUnsupported: "This car does not let an app heat its seats.",
@@ -21,6 +21,7 @@ export default {
     ClimateRow_Off: "Climate off",
     ClimateRow_WasRunning: "Climate was running",
     ClimateRow_Cabin: "Cabin {{temperature}}",
+    ClimateRow_HoldToStart: "Hold to start",
     ClimateRow_Hold_heat: "Hold to heat",
     ClimateRow_Hold_cool: "Hold to cool",
 

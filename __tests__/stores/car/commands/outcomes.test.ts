@@ -133,8 +133,8 @@ describe("after a suspension", () => {
 
 describe("after the timeout", () => {
     test.each([
-        ["applied", "Heating started"],
-        ["carOffline", "Could not start heating"]
+        ["applied", "Climate started"],
+        ["carOffline", "Could not start the climate"]
     ])("the outcome %s at 170 s is announced", async (outcome, expectedTitle) => {
         await requestAction(HEAT, outcome, 170_000)
         await advanceTime(170_000)
@@ -151,7 +151,7 @@ describe("after the timeout", () => {
         api.reportReadings(CAR_A.vin, { climateOn: true })
         await advanceTime(15_000)
 
-        expect(getToastTitles()).toEqual(["Quick Heat: no confirmation", "Car locked", "Heating started"])
+        expect(getToastTitles()).toEqual(["Quick Heat: no confirmation", "Car locked", "Climate started"])
     })
 
     test("the effect of a newer command is not credited to the older one", async () => {
@@ -161,7 +161,10 @@ describe("after the timeout", () => {
         await requestAction({ type: "cool", params: {} })
         await advanceTime(MINUTE_MS)
 
-        expect(getToastTitles()).toEqual(["Quick Heat: no confirmation", "Cooling started"])
+        expect(app.car.commandStore.trackers.map(({ command }) => command)).toMatchObject([
+            { type: "heat", status: "timedOut" },
+            { type: "cool", status: "confirmed" }
+        ])
     })
 
     test("a change after 3 minutes is not announced", async () => {
@@ -212,7 +215,7 @@ describe("after a restart", () => {
         await restartAfter(1000)
         await advanceTime(MINUTE_MS)
 
-        expect(getToastTitles()).toEqual(["Quick Heat: no confirmation", "Heating started"])
+        expect(getToastTitles()).toEqual(["Quick Heat: no confirmation", "Climate started"])
     })
 
     test("an announced outcome is not repeated", async () => {
