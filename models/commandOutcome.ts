@@ -34,6 +34,8 @@ export const commandEvidenceSchema = z.object({
     notFoundAt: z.number(),
     /** Oldest first. The cache is the first entry only if it was current when the command was created. */
     observations: z.array(observationSchema),
+    /** Whether an earlier command may have changed the same group without a reading having shown it yet. */
+    followsUnreportedEffect: z.boolean(),
     /** Whether the last query at `COMMAND_TIMEOUT_MS` has ended. */
     isOverdue: z.boolean()
 })
@@ -47,6 +49,7 @@ export const createEvidence = (request: CommandRequest): CommandEvidence => ({
     resultReceivedAt: 0,
     notFoundAt: 0,
     observations: [],
+    followsUnreportedEffect: false,
     isOverdue: false
 })
 
@@ -82,6 +85,7 @@ const hasChangedToRequestedValue = (evidence: CommandEvidence): boolean =>
 /** Such a car sends neither a success nor a new reading. The delivery shows that it is online, so its last reading still holds. */
 const wasAlreadyInRequestedState = (evidence: CommandEvidence): boolean =>
     evidence.deliveredAt !== null &&
+    !evidence.followsUnreportedEffect &&
     evidence.observations.some(({ isCached }) => !isCached) &&
     evidence.observations.some((observation) => !isReportedAfterSending(evidence, observation) && hasEffect(evidence, observation.readings)) &&
     evidence.observations.every(({ isCached, readings }) => isCached || hasEffect(evidence, readings))
@@ -142,9 +146,16 @@ export const isStateCurrent = (evidence: CommandEvidence, state: CarState): bool
     return hasEffect(evidence, state) && (!needsNewEstimate || (getReportedAt(state, "battery") ?? 0) > getSentAt(evidence))
 }
 
+/** Whether `state` has the requested value, either active or waiting for the car. */
+export const hasRequestedValue = (evidence: CommandEvidence, state: CarState): boolean => hasEffect(evidence, applyPendingSettings(state))
+
 /** Whether the car has reported, since the command, a state without its effect. */
 export const isEffectContradicted = (evidence: CommandEvidence, state: CarState): boolean => {
     const [group] = getAffectedGroups(evidence.request.type)
 
-    return group !== undefined && (getReportedAt(state, group) ?? 0) > getSentAt(evidence) && !hasEffect(evidence, applyPendingSettings(state))
+    return group !== undefined && (getReportedAt(state, group) ?? 0) > getSentAt(evidence) && !hasRequestedValue(evidence, state)
 }
+
+/** Whether `state` neither shows the command's effect nor rules it out. */
+export const isEffectUnreported = (evidence: CommandEvidence, state: CarState): boolean =>
+    evidence.serverStatus !== "failed" && !hasRequestedValue(evidence, state) && !isEffectContradicted(evidence, state)

@@ -1,8 +1,8 @@
 import { makeAutoObservable, observableRef, reaction } from "mobx"
 import { StateGroup } from "models/carState"
 import { Command, COMMAND_TIMEOUT_MS, CommandAction, CommandRequest, CommandType, RESULT_RETENTION_MS } from "models/command"
-import { getCommandKind, isCommandSupported } from "models/commandDefinitions"
-import { isStateCurrent } from "models/commandOutcome"
+import { getAffectedGroups, getCommandKind, isCommandSupported } from "models/commandDefinitions"
+import { hasRequestedValue, isEffectUnreported } from "models/commandOutcome"
 import { SECOND_MS, toIsoTime } from "models/time"
 import { ApiError, getErrorCode, isOutcomeUnknown } from "services/api/ApiError"
 import { Services } from "services/Services"
@@ -87,18 +87,11 @@ export class CommandStore {
             .forEach((record) => this.resumeCommand(record))
     }
 
-    /** Returns the latest command of `type` if it was refused or timed out, until a newer command addresses the same readings. */
+    /** Returns the latest command of `type` if it was refused or timed out, until the car shows its value or a newer command addresses the same readings. */
     getLastFailure(type: CommandType): Command | null {
         const tracker = this.trackers.find(({ command }) => command.type === type)
-        const { state } = this.dependencies.stateStore
 
-        if (!tracker?.command.error || this.isSuperseded(tracker)) {
-            return null
-        }
-
-        const hasLateEffect = tracker.command.status === "timedOut" && state !== null && isStateCurrent(tracker.record.evidence, state)
-
-        return hasLateEffect ? null : tracker.command
+        return tracker?.command.error && !tracker.isFailureObsolete && !this.isSuperseded(tracker) ? tracker.command : null
     }
 
     /** Returns why a command of `type` cannot go to the car now, or `null` when it can. */
@@ -141,8 +134,10 @@ export class CommandStore {
 
         const startedAt = clockStore.getTime()
         const request = { ...action, id: generateUuid(), createdAt: toIsoTime(startedAt), ...identity }
+        const followsUnreportedEffect = this.hasUnreportedEffect(action.type)
         const tracker = this.addTracker(createCommandRecord(request, origin, startedAt))
 
+        tracker.addEvidence({ followsUnreportedEffect })
         // Owners often put the phone away as soon as the ring is full.
         lifecycle.extendBackgroundTime()
         const post = this.postCommand(tracker)
@@ -193,6 +188,14 @@ export class CommandStore {
         }
     }
 
+    /** Whether the group that shows the effect of `type` may still lag behind an earlier command. */
+    private hasUnreportedEffect(type: CommandType): boolean {
+        const { state } = this.dependencies.stateStore
+        const [group] = getAffectedGroups(type)
+
+        return state !== null && this.trackers.some(({ effectGroup, record }) => effectGroup === group && isEffectUnreported(record.evidence, state))
+    }
+
     private isCacheCurrent(group: StateGroup): boolean {
         const { clockStore, liveStreamStore, syncStore } = this.dependencies
         const cacheAgeMs = clockStore.getTime() - (syncStore.readAtByGroup[group] ?? 0)
@@ -223,6 +226,10 @@ export class CommandStore {
         for (const tracker of this.trackers) {
             if (tracker.effectGroup && update.reportedAtByGroup[tracker.effectGroup] && !this.isSuperseded(tracker)) {
                 tracker.addObservation(state, { isCached: false })
+
+                if (tracker.command.error && hasRequestedValue(tracker.record.evidence, state)) {
+                    tracker.markFailureObsolete()
+                }
             }
         }
     }

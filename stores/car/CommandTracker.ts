@@ -38,6 +38,8 @@ export class CommandTracker {
     isFollowed = true
     /** Set from the moment that the owner leaves until the query after their return has ended. Nothing is announced meanwhile. */
     needsRecheck = false
+    /** Set once a reading after a refusal or a timeout has had the requested value. A later change elsewhere does not clear it. */
+    isFailureObsolete = false
     private isPosting = false
 
     constructor(
@@ -146,6 +148,10 @@ export class CommandTracker {
 
     setNeedsRecheck(needsRecheck: boolean): void {
         this.needsRecheck = needsRecheck
+    }
+
+    markFailureObsolete(): void {
+        this.isFailureObsolete = true
     }
 
     markAnnounced(): void {

@@ -90,6 +90,21 @@ test("Lock on a locked car says so, with the time of the reading", async () => {
     expect(phone.recorded.toasts).toEqual([{ type: "info", title: "Already locked", detail: "Last reported by the car: 10:00" }])
 })
 
+test.each([
+    [{ type: "unlock" }, LOCK, ["Car unlocked", "Lock: no confirmation"]],
+    [HEAT, { type: "stopClimate" }, ["Climate started", "Turn off: no confirmation"]]
+])("while the readings lag behind %j, they do not prove that %j was unnecessary", async (firstAction, secondAction, expectedTitles) => {
+    await syncReadings(app, { locked: true, climateOn: false })
+    await advanceTime(MINUTE_MS)
+    await requestAction(firstAction, "confirmed")
+    await advanceTime(5000)
+
+    await requestAction(secondAction, "delivered")
+    await advanceTime(MINUTE_MS)
+
+    expect(getToastTitles()).toEqual(expectedTitles)
+})
+
 test("a POST that never arrives frees the buttons once the server would refuse it as too old", async () => {
     api.refuseCalls("sendCommand", "timeout")
     await requestAction(LOCK)
@@ -293,6 +308,16 @@ test("a timeout is no longer the last failure once the car shows the value", asy
     expect(app.car.commandStore.getLastFailure("setChargeLimit")).toBeNull()
 })
 
+test("a timeout does not return when the value is later changed elsewhere", async () => {
+    await requestAction(SET_LIMIT, "ignored")
+    await advanceTime(10 * MINUTE_MS)
+    await syncReadings(app, { targetPct: 70 })
+
+    await syncReadings(app, { targetPct: 90 })
+
+    expect(app.car.commandStore.getLastFailure("setChargeLimit")).toBeNull()
+})
+
 test("a command that a rate limit refuses says when to try again", async () => {
     api.refuseCalls("sendCommand", "makerRateLimited", 15 * MINUTE_MS)
 
@@ -311,6 +336,12 @@ describe("the last failure of a type", () => {
         await requestAction(LOCK)
 
         expect(app.car.commandStore.getLastFailure("setChargeLimit").error).toBe("The car is offline. It may have no signal.")
+    })
+
+    test.each([{ pendingTargetPct: 70 }, { targetPct: 70 }])("is cleared when a read shows %j", async (readings) => {
+        await syncReadings(app, readings)
+
+        expect(app.car.commandStore.getLastFailure("setChargeLimit")).toBeNull()
     })
 
     test("is cleared by the next attempt", async () => {
