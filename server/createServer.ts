@@ -5,7 +5,7 @@ import { SECOND_MS } from "models/time"
 import { CommandRegistry } from "server/commands/CommandRegistry"
 import { Config } from "server/config"
 import { drainRequestsOnClose } from "server/drainRequestsOnClose"
-import { DEFAULT_TIMINGS, getRequestTimeoutMs, MAX_PAYLOAD_BYTES, Timings } from "server/limits"
+import { DEFAULT_TIMINGS, MAX_PAYLOAD_BYTES, Timings } from "server/limits"
 import { createLogOptions, logResponse, LogStream } from "server/logging"
 import { Metrics } from "server/metrics/Metrics"
 import { serveMetrics } from "server/metrics/serveMetrics"
@@ -22,6 +22,7 @@ import { sendError } from "server/routes/sendError"
 import { ServerError } from "server/ServerError"
 import { SessionService } from "server/session/SessionService"
 import { TokenCipher } from "server/session/TokenCipher"
+import { BackgroundTasks } from "server/sharedState/BackgroundTasks"
 import { MemoryState } from "server/sharedState/MemoryState"
 import { RedisState } from "server/sharedState/RedisState"
 import { loadStationIndex } from "server/stations/loadStationIndex"
@@ -37,20 +38,16 @@ export interface ServerOptions {
 }
 
 const closeDependenciesOnClose = (server: FastifyInstance, dependencies: RouteDependencies): void => {
-    const { polestar, sessions, commands, sharedState, isClustered, timings } = dependencies
+    const { polestar, sessions, tasks, sharedState, isClustered, timings } = dependencies
     let deadline = 0
 
     server.addHook("preClose", async () => {
-        deadline = Date.now() + getRequestTimeoutMs(timings)
+        // Without Redis, no process could read the tasks' results.
+        deadline = Date.now() + (isClustered ? timings.clusterShutdownTimeoutMs : 0)
     })
     server.addHook("onClose", async () => {
-        await sessions.close()
-
-        // Otherwise no process could read the results afterwards.
-        if (isClustered) {
-            await commands.waitForFollowedCommands(deadline)
-        }
-
+        await tasks.close(deadline)
+        sessions.close()
         polestar.close()
         await sharedState.close()
     })
@@ -76,9 +73,10 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
         retriesReads: true,
         onCall: (call) => metrics.recordMakerCall(call)
     })
-    const sessions = new SessionService(polestar.identity, new TokenCipher(config.tokenEncryptionKeys), sharedState, timings, server.log)
+    const tasks = new BackgroundTasks()
+    const sessions = new SessionService(polestar.identity, new TokenCipher(config.tokenEncryptionKeys), sharedState, tasks, timings, server.log)
     const signInLimiter = new SignInLimiter(sharedState, config.tokenEncryptionKeys[0])
-    const commands = new CommandRegistry(polestar.commands, sharedState, timings, metrics)
+    const commands = new CommandRegistry(polestar.commands, sharedState, tasks, timings, metrics)
     const isClustered = config.redisUrl !== undefined
     const dependencies: RouteDependencies = {
         polestar,
@@ -86,6 +84,7 @@ export const createServer = async (config: Config, options: ServerOptions = {}):
         signInLimiter,
         sharedState,
         isClustered,
+        tasks,
         commands,
         stationIndex,
         timings,

@@ -125,7 +125,43 @@ describe("when Redis fails during a maker call", () => {
     })
 })
 
+describe("when the reply to a claim is lost", () => {
+    it("the refused command can be sent", async () => {
+        const { control, redis, first, second } = await startCluster()
+        const command = createCommand("unlock")
+
+        redis.loseReplyTo("\r\nNX\r\n")
+
+        expect(await first.sendCommand(VIN, command)).toMatchObject(SERVICE_UNAVAILABLE)
+        await waitForAssertion(async () => expect((await second.sendCommand(VIN, command)).status).toBe(202))
+        expect(control.countCalls("command")).toBe(1)
+    })
+
+    it("the refused refresh can be repeated", async () => {
+        const { redis, first, second } = await startCluster()
+
+        redis.loseReplyTo("\r\nNX\r\n")
+
+        expect(await first.refreshTokens()).toMatchObject(SERVICE_UNAVAILABLE)
+        expect((await second.refreshTokens()).status).toBe(200)
+    })
+})
+
 describe("when Redis is back", () => {
+    it("a command result from the outage reaches another process", async () => {
+        const { control, redis, first, second } = await startCluster()
+        const live = await first.openLiveStream(VIN)
+        const command = createCommand("unlock")
+
+        control.setCommandBehavior({ delayMs: 300 })
+        await first.sendCommand(VIN, command)
+        redis.setMode("reset")
+        await waitUntil(() => live.messages.some((message) => message.command?.status === "confirmed"))
+        redis.setMode("relay")
+
+        await waitForAssertion(async () => expect((await second.getCommandResult(VIN, command.id)).body.status).toBe("confirmed"))
+    })
+
     it("a refused command can be sent", async () => {
         const { control, redis, first } = await startCluster()
         const command = createCommand("unlock")

@@ -74,6 +74,15 @@ describe("SIGTERM", () => {
         expect((await response).status).toBe(202)
     })
 
+    it("still exits with code 0 when npm forwards the signal a second time", async () => {
+        const { server } = await startServerProcess({ environment: { SHUTDOWN_DELAY_S: "1" } })
+
+        server.stop()
+        await waitUntil(() => server.outputLines.some((line) => line.includes("Server stopping")))
+
+        expect(await server.stop()).toBe(0)
+    })
+
     it("does not wait for a connection that has sent no request", async () => {
         const { server } = await startServerProcess()
         const socket = connect(new URL(server.url).port, "127.0.0.1")

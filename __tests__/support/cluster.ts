@@ -7,6 +7,8 @@ import { once } from "node:events"
 import { connect, createServer } from "node:net"
 
 const DEFAULT_REDIS_PORT = 6379
+/** A test can end during an outage, with writes that a stopping server waits for. */
+const SHUTDOWN_TIMEOUT_MS = 3000
 
 export const VIN = "YSMTEST0000000099"
 
@@ -17,6 +19,7 @@ const startRedisProxy = async () => {
     const sockets = new Set()
     const sentChunks = []
     let mode = "relay"
+    let lostReplyText
 
     const server = createServer((client) => {
         const upstream = connect(redisUrl.port || DEFAULT_REDIS_PORT, redisUrl.hostname)
@@ -27,7 +30,14 @@ const startRedisProxy = async () => {
             source.on("error", () => destination.destroy()).on("close", () => destination.destroy())
         }
 
-        client.on("data", (chunk) => sentChunks.push(chunk))
+        client.on("data", (chunk) => {
+            sentChunks.push(chunk)
+
+            if (lostReplyText !== undefined && chunk.includes(lostReplyText)) {
+                lostReplyText = undefined
+                upstream.prependListener("data", () => client.destroy())
+            }
+        })
         relayData(client, upstream)
         relayData(upstream, client)
     })
@@ -41,6 +51,11 @@ const startRedisProxy = async () => {
         }
     }
 
+    /** Redis executes the next command that contains `text`, and the connection breaks before the reply. */
+    const loseReplyTo = (text) => {
+        lostReplyText = text
+    }
+
     await once(server.listen(0, "127.0.0.1"), "listening")
     proxyUrl.host = `127.0.0.1:${server.address().port}`
     cleanUpAfterTest(() => {
@@ -48,26 +63,31 @@ const startRedisProxy = async () => {
         server.close()
     })
 
-    return { url: proxyUrl.href, setMode, getSentText: () => Buffer.concat(sentChunks).toString() }
+    return { url: proxyUrl.href, setMode, loseReplyTo, getSentText: () => Buffer.concat(sentChunks).toString() }
 }
 
 /**
  * Starts the simulator and two servers that share only Redis. `first` and `second` each have a client of the same session.
  * The account and the key are new each time, so tests share no Redis key and need no empty database.
+ * `timings` and `logStream` apply to `first`.
  */
-export const startCluster = async ({ timings, logStream } = {}) => {
+export const startCluster = async ({ timings: timingOverrides, logStream } = {}) => {
+    const timings = { clusterShutdownTimeoutMs: SHUTDOWN_TIMEOUT_MS, ...timingOverrides }
     const { control, serverEnvironment, close } = await startSimulator()
     const redis = await startRedisProxy()
     const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() }
     const environment = { ...serverEnvironment, REDIS_URL: redis.url, TOKEN_ENCRYPTION_KEY: randomBytes(32).toString("base64") }
-    const servers = [await startServer({ environment, timings, logStream }), await startServer({ environment, timings })]
+    const servers = [
+        await startServer({ environment, timings, logStream }),
+        await startServer({ environment, timings: { clusterShutdownTimeoutMs: SHUTDOWN_TIMEOUT_MS } })
+    ]
 
     cleanUpAfterTest(close)
     servers.forEach((server) => cleanUpAfterTest(server.close))
     control.setAccount({ ...credentials, cars: [{ vin: VIN, modelName: "Polestar 4", readings: DEFAULT_READINGS }] })
     control.setCommandBehavior({ delayMs: 0 })
 
-    const { tokens } = await signIn(servers[0].serverUrl, credentials)
+    const { tokens } = await signIn(servers[1].serverUrl, credentials)
     const [first, second] = servers.map((server) => ({ ...server, ...createClient(server.serverUrl, tokens) }))
 
     return { control, redis, credentials, first, second }

@@ -1,8 +1,14 @@
 import { CommandResult, CommandType, RESULT_RETENTION_MS } from "models/command"
 import { ErrorResponse } from "models/errorCode"
-import { createKey, ignoreOutage, SharedState, StateKey } from "server/sharedState/SharedState"
+import { toServerError } from "server/ServerError"
+import { BackgroundTasks } from "server/sharedState/BackgroundTasks"
+import { createKey, SharedState, StateKey } from "server/sharedState/SharedState"
+
+type RecordedError = ErrorResponse & { retryAfterMs?: number }
 
 export interface CommandRecord {
+    /** Distinguishes concurrent requests with one command id, so that none releases another's claim. */
+    claimId: string
     /** Stands for the account and the VIN. */
     carKey: StateKey
     /** A hash of the car, the type and the parameters. */
@@ -10,31 +16,53 @@ export interface CommandRecord {
     type: CommandType
     result: CommandResult
     /** How the first POST with this id was answered. Every repeat waits for it. */
-    response?: "accepted" | (ErrorResponse & { retryAfterMs?: number })
+    response?: "accepted" | RecordedError
+}
+
+export const toErrorResponse = (error: unknown): RecordedError => {
+    const { code, message, retryAfterMs } = toServerError(error)
+
+    return { code, message, retryAfterMs }
 }
 
 export const getRecordKey = (accountId: string, commandId: string): StateKey => createKey("command", accountId, commandId.toLowerCase())
 
 /** Command records in the shared state. Only the request that claimed a record writes it. */
 export class CommandRecordStore {
-    constructor(private readonly state: SharedState) {}
+    constructor(
+        private readonly state: SharedState,
+        private readonly tasks: BackgroundTasks
+    ) {}
 
-    claimRecord(key: StateKey, record: CommandRecord): Promise<boolean> {
-        return this.state.claimKey(key, JSON.stringify(record), RESULT_RETENTION_MS)
+    async claimRecord(key: StateKey, record: CommandRecord): Promise<boolean> {
+        try {
+            return await this.state.claimKey(key, JSON.stringify(record), RESULT_RETENTION_MS)
+        } catch (error) {
+            // If only the reply was lost, the record would stay `pending` although the command is never sent.
+            await this.releaseRecord(key, record, toErrorResponse(error))
+            throw error
+        }
     }
 
-    /** Ignores an outage: the command may have been sent, and `serviceUnavailable` would say that it was not. */
-    async saveRecord(key: StateKey, record: CommandRecord): Promise<void> {
-        const text = JSON.stringify(record)
+    /**
+     * Does not reject in an outage: the command may have been sent, and `serviceUnavailable` would say that it was not.
+     * Each retry writes `record` as it is by then, so none restores an older result.
+     */
+    saveRecord(key: StateKey, record: CommandRecord): Promise<void> {
+        return this.tasks.writeWithRetry(() => {
+            const text = JSON.stringify(record)
 
-        await this.state.setValue(key, text, RESULT_RETENTION_MS).catch(ignoreOutage)
-        this.state.publishEvent(key, text)
+            return this.state.setValue(key, text, RESULT_RETENTION_MS).finally(() => this.state.publishEvent(key, text))
+        })
     }
 
-    /** Frees the id of `claimedRecord`, and gives `response` to the repeats that are waiting. */
-    async releaseRecord(key: StateKey, claimedRecord: CommandRecord, response: CommandRecord["response"]): Promise<void> {
-        await this.state.releaseKey(key, JSON.stringify(claimedRecord)).catch(ignoreOutage)
-        this.state.publishEvent(key, JSON.stringify({ ...claimedRecord, response }))
+    /** Frees the id of `claimedRecord`, and gives `response` to the repeats that are waiting for that claim. */
+    releaseRecord(key: StateKey, claimedRecord: CommandRecord, response: CommandRecord["response"]): Promise<void> {
+        return this.tasks.writeWithRetry(async () => {
+            if (await this.state.releaseKey(key, JSON.stringify(claimedRecord))) {
+                this.state.publishEvent(key, JSON.stringify({ ...claimedRecord, response }))
+            }
+        })
     }
 
     /** Resolves as soon as the record is missing or `isExpected`, and otherwise after `timeoutMs`, with the record so far. */

@@ -1,22 +1,22 @@
-import { LRUCache } from "lru-cache"
-import { COMMAND_TIMEOUT_MS, CommandRequest, CommandResult, MAX_COMMAND_AGE_MS } from "models/command"
+import { CommandRequest, CommandResult, MAX_COMMAND_AGE_MS } from "models/command"
 import { isResultReady } from "models/commandDefinitions"
 import { EpochMs, SECOND_MS, toIsoTime } from "models/time"
-import { CommandRecord, CommandRecordStore, getRecordKey } from "server/commands/CommandRecordStore"
+import { randomUUID } from "node:crypto"
+import { CommandRecord, CommandRecordStore, getRecordKey, toErrorResponse } from "server/commands/CommandRecordStore"
 import { COMMANDS_PER_ACCOUNT, COMMANDS_PER_CAR, getRequestTimeoutMs, Timings } from "server/limits"
 import { Metrics } from "server/metrics/Metrics"
 import { CommandSender } from "server/polestar/commands/CommandSender"
 import { countRequest } from "server/rateLimits/countRequest"
-import { hasErrorCode, ServerError, toServerError } from "server/ServerError"
+import { hasErrorCode, ServerError } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
+import { BackgroundTasks } from "server/sharedState/BackgroundTasks"
 import { createKey, hashValues, SharedState, StateKey } from "server/sharedState/SharedState"
-
-const MAX_FOLLOWED_KEY_COUNT = 10_000
 
 const getCarKey = (accountId: string, vin: string): StateKey => createKey("car", accountId, vin)
 const hasReadyResult = ({ type, result }: CommandRecord): boolean => isResultReady(type, result)
 
 const createRecord = (carKey: StateKey, { id, type, params = {} }: CommandRequest): CommandRecord => ({
+    claimId: randomUUID(),
     carKey,
     fingerprint: hashValues(carKey, type, params),
     type,
@@ -37,16 +37,15 @@ const assertNotExpired = ({ createdAt }: CommandRequest): void => {
 /** Sends each command at most once, from any process, and keeps its result, by account. */
 export class CommandRegistry {
     private readonly records: CommandRecordStore
-    /** The records whose results can arrive only on this process's maker calls. */
-    private readonly followedKeys = new LRUCache<StateKey, true>({ max: MAX_FOLLOWED_KEY_COUNT, ttl: COMMAND_TIMEOUT_MS })
 
     constructor(
         private readonly sender: CommandSender,
         private readonly state: SharedState,
+        private readonly tasks: BackgroundTasks,
         private readonly timings: Timings,
         private readonly metrics: Metrics
     ) {
-        this.records = new CommandRecordStore(state)
+        this.records = new CommandRecordStore(state, tasks)
     }
 
     /** Resolves when the maker accepts the command. After `makerTimeout` the result stays `pending`, and a late answer updates it. */
@@ -81,13 +80,6 @@ export class CommandRegistry {
     /** Reports each change to the account's commands for one car. Returns a function that ends the subscription. */
     subscribe(accountId: string, vin: string, listener: (result: CommandResult) => void): () => void {
         return this.state.subscribe(getCarKey(accountId, vin), (text) => listener(JSON.parse(text)))
-    }
-
-    /** Lets this process's unfinished commands store their results before it stops. */
-    async waitForFollowedCommands(deadline: EpochMs): Promise<void> {
-        const timeoutMs = Math.max(deadline - Date.now(), 0)
-
-        await Promise.allSettled([...this.followedKeys.keys()].map((key) => this.records.waitForRecord(key, hasReadyResult, timeoutMs)))
     }
 
     /** Answers as the first request with this key was answered, but with the current result. Resolves with `undefined` if there was none. */
@@ -138,7 +130,6 @@ export class CommandRegistry {
             const command = await this.sender.prepareCommand(session, vin, request)
 
             record.result = { ...record.result, sentAt: toIsoTime(Date.now()) }
-            this.followedKeys.set(key, true)
 
             const sentCommand = this.sender.sendCommand(command, (progress) => this.updateResult(key, record, progress))
 
@@ -149,22 +140,20 @@ export class CommandRegistry {
 
             return record.result
         } catch (error) {
-            const { code, message, retryAfterMs } = toServerError(error)
-
-            record.response = { code, message, retryAfterMs }
+            record.response = toErrorResponse(error)
 
             if (hasErrorCode(error, "invalidToken", "tooManyCommands")) {
                 // The app can repeat the command, with the same id, after it has refreshed the token or waited.
                 await this.records.releaseRecord(key, claimedRecord, record.response)
-            } else if (code === "makerTimeout") {
+            } else if (hasErrorCode(error, "makerTimeout")) {
                 await this.records.saveRecord(key, record)
             } else {
-                await this.updateResult(key, record, { status: "failed", error: code })
+                await this.updateResult(key, record, { status: "failed", error: record.response.code })
             }
 
             throw error
         } finally {
-            completion.then(() => this.metrics.recordCommand(record))
+            this.tasks.trackTask(completion).then(() => this.metrics.recordCommand(record))
         }
     }
 

@@ -1,5 +1,5 @@
 import { SECOND_MS } from "models/time"
-import { RateLimit, READS_PER_ACCOUNT } from "server/limits"
+import { RateLimit, READS_PER_ACCOUNT, READS_PER_SESSION_AND_CAR } from "server/limits"
 import { ServerError } from "server/ServerError"
 import { Session } from "server/session/TokenCipher"
 import { createKey, ignoreOutage, SharedState } from "server/sharedState/SharedState"
@@ -16,6 +16,9 @@ export const countRequest = async (state: SharedState, limit: RateLimit, ...iden
     }
 }
 
-/** For each request that reads from the maker. */
-export const countRead = (state: SharedState, { accountId, scope }: Session): Promise<void> =>
-    countRequest(state, READS_PER_ACCOUNT, accountId, scope)
+/** For each request that reads from the maker. The car list has no `vin`. Each token scope has its own counters. */
+export const countRead = async (state: SharedState, { accountId, sessionId, scope }: Session, vin = ""): Promise<void> => {
+    // In sequence, so that a read that the narrower limit refuses takes nothing from the other cars and phones.
+    await countRequest(state, READS_PER_SESSION_AND_CAR, sessionId, scope, vin)
+    await countRequest(state, READS_PER_ACCOUNT, accountId, scope)
+}

@@ -1,4 +1,3 @@
-import { FastifyRequest } from "fastify"
 import { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
 import { carListSchema } from "models/car"
 import { carStateUpdateSchema } from "models/carState"
@@ -9,16 +8,22 @@ import { RouteDependencies } from "server/routes/RouteDependencies"
 import { ServerError } from "server/ServerError"
 
 export const addCarRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { polestar, sharedState, stationIndex }) => {
-    const makerReadOptions = { config: { allowsBackgroundToken: true }, preHandler: ({ session }: FastifyRequest) => countRead(sharedState, session) }
+    const config = { allowsBackgroundToken: true }
 
-    server.get("/cars", { ...makerReadOptions, schema: { response: { 200: carListSchema } } }, async ({ session }) => ({
-        cars: await polestar.cars.listCars(session)
-    }))
+    server.get("/cars", { config, schema: { response: { 200: carListSchema } } }, async ({ session }) => {
+        await countRead(sharedState, session)
+
+        return { cars: await polestar.cars.listCars(session) }
+    })
 
     server.get(
         "/cars/:vin/state",
-        { ...makerReadOptions, schema: { params: carParamsSchema, querystring: stateQuerySchema, response: { 200: carStateUpdateSchema } } },
-        ({ session, params, query }) => polestar.stateReader.readState(session, params.vin, query.groups)
+        { config, schema: { params: carParamsSchema, querystring: stateQuerySchema, response: { 200: carStateUpdateSchema } } },
+        async ({ session, params, query }) => {
+            await countRead(sharedState, session, params.vin)
+
+            return polestar.stateReader.readState(session, params.vin, query.groups)
+        }
     )
 
     // Stations are public data, so this route makes no maker call to check that the car is the account's.

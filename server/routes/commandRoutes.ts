@@ -7,7 +7,7 @@ import { z } from "zod"
 
 const resultQuerySchema = z.object({ waitMs: z.coerce.number().int().min(0).max(MAX_RESULT_WAIT_MS).default(0) })
 
-export const addCommandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { commands, sessions }) => {
+export const addCommandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (server, { commands, sessions, tasks }) => {
     server.post(
         "/cars/:vin/commands",
         { schema: { params: carParamsSchema, body: commandRequestSchema, response: { 202: commandResultSchema } } },
@@ -17,7 +17,8 @@ export const addCommandRoutes: FastifyPluginAsyncZod<RouteDependencies> = async 
             // Unlike a read, a command does not proceed while the session's end cannot be checked.
             await sessions.assertNotEnded(session.sessionId)
 
-            const result = await commands.submitCommand(session, params.vin, body)
+            // The command continues if its client disconnects.
+            const result = await tasks.trackTask(commands.submitCommand(session, params.vin, body))
 
             return reply.status(202).send(result)
         }

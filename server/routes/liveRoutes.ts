@@ -65,7 +65,7 @@ export const addLiveRoutes: FastifyPluginAsyncZod<RouteDependencies> = async (se
     const relayCarUpdates = async (connection: LiveConnection, session: Session, vin: string): Promise<void> => {
         connection.scheduleCloseWithError(session.expiresAt - Date.now(), new ServerError("invalidToken", "The token expired"))
         connection.onClose(sessions.subscribeToEnd(session.sessionId, (error) => connection.closeWithError(error)))
-        await countRead(sharedState, session)
+        await countRead(sharedState, session, vin)
         await polestar.cars.getCar(session, vin)
 
         const cancelReadyTimeout = connection.scheduleCloseWithError(timings.makerCallTimeoutMs, createTimeoutError(timings.makerCallTimeoutMs))

@@ -13,9 +13,10 @@ import { hasErrorCode, ServerError, toServerError } from "server/ServerError"
 import { ChainStore, StoredLink } from "server/session/ChainStore"
 import { EndedSessions } from "server/session/EndedSessions"
 import { RefreshClaims, Session, SessionClaims, TokenCipher } from "server/session/TokenCipher"
+import { BackgroundTasks } from "server/sharedState/BackgroundTasks"
 import { ignoreOutage, SharedState } from "server/sharedState/SharedState"
 
-const SESSION_SECRET_BYTES = 32
+const TOKEN_ID_BYTES = 32
 /** The delay doubles from `signOutRetryDelayMs`, so the retries span about an hour. */
 const MAX_SIGN_OUT_RETRY_COUNT = 12
 
@@ -30,17 +31,17 @@ const createSignedOutError = (): ServerError => new ServerError("invalidToken", 
 export class SessionService {
     private readonly chains: ChainStore
     private readonly endedSessions: EndedSessions
-    private readonly pendingRefreshes = new Set<Promise<unknown>>()
     private isClosed = false
 
     constructor(
         private readonly identity: IdentityService,
         private readonly cipher: TokenCipher,
         private readonly state: SharedState,
+        private readonly tasks: BackgroundTasks,
         private readonly timings: Timings,
         private readonly log: FastifyBaseLogger
     ) {
-        this.chains = new ChainStore(state)
+        this.chains = new ChainStore(state, tasks)
         this.endedSessions = new EndedSessions(state, timings.heartbeatIntervalMs)
     }
 
@@ -72,21 +73,23 @@ export class SessionService {
         // No source confirms that the maker always issues an ID token; without one, the username identifies the account.
         const { subject = credentials.email, authorization } = await this.identity.signIn(credentials, deadline)
         const accountId = createHash("sha256").update(`ursa-account:${subject}`).digest("hex")
-        const sessionSecret = randomBytes(SESSION_SECRET_BYTES).toString("base64url")
+        const tokenId = randomBytes(TOKEN_ID_BYTES).toString("base64url")
 
-        return this.issueTokens({ accountId, sessionId: randomUUID(), sessionSecret, generation: 0, minFullGeneration: 0, ...authorization }, "full")
+        return this.issueTokens({ accountId, sessionId: randomUUID(), tokenId, generation: 0, minFullGeneration: 0, ...authorization }, "full")
     }
 
     async refreshTokens(request: RefreshRequest): Promise<Tokens> {
         const tokens = await this.decryptRequest(request)
+
+        // Fails at once during an outage, when each attempt on the lock would leave a release to retry.
+        await this.assertNotEnded(tokens.link.sessionId)
+
         // A maker call that has started continues after this timeout, so the app's next attempt finds its result.
-        const refresh = runWithTimeout(getRequestTimeoutMs(this.timings), (signal) =>
-            this.chains.updateLink(tokens.link, (storedLink) => this.advanceChain(tokens, storedLink), signal)
+        const link = await runWithTimeout(getRequestTimeoutMs(this.timings), (signal) =>
+            this.tasks.trackTask(this.chains.updateLink(tokens.link, (storedLink) => this.advanceChain(tokens, storedLink), signal))
         )
 
-        this.pendingRefreshes.add(refresh)
-
-        return this.issueTokens(await refresh.finally(() => this.pendingRefreshes.delete(refresh)), tokens.scope)
+        return this.issueTokens(link, tokens.scope)
     }
 
     /** Resolves once the session has ended here, whatever the maker answers. The app discards its tokens, so the retries are the server's. */
@@ -105,10 +108,9 @@ export class SessionService {
         })
     }
 
-    /** Waits for the refreshes whose clients have disconnected, because their results are the only valid maker tokens. */
-    async close(): Promise<void> {
+    /** Ends the sign-out retries. */
+    close(): void {
         this.isClosed = true
-        await Promise.allSettled(this.pendingRefreshes)
     }
 
     /** Ignores an unusable `backgroundRefreshToken`: a 401 for it would sign the owner out. */
@@ -116,7 +118,7 @@ export class SessionService {
         const { scope, claims: link } = await this.cipher.decryptRefreshToken(refreshToken)
         const background = await this.cipher.decryptRefreshToken(backgroundRefreshToken).catch(() => undefined)
 
-        return { scope, link, backgroundLink: background?.claims.sessionSecret === link.sessionSecret ? background.claims : undefined }
+        return { scope, link, backgroundLink: background?.claims.tokenId === link.tokenId ? background.claims : undefined }
     }
 
     private async advanceChain(tokens: PresentedTokens, storedLink: StoredLink | undefined): Promise<StoredLink> {

@@ -29,12 +29,12 @@ export interface Session extends z.infer<typeof accessClaimsSchema> {
     isForCommand?: boolean
 }
 
-/** A refresh token lasts as long as its session's maker chain. `sessionId` and `sessionSecret` survive each rotation. */
+/** A refresh token lasts as long as its session's maker chain. `sessionId` and `tokenId` survive each rotation. */
 const refreshClaimsSchema = z.object({
     accountId: z.string(),
     sessionId: z.string(),
-    /** Exists only inside refresh tokens, and encrypts what `ChainStore` keeps. */
-    sessionSecret: z.string(),
+    /** A secret: it exists only inside refresh tokens, and encrypts what `ChainStore` keeps. A version 1.0 server requires this name. */
+    tokenId: z.string(),
     generation: z.int(),
     minFullGeneration: z.int(),
     makerRefreshToken: z.string(),
@@ -54,7 +54,6 @@ interface DecryptedToken<Claims> {
 /** Fills in the claims that a token of version 1.0 lacks. Its access token names no session, so it counts as a session named after the account. */
 const addMissingClaims = (payload: Record<string, unknown>): Record<string, unknown> => ({
     sessionId: payload.accountId,
-    sessionSecret: payload.tokenId,
     generation: 0,
     minFullGeneration: 0,
     ...payload

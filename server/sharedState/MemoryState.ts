@@ -41,12 +41,10 @@ export class MemoryState implements SharedState {
         return true
     }
 
-    async releaseKey(key: StateKey, value: string): Promise<void> {
+    async releaseKey(key: StateKey, value: string): Promise<boolean> {
         const cache = this.getCache(key)
 
-        if (cache.get(key) === value) {
-            cache.delete(key)
-        }
+        return cache.get(key) === value && cache.delete(key)
     }
 
     async addToCounter(key: StateKey, amount: number, windowMs: number): Promise<Counter> {

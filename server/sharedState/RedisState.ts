@@ -24,7 +24,7 @@ const CLIENT_OPTIONS = {
     retryStrategy: () => RECONNECT_DELAY_MS
 } satisfies RedisOptions
 
-const RELEASE_KEY_SCRIPT = `if redis.call("GET", KEYS[1]) == ARGV[1] then redis.call("DEL", KEYS[1]) end`
+const RELEASE_KEY_SCRIPT = `if redis.call("GET", KEYS[1]) == ARGV[1] then return redis.call("DEL", KEYS[1]) end`
 
 const ADD_TO_COUNTER_SCRIPT = `
     local count = redis.call("INCRBY", KEYS[1], ARGV[1])
@@ -98,8 +98,8 @@ export class RedisState implements SharedState {
         return (await this.client.set(key, value, "PX", ttlMs, "NX").catch(throwOutageError)) === "OK"
     }
 
-    async releaseKey(key: StateKey, value: string): Promise<void> {
-        await this.client.eval(RELEASE_KEY_SCRIPT, 1, key, value).catch(throwOutageError)
+    async releaseKey(key: StateKey, value: string): Promise<boolean> {
+        return (await this.client.eval(RELEASE_KEY_SCRIPT, 1, key, value).catch(throwOutageError)) === 1
     }
 
     async addToCounter(key: StateKey, amount: number, windowMs: number): Promise<Counter> {

@@ -20,8 +20,8 @@ export interface SharedState {
     deleteValue(key: StateKey): Promise<void>
     /** Sets `key` only if it has no value. Of concurrent callers, one receives `true`. */
     claimKey(key: StateKey, value: string, ttlMs: number): Promise<boolean>
-    /** Deletes `key` only if it holds `value`. */
-    releaseKey(key: StateKey, value: string): Promise<void>
+    /** Deletes `key` only if it holds `value`, and resolves with whether it did. */
+    releaseKey(key: StateKey, value: string): Promise<boolean>
     /** Adds `amount`, which can be 0 or negative. A window starts when the count rises above 0, and the count never falls below 0. */
     addToCounter(key: StateKey, amount: number, windowMs: number): Promise<Counter>
     /** Values written before this time may have been lost in a restart. */

@@ -5,14 +5,15 @@ import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
 const VIN = TEST_VINS.parked
 const TOO_MANY_REQUESTS = matchError(429, "tooManyRequests")
 
-const sendReadFlood = (client) => Promise.all(Array.from({ length: 130 }, () => client.getState(VIN, "?groups=odometer")))
+const createInventedVin = (index) => `YSMFAKE${String(index).padStart(10, "0")}`
+const sendReadFlood = (client) => Promise.all(Array.from({ length: 190 }, () => client.getState(VIN, "?groups=odometer")))
 
 it("800 commands to invented VINs make 40 maker calls", async () => {
     const { owner, control } = await startSignedIn()
     const responses = []
 
     for (let index = 0; index < 800; index++) {
-        responses.push(await owner.sendCommand(`YSMFAKE${String(index).padStart(10, "0")}`, createCommand("lock")))
+        responses.push(await owner.sendCommand(createInventedVin(index), createCommand("lock")))
     }
 
     expect(responses.at(-1)).toMatchObject(matchError(429, "tooManyCommands"))
@@ -20,13 +21,42 @@ it("800 commands to invented VINs make 40 maker calls", async () => {
 })
 
 describe("a flood of reads", () => {
-    it("reaches the maker 120 times", async () => {
+    it("of one car reaches the maker 180 times", async () => {
         const { owner, control } = await startSignedIn()
 
         await sendReadFlood(owner)
 
+        expect(await owner.getState(VIN)).toMatchObject(TOO_MANY_REQUESTS)
+        expect(control.countCalls("odometer")).toBe(180)
+    })
+
+    it("of invented VINs is refused after 600", async () => {
+        const { owner, control } = await startSignedIn()
+
+        // The maker's own limit keeps these reads short.
+        control.addFault({ targets: ["odometer"], response: "rateLimit" })
+
+        for (let index = 0; index < 600; index++) {
+            await owner.getState(createInventedVin(index), "?groups=odometer")
+        }
+
         expect(await owner.getCars()).toMatchObject(TOO_MANY_REQUESTS)
-        expect(control.countCalls("odometer")).toBe(120)
+    })
+
+    it("does not block another car", async () => {
+        const { owner } = await startSignedIn()
+
+        await sendReadFlood(owner)
+
+        expect((await owner.getState(TEST_VINS.charging)).status).toBe(200)
+    })
+
+    it("does not block the account's second phone", async () => {
+        const { serverUrl, owner } = await startSignedIn()
+
+        await sendReadFlood(owner)
+
+        expect((await (await signIn(serverUrl)).getState(VIN)).status).toBe(200)
     })
 
     it("also refuses a new live stream", async () => {

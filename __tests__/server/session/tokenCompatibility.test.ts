@@ -3,7 +3,7 @@ import { mockServerClock, refreshTokens } from "__tests__/support/serverSessions
 import { DEV_ENCRYPTION_KEY } from "dev/server/startBackend"
 import { APP_CLIENT } from "dev/simulator/clients"
 import { TEST_LOGINS, TEST_VINS } from "dev/testLogins"
-import { EncryptJWT } from "jose"
+import { EncryptJWT, jwtDecrypt } from "jose"
 import { MINUTE_MS } from "models/time"
 import { randomUUID } from "node:crypto"
 
@@ -57,6 +57,14 @@ describe("tokens of version 1.0", () => {
 
         expect(await owner.getCars()).toMatchObject(matchError(401, "invalidToken"))
     })
+})
+
+it("a full refresh token has the claims that a version 1.0 server requires", async () => {
+    const { owner } = await startSignedIn()
+    const key = Uint8Array.from(Buffer.from(DEV_ENCRYPTION_KEY, "base64"))
+    const { payload } = await jwtDecrypt(owner.tokens.refreshToken, key, { typ: "ursa-refresh+jwt" })
+
+    expect(Object.keys(payload)).toEqual(expect.arrayContaining(["accountId", "sessionId", "tokenId", "makerRefreshToken"]))
 })
 
 describe("key rotation", () => {
