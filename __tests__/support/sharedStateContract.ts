@@ -65,6 +65,13 @@ export const testSharedStateContract = (connect) => {
             expect(await otherState.claimKey(key, "second", MINUTE_MS)).toBe(true)
         })
 
+        it("reports whether a release freed it", async () => {
+            await state.claimKey(key, "first", MINUTE_MS)
+
+            expect(await state.releaseKey(key, "second")).toBe(false)
+            expect(await state.releaseKey(key, "first")).toBe(true)
+        })
+
         it("is not released with another value", async () => {
             await state.claimKey(key, "first", MINUTE_MS)
             await otherState.releaseKey(key, "second")
