@@ -35,6 +35,12 @@ describe.each(BACKENDS)("%s", (_name, startBackend) => {
             expect(await getState(ALL_GROUPS)).toMatchObject({ ...readings, vin: VIN, source: "sync" })
         })
 
+        it("rounds the battery level", async () => {
+            const { getState } = await startSession(startBackend, { readings: { ...DEFAULT_READINGS, batteryPct: 63.7 } })
+
+            expect((await getState()).batteryPct).toBe(64)
+        })
+
         it("leaves the groups on request out of a full sync", async () => {
             const { getState } = await startSession(startBackend)
 

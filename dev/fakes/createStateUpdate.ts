@@ -17,5 +17,10 @@ export const createStateUpdate = (car: SimulatedCar, groups: StateGroup[], sourc
         }
     }
 
+    // The server rounds the level, and a stored state with a fractional one fails its schema.
+    if (readings.batteryPct) {
+        readings.batteryPct = Math.round(readings.batteryPct)
+    }
+
     return { ...readings, ...buildReportTimes(timestamps, car.getTime()), vin: car.definition.vin, source }
 }
