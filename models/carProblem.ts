@@ -31,7 +31,8 @@ export const isProblemShown = (problem: CarProblem, state: CarState, wasRapidCha
         case "chargeFault":
             return chargeState === null ? null : chargeState === "fault"
         case "scheduleTooShort":
-            return chargeState !== "disconnected" && isScheduleTooShort
+            // The car says this only while it waits, so the end of the window must not start a second event.
+            return chargeState === "charging" ? null : chargeState !== "disconnected" && isScheduleTooShort
         case "unsecured": {
             const isUnlocked = locked === null ? null : !locked
             const isUnsecured = problem.part === "lock" ? isUnlocked : state[problem.part]

@@ -56,6 +56,11 @@ test.each([
     ["a fault that clears is no second stop", { 0: RAPID, 5: FAULT, 10: STOPPED }, [5]],
 
     ["a schedule that cannot complete alerts once", { 0: TOO_SHORT, 15: TOO_SHORT }, [0]],
+    [
+        "the end of that schedule's window does not repeat the alert",
+        { 0: TOO_SHORT, 400: { chargeState: "charging", isChargeScheduled: false, isScheduleTooShort: false }, 630: TOO_SHORT },
+        [0]
+    ],
     ["an unplugged car's schedule does not alert", { 0: { ...TOO_SHORT, chargeState: "disconnected" } }, []],
 
     ["an unlocked car alerts once, after 10 minutes", { 0: UNLOCKED, 9: UNLOCKED, 10: UNLOCKED, 25: UNLOCKED, 90: UNLOCKED, 105: UNLOCKED }, [10]],
