@@ -1,5 +1,5 @@
 import { CarReadings } from "models/carState"
-import { calculateReminderTime, hasReachedLimit, isChargeIdle } from "models/chargeTiming"
+import { calculateReminderTime, hasReachedLimit, isChargeIdle, isRapidCharging } from "models/chargeTiming"
 import { EpochMs, MINUTE_MS } from "models/time"
 import { z } from "zod"
 
@@ -8,6 +8,8 @@ const MIN_REMINDER_INTERVAL_MS = 15 * MINUTE_MS
 const MAX_OVERRUN_MS = 5 * MINUTE_MS
 /** A reminder that the system still holds this long after its time has an inexact or dropped alarm. */
 const MAX_DELIVERY_DELAY_MS = MINUTE_MS
+/** A longer estimate at the limit suggests that the limit was raised since Ursa read it. */
+const MAX_TOP_UP_MS = 30 * MINUTE_MS
 
 /** What the owner has been told about one car's charge. */
 export const reminderStatusSchema = z.object({
@@ -41,6 +43,10 @@ export interface ReminderPlan {
 
 const createDeliveredStatus = (remindedAt: EpochMs | null): ReminderStatus => ({ ...INITIAL_STATUS, remindedAt })
 
+/** A full car draws power again to balance its cells or to heat, with an estimate that can keep moving. */
+const isToppingUp = (readings: CarReadings, remainingMs: number): boolean =>
+    hasReachedLimit(readings) && !isRapidCharging(readings) && remainingMs <= MAX_TOP_UP_MS
+
 /** Decides how the owner is told, once, that a charge ends. */
 export const planReminder = (previous: ReminderStatus, { completeAt, isEnabled, isPending, now, readings }: ReminderSituation): ReminderPlan => {
     const delayMs = now - (previous.scheduledFor ?? Infinity)
@@ -66,8 +72,9 @@ export const planReminder = (previous: ReminderStatus, { completeAt, isEnabled, 
     }
 
     const fireAt = calculateReminderTime(completeAt)
+    const isTopUp = !status.isUndelivered && isToppingUp(readings, completeAt - now)
 
-    if (status.remindedAt !== null && fireAt - status.remindedAt < MIN_REMINDER_INTERVAL_MS) {
+    if (status.remindedAt !== null && (fireAt - status.remindedAt < MIN_REMINDER_INTERVAL_MS || isTopUp)) {
         return { status: createDeliveredStatus(status.remindedAt) }
     }
 

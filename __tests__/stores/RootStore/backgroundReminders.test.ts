@@ -116,3 +116,23 @@ test("a limit that was changed in the car before the charge does not cancel the 
     expect(car.stateStore.state.targetPct).toBe(100)
     expect(listFireTimes(phone)).toEqual([getTimeAfter(90)])
 })
+
+test("a full car that keeps drawing power is not announced again", async () => {
+    const phone = await signInAndClose(CHARGING)
+
+    for (const minute of [45, 75, 105, 600]) {
+        await refreshAt(phone, minute, { batteryPct: 79, minutesToTarget: 5 })
+    }
+
+    expect(listFireTimes(phone)).toEqual([getTimeAfter(30)])
+    expect(phone.recorded.alerts).toEqual([])
+})
+
+test("a limit that is raised in the car after the reminder gets a second one", async () => {
+    const phone = await signInAndClose(CHARGING)
+
+    await refreshAt(phone, 45, { batteryPct: 81, targetPct: 100, minutesToTarget: 85 })
+    await refreshAt(phone, 110, { batteryPct: 96, minutesToTarget: 20 })
+
+    expect(listFireTimes(phone)).toEqual([getTimeAfter(30), getTimeAfter(120)])
+})
