@@ -6,7 +6,7 @@ import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { EpochMs } from "models/time"
 import { ReactElement } from "react"
-import { formatTime } from "utils/formatTime"
+import { formatClockTime, formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 
 const ReminderSwitch = (): ReactElement => {
@@ -41,6 +41,10 @@ const ReminderSwitch = (): ReactElement => {
             return translate(
                 backgroundRefreshStore.status === "on" && isBackgroundRefreshAllowed ? "Reminder_NoChargeHint" : "Reminder_NoRefreshHint"
             )
+        }
+
+        if (reminderStore.earlyStopAt !== null) {
+            return translate("Reminder_EarlyStopHint", { time: formatClockTime(reminderStore.earlyStopAt, settingsStore.units) })
         }
 
         const reminderAt = scheduledFor ?? remindedAt

@@ -34,6 +34,7 @@ export default {
     Reminder_NoChargeHint: "Set once Ursa sees the charge start",
     Reminder_NoRefreshHint: "Open Ursa after plugging in: background refresh is off",
     Reminder_NoEstimateHint: "Set once the car says when it will finish",
+    Reminder_EarlyStopHint: "Not set: the schedule ends first, at {{time}}",
     Reminder_NoReadingHint: "Set once Ursa can reach the car",
     Reminder_FailedHint: "Could not be set. Turn it off and on again.",
     Reminder_InexactText: "The reminder may be up to an hour late until you allow alarms.",

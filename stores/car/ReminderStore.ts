@@ -1,7 +1,7 @@
 import { compareStructural, makeAutoObservable, observableStruct, reaction, runInAction } from "mobx"
 import { buildLinkUrl } from "models/appLink"
 import { calculateReminderTime, isReminderTimeSensitive } from "models/chargeTiming"
-import { planReminder, ReminderNotification, reminderStatusSchema } from "models/reminderPlan"
+import { getEarlyStopTime, planReminder, ReminderNotification, reminderStatusSchema } from "models/reminderPlan"
 import { EpochMs, MINUTE_MS } from "models/time"
 import PQueue from "p-queue"
 import { ReminderContent, ScheduledReminder } from "services/notifications/ReminderScheduler"
@@ -47,6 +47,13 @@ export class ReminderStore {
         makeAutoObservable<this, "dependencies">(this, { dependencies: false, status: observableStruct })
     }
 
+    /** When the car's schedule will stop the charge too early for a reminder. */
+    get earlyStopAt(): EpochMs | null {
+        const { completeAt, state } = this.dependencies.stateStore
+
+        return state && completeAt ? getEarlyStopTime(state, completeAt) : null
+    }
+
     private get isSwitchedOn(): boolean {
         return this.dependencies.settingsStore.reminderOn && !this.dependencies.profileStore.hidden
     }
@@ -66,6 +73,7 @@ export class ReminderStore {
         // The system drops alarms on a force stop and when a permission changes, so each foreground schedules them again.
         reaction(
             () => [
+                this.earlyStopAt,
                 this.isSwitchedOn,
                 this.isTimeSensitive,
                 presenceStore.isReminderSilent,
@@ -128,7 +136,8 @@ export class ReminderStore {
     /** The status is stored last: a process end in between can repeat a reminder, but not lose it. */
     private async applyPlan(pendingReminder: ScheduledReminder | undefined, isEnabled: boolean): Promise<void> {
         const { clockStore, reminderScheduler, stateStore } = this.dependencies
-        const { completeAt, state: readings } = stateStore
+        const readings = stateStore.state
+        const completeAt = this.earlyStopAt === null ? stateStore.completeAt : null
         const situation = { now: clockStore.getTime(), isEnabled, readings, completeAt, isPending: pendingReminder !== undefined }
         const { notification, status } = planReminder(this.status, situation)
 

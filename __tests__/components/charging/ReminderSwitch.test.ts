@@ -18,6 +18,7 @@ test.each([
     ["At 10:30, 10 minutes before it ends", CHARGING],
     ["Sent at 10:00", { ...CHARGING, minutesToTarget: 7 }],
     ["Set once the car says when it will finish", { ...CHARGING, minutesToTarget: null }],
+    ["Not set: the schedule ends first, at 10:15", { ...CHARGING, chargeSchedule: { isOn: true, start: "09:00", stop: "10:15" } }],
     ["Set once Ursa sees the charge start", {}]
 ])("the switch says %j", async (expectedHint, readings) => {
     await openCharging(readings)

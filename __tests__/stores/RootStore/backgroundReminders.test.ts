@@ -136,3 +136,32 @@ test("a limit that is raised in the car after the reminder gets a second one", a
 
     expect(listFireTimes(phone)).toEqual([getTimeAfter(30), getTimeAfter(120)])
 })
+
+describe("a charge that would end at 10:55", () => {
+    const startWithSchedule = async (start, stop, readings = {}) => {
+        const phone = await signInAndClose({ chargeSchedule: { isOn: true, start, stop } })
+        await refreshAt(phone, 15, { ...CHARGING, ...readings })
+
+        return phone
+    }
+
+    test("gets no reminder when its schedule ends at 10:30", async () => {
+        expect(listFireTimes(await startWithSchedule("23:00", "10:30"))).toEqual([])
+    })
+
+    test("gets its reminder once it is seen to outlast that schedule", async () => {
+        const phone = await startWithSchedule("23:00", "10:30")
+
+        await refreshAt(phone, 35, { minutesToTarget: 20 })
+
+        expect(listFireTimes(phone)).toEqual([getTimeAfter(45)])
+    })
+
+    test.each([
+        ["the schedule ends after the reminder", "23:00", "10:50", {}],
+        ["it runs outside the schedule", "10:20", "10:30", {}],
+        ["it is a DC charge", "23:00", "10:30", { chargingType: "dc" }]
+    ])("gets its reminder when %s", async (_title, start, stop, readings) => {
+        expect(listFireTimes(await startWithSchedule(start, stop, readings))).toEqual([getTimeAfter(45)])
+    })
+})
