@@ -12,6 +12,7 @@ const MAX_OVERRUN_MS = 5 * MINUTE_MS
 const MAX_DELIVERY_DELAY_MS = MINUTE_MS
 /** A longer estimate at the limit suggests that the limit was raised since Ursa read it. */
 const MAX_TOP_UP_MS = 30 * MINUTE_MS
+const NIGHT_END_HOUR = 6
 
 /** What the owner has been told about one car's charge. */
 export const reminderStatusSchema = z.object({
@@ -56,6 +57,10 @@ export const getEarlyStopTime = (state: CarState, completeAt: EpochMs): EpochMs 
 
     return period?.start === reportedAt && period.end < fireAt ? period.end : null
 }
+
+/** Whether a notification at `time` is for an AC charge between midnight and 06:00, which is no reason to wake the owner. */
+export const isNightReminder = ({ chargingType }: CarReadings, time: EpochMs): boolean =>
+    chargingType === "ac" && new Date(time).getHours() < NIGHT_END_HOUR
 
 const createDeliveredStatus = (remindedAt: EpochMs | null): ReminderStatus => ({ ...INITIAL_STATUS, remindedAt })
 

@@ -16,7 +16,8 @@ const ReminderSwitch = (): ReactElement => {
     const { remindedAt, scheduledFor } = reminderStore.status
     const { isBackgroundRefreshAllowed, isDenied, isExactAlarmMissing, isMissing } = notificationPermissionStore
     const isOn = settingsStore.reminderOn && !isMissing
-    const scheduledHintKey = presenceStore.isReminderSilent ? "Place_SilentReminderHint" : "Reminder_ScheduledHint"
+    const defaultHintKey = scheduledFor !== null && reminderStore.isAtNight(scheduledFor) ? "Reminder_NightHint" : "Reminder_ScheduledHint"
+    const scheduledHintKey = presenceStore.isReminderSilent ? "Place_SilentReminderHint" : defaultHintKey
 
     const describeTime = (time: EpochMs): string =>
         translate(time === scheduledFor && time > clockStore.now ? scheduledHintKey : "Reminder_SentHint", {

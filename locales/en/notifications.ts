@@ -30,6 +30,7 @@ export default {
     Reminder_OffHint: "Off. Turn on to be told 10 minutes before the end.",
     Reminder_NotRequestedHint: "Turn on to allow notifications",
     Reminder_ScheduledHint: "At {{time}}, 10 minutes before it ends",
+    Reminder_NightHint: "At {{time}}, silent at night",
     Reminder_SentHint: "Sent at {{time}}",
     Reminder_NoChargeHint: "Set once Ursa sees the charge start",
     Reminder_NoRefreshHint: "Open Ursa after plugging in: background refresh is off",

@@ -1,7 +1,7 @@
 import { compareStructural, makeAutoObservable, observableStruct, reaction, runInAction } from "mobx"
 import { buildLinkUrl } from "models/appLink"
 import { calculateReminderTime, isReminderTimeSensitive } from "models/chargeTiming"
-import { getEarlyStopTime, planReminder, ReminderNotification, reminderStatusSchema } from "models/reminderPlan"
+import { getEarlyStopTime, isNightReminder, planReminder, ReminderNotification, reminderStatusSchema } from "models/reminderPlan"
 import { EpochMs, MINUTE_MS } from "models/time"
 import PQueue from "p-queue"
 import { ReminderContent, ScheduledReminder } from "services/notifications/ReminderScheduler"
@@ -97,6 +97,12 @@ export class ReminderStore {
         return this.queue.onIdle()
     }
 
+    isAtNight(fireAt: EpochMs): boolean {
+        const { state } = this.dependencies.stateStore
+
+        return state !== null && isNightReminder(state, fireAt)
+    }
+
     private enqueueUpdate(): void {
         this.queue.add(() =>
             this.updateReminder().then(
@@ -157,14 +163,14 @@ export class ReminderStore {
 
     /** A background refresh reads the position after the battery. Only a slow charge's notification can wait for it. */
     private async showNotification(notification: ReminderNotification): Promise<void> {
-        const { alertNotifier, presenceStore, profileStore, signal } = this.dependencies
+        const { alertNotifier, clockStore, presenceStore, profileStore, signal } = this.dependencies
 
         if (!this.isTimeSensitive) {
             await presenceStore.confirmPosition()
         }
 
         if (!signal.aborted) {
-            await alertNotifier.show({ id: `${notification.type}-${profileStore.carId}`, ...this.createContent(notification) })
+            await alertNotifier.show({ id: `${notification.type}-${profileStore.carId}`, ...this.createContent(notification, clockStore.getTime()) })
         }
     }
 
@@ -175,13 +181,13 @@ export class ReminderStore {
             await reminderScheduler.schedule(
                 vin,
                 clockStore.toDeviceTime(fireAt),
-                this.createContent({ type: "nearlyCharged", completeAt }),
+                this.createContent({ type: "nearlyCharged", completeAt }, fireAt),
                 "charge"
             )
         }
     }
 
-    private createContent(notification: ReminderNotification): ReminderContent {
+    private createContent(notification: ReminderNotification, fireAt: EpochMs): ReminderContent {
         const { presenceStore, profileStore, settingsStore } = this.dependencies
 
         return {
@@ -190,7 +196,7 @@ export class ReminderStore {
                 notification.type === "charged"
                     ? translate("ReminderText_charged")
                     : translate("ReminderText_nearlyCharged", { time: formatClockTime(notification.completeAt, settingsStore.units) }),
-            channel: presenceStore.isReminderSilent ? "silentReminders" : "reminders",
+            channel: presenceStore.isReminderSilent || this.isAtNight(fireAt) ? "silentReminders" : "reminders",
             linkUrl: buildLinkUrl({ destination: "charging", carId: profileStore.carId }),
             isTimeSensitive: this.isTimeSensitive
         }

@@ -165,3 +165,16 @@ describe("a charge that would end at 10:55", () => {
         expect(listFireTimes(await startWithSchedule(start, stop, readings))).toEqual([getTimeAfter(45)])
     })
 })
+
+test.each([
+    { chargingType: "ac", reminderTime: "23:50", minutesToTarget: 120, channel: "reminders" },
+    { chargingType: "ac", reminderTime: "02:50", minutesToTarget: 300, channel: "silentReminders" },
+    { chargingType: "ac", reminderTime: "06:00", minutesToTarget: 490, channel: "reminders" },
+    { chargingType: "dc", reminderTime: "02:50", minutesToTarget: 300, channel: "reminders" }
+] as const)("a reminder at $reminderTime on $chargingType uses the channel $channel", async ({ chargingType, minutesToTarget, channel }) => {
+    const phone = createPhone({ now: Date.parse("2027-01-08T22:00") })
+
+    await signInAndClose({ ...CHARGING, chargingType, minutesToTarget }, phone)
+
+    expect(phone.reminderScheduler.pendingReminders).toMatchObject([{ content: { channel } }])
+})
