@@ -69,6 +69,9 @@ export const createFakeServices = (): FakeServices => {
             show: async (alert) => {
                 recorded.alerts.push(alert)
             },
+            dismiss: async (id) => {
+                recorded.alerts = recorded.alerts.filter((alert) => alert.id !== id)
+            },
             dismissAll: async () => {
                 recorded.alerts.splice(0)
             }

@@ -16,6 +16,8 @@ export interface AlertContent {
 
 export interface AlertNotifier {
     show(alert: AlertContent): Promise<void>
+    /** Removes the notification with `id`, if it is displayed. */
+    dismiss(id: string): Promise<void>
     /** Removes every displayed notification, delivered reminders included. */
     dismissAll(): Promise<void>
 }

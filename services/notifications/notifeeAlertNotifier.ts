@@ -6,5 +6,6 @@ export const notifeeAlertNotifier: AlertNotifier = {
     show: async (alert) => {
         await notifee.displayNotification(await prepareNotification(alert))
     },
+    dismiss: (id) => notifee.cancelDisplayedNotification(id),
     dismissAll: () => notifee.cancelDisplayedNotifications()
 }

@@ -1,6 +1,7 @@
 import { makeAutoObservable, reaction, runInAction } from "mobx"
 import { TokenScope } from "models/auth"
 import PQueue from "p-queue"
+import { ApiError } from "services/api/ApiError"
 import { Services } from "services/Services"
 import { TokenRefresher } from "services/tokens/TokenRefresher"
 import { TokenVault } from "services/tokens/TokenVault"
@@ -111,10 +112,17 @@ export class BackgroundRefreshStore {
 
     /** Makes the keychain agree with the switch, as far as that is possible without a prompt. */
     private reconcileTokens(): Promise<void> {
-        const { lockSettingsStore, tokenRefresher } = this.dependencies
+        const { alertNotifier, lockSettingsStore, signal, tokenRefresher } = this.dependencies
 
         return this.queue
-            .add(() => (lockSettingsStore.backgroundRefresh ? this.obtainMissingTokens() : tokenRefresher.retireBackgroundTokens()))
+            .add(async () => {
+                await (lockSettingsStore.backgroundRefresh ? this.obtainMissingTokens() : tokenRefresher.retireBackgroundTokens())
+
+                // After the session has expired, the notification stays until the next sign-in.
+                if (this.status !== "paused" && !signal.aborted) {
+                    await alertNotifier.dismiss(PAUSE_NOTIFICATION_ID)
+                }
+            })
             .catch(logError)
     }
 
@@ -124,8 +132,8 @@ export class BackgroundRefreshStore {
         await this.checkTokens()
 
         if (this.areTokensMissing && (await tokenRefresher.hasTokens("full"))) {
-            // After a failure the status stays `paused`.
-            await Promise.allSettled([tokenRefresher.refreshTokens("full")])
+            // An `ApiError` is expected offline, and leaves the status `paused`.
+            await tokenRefresher.refreshTokens("full").catch((error) => error instanceof ApiError || logError(error))
             await this.checkTokens()
             await tokenKeyStore.removeUnneededKey()
         }

@@ -179,6 +179,23 @@ describe("a rejected background token", () => {
         expect(phone.recorded.alerts).toMatchObject([{ title: "Reminders and alerts are paused" }])
     })
 
+    test("has its notification dismissed when background refresh resumes", async () => {
+        const { phone } = await rejectBackgroundToken()
+
+        await openApp(phone)
+
+        expect(phone.recorded.alerts).toEqual([])
+    })
+
+    test("keeps its notification while the app is opened offline", async () => {
+        const { phone } = await rejectBackgroundToken()
+        await setOnline(phone, false)
+
+        await openApp(phone)
+
+        expect(phone.recorded.alerts).toHaveLength(1)
+    })
+
     test("is replaced at the next unlock", async () => {
         const { phone } = await rejectBackgroundToken()
 
