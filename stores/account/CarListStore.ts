@@ -25,6 +25,10 @@ const SELECTION_RECORD = defineRecord({
 
 type CarListStoreDependencies = Omit<CarStoreDependencies, "isNameShared" | "isSelected">
 
+const refreshCars = async (cars: CarStore[]): Promise<void> => {
+    await Promise.all(cars.map(({ refreshStore }) => refreshStore.refreshInBackground()))
+}
+
 /** Keeps one `CarStore` for each car in the maker's list, and the selection. */
 export class CarListStore {
     /** `null` until the list has been fetched once. */
@@ -89,7 +93,7 @@ export class CarListStore {
         this.errorCode = null
 
         try {
-            const fetchedCars = await this.dependencies.apiSession.call((api, accessToken) => api.getCars(accessToken))
+            const fetchedCars = await this.fetchList()
 
             await this.queue.add(() => this.applyList(fetchedCars))
             this.removeMissingCars()
@@ -100,9 +104,16 @@ export class CarListStore {
         }
     }
 
+    /** Also requests a list that is absent or has lost a car, because that car gets no reminder until it is listed. */
     async refreshInBackground(): Promise<void> {
-        await Promise.all(this.visibleCars.map(({ refreshStore }) => refreshStore.refreshInBackground()))
-        this.removeMissingCars()
+        const knownCars = this.visibleCars
+
+        await refreshCars(knownCars)
+
+        if (this.fetchedCars === null || (await this.removeMissingCars())) {
+            await this.refreshList()
+            await refreshCars(this.visibleCars.filter((car) => !knownCars.includes(car)))
+        }
     }
 
     findCar(vin: string): CarStore | undefined {
@@ -127,6 +138,15 @@ export class CarListStore {
 
     async flush(): Promise<void> {
         await Promise.all([this.queue.onIdle(), ...this.cars.map((car) => car.flush())])
+    }
+
+    /** Losing a car changes the selection and can show a hidden car, so a second response must confirm it. */
+    private async fetchList(): Promise<Car[]> {
+        const requestList = (): Promise<Car[]> => this.dependencies.apiSession.call((api, accessToken) => api.getCars(accessToken))
+        const fetchedCars = await requestList()
+        const isComplete = this.cars.every((car) => fetchedCars.some(({ vin }) => vin === car.vin))
+
+        return isComplete ? fetchedCars : requestList()
     }
 
     private async loadCar(details: Car): Promise<CarStore> {
@@ -177,11 +197,10 @@ export class CarListStore {
         this.preferredVin = this.selectedCar?.vin ?? this.preferredVin
     }
 
-    private removeMissingCars(): void {
+    /** Resolves whether a car was missing. Never rejects. */
+    private async removeMissingCars(): Promise<boolean> {
         const listedVins = this.fetchedCars?.map(({ vin }) => vin)
 
-        if (listedVins) {
-            this.queue.add(() => removeMissingCars(listedVins, this.dependencies)).catch(logError)
-        }
+        return listedVins !== undefined && (await this.queue.add(() => removeMissingCars(listedVins, this.dependencies)).catch(logError)) === true
     }
 }

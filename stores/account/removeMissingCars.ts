@@ -43,9 +43,9 @@ const removeCarIfExpired = async (vin: string, dependencies: MissingCarDependenc
 
 /**
  * Cancels the plug-in reminder of each car that is missing from `listedVins`.
- * After three days, its charge reminder and `cache/` records go too. Its owner data stays.
+ * After three days, its charge reminder and `cache/` records go too. Its owner data stays. Resolves whether a car was missing.
  */
-export const removeMissingCars = async (listedVins: string[], dependencies: MissingCarDependencies): Promise<void> => {
+export const removeMissingCars = async (listedVins: string[], dependencies: MissingCarDependencies): Promise<boolean> => {
     const carKeys = await dependencies.recordStorage.listKeys(CARS_KEY_PREFIX)
     const cachedVins = new Set(carKeys.flatMap((key) => CACHE_KEY_PATTERN.exec(key)?.[1] ?? []))
 
@@ -58,4 +58,6 @@ export const removeMissingCars = async (listedVins: string[], dependencies: Miss
             await dependencies.recordStorage.remove([missingSinceKey])
         }
     }
+
+    return [...cachedVins].some((vin) => !listedVins.includes(vin))
 }

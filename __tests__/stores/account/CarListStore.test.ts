@@ -1,3 +1,5 @@
+import { CHARGING } from "__tests__/support/carState"
+import { refreshAt } from "__tests__/support/closedApp"
 import { advanceTime, createPhone, restartSignedIn, startSignedIn } from "__tests__/support/phone"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 
@@ -106,4 +108,50 @@ test("a list that failed at sign-in arrives by itself when the maker recovers", 
     await advanceTime(20_000)
 
     expect(account.carListStore.cars).toHaveLength(2)
+})
+
+test("one response without the selected car neither changes the selection nor shows a hidden car", async () => {
+    const { api, carList } = await startWithCars()
+    carList.setCarHidden(CAR_B.vin, true)
+    jest.spyOn(api, "getCars").mockResolvedValueOnce([CAR_B])
+
+    await carList.refreshList()
+
+    expect(carList.visibleCars.map(({ vin }) => vin)).toEqual([CAR_A.vin])
+})
+
+describe("a background refresh", () => {
+    test.each([
+        ["empty", []],
+        ["partial", [CAR_B]]
+    ])("sets the reminder of a car that was lost to a list that was %s", async (_title, cars) => {
+        const { phone, api, carList } = await startWithCars()
+        api.cars = cars
+        await carList.refreshList()
+        await advanceTime()
+        api.cars = [CAR_A, CAR_B]
+
+        await refreshAt(phone, 15, CHARGING)
+
+        expect(phone.reminderScheduler.pendingReminders).toMatchObject([{ vin: CAR_A.vin }])
+    })
+
+    test("sets the reminder when the list failed at sign-in", async () => {
+        const phone = createPhone()
+        phone.api.refuseCalls("getCars", "makerUnavailable")
+        await startSignedIn(phone)
+        phone.api.acceptCalls("getCars")
+
+        await refreshAt(phone, 15, CHARGING)
+
+        expect(phone.reminderScheduler.pendingReminders).toMatchObject([{ vin: CAR_A.vin }])
+    })
+
+    test("does not request a complete list", async () => {
+        const { phone, api } = await startWithCars()
+
+        await refreshAt(phone, 15)
+
+        expect(api.getCalls("getCars")).toEqual([])
+    })
 })
