@@ -1,14 +1,11 @@
 import { ChargeLevel, ChargeSample, DetectedCharge, getMaxSampleIntervalMs } from "models/charges/charge"
-import { findChargingSteps, getChargingPeriods, getEndTime, getRisePct, getStartTime, isCharging, Step } from "models/charges/chargeSteps"
+import { exceedsRate, findChargingSteps, getChargingPeriods, getEndTime, getStartTime, isCharging } from "models/charges/chargeSteps"
 import { ChargePoint, explainGap } from "models/charges/explainGap"
-import { MAX_DRIFT_PCT, Observation } from "models/charges/observation"
+import { MAX_DRIFT_PCT, Observation, ROUNDING_PCT } from "models/charges/observation"
 import { splitIntoStays, Stay } from "models/charges/stays"
 import { Period } from "models/dailyWindow"
 import { getMonth } from "models/month"
-import { HOUR_MS } from "models/time"
 
-/** Rounding alone changes a level by this much. */
-const ROUNDING_PCT = 1
 /** More than 22 kW adds to the smallest battery. */
 const MAX_AC_PCT_PER_HOUR = 35
 /** A late odometer or position can still change the charges of this many stays. */
@@ -26,8 +23,6 @@ const getLevel = (point: ChargePoint): ChargeLevel => ({
 /** A car at its limit also reports "charging" while the cable powers its cabin heating. */
 const markDoneAtLimit = (observation: Observation): Observation =>
     isCharging(observation) && observation.batteryPct === observation.targetPct ? { ...observation, status: "done" } : observation
-
-const isTooFastForAc = (step: Step): boolean => getRisePct(step) - MAX_DRIFT_PCT > (MAX_AC_PCT_PER_HOUR * (step.to.time - step.from.time)) / HOUR_MS
 
 const joinPeriods = (periods: Period[]): Period[] => {
     const joined: Period[] = []
@@ -68,7 +63,7 @@ const buildCharge = (points: ChargePoint[], site: Site): DetectedCharge | null =
 
     const startTime = getStartTime(firstStep)
     const endTime = getEndTime(lastStep)
-    const isRapid = site.isRapid ?? steps.some(isTooFastForAc)
+    const isRapid = site.isRapid ?? steps.some((step) => exceedsRate(step, MAX_AC_PCT_PER_HOUR))
     const seenPoints = points.filter(({ time, inferredAccuracy }) => inferredAccuracy === undefined && time >= startTime.time && time <= endTime.time)
 
     return {

@@ -1,8 +1,11 @@
 import { ChargeTime } from "models/charges/charge"
 import { ChargePoint, MAX_BOUNDED_DRIVE_PCT } from "models/charges/explainGap"
-import { MAX_CONTINUOUS_GAP_MS, MAX_DRIFT_PCT } from "models/charges/observation"
+import { MAX_CONTINUOUS_GAP_MS, MAX_DRIFT_PCT, ROUNDING_PCT } from "models/charges/observation"
 import { intersectWithWindow, Period } from "models/dailyWindow"
-import { EpochMs } from "models/time"
+import { EpochMs, HOUR_MS } from "models/time"
+
+/** About 350 kW. */
+const MAX_DC_PCT_PER_HOUR = 360
 
 /** Two consecutive points of a stay. */
 export interface Step {
@@ -12,9 +15,18 @@ export interface Step {
 
 export const isCharging = ({ status }: ChargePoint): boolean => status === "charging"
 
-export const getRisePct = ({ from, to }: Step): number => to.batteryPct - from.batteryPct
+const getRisePct = ({ from, to }: Step): number => to.batteryPct - from.batteryPct
 
-const isContinuous = ({ from, to }: Step): boolean => to.time - from.time <= MAX_CONTINUOUS_GAP_MS && to.inferredAccuracy === undefined
+export const exceedsRate = (step: Step, pctPerHour: number): boolean =>
+    getRisePct(step) - MAX_DRIFT_PCT > (pctPerHour * (step.to.time - step.from.time)) / HOUR_MS
+
+/** A rise that no charger achieves means that `from` repeated an old level under a new timestamp. */
+const startsWithOldLevel = (step: Step): boolean => exceedsRate(step, MAX_DC_PCT_PER_HOUR)
+
+const isContinuous = (step: Step): boolean =>
+    step.to.time - step.from.time <= MAX_CONTINUOUS_GAP_MS && step.to.inferredAccuracy === undefined && !startsWithOldLevel(step)
+
+const getEarliestTime = (step: Step): EpochMs | null => (startsWithOldLevel(step) ? null : step.from.time)
 
 /** Returns the time that `risePct` takes at the rate of the car's own estimate at `point`. */
 const estimateDurationMs = ({ time, batteryPct, completeAt, targetPct }: ChargePoint, risePct: number): number | null =>
@@ -66,7 +78,7 @@ export const getStartTime = (step: Step): ChargeTime => {
     }
 
     return time === null
-        ? { accuracy: "bounded", time: isCharging(to) ? to.time : from.time, earliest: from.time, latest: to.time }
+        ? { accuracy: "bounded", time: isCharging(to) ? to.time : from.time, earliest: getEarliestTime(step), latest: to.time }
         : { accuracy: isContinuous(step) ? "known" : "estimated", time }
 }
 
@@ -80,7 +92,7 @@ export const getEndTime = (step: Step): ChargeTime => {
     }
 
     return time === null
-        ? { accuracy: "bounded", time: isCharging(from) ? from.time : to.time, earliest: from.time, latest: to.time }
+        ? { accuracy: "bounded", time: isCharging(from) ? from.time : to.time, earliest: getEarliestTime(step), latest: to.time }
         : { accuracy: isContinuous(step) ? "known" : "estimated", time }
 }
 
@@ -99,9 +111,15 @@ export const getChargingPeriods = (step: Step): Period[] => {
 
 /** A small rise counts while the cable is in and the car has not finished: solar charging runs in bursts between readings. */
 const isChargingStep = (step: Step): boolean =>
-    isCharging(step.from) || isCharging(step.to) || getRisePct(step) > (step.from.status === "connected" ? 1 : MAX_DRIFT_PCT)
+    isCharging(step.from) || isCharging(step.to) || getRisePct(step) > (step.from.status === "connected" ? ROUNDING_PCT : MAX_DRIFT_PCT)
 
-/** Returns the steps in which the car charged. A run of them that adds nothing, as when the cable powers the cabin heating, is left out. */
+const getEndPct = (run: Step[]): number => run.at(-1)?.to.batteryPct ?? 0
+
+/** Cabin heating on the cable adds nothing, or only restores a level that an earlier run reached. */
+const reachesNewLevel = (run: Step[], earlierRuns: Step[][]): boolean =>
+    getEndPct(run) > Math.max(run[0]?.from.batteryPct ?? 0, ...earlierRuns.map(getEndPct))
+
+/** Returns the steps in which the car charged. */
 export const findChargingSteps = (points: ChargePoint[]): Step[] => {
     const runs: Step[][] = []
 
@@ -115,5 +133,5 @@ export const findChargingSteps = (points: ChargePoint[]): Step[] => {
         }
     })
 
-    return runs.filter((run) => run.reduce((totalPct, step) => totalPct + getRisePct(step), 0) > 0).flat()
+    return runs.filter((run, index) => reachesNewLevel(run, runs.slice(0, index))).flat()
 }

@@ -1,7 +1,8 @@
 import { ChargeLevel } from "models/charges/charge"
-import { MAX_DRIFT_PCT, Observation, observationSchema } from "models/charges/observation"
+import { MAX_DRIFT_PCT, Observation, observationSchema, ROUNDING_PCT } from "models/charges/observation"
 import { Stay } from "models/charges/stays"
 import { intersectWithWindow } from "models/dailyWindow"
+import { calculateDistanceM } from "models/position"
 import { EpochMs, HOUR_MS } from "models/time"
 
 /** A drive can use this share less than the car's range implies. */
@@ -32,22 +33,32 @@ export interface GapExplanation {
 interface Drive {
     from: Observation
     to: Observation
-    /** 0 when the distance or the consumption is unknown. */
+    /** Unless `isMeasured`, a lower bound: the straight line's share, or 0. */
     usedPct: number
     isMeasured: boolean
     latestStartTime: EpochMs
 }
 
+const measureStraightLineKm = (earlier: Stay, later: Stay): number =>
+    earlier.position && later.position ? calculateDistanceM(earlier.position, later.position) / 1000 : 0
+
 const measureDrive = (earlier: Stay, later: Stay): Drive => {
     const from = earlier.last
     const to = later.first
-    const distanceKm = earlier.odometerKm === null || later.odometerKm === null ? null : later.odometerKm - earlier.odometerKm
-    const minDurationMs = Math.round((Math.max(0, distanceKm ?? 0) / MAX_AVERAGE_SPEED_KMH) * HOUR_MS)
+    const odometerRiseKm = earlier.odometerKm === null || later.odometerKm === null ? null : later.odometerKm - earlier.odometerKm
+    const distanceKm = odometerRiseKm ?? measureStraightLineKm(earlier, later)
+    const minDurationMs = Math.round((Math.max(0, distanceKm) / MAX_AVERAGE_SPEED_KMH) * HOUR_MS)
     const kmPerPct = from.kmPerPct ?? to.kmPerPct
     // A distance that does not fit the time, even at twice the speed, comes from an odometer that was reported late.
-    const isMeasured = distanceKm !== null && distanceKm >= 0 && kmPerPct !== null && minDurationMs <= 2 * (to.time - from.time)
+    const isUsable = distanceKm >= 0 && kmPerPct !== null && minDurationMs <= 2 * (to.time - from.time)
 
-    return { from, to, usedPct: isMeasured ? distanceKm / kmPerPct : 0, isMeasured, latestStartTime: Math.max(from.time, to.time - minDurationMs) }
+    return {
+        from,
+        to,
+        usedPct: isUsable ? distanceKm / kmPerPct : 0,
+        isMeasured: isUsable && odometerRiseKm !== null,
+        latestStartTime: Math.max(from.time, to.time - minDurationMs)
+    }
 }
 
 const inferPoint = (time: EpochMs, pct: number, inferredAccuracy: ChargeLevel["accuracy"]): ChargePoint => ({
@@ -55,11 +66,15 @@ const inferPoint = (time: EpochMs, pct: number, inferredAccuracy: ChargeLevel["a
     inferredAccuracy
 })
 
-/** Whether the level after `drive` is too high, by more than `marginPct`, for a car that left with `departurePct`. */
-const hasSurplus = ({ to, usedPct }: Drive, departurePct: number, marginPct: number): boolean =>
-    to.batteryPct + usedPct * (1 - CONSUMPTION_TOLERANCE) - departurePct > marginPct
+/** Whether the level after `drive` is too high, by more than `marginPct`, for a car that left with `departurePct`. An unmeasured move may be a ferry's. */
+const hasSurplus = ({ to, usedPct, isMeasured }: Drive, departurePct: number, marginPct: number): boolean =>
+    to.batteryPct + (isMeasured ? usedPct * (1 - CONSUMPTION_TOLERANCE) : 0) - departurePct > marginPct
 
-const showsCharge = ({ status }: Observation): boolean => status === "charging" || status === "done"
+/** A car that has reached its limit can report "idle" instead of "done". */
+const hasFinished = ({ status, batteryPct, targetPct }: Observation): boolean =>
+    status === "done" || (status === "connected" && targetPct !== null && Math.abs(batteryPct - targetPct) <= ROUNDING_PCT)
+
+const showsCharge = (observation: Observation): boolean => observation.status === "charging" || hasFinished(observation)
 
 const wasDueToFinish = ({ from, latestStartTime }: Drive): boolean =>
     from.status === "charging"
@@ -72,6 +87,8 @@ const getLimitPct = ({ from, to }: Drive): number => {
 
     return from.targetPct === null || reachedPct > from.targetPct ? 100 : from.targetPct
 }
+
+const getAccuracy = ({ isMeasured }: Drive): ChargeLevel["accuracy"] => (isMeasured ? "estimated" : "bounded")
 
 const inferDeparture = (drive: Drive): ChargePoint | null => {
     const { from, to, usedPct, latestStartTime } = drive
@@ -88,18 +105,16 @@ const inferDeparture = (drive: Drive): ChargePoint | null => {
         return hasStartedUnseen ? null : inferPoint(latestStartTime, from.batteryPct, "bounded")
     }
 
-    const isEstimated = showsCharge(to) || usedPct > MAX_BOUNDED_DRIVE_PCT
-    const departurePct = Math.min(limitPct, to.batteryPct + (isEstimated ? usedPct : 0))
+    const addsDrive = showsCharge(to) || usedPct > MAX_BOUNDED_DRIVE_PCT
+    const departurePct = Math.min(limitPct, to.batteryPct + (addsDrive ? usedPct : 0))
 
-    return inferPoint(latestStartTime, Math.max(from.batteryPct, departurePct), isEstimated ? "estimated" : "bounded")
+    return inferPoint(latestStartTime, Math.max(from.batteryPct, departurePct), addsDrive ? getAccuracy(drive) : "bounded")
 }
-
-const getAccuracy = ({ isMeasured }: Drive): ChargeLevel["accuracy"] => (isMeasured ? "estimated" : "bounded")
 
 const inferArrival = (drive: Drive, origin: Observation): ChargePoint | null => {
     const { to, usedPct } = drive
     const isInRange = usedPct <= origin.batteryPct + MAX_DRIFT_PCT
-    const hasCharged = to.status === "charging" || (to.status === "done" && hasSurplus(drive, origin.batteryPct, MAX_DRIFT_PCT))
+    const hasCharged = to.status === "charging" || (hasFinished(to) && hasSurplus(drive, origin.batteryPct, MAX_DRIFT_PCT))
 
     return isInRange && hasCharged ? inferPoint(origin.time, Math.min(to.batteryPct, origin.batteryPct - usedPct), getAccuracy(drive)) : null
 }

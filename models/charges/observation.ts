@@ -6,6 +6,8 @@ import { positionSchema } from "models/position"
 import { EpochMs, MINUTE_MS } from "models/time"
 import { z } from "zod"
 
+/** Rounding alone changes a level by this much. */
+export const ROUNDING_PCT = 1
 /** A parked car's level moves by up to this much with the battery's temperature. */
 export const MAX_DRIFT_PCT = 3
 /** Readings this close together leave no time for a drive, and they time a start or an end. */

@@ -1,4 +1,4 @@
-import { buildFromRows, createObservation, listLevels, parseTime } from "__tests__/support/charges"
+import { AWAY_POSITION, buildFromRows, createObservation, HOME_POSITION, listLevels, parseTime } from "__tests__/support/charges"
 import fc from "fast-check"
 import { buildCharges, dropSettledObservations } from "models/charges/buildCharges"
 import { detectedChargeSchema } from "models/charges/charge"
@@ -139,6 +139,52 @@ test("cabin heating on the cable does not extend a finished charge", () => {
     expect(charges).toMatchObject([{ endTime: { accuracy: "known", time: parseTime("03:00") } }])
 })
 
+test("a top-up to a level that the charge had already reached does not extend it", () => {
+    const charges = buildFromRows(
+        ["01:00", 60, "charging"],
+        ["02:55", 79, "charging"],
+        ["03:00", 80, "done"],
+        ["07:00", 79, "charging"],
+        ["07:05", 80, "done"]
+    )
+
+    expect(charges).toMatchObject([{ endTime: { accuracy: "known", time: parseTime("03:00") } }])
+})
+
+test("a rise that is too fast for any charger started at an unknown time", () => {
+    const [charge] = buildFromRows(["10:00", 20, "unplugged"], ["10:02", 70, "unplugged"])
+
+    expect(charge.startTime).toMatchObject({ accuracy: "bounded", earliest: null, latest: parseTime("10:02") })
+})
+
+test("a car that is idle on a cable at its limit has charged there", () => {
+    const charges = buildFromRows(["16:00", 40, "unplugged"], ["01-09 07:00", 80, "connected", { odometerKm: 1020, position: HOME_POSITION }])
+
+    expect(charges).toMatchObject([{ startLevel: { pct: 35 }, endLevel: { pct: 80 }, position: HOME_POSITION }])
+})
+
+describe("without an odometer", () => {
+    // These are 112 km apart, which takes 28%.
+    const AT_HOME = { ...NO_ODOMETER, position: HOME_POSITION }
+    const AWAY = { ...NO_ODOMETER, position: AWAY_POSITION }
+
+    test("the straight line from the previous position bounds the start level", () => {
+        const charges = buildFromRows(["16:00", 60, "unplugged", AWAY], ["19:00", 45, "charging", AT_HOME])
+
+        expect(charges).toMatchObject([{ startLevel: { accuracy: "bounded", pct: 32 } }])
+    })
+
+    test("the straight line to the next position bounds the end level", () => {
+        const charges = buildFromRows(["19:00", 45, "charging", AT_HOME], ["01-09 10:00", 50, "unplugged", AWAY])
+
+        expect(charges).toMatchObject([{ endLevel: { accuracy: "bounded", pct: 78 } }])
+    })
+
+    test("a ferry crossing is no charge", () => {
+        expect(buildFromRows(["10:00", 50, "unplugged", AT_HOME], ["20:00", 50, "unplugged", AWAY])).toEqual([])
+    })
+})
+
 test.each([
     [
         "a sensor's drift",
@@ -209,8 +255,14 @@ describe("any observations", () => {
                         odometerKm += distanceKm
                         batteryPct = Math.min(100, Math.max(0, batteryPct + changePct))
                         const completeAt = status === "charging" && remainingMinutes ? time + remainingMinutes * MINUTE_MS : null
+                        const position = { lat: odometerKm / 150, lon: 0 }
 
-                        return createObservation("10:00", batteryPct, status, { time, completeAt, odometerKm: hasOdometer ? odometerKm : null })
+                        return createObservation("10:00", batteryPct, status, {
+                            time,
+                            completeAt,
+                            position,
+                            odometerKm: hasOdometer ? odometerKm : null
+                        })
                     })
                 )
             }),
