@@ -1,6 +1,7 @@
 import RowContent, { RowTextProps } from "components/RowContent"
 import Touchable from "components/Touchable"
 import ValuePill from "components/ValuePill"
+import { useCloseOnLock } from "hooks/useCloseOnLock"
 import { useNativeViews } from "hooks/useNativeViews"
 import { useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
@@ -17,6 +18,10 @@ const DateTimeRow = ({ mode, value, maximumDate, onChange, ...textProps }: DateT
     const { DateTimePickerView } = useNativeViews()
     const { units } = useStore().settingsStore
     const [isOpen, setIsOpen] = useState(false)
+
+    const closePicker = (): void => setIsOpen(false)
+
+    useCloseOnLock(closePicker)
 
     const togglePicker = (): void => {
         Keyboard.dismiss()
@@ -37,7 +42,7 @@ const DateTimeRow = ({ mode, value, maximumDate, onChange, ...textProps }: DateT
                     maximumDate={maximumDate}
                     is24Hour={units.clock === "24h"}
                     onChange={onChange}
-                    onClose={() => setIsOpen(false)}
+                    onClose={closePicker}
                 />
             )}
         </>

@@ -1,5 +1,6 @@
 import AppText from "components/AppText"
 import PanelHeader from "components/PanelHeader"
+import { useCloseOnLock } from "hooks/useCloseOnLock"
 import { ReactElement, ReactNode, useEffect, useState } from "react"
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -32,6 +33,8 @@ interface ModalSheetProps {
 const ModalSheet = ({ title, text, inputDelayMs = 0, onClose, children }: ModalSheetProps): ReactElement => {
     const insets = useSafeAreaInsets()
     const [isAcceptingInput, setIsAcceptingInput] = useState(inputDelayMs === 0)
+
+    useCloseOnLock(onClose)
 
     useEffect(() => {
         if (!isAcceptingInput) {

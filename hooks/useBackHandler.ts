@@ -1,21 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native"
-import { useCallback } from "react"
-import { BackHandler, Platform } from "react-native"
+import { BehindLockContext } from "providers/BehindLockContext"
+import { useCallback, useContext } from "react"
+import { addBackHandler } from "utils/addBackHandler"
 
 /** Makes Android's Back call `onBack` instead of leaving the focused screen. */
-export const useBackHandler = (onBack: () => void): void =>
-    useFocusEffect(
-        useCallback(() => {
-            if (Platform.OS !== "android") {
-                return undefined
-            }
+export const useBackHandler = (onBack: () => void): void => {
+    const isBehindLock = useContext(BehindLockContext)
 
-            const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-                onBack()
-
-                return true
-            })
-
-            return () => subscription.remove()
-        }, [onBack])
-    )
+    useFocusEffect(useCallback(() => (isBehindLock ? undefined : addBackHandler(onBack)), [isBehindLock, onBack]))
+}

@@ -1,8 +1,9 @@
-import { DarkTheme, NavigationContainer, NavigationState, Theme } from "@react-navigation/native"
+import { DarkTheme, NavigationContainer, Theme } from "@react-navigation/native"
+import LockableContent from "components/LockableContent"
 import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { SelectedCarContext } from "providers/StoreContext"
-import { ReactElement, useRef } from "react"
+import { ReactElement } from "react"
 import AppLock from "screens/AppLock"
 import LinkFollower from "screens/LinkFollower"
 import NoCars from "screens/NoCars"
@@ -15,31 +16,26 @@ const NAVIGATION_THEME: Theme = {
     colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.background, card: colors.background, text: colors.text }
 }
 
-/** Renders no account screen while the app is locked, and returns to the same screen after the unlock. */
 const AccountNavigator = (): ReactElement => {
     const { appLockStore, carListStore } = useAccountStore()
-    const savedStateRef = useRef<NavigationState>(undefined)
-
-    if (appLockStore.isLocked) {
-        return <AppLock />
-    }
-
-    if (carListStore.selectedCar === null) {
-        return <NoCars />
-    }
 
     return (
-        <SelectedCarContext value={carListStore.selectedCar}>
-            <NavigationContainer
-                theme={NAVIGATION_THEME}
-                initialState={savedStateRef.current}
-                onStateChange={(state) => (savedStateRef.current = state)}
-            >
-                <StackNavigator />
-                <LinkFollower />
-                <SetUp />
-            </NavigationContainer>
-        </SelectedCarContext>
+        <>
+            <LockableContent isLocked={appLockStore.isLocked}>
+                {carListStore.selectedCar === null ? (
+                    <NoCars />
+                ) : (
+                    <SelectedCarContext value={carListStore.selectedCar}>
+                        <NavigationContainer theme={NAVIGATION_THEME}>
+                            <StackNavigator />
+                            <LinkFollower />
+                            <SetUp />
+                        </NavigationContainer>
+                    </SelectedCarContext>
+                )}
+            </LockableContent>
+            {appLockStore.isLocked && <AppLock />}
+        </>
     )
 }
 

@@ -1,7 +1,7 @@
 import Footnote from "components/Footnote"
 import FormScreen from "components/FormScreen"
 import TextField from "components/TextField"
-import { useSelectedCar } from "hooks/useStore"
+import { useInitialCar } from "hooks/useInitialCar"
 import { observer } from "mobx-react"
 import { getUsableCapacityKwh } from "models/batteryCapacity"
 import { MAX_CAPACITY_KWH, MIN_CAPACITY_KWH, parseCapacityKwh } from "models/charges/chargeInput"
@@ -9,7 +9,7 @@ import { ReactElement, useState } from "react"
 import { translate } from "utils/i18n"
 
 const BatteryCapacity = (): ReactElement => {
-    const { profileStore } = useSelectedCar()
+    const { profileStore } = useInitialCar()
     const savedText = String(profileStore.enteredCapacityKwh ?? "")
     const [text, setText] = useState(savedText)
     const [hasSubmitted, setHasSubmitted] = useState(false)

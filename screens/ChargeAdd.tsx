@@ -4,7 +4,8 @@ import ChargeFields from "components/history/ChargeFields"
 import Notice from "components/Notice"
 import SwitchRow from "components/SwitchRow"
 import { isSameDay } from "date-fns/isSameDay"
-import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
+import { useInitialCar } from "hooks/useInitialCar"
+import { useAccountStore, useStore } from "hooks/useStore"
 import { ChargeDraft, createPeriod, parseChargeDraft } from "models/charges/chargeInput"
 import { EpochMs, HOUR_MS } from "models/time"
 import { ReactElement, useState } from "react"
@@ -29,7 +30,7 @@ const createForm = (now: EpochMs, currency: string): MissedChargeForm => ({
 const ChargeAdd = (): ReactElement => {
     const { clockStore } = useStore()
     const { savedLocationStore } = useAccountStore()
-    const { chargeHistoryStore } = useSelectedCar()
+    const { chargeHistoryStore } = useInitialCar()
     const [initialForm] = useState(() => createForm(clockStore.getTime(), savedLocationStore.currency))
     const [form, setForm] = useState(initialForm)
     const [hasSubmitted, setHasSubmitted] = useState(false)

@@ -1,6 +1,7 @@
 import FormScreen from "components/FormScreen"
 import ChargeFields from "components/history/ChargeFields"
-import { useAccountStore, useSelectedCar } from "hooks/useStore"
+import { useInitialCar } from "hooks/useInitialCar"
+import { useAccountStore } from "hooks/useStore"
 import { Charge } from "models/charges/charge"
 import { ChargeDraft, parseChargeDraft } from "models/charges/chargeInput"
 import { ReactElement, useState } from "react"
@@ -17,7 +18,7 @@ const createDraft = (charge: Charge | undefined, defaultCurrency: string): Charg
 
 const ChargeCorrection = ({ route }: StackScreenProps<"ChargeCorrection">): ReactElement => {
     const { savedLocationStore } = useAccountStore()
-    const { chargeHistoryStore } = useSelectedCar()
+    const { chargeHistoryStore } = useInitialCar()
     const [initialDraft] = useState(() => createDraft(chargeHistoryStore.findCharge(route.params), savedLocationStore.currency))
     const [draft, setDraft] = useState(initialDraft)
     const [hasSubmitted, setHasSubmitted] = useState(false)

@@ -20,11 +20,11 @@ const styles = StyleSheet.create({
 
 /** Covers Overview once, after the first sign-in. A modal is a native window of its own, so it needs its own safe-area provider. */
 const SetUp = (): ReactElement => {
-    const { setUpStore } = useAccountStore()
+    const { appLockStore, setUpStore } = useAccountStore()
 
     return (
         <Modal
-            visible={setUpStore.isOpen}
+            visible={setUpStore.isOpen && !appLockStore.isLocked}
             transparent
             animationType="slide"
             supportedOrientations={["portrait", "landscape"]}

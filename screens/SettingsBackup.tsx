@@ -8,17 +8,15 @@ import SectionHeading from "components/SectionHeading"
 import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement, useEffect } from "react"
-import { StackScreenProps } from "screens/routes"
 import { MAX_BACKUP_MEGABYTES } from "stores/account/backup/backupFile"
 import { translate } from "utils/i18n"
 
-const SettingsBackup = ({ navigation }: StackScreenProps<"SettingsBackup">): ReactElement => {
+const SettingsBackup = (): ReactElement => {
     const { backupStore, fileTransferStore } = useAccountStore()
     const { restoreResult } = backupStore
     const { activeTransfer } = fileTransferStore
 
-    // The lock also unmounts this screen, so only leaving it clears the result.
-    useEffect(() => navigation.addListener("beforeRemove", () => backupStore.clearRestoreResult()), [backupStore, navigation])
+    useEffect(() => () => backupStore.clearRestoreResult(), [backupStore])
 
     if (restoreResult !== null) {
         return (

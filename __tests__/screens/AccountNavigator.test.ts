@@ -14,10 +14,16 @@ const leaveFromSettings = async () => {
     return app
 }
 
-test("no account screen stays rendered in the background", async () => {
+test("no account screen is visible behind the lock", async () => {
     await leaveFromSettings()
 
-    expect(screen.queryByText(/Polestar/, { includeHiddenElements: true })).toBeNull()
+    expect(screen.getByText("Replay intro", { includeHiddenElements: true })).not.toBeVisible()
+})
+
+test("a screen reader finds only the lock screen's button", async () => {
+    await leaveFromSettings()
+
+    expect(screen.getByRole("button")).toHaveAccessibleName("Unlock Ursa")
 })
 
 test("unlocking the app returns to the screen that the owner left", async () => {

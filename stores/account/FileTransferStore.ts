@@ -22,7 +22,7 @@ interface FileTransferStoreDependencies extends Pick<Services, "files" | "toaste
 
 /**
  * Moves one file at a time in or out of the app, and starts no transfer behind the lock.
- * Android's picker is another activity, under which the app can lock and unmount its screens, so no screen holds a transfer's state.
+ * Android's picker is another activity, under which the app can lock.
  */
 export class FileTransferStore {
     activeTransfer: TransferType | null = null
