@@ -141,7 +141,8 @@ export const explainGap = (earlier: Stay, later: Stay): GapExplanation => {
         batteryPct: (departure ?? earlier.last).batteryPct,
         status: "driving",
         odometerKm: earlier.odometerKm,
-        position: earlier.position
+        position: earlier.position,
+        isSettledStay: true
     }
     const arrival = inferArrival(drive, origin)
 

@@ -34,7 +34,9 @@ export const observationSchema = z.object({
     schedule: dailyWindowSchema.nullable().default(null),
     /** `null` until a reading of the group shows its value at `time`. The same holds for `position`. */
     odometerKm: z.number().nullable().default(null),
-    position: positionSchema.nullable().default(null)
+    position: positionSchema.nullable().default(null),
+    /** Whether it stands for a whole stay that was dropped, which no later observation continues. */
+    isSettledStay: z.boolean().default(false)
 })
 export type Observation = z.infer<typeof observationSchema>
 
@@ -77,7 +79,8 @@ const createObservation = (state: CarState, isCurrent: (group: StateGroup) => bo
         kmPerPct: rangeKm && batteryPct >= MIN_LEVEL_FOR_RANGE_PCT ? rangeKm / batteryPct : null,
         schedule: chargeSchedule?.isOn ? { start: chargeSchedule.start, stop: chargeSchedule.stop } : null,
         odometerKm: null,
-        position: null
+        position: null,
+        isSettledStay: false
     }
 }
 

@@ -48,7 +48,7 @@ const continuesStay = (stay: Stay, observation: Observation): boolean => {
     const hasChangedCharger = stay.isRapid !== null && observation.isRapid !== null && stay.isRapid !== observation.isRapid
     const movementKm = measureMovementKm(stay, observation)
 
-    if (stay.peakPct - observation.batteryPct > MAX_DRIFT_PCT || hasChangedCharger) {
+    if (stay.last.isSettledStay || stay.peakPct - observation.batteryPct > MAX_DRIFT_PCT || hasChangedCharger) {
         return false
     }
 
