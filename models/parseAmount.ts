@@ -9,7 +9,9 @@ export type AmountError = "notANumber" | "negative" | "otherCurrency" | "ambiguo
 /** Empty text gives a `null` amount and no error. */
 export type ParsedAmount = { amount: number | null; error?: undefined } | { amount?: undefined; error: AmountError }
 
-const PER_KWH_PATTERN = /(\/|per)\s*kwh$/
+const PER_KWH_PATTERN = / ?(\/|per)? ?kwh$/
+/** Nordic and German prices end in a dash: "150,-" or "2,50:-". */
+const CLOSING_DASH_PATTERN = /[.,:][-–]$/
 /** Captures the text before the number, the number, and the text after it. The full stop of "kr. 2,50" belongs to the symbol. */
 const AMOUNT_PATTERN = /^(kr\.|[^\d.,]*)\s*([.,]?\d(?:[\d.,'’ ]*\d)?)[.,]?([^\d.,]*)\.?$/
 const DECIMAL_PATTERN = /^\d*[.,]?\d+$/
@@ -33,13 +35,14 @@ export const getMaxAmount = (kind: AmountKind, currency: string): number =>
 
 /** Reads an amount as people type it: "0,28", ".28", "£0.28", "28p/kWh" or "1 234,50 kr". */
 export const parseAmount = (text: string, kind: AmountKind, currency: string): ParsedAmount => {
-    const normalizedText = text.normalize("NFKC").toLowerCase().trim()
+    const normalizedText = text.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim()
 
     if (normalizedText === "") {
         return { amount: null }
     }
 
-    const [, prefix = "", digits = "", suffix = ""] = AMOUNT_PATTERN.exec(normalizedText.replace(PER_KWH_PATTERN, "").trim()) ?? []
+    const amountText = (kind === "price" ? normalizedText.replace(PER_KWH_PATTERN, "") : normalizedText).replace(CLOSING_DASH_PATTERN, "")
+    const [, prefix = "", digits = "", suffix = ""] = AMOUNT_PATTERN.exec(amountText) ?? []
     const { decimalCount, minorSymbols } = getCurrencyDetails(currency)
     const isMinorUnit = minorSymbols.some((symbol) => symbol.toLowerCase() === suffix.trim())
     const labels = [prefix.replace(".", "").trim(), isMinorUnit ? "" : suffix.trim()].filter((label) => label !== "")

@@ -15,6 +15,9 @@ test.each([
     ["kr. 2,50", "price", "DKK", 2.5],
     ["2,50 kr.", "price", "DKK", 2.5],
     ["85 øre", "price", "NOK", 0.85],
+    ["28p kWh", "price", "GBP", 0.28],
+    ["2,50:-/kWh", "price", "SEK", 2.5],
+    ["kr 150,-", "cost", "NOK", 150],
     ["12.", "cost", "GBP", 12],
     ["1\u00a0234,50 kr", "cost", "SEK", 1234.5],
     ["1.234,50", "cost", "DKK", 1234.5],
@@ -39,6 +42,7 @@ test.each([
     ["0.2.8", "price", "notANumber"],
     ["0 28", "price", "notANumber"],
     ["1e2", "cost", "notANumber"],
+    ["0.79/kWh", "cost", "notANumber"],
     ["free", "cost", "notANumber"],
     ["£", "cost", "notANumber"]
 ])("rejects %j as a %s: %s", (text, kind, error) => {
