@@ -48,8 +48,12 @@ const ChargeChart = ({ title, detail, points, isRapid, dashCaption }: ChargeChar
     }
 
     const segments = listSegments(points, isRapid)
-    const describePoint = ({ batteryPct, time }: PlotPoint): string =>
-        `${formatPercent(batteryPct)} · ${formatTime(time, first.time, settingsStore.units)}`
+
+    const describePoint = ({ batteryPct, isReading, time }: PlotPoint): string => {
+        const timeText = formatTime(time, first.time, settingsStore.units)
+
+        return isReading ? `${formatPercent(batteryPct)} · ${timeText}` : timeText
+    }
 
     return (
         <View style={styles.card}>

@@ -32,7 +32,9 @@ export const describeChargeDate = ({ startTime }: Charge, now: EpochMs, units: U
     const isRecent = dayCount <= MAX_WEEKDAY_DISTANCE
 
     if (startTime.accuracy !== "bounded") {
-        return isRecent ? `${day} ${formatClockTime(startTime.time, units)}` : day
+        const value = formatClockTime(startTime.time, units)
+
+        return isRecent ? `${day} ${startTime.accuracy === "estimated" ? translate("Accuracy_About", { value }) : value}` : day
     }
 
     const latest = startTime.latest ?? startTime.time

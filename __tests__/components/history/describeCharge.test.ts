@@ -33,3 +33,7 @@ test.each([
 
     expect(describeChargeDate(charge, NOW, UNITS)).toBe(expectedText)
 })
+
+test("a date marks an estimated start", () => {
+    expect(describeChargeDate({ startTime: { accuracy: "estimated", time: parseTime("08:05") } }, NOW, UNITS)).toBe("Today about 08:05")
+})
