@@ -28,18 +28,17 @@ const ChargeHistory = ({ navigation }: StackScreenProps<"ChargeHistory">): React
     const currentMonth = getMonth(useStore().clockStore.now)
     const { chargeHistoryStore, profileStore } = useSelectedCar()
     const { months, hasLoadFailed } = chargeHistoryStore
-    const [lastBarMonth, setLastBarMonth] = useState(currentMonth)
+    const [monthOffset, setMonthOffset] = useState(0)
     const [chosenMonth, setChosenMonth] = useState<Month | null>(null)
+    const lastBarMonth = shiftMonth(currentMonth, monthOffset)
 
     useEffect(() => {
         chargeHistoryStore.loadMonths(listRequiredMonths(lastBarMonth))
     }, [chargeHistoryStore, lastBarMonth])
 
     const shiftBars = async (offset: number): Promise<void> => {
-        const month = shiftMonth(lastBarMonth, offset)
-
-        await chargeHistoryStore.loadMonths(listRequiredMonths(month))
-        setLastBarMonth(month)
+        await chargeHistoryStore.loadMonths(listRequiredMonths(shiftMonth(lastBarMonth, offset)))
+        setMonthOffset(monthOffset + offset)
         setChosenMonth(null)
     }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native"
-import { useStore } from "hooks/useStore"
+import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { ReactElement, useEffect } from "react"
 import Animated, { Easing, useAnimatedProps, useReducedMotion, useSharedValue, withRepeat, withTiming } from "react-native-reanimated"
@@ -14,12 +14,12 @@ interface MovingDashesProps extends Pick<PathProps, "d" | "stroke" | "strokeWidt
     periodMs: number
 }
 
-/** Dashes that move along a path on the UI thread. They stop off screen, in the background and under reduced motion. */
+/** Dashes that move along a path on the UI thread. They stop off screen, in the background, behind the lock and under reduced motion. */
 const MovingDashes = ({ dashLength, gapLength, periodMs, ...pathProps }: MovingDashesProps): ReactElement => {
-    const { isForeground } = useStore().deviceStore
+    const { isVisible } = useAccountStore().visibilityStore
     const isFocused = useIsFocused()
     const isMotionReduced = useReducedMotion()
-    const isMoving = isForeground && isFocused && !isMotionReduced
+    const isMoving = isVisible && isFocused && !isMotionReduced
     const phase = useSharedValue(0)
 
     useEffect(() => {
