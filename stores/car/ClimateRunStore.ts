@@ -2,7 +2,7 @@ import { compareStructural, computedStruct, makeAutoObservable, observableRef, r
 import { ClimateSettings, DEFAULT_TEMP_C, getClimateSettings, getSeatLevels } from "models/climate"
 import { ClimateEdits, mergeEdits, restrictSettings } from "models/climateChoice"
 import { LATE_OUTCOME_WINDOW_MS } from "models/command"
-import { isEffectContradicted, isStateCurrent } from "models/commandOutcome"
+import { isEffectUnreported } from "models/commandOutcome"
 import { SECOND_MS } from "models/time"
 import { VisibilityStore } from "stores/account/VisibilityStore"
 import { ActionStore } from "stores/car/ActionStore"
@@ -99,7 +99,7 @@ export class ClimateRunStore {
         const { status, startedAt, evidence } = this.latestTracker.record
         const isRecentSuccess = status === "confirmed" && clockStore.now - startedAt < LATE_OUTCOME_WINDOW_MS
 
-        return !this.latestTracker.isFinished || (isRecentSuccess && !isStateCurrent(evidence, state) && !isEffectContradicted(evidence, state))
+        return !this.latestTracker.isFinished || (isRecentSuccess && isEffectUnreported(evidence, state))
     }
 
     start(): void {
