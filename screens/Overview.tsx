@@ -9,6 +9,7 @@ import BatteryCard from "components/overview/BatteryCard"
 import DashboardControls from "components/overview/DashboardControls"
 import HorizontalSwipeArea from "components/overview/HorizontalSwipeArea"
 import PhoneControls from "components/overview/PhoneControls"
+import ReminderPermissionNotice from "components/overview/ReminderPermissionNotice"
 import TyrePanel from "components/overview/TyrePanel"
 import { StateGroup } from "models/carState"
 import { ExpandedLayoutContext } from "providers/LayoutProvider"
@@ -31,8 +32,10 @@ const Overview = (): ReactElement => {
         <CarScreen groups={DISPLAYED_GROUPS} placement={isDashboard ? "rightPane" : "tab"}>
             {(state) => (
                 <>
+                    <BackgroundRefreshNotice />
                     <BatteryCard state={state} />
                     <AttentionNotice state={state} />
+                    <ReminderPermissionNotice />
                     {isTyrePanelOpen ? (
                         <TyrePanel state={state} onClose={() => setIsTyrePanelOpen(false)} />
                     ) : (
@@ -42,7 +45,6 @@ const Overview = (): ReactElement => {
                             <CarHealthRow state={state} onPress={() => navigation.navigate("CarHealth")} />
                         </>
                     )}
-                    <BackgroundRefreshNotice />
                 </>
             )}
         </CarScreen>

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native"
+import { CHARGING } from "__tests__/support/carState"
 import { createPhone } from "__tests__/support/phone"
-import { advanceApp, applyChange, launchSignedIn, openTab, pressButton, relaunchApp } from "__tests__/support/renderApp"
+import { advanceApp, applyChange, launchSignedIn, openTab, pressButton, pullToRefresh, relaunchApp } from "__tests__/support/renderApp"
+import { CAR_A } from "dev/fakes/cannedData"
 import { MINUTE_MS } from "models/time"
 
 const TITLE = "Get back in time"
@@ -44,6 +46,41 @@ describe("the set-up step", () => {
         await relaunchApp(phone)
 
         expect(screen.queryByText(TITLE)).toBeNull()
+    })
+})
+
+describe("after Not now, Overview's offer of notifications", () => {
+    const OFFER = "No reminder without notifications."
+
+    const launchWithReadings = async (readings, isGrantedOnRequest = false) => {
+        const { phone } = await launchWithPermission({ isGranted: false, isGrantedOnRequest })
+        await pressButton("Not now")
+        phone.api.reportReadings(CAR_A.vin, readings)
+        await pullToRefresh()
+
+        return phone
+    }
+
+    test("is absent without a charge", async () => {
+        await launchWithReadings({})
+
+        expect(screen.queryByText(OFFER)).toBeNull()
+    })
+
+    test("sets the reminder of a later charge", async () => {
+        const phone = await launchWithReadings(CHARGING, true)
+
+        await pressButton("Allow")
+
+        expect(phone.reminderScheduler.pendingReminders).toHaveLength(1)
+    })
+
+    test("ends when the owner refuses", async () => {
+        await launchWithReadings(CHARGING)
+
+        await pressButton("Allow")
+
+        expect(screen.queryByText(OFFER)).toBeNull()
     })
 })
 

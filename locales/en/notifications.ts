@@ -38,6 +38,7 @@ export default {
     Reminder_EarlyStopHint: "Not set: the schedule ends first, at {{time}}",
     Reminder_NoReadingHint: "Set once Ursa can reach the car",
     Reminder_FailedHint: "Could not be set. Turn it off and on again.",
+    Reminder_PermissionText: "No reminder without notifications.",
     Reminder_InexactText: "The reminder may be up to an hour late until you allow alarms.",
     ReminderHeadline_nearlyCharged: "{{nickname}} is nearly charged",
     ReminderHeadline_charged: "{{nickname}} is charged",
