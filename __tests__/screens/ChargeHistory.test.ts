@@ -71,12 +71,12 @@ test("earlier months can be reached", async () => {
     expect(screen.getByText("1 March · Home")).toBeOnTheScreen()
 })
 
-test("a charge's chart labels only the levels that were read", async () => {
+test("a charge's chart labels its times without levels", async () => {
     await openHistory([createTestCharge("01-07 19:00", "01-07 21:36", { samples: [{ time: parseTime("01-07 19:00"), batteryPct: 38 }] })])
 
     await pressButton("Yesterday 19:00 · Home")
 
-    expect(screen.getByRole("img", { name: "38% · 19:00 to 21:36" })).toBeOnTheScreen()
+    expect(screen.getByRole("img", { name: "19:00 to 21:36" })).toBeOnTheScreen()
 })
 
 describe("a charge", () => {

@@ -35,6 +35,7 @@ const ActiveChargeChart = ({ state }: CarStateProps): ReactElement | null => {
             detail={translate(addedPct > 0 ? "Chart_Gain" : "Chart_FirstSeen", { gain: formatPercent(addedPct), time: startTime })}
             points={canProject ? [...readings, { time: completeAt, batteryPct: targetPct, isReading: false }] : readings}
             isRapid={detectRapidCharger(state) === true}
+            hasLevelLabels
         />
     )
 }

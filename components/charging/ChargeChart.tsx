@@ -33,12 +33,14 @@ interface ChargeChartProps {
     /** Oldest first. */
     points: PlotPoint[]
     isRapid: boolean
+    /** Adds the level to each time label. A past charge has none, because its levels can be bounds or estimates. */
+    hasLevelLabels?: boolean
     /** Shown if part of the line is dashed. */
     dashCaption?: string
 }
 
 /** The battery level over time, dashed wherever it was not read. */
-const ChargeChart = ({ title, detail, points, isRapid, dashCaption }: ChargeChartProps): ReactElement | null => {
+const ChargeChart = ({ title, detail, points, isRapid, hasLevelLabels = false, dashCaption }: ChargeChartProps): ReactElement | null => {
     const { settingsStore } = useStore()
     const first = points[0]
     const last = points.at(-1)
@@ -49,10 +51,10 @@ const ChargeChart = ({ title, detail, points, isRapid, dashCaption }: ChargeChar
 
     const segments = listSegments(points, isRapid)
 
-    const describePoint = ({ batteryPct, isReading, time }: PlotPoint): string => {
+    const describePoint = ({ batteryPct, time }: PlotPoint): string => {
         const timeText = formatTime(time, first.time, settingsStore.units)
 
-        return isReading ? `${formatPercent(batteryPct)} · ${timeText}` : timeText
+        return hasLevelLabels ? `${formatPercent(batteryPct)} · ${timeText}` : timeText
     }
 
     return (
