@@ -1,4 +1,4 @@
-import { CarStateUpdate, isFullSync, STATE_GROUPS, StateGroup } from "models/carState"
+import { CarStateUpdate, STATE_GROUPS, StateGroup } from "models/carState"
 import { Timings } from "server/limits"
 import { CarService } from "server/polestar/cars/CarService"
 import { GrpcClient } from "server/polestar/grpc/GrpcClient"
@@ -15,9 +15,9 @@ interface GroupRead {
 
 const createRead = (group: StateGroup): GroupRead => ({ group, readReport: STATE_SOURCES[group].readReport })
 
-/** A full sync also reads the parked position. */
+/** The location takes two calls: the last known position and the parked one. */
 export const createReads = (groups: StateGroup[]): GroupRead[] =>
-    isFullSync(groups) ? [...groups.map(createRead), { group: "location", readReport: readParkedPosition }] : groups.map(createRead)
+    groups.includes("location") ? [...groups.map(createRead), { group: "location", readReport: readParkedPosition }] : groups.map(createRead)
 
 /** A refusal means that the car does not have the group. */
 const isFailure = (result: PromiseSettledResult<unknown> | undefined): result is PromiseRejectedResult =>
