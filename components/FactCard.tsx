@@ -5,8 +5,8 @@ import { colors, radii, spacing } from "utils/theme"
 
 const styles = StyleSheet.create({
     card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.row, backgroundColor: colors.surface },
-    fact: { flexDirection: "row", gap: spacing.lg },
-    value: { flex: 1, minWidth: "40%", textAlign: "right" }
+    fact: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg },
+    value: { flexGrow: 1, textAlign: "right" }
 })
 
 export interface Fact {

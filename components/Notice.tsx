@@ -2,6 +2,7 @@ import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTrian
 import AppText from "components/AppText"
 import Icon from "components/Icon"
 import Touchable from "components/Touchable"
+import { useTextColumnStyle } from "hooks/useTextColumnStyle"
 import { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { colors, radii, sizes, spacing } from "utils/theme"
@@ -10,14 +11,17 @@ const styles = StyleSheet.create({
     notice: {
         minHeight: sizes.minTarget,
         flexDirection: "row",
+        flexWrap: "wrap",
         alignItems: "center",
-        gap: spacing.md,
+        alignContent: "center",
+        justifyContent: "flex-end",
+        columnGap: spacing.md,
         paddingHorizontal: spacing.lg,
         borderRadius: radii.row,
         backgroundColor: colors.warningSurface
     },
-    text: { flex: 1, paddingVertical: spacing.sm },
-    action: { maxWidth: "40%", justifyContent: "center" }
+    text: { paddingVertical: spacing.sm },
+    action: { justifyContent: "center" }
 })
 
 interface NoticeProps {
@@ -25,20 +29,24 @@ interface NoticeProps {
     action?: { title: string; onPress: () => void }
 }
 
-const Notice = ({ text, action }: NoticeProps): ReactElement => (
-    <View aria-live="polite" style={styles.notice}>
-        <Icon icon={faTriangleExclamation} size={16} color="warning" />
-        <AppText role="alert" color="warning" style={styles.text}>
-            {text}
-        </AppText>
-        {action && (
-            <Touchable style={styles.action} onPress={action.onPress}>
-                <AppText variant="label" isCentered>
-                    {action.title}
-                </AppText>
-            </Touchable>
-        )}
-    </View>
-)
+const Notice = ({ text, action }: NoticeProps): ReactElement => {
+    const textColumnStyle = useTextColumnStyle()
+
+    return (
+        <View aria-live="polite" style={styles.notice}>
+            <Icon icon={faTriangleExclamation} size={16} color="warning" />
+            <AppText role="alert" color="warning" style={[textColumnStyle, styles.text]}>
+                {text}
+            </AppText>
+            {action && (
+                <Touchable style={styles.action} onPress={action.onPress}>
+                    <AppText variant="label" isCentered>
+                        {action.title}
+                    </AppText>
+                </Touchable>
+            )}
+        </View>
+    )
+}
 
 export default Notice

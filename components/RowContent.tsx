@@ -1,6 +1,7 @@
 import { IconDefinition } from "@fortawesome/fontawesome-common-types"
 import AppText from "components/AppText"
 import Icon from "components/Icon"
+import { useTextColumnStyle } from "hooks/useTextColumnStyle"
 import { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { ColorName, colors, radii, sizes, spacing } from "utils/theme"
@@ -13,11 +14,13 @@ const styles = StyleSheet.create({
         borderRadius: radii.row,
         backgroundColor: colors.surface,
         flexDirection: "row",
+        flexWrap: "wrap",
         alignItems: "center",
-        gap: spacing.md
+        alignContent: "center",
+        justifyContent: "flex-end",
+        columnGap: spacing.md
     },
-    wrappingRow: { flexWrap: "wrap", alignContent: "center", justifyContent: "space-between", rowGap: 0 },
-    texts: { flex: 1 },
+    wrappingRow: { justifyContent: "space-between" },
     wrappingTexts: { flexShrink: 1 }
 })
 
@@ -29,25 +32,29 @@ export interface RowTextProps {
 }
 
 interface RowContentProps extends RowTextProps {
-    /** Moves wide children to a second line when they do not fit beside the title. */
+    /** Moves wide children to a second line before the title wraps. Otherwise they move only with large text. */
     canWrap?: boolean
     children?: ReactNode
 }
 
 /** The look of every list row: icon, title and hint, then `children` at the end. */
-const RowContent = ({ icon, iconColor = "accent", title, hint, canWrap = false, children }: RowContentProps): ReactElement => (
-    <View style={[styles.row, canWrap && styles.wrappingRow]}>
-        {icon && <Icon icon={icon} color={iconColor} />}
-        <View style={canWrap ? styles.wrappingTexts : styles.texts}>
-            <AppText variant="label">{title}</AppText>
-            {hint ? (
-                <AppText variant="caption" color="textSecondary">
-                    {hint}
-                </AppText>
-            ) : null}
+const RowContent = ({ icon, iconColor = "accent", title, hint, canWrap = false, children }: RowContentProps): ReactElement => {
+    const textColumnStyle = useTextColumnStyle()
+
+    return (
+        <View style={[styles.row, canWrap && styles.wrappingRow]}>
+            {icon && <Icon icon={icon} color={iconColor} />}
+            <View style={canWrap ? styles.wrappingTexts : textColumnStyle}>
+                <AppText variant="label">{title}</AppText>
+                {hint ? (
+                    <AppText variant="caption" color="textSecondary">
+                        {hint}
+                    </AppText>
+                ) : null}
+            </View>
+            {children}
         </View>
-        {children}
-    </View>
-)
+    )
+}
 
 export default RowContent

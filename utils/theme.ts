@@ -46,6 +46,8 @@ export const typography = {
     caption: { fontSize: 13, lineHeight: 18 }
 } as const
 
+export const MAX_FONT_SCALE = 2
+
 export const radii = { row: 12, card: 16, panel: 30, round: 999 } as const
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const

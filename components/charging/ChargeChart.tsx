@@ -10,6 +10,8 @@ import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
 import { colors, radii, spacing } from "utils/theme"
 
+const MAX_AXIS_FONT_SCALE = 1.3
+
 const styles = StyleSheet.create({
     card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.row, backgroundColor: colors.surface },
     header: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", justifyContent: "space-between", columnGap: spacing.sm },
@@ -73,7 +75,7 @@ const ChargeChart = ({ title, detail, points, isRapid, hasLevelLabels = false, d
             >
                 <View style={styles.scale}>
                     {SCALE_LEVELS.map((level) => (
-                        <AppText key={level} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+                        <AppText key={level} variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
                             {formatPercent(level)}
                         </AppText>
                     ))}
@@ -81,10 +83,10 @@ const ChargeChart = ({ title, detail, points, isRapid, hasLevelLabels = false, d
                 <View style={styles.plot}>
                     <ChargePlot first={first} last={last} segments={segments} />
                     <View style={styles.axis}>
-                        <AppText variant="caption" color="textSecondary">
+                        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
                             {describePoint(first)}
                         </AppText>
-                        <AppText variant="caption" color="textSecondary" style={styles.endLabel}>
+                        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE} style={styles.endLabel}>
                             {last !== first && describePoint(last)}
                         </AppText>
                     </View>
