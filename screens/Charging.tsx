@@ -45,6 +45,7 @@ const Charging = (): ReactElement => {
                     <ScheduleOverrideRow />
                     <ActiveChargeChart state={state} />
                     <ReminderSwitch />
+                    <ChargeHistoryRow onPress={() => navigation.navigate("ChargeHistory")} />
                     <SectionHeading title={translate("Charging_Settings")} />
                     <ChargeSettingRow
                         state={state}
@@ -67,7 +68,6 @@ const Charging = (): ReactElement => {
                         title={translate("CurrentLimit_Title")}
                         onPress={() => navigation.navigate("CurrentLimit")}
                     />
-                    <ChargeHistoryRow onPress={() => navigation.navigate("ChargeHistory")} />
                 </>
             )}
         </CarScreen>

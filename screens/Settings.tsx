@@ -44,14 +44,7 @@ const Settings = (): ReactElement => {
             />
             <SavedLocationsRow onPress={() => navigation.navigate("SavedLocations")} />
 
-            <Footnote isHeading text={translate("Settings_Preferences")} />
-            <SwitchRow
-                icon={faTowerBroadcast}
-                title={translate("Settings_LiveUpdates")}
-                hint={translate("Settings_LiveUpdatesHint")}
-                isOn={settingsStore.liveUpdates}
-                onChange={(isOn) => settingsStore.setLiveUpdates(isOn)}
-            />
+            <Footnote isHeading text={translate("Settings_Notifications")} />
             <ReminderSwitch />
             <SwitchRow
                 icon={faStopwatch}
@@ -61,12 +54,6 @@ const Settings = (): ReactElement => {
                 onChange={(isOn) => settingsStore.setCountdownOn(isOn)}
             />
             <AlertsRow onPress={() => navigation.navigate("SettingsAlerts")} />
-            <LinkRow
-                icon={faRuler}
-                title={translate("Units_Title")}
-                hint={unitNames.join(", ")}
-                onPress={() => navigation.navigate("SettingsUnits")}
-            />
 
             <Footnote isHeading text={translate("Settings_Security")} />
             <SwitchRow
@@ -80,6 +67,19 @@ const Settings = (): ReactElement => {
             {lockSettingsStore.biometricLock && <WatchActionsSwitch />}
 
             <Footnote isHeading text={translate("Settings_App")} />
+            <LinkRow
+                icon={faRuler}
+                title={translate("Units_Title")}
+                hint={unitNames.join(", ")}
+                onPress={() => navigation.navigate("SettingsUnits")}
+            />
+            <SwitchRow
+                icon={faTowerBroadcast}
+                title={translate("Settings_LiveUpdates")}
+                hint={translate("Settings_LiveUpdatesHint")}
+                isOn={settingsStore.liveUpdates}
+                onChange={(isOn) => settingsStore.setLiveUpdates(isOn)}
+            />
             <LinkRow
                 icon={faBoxArchive}
                 title={translate("Backup_Title")}

@@ -1,7 +1,7 @@
-import Footnote from "components/Footnote"
 import CurrencyRow from "components/history/CurrencyRow"
 import PriceField from "components/PriceField"
 import RadioRow from "components/RadioRow"
+import SectionHeading from "components/SectionHeading"
 import TextField from "components/TextField"
 import { useAccountStore } from "hooks/useStore"
 import { observer } from "mobx-react"
@@ -73,7 +73,7 @@ const ChargeFields = ({ draft, showsErrors, onChange }: ChargeFieldsProps): Reac
             )}
             {locations.length > 0 && (
                 <View role="radiogroup" aria-label={translate("Charge_Location")} style={styles.locations}>
-                    <Footnote text={translate("Charge_Location")} isHeading />
+                    <SectionHeading title={translate("Charge_Location")} />
                     {[...locations, { id: null, name: translate("Charge_Elsewhere") }].map(({ id, name }) => (
                         <RadioRow key={id} title={name} isSelected={id === draft.locationId} onPress={() => onChange({ ...draft, locationId: id })} />
                     ))}

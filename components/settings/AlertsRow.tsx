@@ -1,3 +1,4 @@
+import { faMessage } from "@fortawesome/free-solid-svg-icons/faMessage"
 import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTriangleExclamation"
 import LinkRow from "components/LinkRow"
 import { useReminderRequirements } from "hooks/useReminderRequirements"
@@ -12,9 +13,20 @@ interface AlertsRowProps {
 /** Opens Reminders and alerts, and names what they are missing. */
 const AlertsRow = ({ onPress }: AlertsRowProps): ReactElement => {
     const titles = useReminderRequirements().flatMap(({ fix, title }) => (fix ? title : []))
-    const hint = titles.length > 0 ? translate("Requirements_Missing", { titles: titles.join(", ") }) : translate("Alerts_Hint")
+    const rowProps = { title: translate("Alerts_Title"), onPress }
 
-    return <LinkRow icon={faTriangleExclamation} title={translate("Alerts_Title")} hint={hint} onPress={onPress} />
+    if (titles.length === 0) {
+        return <LinkRow icon={faMessage} hint={translate("Alerts_Hint")} {...rowProps} />
+    }
+
+    return (
+        <LinkRow
+            icon={faTriangleExclamation}
+            iconColor="warning"
+            hint={translate("Requirements_Missing", { titles: titles.join(", ") })}
+            {...rowProps}
+        />
+    )
 }
 
 export default observer(AlertsRow)
