@@ -14,11 +14,12 @@ export const describeCommand = ({ type, status }: Pick<Command, "type" | "status
             // Only a command of the kind `state` has this status and this text.
             return translate(`CommandUnchanged_${type}` as TranslationKey)
         case "waiting":
-            return translate("Command_Waiting", { action: translate(`Action_${type}`) })
+            // Only a command of the kind `setting` has this status and this text.
+            return translate(`CommandWaiting_${type}` as TranslationKey)
         case "failed":
             return translate(`CommandFailed_${type}`)
         case "timedOut":
-            return translate("Command_TimedOut", { action: translate(`Action_${type}`) })
+            return translate("Command_TimedOut", { verb: translate(`ActionVerb_${type}`) })
     }
 }
 

@@ -72,7 +72,7 @@ describe("charge limit", () => {
 
     test.each([
         ["carOffline", /Could not set the limit.*The car is offline/s],
-        ["ignored", /Set limit: no confirmation.*It may still have happened/s]
+        ["ignored", /Request to set the limit not confirmed.*It may still have happened/s]
     ])("after the outcome %s, the screen shows the real limit and %s", async (outcome, expectedText) => {
         const { api } = await chooseLimit()
         api.commandOutcome = outcome

@@ -69,6 +69,8 @@ test("gives the time of an old position", async () => {
     phone.api.reportReadings(CAR_A.vin, HOME_POSITION, getTimeAfter(-1440))
     await openList([], phone)
 
+    expect(screen.getByText("Where Polestar 2 was last seen (Thursday 10:00)")).toBeOnTheScreen()
+
     await pressButton(/^Add a place/)
 
     expect(screen.getByText(/^Within .* was last seen \(Thursday 10:00\)/)).toBeOnTheScreen()

@@ -11,7 +11,7 @@ const KEY_BY_WEEKDAY_SET: Record<string, TranslationKey> = {
     "12345": "Timer_Workdays",
     "67": "Timer_Weekends"
 }
-const KEY_BY_DAY_DISTANCE: Record<number, TranslationKey> = { 0: "Timer_Today", 1: "Timer_Tomorrow", 7: "Timer_NextWeek" }
+const KEY_BY_DAY_DISTANCE: Record<number, TranslationKey | "Timer_NextWeek"> = { 0: "Timer_Today", 1: "Timer_Tomorrow", 7: "Timer_NextWeek" }
 
 const describeWeekdays = (weekdays: Weekday[]): string => {
     const key = KEY_BY_WEEKDAY_SET[weekdays.join("")]

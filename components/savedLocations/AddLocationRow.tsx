@@ -42,8 +42,8 @@ const AddLocationRow = ({ onAdd }: AddLocationRowProps): ReactElement => {
     return (
         <LinkRow
             icon={faPlus}
-            title={translate("Places_Add", { carName })}
-            hint={translate("Places_AddHint", { time: formatTime(reportedAt, clockStore.now, settingsStore.units) })}
+            title={translate("Places_Add")}
+            hint={translate("Places_AddHint", { carName, time: formatTime(reportedAt, clockStore.now, settingsStore.units) })}
             onPress={() => onAdd(position)}
         />
     )

@@ -86,4 +86,4 @@ export default {
     CsvAccuracy_latest: "at the latest",
     CsvAccuracy_atMost: "at most",
     CsvAccuracy_atLeast: "at least"
-}
+} as const

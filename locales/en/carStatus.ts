@@ -68,4 +68,4 @@ export default {
     Lock_Unlocked: "Unlocked",
     Lock_Unknown: "Lock –",
     Lock_AsOf: "{{lockState}} as of {{time}}"
-}
+} as const

@@ -55,4 +55,4 @@ export default {
     ChargeLimit_Label: "Charges up to",
     ChargeLimit_BatteryLevel: "Battery {{level}}",
     ChargeLimit_Hint: "The car stops charging at this level. To change it, choose another level and hold to confirm."
-}
+} as const

@@ -107,4 +107,4 @@ export default {
     WeekdayShort_5: "Fri",
     WeekdayShort_6: "Sat",
     WeekdayShort_7: "Sun"
-}
+} as const

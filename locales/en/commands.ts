@@ -79,6 +79,12 @@ export default {
     CommandUnchanged_stopClimate: "Climate already off",
     CommandUnchanged_seatToggle: "Climate already set",
 
+    CommandWaiting_setChargeLimit: "Charge limit waiting for the car",
+    CommandWaiting_setChargeSchedule: "Schedule waiting for the car",
+    CommandWaiting_setCurrentLimit: "Current limit waiting for the car",
+    CommandWaiting_saveClimateTimer: "Timer waiting for the car",
+    CommandWaiting_deleteClimateTimer: "Timer deletion waiting for the car",
+
     CommandFailed_lock: "Could not lock",
     CommandFailed_unlock: "Could not unlock",
     CommandFailed_boot: "Could not unlatch the boot",
@@ -108,10 +114,9 @@ export default {
     RefusalLabel_offline: "Offline",
     RefusalLabel_busy: "Wait",
 
-    Command_TimedOut: "{{action}}: no confirmation",
+    Command_TimedOut: "Request to {{verb}} not confirmed",
     Command_TimedOutDetail: "It may still have happened, so check the car's state before you try again.",
     Command_UnchangedDetail: "Last reported by the car: {{time}}",
-    Command_Waiting: "{{action}}: waiting for the car",
     Command_WaitingDetail: "The change is saved. It applies once the car accepts it.",
     Command_TimersChanged: "The timers were changed in the car or another app. Check the list and try again.",
     Command_OutcomeUnknown: "No reply yet. Checking whether the car got it…",
@@ -125,4 +130,4 @@ export default {
     Hold_ConfirmText: "Ask {{nickname}} to {{verb}}?",
     Hold_Confirm: "Confirm",
     Hold_ShortHint: "Hold"
-}
+} as const

@@ -38,4 +38,4 @@ export default {
     Tab_Climate: "Climate",
     Tab_Location: "Location",
     Tab_Settings: "Settings"
-}
+} as const

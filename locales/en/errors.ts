@@ -33,4 +33,4 @@ export default {
 
     RateLimit_RetryIn: "{{reason}} Try again in {{duration}}.",
     RateLimit_RetryLater: "{{reason}} Try again shortly."
-}
+} as const

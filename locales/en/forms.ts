@@ -35,4 +35,4 @@ export default {
     Currency_SEK: "Swedish krona",
     Currency_SGD: "Singapore dollar",
     Currency_USD: "US dollar"
-}
+} as const

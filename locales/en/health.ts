@@ -69,4 +69,4 @@ export default {
     Software_installing: "installing",
     Software_installed: "installed",
     Software_failed: "failed"
-}
+} as const

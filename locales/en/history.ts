@@ -92,6 +92,6 @@ export default {
     ChargeForm_EndLevel: "To (%)",
     ChargeForm_LevelInvalid: "Enter a level from 0 to 100.",
     ChargeForm_EndBelowStart: "This is below the starting level.",
-    ChargeForm_CostPlaceholder: "Leave empty for an estimate",
+    ChargeForm_CostPlaceholder: "Optional",
     ChargeForm_CurrencyHint: "For this charge only"
-}
+} as const

@@ -72,4 +72,4 @@ export default {
     OpeningHours_PH: "Public holidays",
     OpeningHours_SH: "School holidays",
     OpeningHours_off: "closed"
-}
+} as const

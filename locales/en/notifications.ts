@@ -24,7 +24,7 @@ export default {
     Requirement_TurnOn: "Turn on",
     Requirement_OpenSettings: "Settings",
     LastRefresh_Title: "Last background refresh",
-    LastRefresh_None: "None yet",
+    LastRefresh_None: "Not yet",
 
     Reminder_Title: "Charging reminder",
     Reminder_OffHint: "Off. Turn on to be told 10 minutes before the end.",
@@ -46,7 +46,7 @@ export default {
     ReminderText_charged: "Charging has finished.",
 
     Alerts_Title: "Reminders and alerts",
-    Alerts_Hint: "Charging, locks and tyres",
+    Alerts_Hint: "Permissions, charging, locks and tyres",
     Alerts_Heading: "Alerts",
     Alerts_Footer:
         "Alerts are only as timely as the last refresh. Your phone decides how often Ursa refreshes in the background, so do not rely on them as an alarm.",
@@ -73,4 +73,4 @@ export default {
     AlertText_chargeFault: "The car reports a charging fault. Check the cable and the charger.",
     AlertText_scheduleTooShort: "The car says that its charging schedule is too short.",
     AlertText_unsecured: "It has been parked and unlocked for at least 10 minutes."
-}
+} as const

@@ -42,4 +42,4 @@ export default {
     TyreSentence_veryLow: "{{wheel}} tyre is very low.",
     TyreSentence_high: "{{wheel}} tyre is over-inflated.",
     TyreSentence_unknown: "{{wheel}} tyre has no status."
-}
+} as const

@@ -65,4 +65,4 @@ export default {
 
     NotificationChannel_plugInReminders: "Reminders to plug in",
     NotificationChannel_silentReminders: "Silent charging reminders"
-}
+} as const

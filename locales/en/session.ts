@@ -47,4 +47,4 @@ export default {
 
     WatchActions_Title: "Watch actions",
     WatchActions_Hint: "Your watch's passcode stands in for the lock"
-}
+} as const

@@ -1,5 +1,5 @@
 export default {
-    Settings_Preferences: "Preferences",
+    Settings_Notifications: "Notifications",
     Settings_Security: "Security",
     Settings_App: "App",
     Settings_LiveUpdates: "Live updates",
@@ -42,4 +42,4 @@ export default {
     About_CreditsTitle: "Credits",
     About_CreditsText:
         "Charging stations © OpenStreetMap contributors, under the Open Database Licence.\nMap © Mapbox and © OpenStreetMap.\nIcons by Font Awesome, under CC BY 4.0."
-}
+} as const

@@ -69,4 +69,4 @@ export default {
     Watch_ActionsNotAllowed: "Turn on Watch actions in Ursa's Settings on your phone.",
     Watch_LateRequest: "This reached your phone too late, so nothing was sent.",
     Watch_DuplicateRequest: "Your phone has already handled this request."
-}
+} as const

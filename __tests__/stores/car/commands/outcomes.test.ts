@@ -48,14 +48,14 @@ describe("no confirmation", () => {
         await requestAction(LOCK, "delivered")
         await advanceTime(5 * MINUTE_MS)
 
-        expect(getToastTitles()).toEqual(["Lock: no confirmation"])
+        expect(getToastTitles()).toEqual(["Request to lock not confirmed"])
     })
 
     test("when Boot on an unlocked car is delivered and never answered", async () => {
         await requestAction({ type: "boot" }, "delivered")
         await advanceTime(5 * MINUTE_MS)
 
-        expect(getToastTitles()).toEqual(["Boot: no confirmation"])
+        expect(getToastTitles()).toEqual(["Request to unlatch the boot not confirmed"])
     })
 
     test("when a door of an unlocked car opens and the car then refuses Boot", async () => {
@@ -76,7 +76,7 @@ describe("no confirmation", () => {
         await requestAction(LOCK, "ignored")
         await advanceTime(5 * MINUTE_MS)
 
-        expect(getToastTitles()).toEqual(["Lock: no confirmation"])
+        expect(getToastTitles()).toEqual(["Request to lock not confirmed"])
     })
 })
 
@@ -91,8 +91,8 @@ test("Lock on a locked car says so, with the time of the reading", async () => {
 })
 
 test.each([
-    [{ type: "unlock" }, LOCK, ["Car unlocked", "Lock: no confirmation"]],
-    [HEAT, { type: "stopClimate" }, ["Climate started", "Turn off: no confirmation"]]
+    [{ type: "unlock" }, LOCK, ["Car unlocked", "Request to lock not confirmed"]],
+    [HEAT, { type: "stopClimate" }, ["Climate started", "Request to turn the climate off not confirmed"]]
 ])("while the readings lag behind %j, they do not prove that %j was unnecessary", async (firstAction, secondAction, expectedTitles) => {
     await syncReadings(app, { locked: true, climateOn: false })
     await advanceTime(MINUTE_MS)
@@ -136,7 +136,7 @@ describe("after a suspension", () => {
     test.each([
         ["applied", []],
         ["carInUse", ["Could not lock"]],
-        ["ignored", ["Lock: no confirmation"]]
+        ["ignored", ["Request to lock not confirmed"]]
     ])("of 10 minutes, the outcome %s gives the toasts %j", async (outcome, expectedTitles) => {
         await requestAction(LOCK, outcome, 35_000)
 
@@ -154,7 +154,7 @@ describe("after the timeout", () => {
         await requestAction(HEAT, outcome, 170_000)
         await advanceTime(170_000)
 
-        expect(getToastTitles()).toEqual(["Quick Heat: no confirmation", expectedTitle])
+        expect(getToastTitles()).toEqual(["Request to heat the cabin not confirmed", expectedTitle])
     })
 
     test("an effect is announced although another command has followed", async () => {
@@ -166,7 +166,7 @@ describe("after the timeout", () => {
         api.reportReadings(CAR_A.vin, { climateOn: true })
         await advanceTime(15_000)
 
-        expect(getToastTitles()).toEqual(["Quick Heat: no confirmation", "Car locked", "Climate started"])
+        expect(getToastTitles()).toEqual(["Request to heat the cabin not confirmed", "Car locked", "Climate started"])
     })
 
     test("the effect of a newer command is not credited to the older one", async () => {
@@ -188,7 +188,7 @@ describe("after the timeout", () => {
 
         await syncReadings(app, { locked: true })
 
-        expect(getToastTitles()).toEqual(["Lock: no confirmation"])
+        expect(getToastTitles()).toEqual(["Request to lock not confirmed"])
     })
 })
 
@@ -230,7 +230,7 @@ describe("after a restart", () => {
         await restartAfter(1000)
         await advanceTime(MINUTE_MS)
 
-        expect(getToastTitles()).toEqual(["Quick Heat: no confirmation", "Climate started"])
+        expect(getToastTitles()).toEqual(["Request to heat the cabin not confirmed", "Climate started"])
     })
 
     test("an announced outcome is not repeated", async () => {
@@ -280,7 +280,7 @@ describe("a setting that stays pending", () => {
     test("waits for the car and never times out", async () => {
         await advanceTime(5 * MINUTE_MS)
 
-        expect(phone.recorded.toasts).toMatchObject([{ type: "info", title: "Set limit: waiting for the car" }])
+        expect(phone.recorded.toasts).toMatchObject([{ type: "info", title: "Charge limit waiting for the car" }])
     })
 
     test("frees the buttons", async () => {
