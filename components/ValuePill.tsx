@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native"
 import { colors, radii, spacing } from "utils/theme"
 
 const styles = StyleSheet.create({
-    pill: { maxWidth: "60%", paddingHorizontal: spacing.lg, paddingVertical: 10, borderRadius: radii.round, backgroundColor: colors.surfaceRaised }
+    pill: { maxWidth: "100%", paddingHorizontal: spacing.lg, paddingVertical: 10, borderRadius: radii.round, backgroundColor: colors.surfaceRaised }
 })
 
 interface ValuePillProps {

@@ -3,6 +3,7 @@ import { summarizeCar, SUMMARY_GROUPS } from "components/car/summarizeCar"
 import CarImage from "components/overview/CarImage"
 import Touchable from "components/Touchable"
 import { useStore } from "hooks/useStore"
+import { useTextColumnStyle } from "hooks/useTextColumnStyle"
 import { observer } from "mobx-react"
 import { isBatteryLow } from "models/carStatus"
 import { ReactElement } from "react"
@@ -15,8 +16,10 @@ import { colors, radii, spacing } from "utils/theme"
 const styles = StyleSheet.create({
     option: {
         flexDirection: "row",
+        flexWrap: "wrap",
         alignItems: "center",
-        gap: spacing.md,
+        justifyContent: "flex-end",
+        columnGap: spacing.md,
         padding: spacing.md,
         borderWidth: 1,
         borderColor: colors.surface,
@@ -24,8 +27,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface
     },
     selected: { borderColor: colors.accent },
-    image: { width: "27%", maxWidth: 96, height: 48 },
-    description: { flex: 1 }
+    image: { width: "27%", maxWidth: 96, height: 48 }
 })
 
 interface CarOptionProps {
@@ -37,6 +39,7 @@ interface CarOptionProps {
 /** One car in the switcher. */
 const CarOption = ({ car, isSelected, onPress }: CarOptionProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
+    const textColumnStyle = useTextColumnStyle()
     const { freshnessStore, profile, stateStore, syncStore } = car
     const { state } = stateStore
     const batteryPct = state?.batteryPct ?? null
@@ -50,7 +53,7 @@ const CarOption = ({ car, isSelected, onPress }: CarOptionProps): ReactElement =
     return (
         <Touchable role="radio" aria-checked={isSelected} style={[styles.option, isSelected && styles.selected]} onPress={onPress}>
             <CarImage imageUrl={profile.imageUrl} style={styles.image} />
-            <View style={styles.description}>
+            <View style={textColumnStyle}>
                 <AppText variant="label" numberOfLines={2}>
                     {profile.nickname}
                 </AppText>
