@@ -7,6 +7,8 @@ import { DeviceStore } from "stores/DeviceStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
 import { z } from "zod"
 
+const ALL_ALERTS_ON = { chargeStopped: true, chargeFault: true, scheduleTooShort: true, unsecured: true, lowTyre: true }
+
 export const SETTINGS_RECORD = defineRecord({
     key: "settings",
     kind: "ownerData",
@@ -16,7 +18,7 @@ export const SETTINGS_RECORD = defineRecord({
             liveUpdates: z.boolean().default(false),
             reminderOn: z.boolean().default(true),
             isCountdownOn: z.boolean().default(true),
-            isAlertOnByType: z.record(z.enum(ALERT_TYPES), z.boolean().default(true)).prefault({}),
+            isAlertOnByType: z.record(z.enum(ALERT_TYPES), z.boolean().default(true)).prefault(ALL_ALERTS_ON),
             stationFilter: z.enum(STATION_FILTERS).default("all"),
             chosenUnits: unitsSchema.partial().default({})
         })
