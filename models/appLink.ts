@@ -3,7 +3,7 @@ import { AlertType } from "models/carAlert"
 export const URL_PREFIX = "ursa://"
 
 /** `heat` and `lock` open the screen with that control. Any web page can open a link, so none sends a command. */
-export const LINK_DESTINATIONS = ["overview", "charging", "heat", "lock"] as const
+const LINK_DESTINATIONS = ["overview", "charging", "heat", "lock"] as const
 export type LinkDestination = (typeof LINK_DESTINATIONS)[number]
 
 export const SHORTCUT_IDS = ["heat", "lock"] as const

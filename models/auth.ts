@@ -28,7 +28,7 @@ export type Credentials = z.infer<typeof credentialsSchema>
 /** A `background` token reads cars and their state, refreshes itself and signs out. */
 export type TokenScope = "full" | "background"
 
-export const tokenPairSchema = z.object({ accessToken: z.string().min(1), refreshToken: z.string().min(1) })
+const tokenPairSchema = z.object({ accessToken: z.string().min(1), refreshToken: z.string().min(1) })
 export type TokenPair = z.infer<typeof tokenPairSchema>
 
 export const tokensSchema = z.object({

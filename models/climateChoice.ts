@@ -1,6 +1,7 @@
 import { getTempRangeC } from "models/capabilities"
 import { Capabilities } from "models/car"
 import { seatLevelSchema } from "models/carState"
+import { clampNumber } from "models/clampNumber"
 import {
     canHeatSeat,
     ClimateSettings,
@@ -31,7 +32,6 @@ export const climateChoiceSchema = z.object({
     isSteeringWheelHeated: z.boolean().default(false),
     lastPreset: z.enum(CLIMATE_PRESETS).default("heat")
 })
-export type ClimateChoice = z.infer<typeof climateChoiceSchema>
 
 export interface ClimateEdits {
     tempC?: number
@@ -52,7 +52,7 @@ export const restrictSettings = (settings: ClimateSettings, capabilities: Capabi
     const { min, max } = getTempRangeC(capabilities)
 
     return {
-        tempC: capabilities.canSetTemperature === false ? DEFAULT_TEMP_C : Math.min(max, Math.max(min, roundToStep(settings.tempC))),
+        tempC: capabilities.canSetTemperature === false ? DEFAULT_TEMP_C : clampNumber(roundToStep(settings.tempC), min, max),
         seatLevels: createSeatLevels((seat) => (canHeatSeat(seat, capabilities) ? settings.seatLevels[seat] : 0)),
         isSteeringWheelHeated: settings.isSteeringWheelHeated && capabilities.canHeatSteeringWheel !== false
     }

@@ -1,9 +1,8 @@
-import { addDays } from "date-fns/addDays"
 import { getISODay } from "date-fns/getISODay"
 import { CarReadings } from "models/carState"
 import { ClimateTimer, ClimateTimerValues, hasSameTimerValues, includesTimerId, Weekday } from "models/climateTimer"
 import { DailyTime } from "models/dailyTime"
-import { setTimeOfDay } from "models/dailyWindow"
+import { getNextTimeOfDay } from "models/dailyWindow"
 import { EpochMs } from "models/time"
 
 export interface ClimateTimerEntry {
@@ -38,17 +37,17 @@ const getWeekday = (time: EpochMs): Weekday => getISODay(time) as Weekday
 
 /** Returns the first `readyAt` after `now` on one of `weekdays`, or on any day if that list is empty. */
 export const getNextOccurrence = ({ readyAt, weekdays }: Pick<ClimateTimerValues, "readyAt" | "weekdays">, now: EpochMs): EpochMs => {
-    let time = setTimeOfDay(now, readyAt)
+    let time = getNextTimeOfDay(now, readyAt)
 
-    while (time <= now || (weekdays.length > 0 && !weekdays.includes(getWeekday(time)))) {
-        time = setTimeOfDay(addDays(time, 1), readyAt)
+    while (weekdays.length > 0 && !weekdays.includes(getWeekday(time))) {
+        time = getNextTimeOfDay(time, readyAt)
     }
 
     return time
 }
 
 /** Returns today's weekday if `readyAt` is still to come, and otherwise tomorrow's. */
-export const getNextWeekday = (readyAt: DailyTime, now: EpochMs): Weekday => getWeekday(getNextOccurrence({ readyAt, weekdays: [] }, now))
+export const getNextWeekday = (readyAt: DailyTime, now: EpochMs): Weekday => getWeekday(getNextTimeOfDay(now, readyAt))
 
 /** The weekday of a one-off timer that is off may have passed, and one from another app may have none. */
 export const getOneOffWeekday = ({ isOn, isRepeating, weekdays }: ClimateTimerValues): Weekday | undefined =>

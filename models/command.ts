@@ -19,7 +19,6 @@ export const CHARGE_LIMITS_PCT = [50, 60, 70, 80, 90, 100] as const
 export type ChargeLimitPct = (typeof CHARGE_LIMITS_PCT)[number]
 
 export const QUICK_ACTION_TYPES = ["lock", "unlock", "boot", "flash"] as const
-export type QuickActionType = (typeof QUICK_ACTION_TYPES)[number]
 
 const identityShape = { id: z.guid(), createdAt: isoTimeSchema }
 

@@ -19,6 +19,13 @@ export const setTimeOfDay = (day: Date | EpochMs, timeOfDay: DailyTime): EpochMs
     return new Date(day).setHours(hour, minute, 0, 0)
 }
 
+/** Returns the first `timeOfDay` after `time`. */
+export const getNextTimeOfDay = (time: EpochMs, timeOfDay: DailyTime): EpochMs => {
+    const sameDayTime = setTimeOfDay(time, timeOfDay)
+
+    return sameDayTime > time ? sameDayTime : setTimeOfDay(addDays(time, 1), timeOfDay)
+}
+
 /** Returns the parts of `period` that are inside `window`, which follows the wall clock across a daylight saving change. */
 export const intersectWithWindow = (period: Period, window: DailyWindow): Period[] => {
     const parts: Period[] = []

@@ -1,7 +1,7 @@
 import { z } from "zod"
 
 /** Reasons for which the maker or the car rejects a command. */
-export const COMMAND_REJECTION_CODES = [
+const COMMAND_REJECTION_CODES = [
     "carOffline",
     "carInUse",
     "doorOpen",

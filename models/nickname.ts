@@ -1,3 +1,4 @@
+import { normalizeName } from "models/normalizeName"
 import { countGraphemes } from "unicode-segmenter/grapheme"
 import { z } from "zod"
 
@@ -8,7 +9,7 @@ const MAX_CODE_UNIT_COUNT = 16 * MAX_NICKNAME_LENGTH
 const BLANK_PATTERN = /^[\s\p{Default_Ignorable_Code_Point}\p{Control}\u2800]*$/u
 
 /** Invisible characters stay in a name that is not blank, because emoji and some scripts need them. */
-const normalizeNickname = (text: string): string => (BLANK_PATTERN.test(text) ? "" : text.normalize().replace(/\s+/g, " ").trim())
+const normalizeNickname = (text: string): string => (BLANK_PATTERN.test(text) ? "" : normalizeName(text))
 
 /** An empty nickname restores the model name. The limit counts graphemes, so a flag or a family emoji is one character. */
 export const nicknameSchema = z

@@ -1,6 +1,6 @@
 import { addDays } from "date-fns/addDays"
 import { DailyTime } from "models/dailyTime"
-import { setTimeOfDay } from "models/dailyWindow"
+import { getNextTimeOfDay, setTimeOfDay } from "models/dailyWindow"
 import { EpochMs, HOUR_MS, MINUTE_MS } from "models/time"
 import { z } from "zod"
 
@@ -24,7 +24,7 @@ const calculateFireTime = ({ remindedAt, scheduledFor }: PlugInStatus, time: Dai
     const lateFireTime = Math.min(now + LATE_DELAY_MS, scheduledFor ?? Infinity)
     const isReminded = remindedAt !== null && now - remindedAt < SAME_EVENING_MS
 
-    return !isReminded && lateFireTime - LATE_DELAY_MS < lateWindowEnd ? lateFireTime : setTimeOfDay(addDays(lastDay, 1), time)
+    return !isReminded && lateFireTime - LATE_DELAY_MS < lateWindowEnd ? lateFireTime : getNextTimeOfDay(now, time)
 }
 
 /** Returns the status with the next reminder for `time`, or without a reminder if `time` is `null`. */

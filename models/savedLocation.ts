@@ -1,4 +1,5 @@
 import { dailyTimeSchema } from "models/dailyTime"
+import { normalizeName } from "models/normalizeName"
 import { calculateDistanceM, Position, positionSchema } from "models/position"
 import { tariffSchema } from "models/tariff"
 import { z } from "zod"
@@ -9,7 +10,7 @@ export const MAX_LOCATION_NAME_LENGTH = 40
 /** The limit counts code points, so an emoji is one character. */
 export const locationNameSchema = z
     .string()
-    .transform((text) => text.normalize().replace(/\s+/g, " ").trim())
+    .transform(normalizeName)
     .refine((name) => name !== "" && Array.from(name).length <= MAX_LOCATION_NAME_LENGTH)
 
 /** A "place" on screen. All cars of the account share it. */

@@ -1,10 +1,9 @@
-import { addDays } from "date-fns/addDays"
 import { CarState } from "models/carState"
 import { getReportedAt } from "models/carStatus"
 import { ChargeSchedule, isWithinWindow } from "models/chargeSchedule"
 import { isRapidCharging } from "models/chargeTiming"
 import { getDailyTime } from "models/dailyTime"
-import { setTimeOfDay } from "models/dailyWindow"
+import { getNextTimeOfDay } from "models/dailyWindow"
 import { CarKnowledge, getActivity } from "models/freshness"
 import { EpochMs } from "models/time"
 
@@ -17,9 +16,7 @@ export const getDelayedStart = (schedule: ChargeSchedule | null, time: EpochMs):
         return null
     }
 
-    const sameDayStart = setTimeOfDay(time, schedule.start)
-
-    return sameDayStart > time ? sameDayStart : setTimeOfDay(addDays(time, 1), schedule.start)
+    return getNextTimeOfDay(time, schedule.start)
 }
 
 /** Returns the start that the car was waiting for at its latest battery report. It is in the past if the car has been silent since. */

@@ -14,5 +14,3 @@ export type Tyres = z.infer<typeof tyresSchema>
 
 /** Returns the wheels with any warning other than `none`, `unknown` included. */
 export const getFlaggedWheels = (tyres: Tyres | null): Wheel[] => (tyres ? WHEELS.filter((wheel) => tyres[wheel].warning !== "none") : [])
-
-export const isTyreLow = ({ warning }: Tyre): boolean => warning === "low" || warning === "veryLow"

@@ -8,6 +8,7 @@ import StepButton from "components/StepButton"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { getCurrentRangeAmps } from "models/capabilities"
+import { clampNumber } from "models/clampNumber"
 import { ReactElement, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { formatCurrent, getCurrentFigure } from "utils/formatMeasurement"
@@ -31,7 +32,7 @@ const CurrentLimitEditor = ({ state }: CarStateProps): ReactElement | null => {
         return null
     }
 
-    const stepAmps = (step: number): void => setChosenAmps(Math.min(max, Math.max(min, amps + step)))
+    const stepAmps = (step: number): void => setChosenAmps(clampNumber(amps + step, min, max))
 
     return (
         <>

@@ -12,6 +12,7 @@ import { isCommandSupported } from "models/commandDefinitions"
 import { ReactElement } from "react"
 import { getTemperatureFigure } from "utils/formatMeasurement"
 import { translate } from "utils/i18n"
+import { joinDetails } from "utils/joinDetails"
 
 /** The figure is the cabin's temperature or, in a car that neither reports nor accepts one, the climate's status. */
 const ClimateCard = ({ state }: CarStateProps): ReactElement => {
@@ -21,7 +22,7 @@ const ClimateCard = ({ state }: CarStateProps): ReactElement => {
     const timeLeft = minutesLeft === null ? null : translate("Climate_MinutesLeft", { minutes: minutesLeft })
     const canSetTemperature = profile.capabilities.canSetTemperature !== false
     const showsCabin = canSetTemperature || state.cabinTempC !== null
-    const badgeText = showsCabin ? [status, timeLeft].filter(Boolean).join(" · ") : timeLeft
+    const badgeText = showsCabin ? joinDetails([status, timeLeft]) : timeLeft
     const presets = CLIMATE_PRESETS.filter((preset) =>
         freshnessStore.isClimateRunning && climateStore.runningPreset
             ? preset === climateStore.runningPreset

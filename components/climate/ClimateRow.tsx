@@ -6,6 +6,7 @@ import { ReactElement } from "react"
 import { formatTemperature } from "utils/formatMeasurement"
 import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
+import { joinDetails } from "utils/joinDetails"
 
 /** The climate in one row, with one hold that starts or stops it. The screen must display the `climate` group. */
 const ClimateRow = (): ReactElement | null => {
@@ -46,7 +47,7 @@ const ClimateRow = (): ReactElement | null => {
             icon={icon}
             iconColor={iconColor}
             title={getTitle()}
-            hint={hints.filter(Boolean).join(" · ")}
+            hint={joinDetails(hints)}
             action={isClimateRunning ? { type: "stopClimate" } : climateStore.createStartAction(preset)}
             // A new key cancels a hold that began on the other action.
             key={isClimateRunning ? "stopClimate" : preset}

@@ -10,6 +10,7 @@ import { ReactElement } from "react"
 import { formatDistance } from "utils/formatMeasurement"
 import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
+import { joinDetails } from "utils/joinDetails"
 
 interface CarHealthRowProps extends CarStateProps {
     onPress: () => void
@@ -41,7 +42,7 @@ const CarHealthRow = ({ state, onPress }: CarHealthRowProps): ReactElement => {
             icon={faScrewdriverWrench}
             iconColor={warnings.length > 0 ? "warning" : "accent"}
             title={translate("Car_Title")}
-            hint={warnings.length > 0 ? warningText : details.filter(Boolean).join(" · ")}
+            hint={warnings.length > 0 ? warningText : joinDetails(details)}
             onPress={onPress}
         />
     )

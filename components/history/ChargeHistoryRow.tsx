@@ -1,5 +1,5 @@
 import { faClockRotateLeft } from "@fortawesome/free-solid-svg-icons/faClockRotateLeft"
-import { describeLevels, joinDetails } from "components/history/describeCharge"
+import { describeLevels } from "components/history/describeCharge"
 import LinkRow from "components/LinkRow"
 import { useSelectedCar } from "hooks/useStore"
 import { observer } from "mobx-react"
@@ -8,6 +8,7 @@ import { calculateCost } from "models/charges/chargeCost"
 import { ReactElement, useEffect } from "react"
 import { formatMoney } from "utils/formatMoney"
 import { translate } from "utils/i18n"
+import { joinDetails } from "utils/joinDetails"
 
 const describeLastCharge = (charge: Charge, capacityKwh: number | null): string => {
     const cost = calculateCost(charge, capacityKwh)

@@ -2,7 +2,7 @@ import { faChargingStation } from "@fortawesome/free-solid-svg-icons/faChargingS
 import { faHouse } from "@fortawesome/free-solid-svg-icons/faHouse"
 import { faPlug } from "@fortawesome/free-solid-svg-icons/faPlug"
 import AppText from "components/AppText"
-import { capitalizeText, describeChargeDate, describeDuration, describeLevels, formatEnergy, joinDetails } from "components/history/describeCharge"
+import { capitalizeText, describeChargeDate, describeDuration, describeLevels, formatEnergy } from "components/history/describeCharge"
 import RowContent from "components/RowContent"
 import Touchable from "components/Touchable"
 import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
@@ -12,6 +12,7 @@ import { calculateCost, calculateEnergyKwh } from "models/charges/chargeCost"
 import { ReactElement } from "react"
 import { formatMoney } from "utils/formatMoney"
 import { translate } from "utils/i18n"
+import { joinDetails } from "utils/joinDetails"
 
 interface ChargeRowProps {
     charge: Charge

@@ -3,7 +3,7 @@ import AppText from "components/AppText"
 import CardBadge from "components/CardBadge"
 import FigureCard from "components/FigureCard"
 import CardFooter from "components/history/CardFooter"
-import { formatEnergy, joinDetails } from "components/history/describeCharge"
+import { formatEnergy } from "components/history/describeCharge"
 import { formatMonth } from "components/history/formatMonth"
 import { useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
@@ -14,6 +14,7 @@ import { ReactElement } from "react"
 import { convertDistance, Figure, formatDistance, getEnergyFigure } from "utils/formatMeasurement"
 import { formatMoney, formatSmallAmount } from "utils/formatMoney"
 import { translate } from "utils/i18n"
+import { joinDetails } from "utils/joinDetails"
 
 const describeDistance = ({ distanceKm, costPerKm }: MonthSummary, units: Units): string | null => {
     const costPerDistance = costPerKm && formatSmallAmount({ ...costPerKm, amount: costPerKm.amount / convertDistance(1, units) })

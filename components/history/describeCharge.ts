@@ -11,8 +11,6 @@ import { i18n, translate } from "utils/i18n"
 /** From an evening reading to one in the morning. */
 const MAX_NIGHT_MS = 16 * HOUR_MS
 
-export const joinDetails = (details: (string | null | undefined)[]): string => details.filter(Boolean).join(" · ")
-
 export const formatEnergy = (kwh: number): string => `${i18n.numberToDelimited(Number(kwh.toFixed(kwh < 10 ? 1 : 0)))} kWh`
 
 const describeDay = (time: EpochMs, now: EpochMs): string => {

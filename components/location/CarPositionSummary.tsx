@@ -1,6 +1,5 @@
 import AppText from "components/AppText"
 import { CarLocationProps } from "components/location/CarLocationProps"
-import { joinFacts } from "components/location/describeStation"
 import { useAccountStore, useSelectedCar, useStore } from "hooks/useStore"
 import { observer } from "mobx-react"
 import { calculateDistanceM } from "models/position"
@@ -9,6 +8,7 @@ import { StyleSheet, View } from "react-native"
 import { formatShortDistance } from "utils/formatMeasurement"
 import { formatTime } from "utils/formatTime"
 import { translate } from "utils/i18n"
+import { joinDetails } from "utils/joinDetails"
 
 const styles = StyleSheet.create({ summary: { flexShrink: 1 } })
 
@@ -25,7 +25,7 @@ const CarPositionSummary = ({ car, carPosition }: CarLocationProps): ReactElemen
                 {car.nickname}
             </AppText>
             <AppText color="textSecondary">
-                {joinFacts([
+                {joinDetails([
                     reportedAt !== null && translate("CarState_PositionAsOf", { time: formatTime(reportedAt, clockStore.now, units) }),
                     userPosition &&
                         translate("Location_DistanceFromUser", {

@@ -3,10 +3,9 @@ import { Units } from "models/units"
 import { Destination } from "services/map/MapsApp"
 import { formatPower, formatShortDistance } from "utils/formatMeasurement"
 import { translate } from "utils/i18n"
+import { joinDetails } from "utils/joinDetails"
 
 const OPENING_HOURS_TERMS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su", "PH", "SH", "off"] as const
-
-export const joinFacts = (facts: (string | false | null)[]): string => facts.filter(Boolean).join(" · ")
 
 export const getStationName = ({ name }: ChargingStation): string => name ?? translate("Station_Unnamed")
 
@@ -25,11 +24,11 @@ const describePower = (station: ChargingStation): string | null => {
 
 /** A list row's second line. */
 export const describeStation = (station: MeasuredStation, units: Units): string =>
-    joinFacts([describeDistance(station, units), describePower(station), station.isBeyondRange && translate("Station_BeyondRange")])
+    joinDetails([describeDistance(station, units), describePower(station), station.isBeyondRange && translate("Station_BeyondRange")])
 
 export const describeNearestRapid = (station: MeasuredStation, units: Units): string => {
     const powerKw = getDisplayedPowerKw(station)
-    const summary = joinFacts([
+    const summary = joinDetails([
         formatShortDistance(station.distanceM, units),
         powerKw !== null && formatPower(powerKw),
         station.isBeyondRange && translate("Station_BeyondRange")
@@ -42,7 +41,7 @@ export const describeNearestRapid = (station: MeasuredStation, units: Units): st
 export const getStationSubtitle = (station: MeasuredStation, units: Units): string => {
     const isPowerOnTile = station.connectors.some(({ maxPowerKw }) => maxPowerKw === getDisplayedPowerKw(station))
 
-    return joinFacts([
+    return joinDetails([
         describeDistance(station, units),
         !isPowerOnTile && describePower(station),
         station.operator?.toLowerCase() !== station.name?.toLowerCase() && station.operator

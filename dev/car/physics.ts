@@ -1,5 +1,6 @@
 import { CLIMATE_OFF_READINGS } from "dev/car/climate"
 import { CarReadings } from "models/carState"
+import { clampNumber } from "models/clampNumber"
 import { HOUR_MS, MINUTE_MS } from "models/time"
 
 const BATTERY_CAPACITY_KWH = 79
@@ -62,7 +63,7 @@ const advanceClimate = ({ climateOn, cabinTempC, requestedTempC }: Readings, ela
 
     const maxChangeC = (CABIN_CHANGE_C_PER_MINUTE * elapsedMs) / MINUTE_MS
 
-    return { cabinTempC: Math.min(Math.max(requestedTempC, cabinTempC - maxChangeC), cabinTempC + maxChangeC) }
+    return { cabinTempC: clampNumber(requestedTempC, cabinTempC - maxChangeC, cabinTempC + maxChangeC) }
 }
 
 const advanceClimateRun = ({ climateOn, climateMinutesLeft }: Readings, elapsedMs: number): Readings => {

@@ -11,7 +11,6 @@ export const FAKE_CREDENTIALS: Credentials = { email: TWO_CAR_ACCOUNT.email, pas
 export const CAR_A = createCarListEntry(CAR_A_DEFINITION)
 export const CAR_B = createCarListEntry(CAR_B_DEFINITION)
 export const CAR_A_READINGS: CarReadings = CAR_A_DEFINITION.readings
-export const CAR_B_READINGS: CarReadings = CAR_B_DEFINITION.readings
 
 export const UNDESCRIBED_STATION: ChargingStation = {
     id: "node/2",

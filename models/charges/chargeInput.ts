@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays"
 import { ChargeCorrection } from "models/charges/chargeChanges"
-import { Period } from "models/dailyWindow"
+import { getDailyTime } from "models/dailyTime"
+import { Period, setTimeOfDay } from "models/dailyWindow"
 import { parseAmount, parseDecimal } from "models/parseAmount"
 
 export const MIN_CAPACITY_KWH = 30
@@ -20,7 +21,7 @@ export const parseCapacityKwh = (text: string): number | null => parseQuantity(t
 
 /** Uses only the times of day of `start` and `end`. An end before the start is on the day after `day`. */
 export const createPeriod = (day: Date, start: Date, end: Date): Period => {
-    const getTimeOn = (date: Date, time: Date): number => new Date(date).setHours(time.getHours(), time.getMinutes(), 0, 0)
+    const getTimeOn = (date: Date, time: Date): number => setTimeOfDay(date, getDailyTime(time))
     const endDay = getTimeOn(day, end) < getTimeOn(day, start) ? addDays(day, 1) : day
 
     return { start: getTimeOn(day, start), end: getTimeOn(endDay, end) }

@@ -1,6 +1,7 @@
 import { ChargeLevel } from "models/charges/charge"
 import { MAX_DRIFT_PCT, Observation, observationSchema, ROUNDING_PCT } from "models/charges/observation"
 import { Stay } from "models/charges/stays"
+import { clampNumber } from "models/clampNumber"
 import { intersectWithWindow } from "models/dailyWindow"
 import { calculateDistanceM } from "models/position"
 import { EpochMs, HOUR_MS } from "models/time"
@@ -62,7 +63,7 @@ const measureDrive = (earlier: Stay, later: Stay): Drive => {
 }
 
 const inferPoint = (time: EpochMs, pct: number, inferredAccuracy: ChargeLevel["accuracy"]): ChargePoint => ({
-    ...observationSchema.parse({ time, batteryPct: Math.round(Math.min(100, Math.max(0, pct))), status: "connected" }),
+    ...observationSchema.parse({ time, batteryPct: Math.round(clampNumber(pct, 0, 100)), status: "connected" }),
     inferredAccuracy
 })
 

@@ -1,4 +1,5 @@
 import { LRUCache } from "lru-cache"
+import { clampNumber } from "models/clampNumber"
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "models/time"
 import { ServerError } from "server/ServerError"
 import { createKey, SharedState } from "server/sharedState/SharedState"
@@ -15,7 +16,7 @@ const createRateLimitError = (retryAfterMs: number): ServerError =>
 export const toRateLimitError = (retryAfter: string): ServerError => {
     const delayMs = /^[\d.]+$/.test(retryAfter) ? Number(retryAfter) * SECOND_MS : Date.parse(retryAfter) - Date.now()
 
-    return createRateLimitError(Number.isNaN(delayMs) ? DEFAULT_RETRY_AFTER_MS : Math.min(Math.max(delayMs, SECOND_MS), MAX_RETRY_AFTER_MS))
+    return createRateLimitError(Number.isNaN(delayMs) ? DEFAULT_RETRY_AFTER_MS : clampNumber(delayMs, SECOND_MS, MAX_RETRY_AFTER_MS))
 }
 
 interface Suspension {

@@ -2,13 +2,14 @@ import notifee, { AndroidVisibility } from "@notifee/react-native"
 import { ChargeCountdown } from "models/chargeCountdown"
 import { CountdownDisplay } from "services/countdown/CountdownDisplay"
 import { isChannelAllowed, prepareNotification } from "services/notifications/prepareNotification"
+import { joinDetails } from "utils/joinDetails"
 
 const ID_PREFIX = "countdown:"
 
 const cancelNotification = (carId: string): Promise<void> => notifee.cancelDisplayedNotification(ID_PREFIX + carId)
 
 const postNotification = async ({ carId, completeAt, completionText, linkUrl, readingText, reminderText, title }: ChargeCountdown): Promise<void> => {
-    const body = [readingText, reminderText].filter(Boolean).join(" · ")
+    const body = joinDetails([readingText, reminderText])
     const notification = await prepareNotification({ id: ID_PREFIX + carId, title, body, linkUrl, channel: "countdown" })
     const remainingMs = Math.ceil(completeAt - Date.now())
 
