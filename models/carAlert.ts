@@ -29,7 +29,7 @@ export const ALERT_RULES: Record<AlertType, AlertRule> = {
 }
 
 /** One occurrence of a problem. */
-const eventSchema = z.object({ since: z.number(), alertedAt: z.number().nullable() })
+const eventSchema = z.object({ since: z.number(), alertedAt: z.number().nullable(), isDelayRestarted: z.boolean().optional() })
 type ProblemEvent = z.infer<typeof eventSchema>
 
 /** The events in progress for one car, so that each raises one alert. */
@@ -130,7 +130,28 @@ export const getNextDueTime = (status: AlertStatus, problems: CarProblem[]): Epo
 export const listDueProblems = (status: AlertStatus, problems: CarProblem[], now: EpochMs): CarProblem[] =>
     problems.filter((problem) => getDueTime(status, problem) <= now)
 
-export const markAlerted = (status: AlertStatus, problems: CarProblem[], now: EpochMs): AlertStatus => ({
+const replaceEvents = (status: AlertStatus, problems: CarProblem[], event: ProblemEvent): AlertStatus => ({
     ...status,
-    eventByProblemId: { ...status.eventByProblemId, ...Object.fromEntries(problems.map(({ id }) => [id, { since: now, alertedAt: now }])) }
+    eventByProblemId: { ...status.eventByProblemId, ...Object.fromEntries(problems.map(({ id }) => [id, event])) }
 })
+
+export const markAlerted = (status: AlertStatus, problems: CarProblem[], now: EpochMs): AlertStatus =>
+    replaceEvents(status, problems, { since: now, alertedAt: now })
+
+/**
+ * An odometer report that is older than the exterior's cannot rule out that the car has just arrived, so the delay of `problems`
+ * restarts at the exterior's report. It restarts once for each alert, so that an odometer that never reports suppresses none.
+ */
+export const restartUnconfirmedDelay = (status: AlertStatus, problems: CarProblem[], state: CarState): AlertStatus => {
+    const reportedAt = getReadingTime("unsecured", state)
+    const isStayConfirmed = (getReportedAt(state, "odometer") ?? 0) >= reportedAt
+    const isRestarted = problems.some(({ id }) => status.eventByProblemId[id]?.isDelayRestarted)
+
+    return isStayConfirmed || isRestarted ? status : replaceEvents(status, problems, { since: reportedAt, alertedAt: null, isDelayRestarted: true })
+}
+
+/** Whether a displayed alert of `type` still applies. That of a stopped charge outlasts its event, which `MAX_RAPID_CHARGE_MS` ends. */
+export const isAlertValid = (type: AlertType, status: AlertStatus, state: CarState): boolean =>
+    listProblems(type).some((problem) =>
+        type === "chargeStopped" ? isProblemShown(problem, state, true) !== false : typeof status.eventByProblemId[problem.id]?.alertedAt === "number"
+    )

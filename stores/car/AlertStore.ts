@@ -7,9 +7,11 @@ import {
     AlertType,
     getNextDueTime,
     getReadingTime,
+    isAlertValid,
     listDueProblems,
     listProblems,
     markAlerted,
+    restartUnconfirmedDelay,
     trackEvents
 } from "models/carAlert"
 import { CarProblem } from "models/carProblem"
@@ -46,7 +48,7 @@ interface AlertStoreDependencies extends PersistenceDependencies, Pick<Services,
     visibilityStore: VisibilityStore
 }
 
-/** Raises a local notification once for each event of a car that needs the owner. */
+/** Raises a local notification once for each event of a car that needs the owner, and dismisses it when the problem has ended. */
 export class AlertStore {
     status = ALERTS_RECORD.defaults.status
     private readonly queue = new PQueue({ concurrency: 1 })
@@ -94,21 +96,31 @@ export class AlertStore {
         return listDueProblems(this.status, this.listEnabledProblems(type), this.dependencies.clockStore.getTime())
     }
 
+    private getNotificationId(type: AlertType): string {
+        return `${type}-${this.dependencies.profileStore.carId}`
+    }
+
     private handleStateChange({ previousState, state, update }: CarStateChange): void {
+        const { alertNotifier, clockStore } = this.dependencies
+        const previousStatus = this.status
         const receivedGroups = STATE_GROUPS.filter((group) => group in update.reportedAtByGroup)
 
-        this.setStatus(trackEvents(this.status, previousState, state, this.dependencies.clockStore.getTime()))
+        this.setStatus(trackEvents(previousStatus, previousState, state, clockStore.getTime()))
 
         for (const type of ALERT_TYPES) {
+            if (previousState && isAlertValid(type, previousStatus, previousState) && !isAlertValid(type, this.status, state)) {
+                this.queue.add(() => alertNotifier.dismiss(this.getNotificationId(type))).catch(logError)
+            }
+
             if (receivedGroups.includes(ALERT_RULES[type].group) && this.listDueProblems(type).length > 0) {
                 this.queue.add(() => this.confirmAlert(type, receivedGroups)).catch(logError)
             }
         }
     }
 
-    /** A limit or odometer that cannot be read holds no alert back. Without the availability, the car may be in use. */
+    /** A limit or odometer that cannot be read suppresses no alert. Without the availability, the car may be in use. */
     private async confirmAlert(type: AlertType, receivedGroups: StateGroup[]): Promise<void> {
-        const { notificationPermissionStore, presenceStore, syncStore } = this.dependencies
+        const { notificationPermissionStore, presenceStore, stateStore, syncStore } = this.dependencies
         const missingGroups = ALERT_RULES[type].contextGroups.filter((group) => !receivedGroups.includes(group))
 
         if (!(await notificationPermissionStore.refreshPermission())) {
@@ -119,8 +131,9 @@ export class AlertStore {
             await syncStore.readGroups(missingGroups)
         }
 
-        if (type === "unsecured") {
+        if (type === "unsecured" && stateStore.state) {
             await presenceStore.confirmPosition()
+            this.setStatus(restartUnconfirmedDelay(this.status, this.listDueProblems(type), stateStore.state))
         }
 
         if (!(missingGroups.includes("availability") && syncStore.failedGroups.includes("availability"))) {
@@ -147,7 +160,7 @@ export class AlertStore {
 
         if (!signal.aborted) {
             await alertNotifier.show({
-                id: `${type}-${carId}`,
+                id: this.getNotificationId(type),
                 title,
                 body: translate("Alert_Body", { text, time }),
                 linkUrl: buildLinkUrl({ destination: getAlertDestination(type), carId }),

@@ -21,6 +21,17 @@ describe("a rapid charge that stops at 41% with the cable in", () => {
         ])
     })
 
+    test("keeps its alert for hours, until the cable is out", async () => {
+        const phone = await startRapidCharge()
+        await refreshAt(phone, 15, STOPPED)
+
+        await refreshAt(phone, 180, STOPPED)
+        expect(listAlertTitles(phone)).toEqual(["Polestar 2 stopped charging early"])
+
+        await refreshAt(phone, 195, { chargeState: "disconnected" })
+        expect(listAlertTitles(phone)).toEqual([])
+    })
+
     test("is announced as charged when the limit was lowered in the car", async () => {
         const phone = await startRapidCharge()
 
@@ -43,14 +54,16 @@ test.each([
     ["Polestar 2 is unlocked", UNLOCKED],
     ["Polestar 2 stopped charging", FAULT]
 ])("%j is raised again the next day, 60 km on", async (title, readings) => {
-    const phone = await signInAndClose(readings)
+    const phone = createPhone({ hasPasscode: true })
+    const show = jest.spyOn(phone.alertNotifier, "show")
+    await signInAndClose(readings, phone)
     await refreshAt(phone, 15)
 
     await refreshAt(phone, 1440, { ...readings, batteryPct: 50, odometerKm: 1060 })
     await refreshAt(phone, 1455, readings)
     await refreshAt(phone, 1470, readings)
 
-    expect(listAlertTitles(phone)).toEqual([title, title])
+    expect(show.mock.calls.map(([alert]) => alert.title)).toEqual([title, title])
 })
 
 test("a door that is opened on arrival, 18 km after the car was seen unlocked, raises no alert for 10 minutes", async () => {
@@ -62,6 +75,53 @@ test("a door that is opened on arrival, 18 km after the car was seen unlocked, r
 
     await refreshAt(phone, 30)
     expect(listAlertTitles(phone)).toEqual(["Polestar 2 was left open"])
+})
+
+describe.each([
+    ["cannot be read", ["odometer"], { odometerKm: 1018 }],
+    ["has not reported the drive", [], {}]
+] as const)("on arrival from an unseen drive, while the odometer %s,", (_title, failingGroups, odometerReadings) => {
+    test.each([
+        ["Polestar 2 is unlocked", UNLOCKED],
+        ["Polestar 2 was left open", { frontRightDoorOpen: true }]
+    ])("%j is raised after 10 minutes", async (title, readings) => {
+        const phone = await signInAndClose(UNLOCKED)
+        phone.api.failingGroups = [...failingGroups]
+
+        await refreshAt(phone, 20, { ...readings, ...odometerReadings })
+        await refreshAt(phone, 29)
+        expect(listAlertTitles(phone)).toEqual([])
+
+        await refreshAt(phone, 30, readings)
+        expect(listAlertTitles(phone)).toEqual([title])
+    })
+})
+
+describe("a displayed alert", () => {
+    test.each([
+        ["Polestar 2 is unlocked", UNLOCKED, { locked: true }],
+        ["Polestar 2 was left open", { bootOpen: true }, { bootOpen: false }],
+        ["Polestar 2 stopped charging", FAULT, CHARGING]
+    ])("%j is dismissed when its problem ends", async (title, readings, laterReadings) => {
+        const phone = await signInAndClose(readings)
+        await refreshAt(phone, 15)
+        expect(listAlertTitles(phone)).toEqual([title])
+
+        await refreshAt(phone, 30, laterReadings)
+        expect(listAlertTitles(phone)).toEqual([])
+    })
+
+    test.each([
+        ["one of its problems remains", { locked: true }],
+        ["its readings are unknown", { locked: null, bootOpen: null }]
+    ])("stays while %s", async (_title, laterReadings) => {
+        const phone = await signInAndClose({ ...UNLOCKED, bootOpen: true })
+        await refreshAt(phone, 15)
+
+        await refreshAt(phone, 30, laterReadings)
+
+        expect(listAlertTitles(phone)).toEqual(["Polestar 2 was left open"])
+    })
 })
 
 test.each([
