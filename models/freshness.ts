@@ -6,6 +6,8 @@ import { EpochMs, MINUTE_MS } from "models/time"
 export interface CarKnowledge {
     state: CarState
     completeAt: EpochMs | null
+    /** When the car's schedule stops the charge below its limit. Such a charge has no `completeAt`. */
+    scheduledStopAt: EpochMs | null
     /** The groups whose latest read failed. */
     failedGroups: readonly StateGroup[]
 }
@@ -23,6 +25,8 @@ export interface Activity {
     isCurrent: boolean
     /** The completion time of a charge, until it has passed. */
     completeAt: EpochMs | null
+    /** When the schedule stops the charge instead, until that has passed. */
+    scheduledStopAt: EpochMs | null
 }
 
 export const GROUP_BY_MOTION: Record<Motion, StateGroup> = { charging: "battery", driving: "availability", parked: "battery" }
@@ -66,15 +70,21 @@ export const getOutdatedTime = (knowledge: CarKnowledge, group: StateGroup, now:
     return status === "failed" || (status === "old" && isOlderThanState) ? reportedAt : null
 }
 
-export const getActivity = ({ state, completeAt }: CarKnowledge, now: EpochMs): Activity => {
+export const getActivity = ({ state, completeAt, scheduledStopAt }: CarKnowledge, now: EpochMs): Activity => {
     const motion = getMotion(state)
 
     if (motion !== "charging") {
-        return { motion, isCurrent: motion === "parked" || isReportRecent(state, "availability", now), completeAt: null }
+        return { motion, isCurrent: motion === "parked" || isReportRecent(state, "availability", now), completeAt: null, scheduledStopAt: null }
     }
 
-    const hasEstimatePassed = completeAt !== null && completeAt <= now
-    const mayHaveFinished = hasEstimatePassed && (getReportedAt(state, "battery") ?? 0) < completeAt
+    const endAt = completeAt ?? scheduledStopAt ?? Infinity
+    const isRecent = isReportRecent(state, "battery", now)
 
-    return { motion, isCurrent: isReportRecent(state, "battery", now) && !mayHaveFinished, completeAt: hasEstimatePassed ? null : completeAt }
+    if (now < endAt) {
+        return { motion, isCurrent: isRecent, completeAt, scheduledStopAt }
+    }
+
+    const isReportedAfterEnd = (getReportedAt(state, "battery") ?? 0) >= endAt
+
+    return { motion, isCurrent: isRecent && isReportedAfterEnd, completeAt: null, scheduledStopAt: null }
 }

@@ -1,7 +1,5 @@
-import { CarReadings, CarState } from "models/carState"
-import { getReportedAt } from "models/carStatus"
+import { CarReadings } from "models/carState"
 import { calculateReminderTime, hasReachedLimit, isChargeIdle, isRapidCharging } from "models/chargeTiming"
-import { intersectWithWindow } from "models/dailyWindow"
 import { EpochMs, MINUTE_MS } from "models/time"
 import { z } from "zod"
 
@@ -42,20 +40,6 @@ export interface ReminderPlan {
     status: ReminderStatus
     /** To be shown at once. */
     notification?: ReminderNotification
-}
-
-/** Returns when the car's schedule ends its charge, if that is before the reminder. A DC charge, or one outside the window, ignores the schedule. */
-export const getEarlyStopTime = (state: CarState, completeAt: EpochMs): EpochMs | null => {
-    const reportedAt = getReportedAt(state, "battery")
-    const fireAt = calculateReminderTime(completeAt)
-
-    if (!state.chargeSchedule?.isOn || isRapidCharging(state) || reportedAt === null) {
-        return null
-    }
-
-    const [period] = intersectWithWindow({ start: reportedAt, end: fireAt }, state.chargeSchedule)
-
-    return period?.start === reportedAt && period.end < fireAt ? period.end : null
 }
 
 /** Whether a notification at `time` is for an AC charge between midnight and 06:00, which is no reason to wake the owner. */

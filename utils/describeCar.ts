@@ -21,10 +21,14 @@ export const appendChargeState = (status: string, { chargeState }: CarState): st
 /** Says in one line what the car is doing: "Parked", "Charging · complete at 15:40" or "Was charging · Friday 10:00". */
 export const describeCarStatus = (knowledge: CarKnowledge, now: EpochMs, units: Units): string => {
     const { state } = knowledge
-    const { motion, isCurrent, completeAt } = getActivity(knowledge, now)
+    const { motion, isCurrent, completeAt, scheduledStopAt } = getActivity(knowledge, now)
 
     if (completeAt !== null) {
         return translate(isCurrent ? "CarStatus_ChargingUntil" : "CarStatus_ChargeExpected", { time: formatTime(completeAt, now, units) })
+    }
+
+    if (scheduledStopAt) {
+        return translate(isCurrent ? "CarStatus_StopsAt" : "CarStatus_StopExpected", { time: formatTime(scheduledStopAt, now, units) })
     }
 
     const reportedAt = getReportedAt(state, GROUP_BY_MOTION[motion])

@@ -63,7 +63,8 @@ export const summarizeCar = (input: SummaryInput, now: EpochMs, units: Units): C
     }
 
     const { state } = knowledge
-    const { motion, isCurrent, completeAt } = getActivity(knowledge, now)
+    const { motion, isCurrent, completeAt, scheduledStopAt } = getActivity(knowledge, now)
+    const endAt = completeAt ?? scheduledStopAt
     const { text, color, group } = getHeadline(state, motion)
     // The row also shows the battery level, so the older of the two reports dates it.
     const reports = [group, "battery" as const].map((shownGroup) => getFreshness(knowledge, shownGroup, now))
@@ -80,8 +81,8 @@ export const summarizeCar = (input: SummaryInput, now: EpochMs, units: Units): C
         }
     }
 
-    if (completeAt !== null) {
-        return { text: translate("Summary_ChargingUntil", { time: formatTime(completeAt, now, units) }), color }
+    if (endAt) {
+        return { text: translate("Summary_ChargingUntil", { time: formatTime(endAt, now, units) }), color }
     }
 
     return { text: motion === "driving" ? text : appendChargeState(text, state), color }

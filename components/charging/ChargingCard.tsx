@@ -25,23 +25,28 @@ const describeRemainingTime = (remainingMs: number, targetPct: number | null): s
     })
 }
 
-/** Shows the completion time during a charge, the start time before a scheduled one, and the battery level otherwise. */
+/** Shows the completion time during a charge, the time at which the schedule will start or stop one, and the battery level otherwise. */
 const ChargingCard = ({ state }: CarStateProps): ReactElement => {
     const { clockStore, settingsStore } = useStore()
     const { activity, currentMotion } = useSelectedCar().freshnessStore
-    const { completeAt } = activity
+    const { completeAt, scheduledStopAt } = activity
     const { batteryPct, targetPct, chargeState } = state
     const { now } = clockStore
     const { units } = settingsStore
     const isCharging = currentMotion === "charging"
     const startAt = getUpcomingStart(state, now)
+    const scheduleTime = startAt ?? scheduledStopAt
     const range = formatDistance(state.rangeKm, units)
     const status = chargeState === "charging" && !isCharging ? translate("ChargeState_WasCharging") : describeChargeState(state)
     const badge = <CardBadge icon={isCharging ? faBolt : faPlug} text={status} isWarning={chargeState === "fault"} />
 
-    if (startAt !== null) {
+    if (scheduleTime !== null) {
         return (
-            <FigureCard label={translate("Charging_StartsAt")} figure={getClockFigure(formatClockTime(startAt, units))} badge={badge}>
+            <FigureCard
+                label={translate(startAt === null ? "Charging_StopsAt" : "Charging_StartsAt")}
+                figure={getClockFigure(formatClockTime(scheduleTime, units))}
+                badge={badge}
+            >
                 <BatteryBar batteryPct={batteryPct} targetPct={targetPct} title={formatPercent(batteryPct)} detail={range} />
             </FigureCard>
         )

@@ -39,6 +39,8 @@ export default {
     CarStatus_Was_charging: "Was charging · {{time}}",
     CarStatus_Was_driving: "Was driving · {{time}}",
     CarStatus_ChargeExpected: "Expected to finish {{time}}",
+    CarStatus_StopExpected: "Expected to stop {{time}}",
+    CarStatus_StopsAt: "Charging · stops at {{time}}",
     CarStatus_ChargingUntil: "Charging · complete at {{time}}",
 
     ChargeState_disconnected: "Not plugged in.",

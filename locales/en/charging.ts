@@ -1,6 +1,7 @@
 export default {
     Charging_Battery: "Battery",
     Charging_StartsAt: "Starts at",
+    Charging_StopsAt: "Stops at",
     Charging_CompleteAt: "Complete at",
     Charging_CompleteOnDayAt: "Complete {{day}} at",
     Charging_TimeToLimit: "{{duration}} to {{limit}}",

@@ -87,11 +87,12 @@ const buildEntryTexts = (source: TimelineSource, time: EpochMs): Omit<SnapshotEn
 
 /** Returns the future times at which a text can change: when a report becomes old, the steps of a charge, and each midnight until every day is a date. */
 const listChangeTimes = (knowledge: CarKnowledge, now: EpochMs): EpochMs[] => {
-    const { state, completeAt } = knowledge
+    const { state, completeAt, scheduledStopAt } = knowledge
+    const endAt = completeAt ?? scheduledStopAt ?? now
     const expiryTimes = STATE_GROUPS.map((group) => (getReportedAt(state, group) ?? 0) + STALE_AGE_MS)
-    const lastDay = addDays(Math.max(now, Date.parse(state.updatedAt), completeAt ?? now), MAX_WEEKDAY_DISTANCE + 1)
+    const lastDay = addDays(Math.max(now, Date.parse(state.updatedAt), endAt), MAX_WEEKDAY_DISTANCE + 1)
     const midnights = eachDayOfInterval({ start: now, end: lastDay }).map((day) => day.getTime())
-    const times = new Set([...expiryTimes, completeAt ?? now, ...listEstimateTimes(knowledge), ...midnights])
+    const times = new Set([...expiryTimes, endAt, ...listEstimateTimes(knowledge), ...midnights])
 
     return [...times].filter((time) => time > now).sort((first, second) => first - second)
 }

@@ -6,6 +6,8 @@ import { clockLagSchema, correctBatteryTime, trackClockLag } from "models/clockL
 import { filterUpdate } from "models/filterUpdate"
 import { mergeCarState } from "models/mergeCarState"
 import { Position } from "models/position"
+import { getScheduledStop, trackScheduleOverride } from "models/scheduledStop"
+import { EpochMs } from "models/time"
 import { defineRecord } from "services/storage/StoredRecord"
 import { ClockStore } from "stores/ClockStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
@@ -20,6 +22,7 @@ const STATE_RECORD = defineRecord({
             completeAt: z.number().nullable().default(null),
             completeAtOnLimitRead: z.number().nullable().default(null),
             limitChangedAt: z.number().nullable().default(null),
+            isScheduleOverridden: z.boolean().default(false),
             clockLag: clockLagSchema.nullable().default(null),
             withheldReport: z.object({ carTime: z.number().nullable() }).nullable().default(null)
         })
@@ -46,6 +49,7 @@ export class CarStateStore {
     completeAt = STATE_RECORD.defaults.completeAt
     completeAtOnLimitRead = STATE_RECORD.defaults.completeAtOnLimitRead
     limitChangedAt = STATE_RECORD.defaults.limitChangedAt
+    isScheduleOverridden = STATE_RECORD.defaults.isScheduleOverridden
     clockLag = STATE_RECORD.defaults.clockLag
     withheldReport = STATE_RECORD.defaults.withheldReport
     /** `false` while the battery readings come from the cache. */
@@ -68,6 +72,11 @@ export class CarStateStore {
     /** `state`, with the battery's time corrected while a charging car's clock is known to be behind. */
     get correctedState(): CarState | null {
         return this.state && correctBatteryTime(this.state, this.clockLag)
+    }
+
+    /** When the car's schedule will stop the charge, if that is before `completeAt`. */
+    get scheduledStopAt(): EpochMs | null {
+        return this.state && this.completeAt && !this.isScheduleOverridden ? getScheduledStop(this.state, this.completeAt) : null
     }
 
     load(): Promise<void> {
@@ -103,7 +112,10 @@ export class CarStateStore {
             this.clockLag = trackClockLag(this.clockLag, state, this.dependencies.clockStore.getTime())
         }
 
-        Object.assign(this, trackCompletion(this, previousState, correctBatteryTime(state, this.clockLag), update))
+        const completion = trackCompletion(this, previousState, correctBatteryTime(state, this.clockLag), update)
+
+        this.isScheduleOverridden = trackScheduleOverride(this, state, completion.completeAt)
+        Object.assign(this, completion)
         this.listeners.forEach((listener) => listener({ previousState, state, update }))
     }
 }

@@ -9,7 +9,7 @@ import { LiveStreamStore } from "stores/car/LiveStreamStore"
 import { SyncStore } from "stores/car/SyncStore"
 import { ClockStore } from "stores/ClockStore"
 
-const UNKNOWN_ACTIVITY: Activity = { motion: "parked", isCurrent: false, completeAt: null }
+const UNKNOWN_ACTIVITY: Activity = { motion: "parked", isCurrent: false, completeAt: null, scheduledStopAt: null }
 
 interface FreshnessStoreDependencies {
     clockStore: ClockStore
@@ -32,9 +32,11 @@ export class FreshnessStore {
     }
 
     get knowledge(): CarKnowledge | null {
-        const { correctedState, completeAt } = this.dependencies.stateStore
+        const { stateStore, syncStore } = this.dependencies
+        const { correctedState, scheduledStopAt } = stateStore
+        const completeAt = scheduledStopAt === null ? stateStore.completeAt : null
 
-        return correctedState && { state: correctedState, completeAt, failedGroups: this.dependencies.syncStore.failedGroups }
+        return correctedState && { state: correctedState, completeAt, scheduledStopAt, failedGroups: syncStore.failedGroups }
     }
 
     get activity(): Activity {

@@ -1,7 +1,7 @@
 import { compareStructural, makeAutoObservable, observableStruct, reaction, runInAction } from "mobx"
 import { buildLinkUrl } from "models/appLink"
 import { calculateReminderTime, isReminderTimeSensitive } from "models/chargeTiming"
-import { getEarlyStopTime, isNightReminder, planReminder, ReminderNotification, reminderStatusSchema } from "models/reminderPlan"
+import { isNightReminder, planReminder, ReminderNotification, reminderStatusSchema } from "models/reminderPlan"
 import { EpochMs, MINUTE_MS } from "models/time"
 import PQueue from "p-queue"
 import { ReminderContent, ScheduledReminder } from "services/notifications/ReminderScheduler"
@@ -49,9 +49,9 @@ export class ReminderStore {
 
     /** When the car's schedule will stop the charge too early for a reminder. */
     get earlyStopAt(): EpochMs | null {
-        const { completeAt, state } = this.dependencies.stateStore
+        const { completeAt, scheduledStopAt } = this.dependencies.stateStore
 
-        return state && completeAt ? getEarlyStopTime(state, completeAt) : null
+        return completeAt && scheduledStopAt && scheduledStopAt < calculateReminderTime(completeAt) ? scheduledStopAt : null
     }
 
     private get isSwitchedOn(): boolean {
