@@ -15,8 +15,12 @@ const createState = (readings, reportedAtByGroup = {}) => ({
     reportedAtByGroup: { battery: TODAY, exterior: TODAY, availability: TODAY, ...reportedAtByGroup }
 })
 
-const getSummary = ({ state = null, completeAt = null, failedGroups = [], ...input }) =>
-    summarizeCar({ knowledge: state && { state, completeAt, failedGroups }, isReading: false, hasReadFailed: false, ...input }, NOW, { clock: "24h" })
+const getSummary = ({ state = null, completeAt = null, scheduledStopAt = null, failedGroups = [], ...input }) =>
+    summarizeCar(
+        { knowledge: state && { state, completeAt, scheduledStopAt, failedGroups }, isReading: false, hasReadFailed: false, ...input },
+        NOW,
+        { clock: "24h" }
+    )
 
 test.each([
     [{ locked: false }, { text: "Unlocked · not plugged in", color: "warning" }],
@@ -50,6 +54,12 @@ test.each(["battery", "exterior"])("an old %s report dates the status", (group) 
     const state = createState({ locked: true }, { [group]: TUESDAY })
 
     expect(getSummary({ state }).text).toBe("Locked · as of Tuesday 10:00")
+})
+
+test("a charge that its schedule stops lasts until then", () => {
+    const state = createState({ chargeState: "charging" })
+
+    expect(getSummary({ state, scheduledStopAt: NOW + 15 * MINUTE_MS }).text).toBe("Charging until 10:15")
 })
 
 test("an old lock report does not date a current charge", () => {
