@@ -31,6 +31,14 @@ test.each([
     expect(screen.queryByText("Complete at")).toBeNull()
 })
 
+test("a charge that its schedule stops first shows that time, and no completion time", async () => {
+    await openCharging({ ...CHARGING, chargeSchedule: { isOn: true, start: "09:00", stop: "10:45" } })
+
+    expect(screen.getByText("Stops at")).toBeOnTheScreen()
+    expect(screen.getByText("10:45")).toBeOnTheScreen()
+    expect(screen.queryByText("Complete at")).toBeNull()
+})
+
 test("an idle car shows what happens next, and no power", async () => {
     await openCharging({ chargeState: "disconnected", chargeKw: 0, chargeAmps: 0 })
 
