@@ -30,7 +30,7 @@ module.exports = defineConfig(
     { ignores: ["android/", "ios/", "build/", "coverage/", "vendor/", "**/*_pb.ts"] },
     js.configs.recommended,
     { rules: { curly: "error", eqeqeq: ["error", "always", { null: "ignore" }], "no-nested-ternary": "error" } },
-    { files: ["**/*.config.js"], languageOptions: { sourceType: "commonjs", globals: globals.node } },
+    { files: ["**/*.config.js", "__tests__/**/*.js"], languageOptions: { sourceType: "commonjs", globals: globals.node } },
     { files: ["**/*.{ts,tsx}"], extends: [typescript.configs.strict], rules: { "@typescript-eslint/no-dynamic-delete": "off" } },
     {
         files: ["**/*.{ts,tsx}"],

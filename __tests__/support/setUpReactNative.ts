@@ -1,6 +1,6 @@
 import "react-native-gesture-handler/jestSetup"
-import { setUpTests } from "react-native-reanimated"
 
 jest.mock("react-native-safe-area-context", () => jest.requireActual("react-native-safe-area-context/jest/mock").default)
 
-setUpTests()
+// React's development build captures a stack trace for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10

@@ -1,0 +1,31 @@
+const { createTransformer } = require("babel-jest").default
+const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require("node:fs")
+const path = require("node:path")
+
+const [[presetName, presetOptions]] = require("../../babel.config").presets
+
+// As with Metro's inline requires, a module loads on first use. Test modules register hooks, so their imports load at once.
+const babelTransformer = createTransformer({
+    overrides: [{ exclude: /__tests__/, presets: [[presetName, { ...presetOptions, lazyImportExportTransform: () => true }]] }]
+})
+
+const getCacheKey = (source, filePath, options) =>
+    babelTransformer.getCacheKey(source, filePath, { ...options, configString: readFileSync(__filename, "utf8") })
+
+/** Babel's output is the same for iOS and Android, but Jest caches it per project. This cache serves both. */
+const transformOnce = (source, filePath, options) => {
+    const cachePath = path.join(options.config.cacheDirectory, "platform-transforms", getCacheKey(source, filePath, options))
+
+    if (!existsSync(cachePath)) {
+        // The rename keeps other workers from reading a partial file.
+        const temporaryPath = `${cachePath}.${process.pid}`
+
+        mkdirSync(path.dirname(cachePath), { recursive: true })
+        writeFileSync(temporaryPath, JSON.stringify(babelTransformer.process(source, filePath, options)))
+        renameSync(temporaryPath, cachePath)
+    }
+
+    return JSON.parse(readFileSync(cachePath, "utf8"))
+}
+
+module.exports = { getCacheKey, process: transformOnce }
