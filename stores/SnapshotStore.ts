@@ -26,12 +26,16 @@ export class SnapshotStore {
     private readonly queue = new PQueue({ concurrency: 1 })
 
     constructor(private readonly dependencies: SnapshotStoreDependencies) {
-        makeObservable<this, "snapshot" | "source">(this, { snapshot: computed, source: computedStruct })
+        makeObservable<this, "snapshot" | "source" | "timezoneOffset">(this, { snapshot: computed, source: computedStruct, timezoneOffset: computed })
     }
 
-    /** A structural copy, so that a poll or a clock tick that changes nothing builds no timeline. A change of time zone builds one. */
+    private get timezoneOffset(): number {
+        return new Date(this.dependencies.clockStore.now).getTimezoneOffset()
+    }
+
+    /** A structural copy, so that a poll that changes nothing builds no timeline. A change of time zone builds one. */
     private get source(): (Omit<SnapshotSource, "toDeviceTime"> & { timezoneOffset: number }) | null {
-        const { authStore, clockStore, settingsStore, watchRelayStore } = this.dependencies
+        const { authStore, settingsStore, watchRelayStore } = this.dependencies
         const { accountStore } = authStore
 
         if (!accountStore?.carListStore.selectedCar) {
@@ -47,7 +51,7 @@ export class SnapshotStore {
             units: settingsStore.units,
             areWatchActionsAllowed: accountStore.lockSettingsStore.areWatchActionsAllowed,
             watchCommand: watchRelayStore.latestCommand,
-            timezoneOffset: new Date(clockStore.now).getTimezoneOffset()
+            timezoneOffset: this.timezoneOffset
         }
     }
 

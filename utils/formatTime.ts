@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
+import { lightFormat } from "date-fns/lightFormat"
 import { DailyTime, toReferenceDate } from "models/dailyTime"
 import { EpochMs, MINUTE_MS } from "models/time"
 import { Units } from "models/units"
@@ -11,8 +12,7 @@ export const MAX_WEEKDAY_DISTANCE = 6
 /** Keeps "am" and "pm" on the line of their digits. */
 const NO_BREAK_SPACE = "\u00a0"
 
-export const formatClockTime = (time: EpochMs, { clock }: Units): string =>
-    i18n.strftime(new Date(time), clock === "24h" ? "%H:%M" : `%-I:%M${NO_BREAK_SPACE}%P`)
+export const formatClockTime = (time: EpochMs, { clock }: Units): string => lightFormat(time, clock === "24h" ? "HH:mm" : `h:mm${NO_BREAK_SPACE}aaa`)
 
 export const formatDailyTime = (time: DailyTime, units: Units): string => formatClockTime(toReferenceDate(time).getTime(), units)
 
