@@ -1,4 +1,5 @@
 const { createTransformer } = require("babel-jest").default
+const { createHash } = require("node:crypto")
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require("node:fs")
 const path = require("node:path")
 
@@ -9,8 +10,11 @@ const babelTransformer = createTransformer({
     overrides: [{ exclude: /__tests__/, presets: [[presetName, { ...presetOptions, lazyImportExportTransform: () => true }]] }]
 })
 
-const getCacheKey = (source, filePath, options) =>
-    babelTransformer.getCacheKey(source, filePath, { ...options, configString: readFileSync(__filename, "utf8") })
+const hashValues = (values) => createHash("sha256").update(values.join("\0")).digest("hex")
+
+const configHash = hashValues([__filename, "../../babel.config.js", "../../package-lock.json"].map((name) => readFileSync(require.resolve(name))))
+
+const getCacheKey = (source, filePath, { instrument }) => hashValues([configHash, filePath, instrument, source])
 
 /** Babel's output is the same for iOS and Android, but Jest caches it per project. This cache serves both. */
 const transformOnce = (source, filePath, options) => {

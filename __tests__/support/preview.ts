@@ -8,7 +8,7 @@ import { chromium } from "playwright-core"
 
 const START_ATTEMPT_COUNT = 120
 
-let metro, browser, previewUrl, backend, context
+let metro, metroExit, browser, previewUrl, backend, context
 
 const findFreePort = async () => {
     const server = createServer().listen(0, "127.0.0.1")
@@ -38,6 +38,7 @@ beforeAll(async () => {
     metro = spawn("node_modules/.bin/metro", ["serve", "--config", "dev/preview/metro.config.js", "--host", "127.0.0.1", "--port", String(port)], {
         stdio: ["ignore", "ignore", "inherit"]
     })
+    metroExit = once(metro, "exit")
     browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim() })
     await waitUntilServing(previewUrl)
 })
@@ -46,7 +47,7 @@ afterEach(() => Promise.all([context?.close(), backend?.close()]))
 
 afterAll(async () => {
     metro?.kill()
-    await browser?.close()
+    await Promise.all([metroExit, browser?.close()])
 })
 
 /** Opens a fresh install in Chromium, against its own server and simulator, and signs in. */

@@ -1,5 +1,7 @@
 import { emitNativeEvent, platformBridge } from "__tests__/support/device/platformBridge"
 import { AppState, NativeModules, Platform } from "react-native"
+// Runs the mock factory below, which installs the native module.
+import "react-native-keychain"
 import { deviceKeychain } from "services/tokens/deviceKeychain"
 
 jest.mock("react-native-bootsplash", () => ({ hide: jest.fn() }))
