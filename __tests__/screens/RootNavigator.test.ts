@@ -2,13 +2,15 @@ import { screen } from "@testing-library/react-native"
 import { createPhone, silenceErrorLog } from "__tests__/support/phone"
 import { launchApp, pressButton } from "__tests__/support/renderApp"
 
-const launchWithFailedRead = () => {
+const launchWithFailedRead = async () => {
     const phone = createPhone()
+    const getItem = jest.spyOn(phone.storage, "getItem").mockRejectedValue(new Error("Storage is unavailable"))
 
     silenceErrorLog()
-    jest.spyOn(phone.storage, "getItem").mockRejectedValueOnce(new Error("Storage is unavailable"))
+    const app = await launchApp(phone)
+    getItem.mockRestore()
 
-    return launchApp(phone)
+    return app
 }
 
 test.each([
