@@ -70,7 +70,8 @@ export class CommandRecordStore {
         let stopWaiting = (): void => undefined
         // The subscription precedes the read, so that no change falls between them.
         const expectedRecord = new Promise<CommandRecord | undefined>((resolve) => {
-            const timer = setTimeout(() => resolve(undefined), timeoutMs)
+            // The wait of a client that has disconnected must not keep the process running.
+            const timer = setTimeout(() => resolve(undefined), timeoutMs).unref()
             const unsubscribe = this.state.subscribe(key, (text) => {
                 const record: CommandRecord = JSON.parse(text)
 
