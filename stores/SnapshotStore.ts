@@ -5,6 +5,7 @@ import { Services } from "services/Services"
 import { buildDisplaySnapshot, buildMessageSnapshot, SnapshotSource } from "services/snapshot/buildDisplaySnapshot"
 import { AuthStore } from "stores/AuthStore"
 import { ClockStore } from "stores/ClockStore"
+import { DeviceStore } from "stores/DeviceStore"
 import { SettingsStore } from "stores/SettingsStore"
 import { WatchRelayStore } from "stores/WatchRelayStore"
 import { translate } from "utils/i18n"
@@ -15,6 +16,7 @@ const logError = createErrorLogger("SnapshotStore")
 interface SnapshotStoreDependencies extends Pick<Services, "snapshotPublisher"> {
     authStore: AuthStore
     clockStore: ClockStore
+    deviceStore: DeviceStore
     settingsStore: SettingsStore
     signal: AbortSignal
     watchRelayStore: WatchRelayStore
@@ -26,7 +28,11 @@ export class SnapshotStore {
     private readonly queue = new PQueue({ concurrency: 1 })
 
     constructor(private readonly dependencies: SnapshotStoreDependencies) {
-        makeObservable<this, "snapshot" | "source" | "timezoneOffset">(this, { snapshot: computed, source: computedStruct, timezoneOffset: computed })
+        makeObservable<this, "snapshot" | "source" | "timezoneOffset">(this, {
+            snapshot: computed({ keepAlive: true }),
+            source: computedStruct,
+            timezoneOffset: computed
+        })
     }
 
     private get timezoneOffset(): number {
@@ -64,13 +70,15 @@ export class SnapshotStore {
     }
 
     start(): void {
-        const { clockStore, signal } = this.dependencies
+        const { authStore, clockStore, deviceStore, signal } = this.dependencies
+        // The surfaces already show the cached cars, and building their timelines would delay the first screen.
+        const isLaunchingWithCache = deviceStore.isForeground && this.source !== null
 
-        // This also runs on each clock tick, which retries a publication that failed.
+        // A clock tick, and leaving the app, make up for a publication that was skipped or failed.
         reaction(
-            () => ({ snapshot: this.snapshot, now: clockStore.now }),
-            ({ snapshot }) => this.queue.add(() => this.publishIfChanged(snapshot)).catch(logError),
-            { fireImmediately: true, signal }
+            () => [this.source, authStore.accountStore, clockStore.now, deviceStore.isForeground],
+            () => this.queue.add(() => this.publishIfChanged(this.snapshot)).catch(logError),
+            { fireImmediately: !isLaunchingWithCache, signal }
         )
     }
 

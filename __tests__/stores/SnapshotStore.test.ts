@@ -1,4 +1,4 @@
-import { advanceTime, createPhone, restartSignedIn, silenceErrorLog, startSignedIn, syncReadings } from "__tests__/support/phone"
+import { advanceTime, createPhone, restartSignedIn, setForeground, silenceErrorLog, startSignedIn, syncReadings } from "__tests__/support/phone"
 import { getSnapshotCar } from "__tests__/support/snapshot"
 import { CAR_A, CAR_B } from "dev/fakes/cannedData"
 import { selectSnapshotContent } from "models/displaySnapshot"
@@ -35,8 +35,18 @@ test("a launch does not empty the surfaces while the cache loads", async () => {
     const lastSnapshot = phone.recorded.snapshots.splice(0).at(-1)
 
     await restartSignedIn(phone)
+    await setForeground(phone, false)
 
     expect(phone.recorded.snapshots).toEqual([lastSnapshot])
+})
+
+test("a launch with unchanged cars shows its first screen without publishing", async () => {
+    const { phone } = await startSignedIn()
+    phone.recorded.snapshots.length = 0
+
+    await restartSignedIn(phone)
+
+    expect(phone.recorded.snapshots).toHaveLength(0)
 })
 
 test("a switch to a car without data removes the previous car", async () => {
