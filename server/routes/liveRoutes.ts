@@ -15,8 +15,8 @@ import { Session } from "server/session/TokenCipher"
 const GOING_AWAY_CLOSE_CODE = 1001
 const TOO_MANY_CONNECTIONS_CLOSE_CODE = 4429
 /** Phones that reconnect all at once would delay the other processes' streams. */
-const CLUSTER_CLOSE_DURATION_MS = 12 * SECOND_MS
-const MAX_CLOSE_INTERVAL_MS = 25
+const CLUSTER_CLOSE_DURATION_MS = 60 * SECOND_MS
+const MAX_CLOSE_INTERVAL_MS = 60
 
 export const WEBSOCKET_OPTIONS: WebsocketPluginOptions = {
     options: { maxPayload: MAX_PAYLOAD_BYTES },
