@@ -1,6 +1,6 @@
 import { useAccountStore, useStore } from "hooks/useStore"
 import { ApiErrorCode } from "services/api/ApiError"
-import { describeError } from "utils/describeError"
+import { describeError } from "services/api/describeError"
 
 /** Returns a function that describes a failed read. In an `observer`, the remaining time of a rate limit counts down. */
 export const useDescribeReadError = (): ((code: ApiErrorCode) => string) => {

@@ -10,7 +10,7 @@ import { credentialsSchema } from "models/auth"
 import { ReactElement, useRef, useState } from "react"
 import { Keyboard, TextInput } from "react-native"
 import { ApiError } from "services/api/ApiError"
-import { describeError } from "utils/describeError"
+import { describeError } from "services/api/describeError"
 import { translate } from "utils/i18n"
 
 const SignInForm = (): ReactElement => {

@@ -7,7 +7,7 @@ import { advanceStatus, calculateCommandStatus, CommandEvidence, commandEvidence
 import { isDatedByReceipt } from "models/reportTimes"
 import { EpochMs } from "models/time"
 import { ApiErrorCode } from "services/api/ApiError"
-import { describeError } from "utils/describeError"
+import { describeError } from "services/api/describeError"
 import { translate } from "utils/i18n"
 import { z } from "zod"
 
