@@ -5,9 +5,9 @@ const path = require("node:path")
 
 const [[presetName, presetOptions]] = require("../../babel.config").presets
 
-// As with Metro's inline requires, a module loads on first use. Test modules register hooks, so their imports load at once.
+// As with Metro's inline requires, a module loads on first use. Tests and benchmarks register hooks, so their imports load at once.
 const babelTransformer = createTransformer({
-    overrides: [{ exclude: /__tests__/, presets: [[presetName, { ...presetOptions, lazyImportExportTransform: () => true }]] }]
+    overrides: [{ exclude: /__tests__|benchmarks/, presets: [[presetName, { ...presetOptions, lazyImportExportTransform: () => true }]] }]
 })
 
 const hashValues = (values) => createHash("sha256").update(values.join("\0")).digest("hex")
