@@ -39,7 +39,7 @@ export class SnapshotStore {
         return new Date(this.dependencies.clockStore.now).getTimezoneOffset()
     }
 
-    /** A structural copy, so that a poll that changes nothing builds no timeline. A change of time zone builds one. */
+    /** Compared structurally, so that a poll that changes nothing builds no timeline. A change of time zone builds one. */
     private get source(): (Omit<SnapshotSource, "toDeviceTime"> & { timezoneOffset: number }) | null {
         const { authStore, settingsStore, watchRelayStore } = this.dependencies
         const { accountStore } = authStore
@@ -49,10 +49,7 @@ export class SnapshotStore {
         }
 
         return {
-            visibleCars: accountStore.carListStore.visibleCars.map(({ freshnessStore: { knowledge }, profile }) => ({
-                car: profile,
-                knowledge: knowledge && { ...knowledge, state: { ...knowledge.state } }
-            })),
+            visibleCars: accountStore.carListStore.visibleCars.map(({ freshnessStore: { knowledge }, profile }) => ({ car: profile, knowledge })),
             selectedCarId: accountStore.carListStore.selectedCar.profile.carId,
             units: settingsStore.units,
             areWatchActionsAllowed: accountStore.lockSettingsStore.areWatchActionsAllowed,

@@ -40,7 +40,7 @@ export const openCar = async (vin: string, { isLive = false, app = undefined } =
     await waitUntil(() => account.carListStore.cars.every(({ stateStore, syncStore }) => stateStore.state && !syncStore.isReading))
     await waitUntil(() => car.liveStreamStore.isConnected === isLive)
 
-    return { ...rest, root, account, car, vin, state: car.stateStore.state }
+    return { ...rest, root, account, car, vin, state: car.stateStore.stateView }
 }
 
 /** Resolves the car's latest command once it has finished. */

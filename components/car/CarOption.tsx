@@ -41,7 +41,7 @@ const CarOption = ({ car, isSelected, onPress }: CarOptionProps): ReactElement =
     const { clockStore, settingsStore } = useStore()
     const textColumnStyle = useTextColumnStyle()
     const { freshnessStore, profile, stateStore, syncStore } = car
-    const { state } = stateStore
+    const state = stateStore.stateView
     const batteryPct = state?.batteryPct ?? null
     const hasReadFailed = syncStore.errorCode !== null || SUMMARY_GROUPS.some((group) => freshnessStore.getFreshness(group).status === "failed")
     const summary = summarizeCar(

@@ -23,7 +23,7 @@ interface CarScreenProps {
 const CarScreen = ({ groups, placement = "tab", children }: CarScreenProps): ReactElement => {
     const { refreshStore, stateStore } = useSelectedCar()
     const [isRefreshing, setIsRefreshing] = useState(false)
-    const { state } = stateStore
+    const state = stateStore.stateView
 
     useDisplayedGroups(groups)
 

@@ -18,11 +18,11 @@ const LastUpdated = (): ReactElement | null => {
     const { clockStore, settingsStore } = useStore()
     const { freshnessStore, stateStore, syncStore } = useSelectedCar()
 
-    if (stateStore.state === null) {
+    if (stateStore.stateView === null) {
         return null
     }
 
-    const updatedAt = Date.parse(stateStore.state.updatedAt)
+    const updatedAt = Date.parse(stateStore.stateView.updatedAt)
 
     if (freshnessStore.isLive && freshnessStore.getFreshness("battery").status === "current") {
         return null

@@ -25,7 +25,7 @@ const ReadFailureNotice = (): ReactElement | null => {
     const { errorCode } = syncStore
     const failedGroups = syncStore.incompleteCount > 0 ? freshnessStore.failedDisplayedGroups : []
     const isTotalFailure = errorCode && (!GROUP_ERROR_CODES.includes(errorCode) || failedGroups.length === visibilityStore.displayedGroups.length)
-    const text = stateStore.state && (isTotalFailure ? describeReadError(errorCode) : describeFailedGroups(failedGroups))
+    const text = stateStore.hasState && (isTotalFailure ? describeReadError(errorCode) : describeFailedGroups(failedGroups))
     const retryAction = { title: translate("Button_Retry"), onPress: () => refreshStore.refreshNow() }
 
     return text ? <Notice text={text} action={deviceStore.isOnline ? retryAction : undefined} /> : null

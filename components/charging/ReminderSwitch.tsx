@@ -38,7 +38,7 @@ const ReminderSwitch = (): ReactElement => {
             return translate("Reminder_FailedHint")
         }
 
-        if (stateStore.state?.chargeState !== "charging") {
+        if (stateStore.stateView?.chargeState !== "charging") {
             return translate(
                 backgroundRefreshStore.status === "on" && isBackgroundRefreshAllowed ? "Reminder_NoChargeHint" : "Reminder_NoRefreshHint"
             )

@@ -12,7 +12,7 @@ import { joinDetails } from "utils/joinDetails"
 const ClimateRow = (): ReactElement | null => {
     const { clockStore, settingsStore } = useStore()
     const { climateStore, freshnessStore, profile, stateStore } = useSelectedCar()
-    const { state } = stateStore
+    const state = stateStore.stateView
 
     if (state === null) {
         return null

@@ -31,7 +31,7 @@ const TemperatureStepper = ({ preset }: TemperatureStepperProps): ReactElement =
     const { min, max } = getTempRangeC(profile.capabilities)
     const action = translate(`Action_${preset}`)
     const temperature = formatTargetTemperature(value, units)
-    const isUnreported = status === "active" && stateStore.state?.requestedTempC === null
+    const isUnreported = status === "active" && stateStore.stateView?.requestedTempC === null
 
     return (
         <View style={styles.row}>

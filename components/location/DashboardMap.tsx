@@ -13,7 +13,7 @@ import { ReactElement } from "react"
 const DashboardMap = (): ReactElement | null => {
     const { MapView } = useNativeViews()
     const { profile, stateStore } = useSelectedCar()
-    const { state, position } = stateStore
+    const { position, stateView: state } = stateStore
 
     useDisplayedGroups(LOCATION_GROUPS)
 

@@ -38,7 +38,7 @@ interface CarSceneProps {
 const CarScene = ({ children }: CarSceneProps): ReactElement => {
     const { GradientView } = useNativeViews()
     const { freshnessStore, profile, stateStore } = useSelectedCar()
-    const { state } = stateStore
+    const state = stateStore.stateView
     const motion = freshnessStore.currentMotion
     const isAtCharger = motion !== "driving" && state !== null && isPluggedIn(state)
 

@@ -67,7 +67,7 @@ export class CountdownStore {
                     ? [
                           {
                               car: profile,
-                              knowledge: { ...knowledge, state: { ...knowledge.state } },
+                              knowledge,
                               reminderAt: reminderStore.status.scheduledFor,
                               isAwaitingPosition: presenceStore.needsPosition && syncStore.isReading
                           }

@@ -1,4 +1,4 @@
-import { computedStruct, makeAutoObservable, observableShallow } from "mobx"
+import { computedStruct, makeAutoObservable, observableRef } from "mobx"
 import { CarState, carStateSchema, CarStateUpdate } from "models/carState"
 import { getPosition } from "models/carStatus"
 import { trackCompletion } from "models/chargeTiming"
@@ -11,6 +11,7 @@ import { EpochMs } from "models/time"
 import { defineRecord } from "services/storage/StoredRecord"
 import { ClockStore } from "stores/ClockStore"
 import { PersistenceDependencies, persistStore } from "stores/persistStore"
+import { createFieldView } from "utils/createFieldView"
 import { z } from "zod"
 
 const STATE_RECORD = defineRecord({
@@ -29,7 +30,6 @@ const STATE_RECORD = defineRecord({
         .prefault({})
 })
 
-/** The states are plain objects that never change. */
 export interface CarStateChange {
     previousState: CarState | undefined
     state: CarState
@@ -44,7 +44,7 @@ interface CarStateStoreDependencies extends PersistenceDependencies {
 
 /** The one writer of a car's last known state and completion time. */
 export class CarStateStore {
-    /** Observable field by field, so that an update renders only the components whose readings changed. */
+    /** A plain object, which each update replaces. Components read `stateView`. */
     state = STATE_RECORD.defaults.state
     completeAt = STATE_RECORD.defaults.completeAt
     completeAtOnLimitRead = STATE_RECORD.defaults.completeAtOnLimitRead
@@ -60,9 +60,20 @@ export class CarStateStore {
         makeAutoObservable<this, "dependencies" | "listeners">(this, {
             dependencies: false,
             listeners: false,
-            state: observableShallow,
+            state: observableRef,
+            clockLag: observableRef,
+            withheldReport: observableRef,
             position: computedStruct
         })
+    }
+
+    /** `state`, observable field by field, so that an update renders only the components whose readings changed. */
+    get stateView(): CarState | null {
+        return this.hasState ? createFieldView(() => this.state as CarState) : null
+    }
+
+    get hasState(): boolean {
+        return this.state !== null
     }
 
     get position(): Position | null {
@@ -94,7 +105,7 @@ export class CarStateStore {
             return
         }
 
-        const previousState = this.state ? { ...this.state } : undefined
+        const previousState = this.state ?? undefined
         const { update, withheldReport } = filterUpdate(previousState, receivedUpdate, this.withheldReport)
 
         this.withheldReport = withheldReport
@@ -105,7 +116,7 @@ export class CarStateStore {
 
         const state = mergeCarState(previousState, update)
 
-        this.state = Object.assign(this.state ?? {}, state)
+        this.state = state
 
         if ("battery" in update.reportedAtByGroup) {
             this.hasReceivedBattery = true

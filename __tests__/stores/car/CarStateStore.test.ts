@@ -8,7 +8,7 @@ test("a battery event notifies only the observers of battery data", async () => 
 
     for (const field of ["batteryPct", "locked", "climateOn", "tyres", "lat"]) {
         reaction(
-            () => car.stateStore.state[field],
+            () => car.stateStore.stateView[field],
             () => changedFields.push(field),
             { equals: () => false, signal: root.signal }
         )
@@ -27,4 +27,13 @@ test("a later update does not change the states that a listener has received", a
     car.stateStore.applyUpdate(createUpdate({ batteryPct: 66 }, getTimeAfter(2)))
 
     expect(changes[0]).toMatchObject({ previousState: { batteryPct: 64 }, state: { batteryPct: 65 } })
+})
+
+test("a view that was taken before an update shows the update", async () => {
+    const { car } = await startSignedIn()
+    const { stateView } = car.stateStore
+
+    car.stateStore.applyUpdate(createUpdate({ batteryPct: 65 }, getTimeAfter(1)))
+
+    expect({ ...stateView }).toEqual({ ...car.stateStore.state, batteryPct: 65 })
 })
