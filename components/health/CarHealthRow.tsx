@@ -5,6 +5,7 @@ import { listHealthWarnings } from "components/health/describeHealth"
 import { describeService } from "components/health/describeService"
 import LinkRow from "components/LinkRow"
 import { useSelectedCar, useStore } from "hooks/useStore"
+import { computed } from "mobx"
 import { observer } from "mobx-react"
 import { ReactElement } from "react"
 import { formatDistance } from "utils/formatMeasurement"
@@ -23,6 +24,8 @@ const CarHealthRow = ({ state, onPress }: CarHealthRowProps): ReactElement => {
     const { now } = clockStore
     const { units } = settingsStore
     const warnings = listHealthWarnings(state)
+    // It reads `reportedAtByGroup`, which a report of any group replaces.
+    const serviceSummary = computed(() => describeService(state, now, units)?.summary).get()
 
     const describeOdometer = (km: number): string => {
         const distance = formatDistance(km, units)
@@ -30,7 +33,7 @@ const CarHealthRow = ({ state, onPress }: CarHealthRowProps): ReactElement => {
         return outdatedAt === null ? distance : translate("Health_OdometerAsOf", { distance, time: formatTime(outdatedAt, now, units) })
     }
 
-    const details = [state.odometerKm !== null && describeOdometer(state.odometerKm), describeService(state, now, units)?.summary]
+    const details = [state.odometerKm !== null && describeOdometer(state.odometerKm), serviceSummary]
     const warningText = (
         <AppText variant="caption" color="warning">
             {warnings.length === 1 ? warnings[0] : translate("Health_WarningCount", { warningCount: warnings.length })}
