@@ -1,4 +1,4 @@
-import { computedStruct, makeAutoObservable, observableRef, observableShallow } from "mobx"
+import { computedStruct, makeAutoObservable, observableRef, observableStruct } from "mobx"
 import { CarStateUpdate, isFullSync, isOnRequestGroup, StateGroup, stateGroupSchema } from "models/carState"
 import { hasActivity, MOVEMENT_GROUPS, RefreshFailure } from "models/refreshPlan"
 import { EpochMs } from "models/time"
@@ -50,9 +50,11 @@ export class SyncStore {
     constructor(private readonly dependencies: SyncStoreDependencies) {
         makeAutoObservable<this, "dependencies" | "pendingRequests">(this, {
             dependencies: false,
+            readAtByGroup: observableStruct,
+            failedAtByGroup: observableStruct,
             failedGroups: computedStruct,
             failure: observableRef,
-            pendingRequests: observableShallow
+            pendingRequests: observableRef
         })
     }
 
@@ -93,7 +95,7 @@ export class SyncStore {
     async readGroups(groups: StateGroup[]): Promise<void> {
         const request = { groups, startedAt: this.dependencies.clockStore.getTime() }
 
-        this.pendingRequests.push(request)
+        this.pendingRequests = [...this.pendingRequests, request]
         await this.fetchState(request).then(
             (update) => this.handleResponse(request, update),
             (error) => this.handleFailure(request, getErrorCode(error))
@@ -138,16 +140,20 @@ export class SyncStore {
     }
 
     private markRead(group: StateGroup, { startedAt }: StateRequest): void {
-        this.readAtByGroup[group] = startedAt
-        delete this.failedAtByGroup[group]
+        this.readAtByGroup = { ...this.readAtByGroup, [group]: startedAt }
+        this.clearFailedGroup(group)
     }
 
     private markFailed(group: StateGroup, request: StateRequest): void {
         const isReadSince = !this.pendingRequests.includes(request) && (this.readAtByGroup[group] ?? 0) >= request.startedAt
 
         if (!isReadSince) {
-            this.failedAtByGroup[group] = request.startedAt
+            this.failedAtByGroup = { ...this.failedAtByGroup, [group]: request.startedAt }
         }
+    }
+
+    private clearFailedGroup(group: StateGroup): void {
+        this.failedAtByGroup = Object.fromEntries(Object.entries(this.failedAtByGroup).filter(([failedGroup]) => failedGroup !== group))
     }
 
     /** A request that ends after a later one says nothing about the connection, so it leaves `failure` as it is. */
@@ -172,7 +178,7 @@ export class SyncStore {
         // A live event proves that the connection works again, and brings its own groups up to date.
         if (update.source === "live") {
             this.failure = null
-            this.failedGroups.filter((group) => group in update.reportedAtByGroup).forEach((group) => delete this.failedAtByGroup[group])
+            this.failedGroups.filter((group) => group in update.reportedAtByGroup).forEach((group) => this.clearFailedGroup(group))
         }
     }
 }
