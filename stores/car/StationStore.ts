@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef } from "mobx"
+import { computed, makeAutoObservable, observableRef } from "mobx"
 import { calculateDistanceM, Position } from "models/position"
 import { getStationRankKw, MeasuredStation, MIN_POWER_KW_BY_FILTER, StationFilter, StationList } from "models/station"
 import { ApiErrorCode } from "services/api/ApiError"
@@ -29,12 +29,13 @@ interface StationStoreDependencies extends StationQueryDependencies {
 /** The charging stations around a car, or in an area that the owner chose on the map. */
 export class StationStore {
     private area: { center: Position; queries: QueriesByFilter } | null = null
-    private readonly carQueries: QueriesByFilter
 
     constructor(private readonly dependencies: StationStoreDependencies) {
-        this.carQueries = createQueries(dependencies)
-
-        makeAutoObservable<this, "area" | "carQueries" | "dependencies">(this, { area: observableRef, carQueries: false, dependencies: false })
+        makeAutoObservable<this, "area" | "carQueries" | "dependencies">(this, {
+            area: observableRef,
+            carQueries: computed({ keepAlive: true }),
+            dependencies: false
+        })
     }
 
     get filter(): StationFilter {
@@ -66,6 +67,11 @@ export class StationStore {
     /** Has its own query, because the 50 nearest stations of a city may include no rapid one. */
     get nearestRapidStation(): MeasuredStation | null {
         return this.measureStations(this.carQueries.rapid.getListNear(this.dependencies.stateStore.position), "rapid")[0] ?? null
+    }
+
+    /** Created on first use, because a launch needs none. */
+    private get carQueries(): QueriesByFilter {
+        return createQueries(this.dependencies)
     }
 
     private get center(): Position | null {
