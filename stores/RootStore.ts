@@ -63,12 +63,7 @@ export class RootStore {
             initializeStores: () => this.initialize(),
             flushStores: () => this.flush()
         })
-        this.snapshotStore = new SnapshotStore({
-            ...shared,
-            authStore: this.authStore,
-            settingsStore: this.settingsStore,
-            watchRelayStore: this.watchRelayStore
-        })
+        this.snapshotStore = new SnapshotStore({ ...shared, authStore: this.authStore, watchRelayStore: this.watchRelayStore })
         this.linkStore = new LinkStore({ ...shared, authStore: this.authStore })
         makeObservable<this, "setStatus">(this, { status: observable, setStatus: action })
 

@@ -1,12 +1,12 @@
-import { compareStructural, computed, computedStruct, makeObservable, reaction } from "mobx"
+import { compareShallow, compareStructural, computed, computedStruct, makeObservable, reaction } from "mobx"
 import { DisplaySnapshot } from "models/displaySnapshot"
 import PQueue from "p-queue"
 import { Services } from "services/Services"
-import { buildDisplaySnapshot, buildMessageSnapshot, SnapshotSource } from "services/snapshot/buildDisplaySnapshot"
+import { buildDisplaySnapshot, buildMessageSnapshot, SnapshotSelection } from "services/snapshot/buildDisplaySnapshot"
 import { AuthStore } from "stores/AuthStore"
+import { TimelineStore } from "stores/car/TimelineStore"
 import { ClockStore } from "stores/ClockStore"
 import { DeviceStore } from "stores/DeviceStore"
-import { SettingsStore } from "stores/SettingsStore"
 import { WatchRelayStore } from "stores/WatchRelayStore"
 import { translate } from "utils/i18n"
 import { createErrorLogger } from "utils/logging"
@@ -17,7 +17,6 @@ interface SnapshotStoreDependencies extends Pick<Services, "snapshotPublisher"> 
     authStore: AuthStore
     clockStore: ClockStore
     deviceStore: DeviceStore
-    settingsStore: SettingsStore
     signal: AbortSignal
     watchRelayStore: WatchRelayStore
 }
@@ -28,20 +27,15 @@ export class SnapshotStore {
     private readonly queue = new PQueue({ concurrency: 1 })
 
     constructor(private readonly dependencies: SnapshotStoreDependencies) {
-        makeObservable<this, "snapshot" | "source" | "timezoneOffset">(this, {
-            snapshot: computed({ keepAlive: true }),
-            source: computedStruct,
-            timezoneOffset: computed
-        })
+        makeObservable<this, "selection" | "snapshot">(this, { selection: computedStruct, snapshot: computed({ keepAlive: true }) })
     }
 
-    private get timezoneOffset(): number {
-        return new Date(this.dependencies.clockStore.now).getTimezoneOffset()
+    private get timelineStores(): TimelineStore[] {
+        return this.dependencies.authStore.accountStore?.carListStore.visibleCars.map(({ timelineStore }) => timelineStore) ?? []
     }
 
-    /** Compared structurally, so that a poll that changes nothing builds no timeline. A change of time zone builds one. */
-    private get source(): (Omit<SnapshotSource, "toDeviceTime"> & { timezoneOffset: number }) | null {
-        const { authStore, settingsStore, watchRelayStore } = this.dependencies
+    private get selection(): SnapshotSelection | null {
+        const { authStore, watchRelayStore } = this.dependencies
         const { accountStore } = authStore
 
         if (!accountStore?.carListStore.selectedCar) {
@@ -49,33 +43,42 @@ export class SnapshotStore {
         }
 
         return {
-            visibleCars: accountStore.carListStore.visibleCars.map(({ freshnessStore: { knowledge }, profile }) => ({ car: profile, knowledge })),
             selectedCarId: accountStore.carListStore.selectedCar.profile.carId,
-            units: settingsStore.units,
             areWatchActionsAllowed: accountStore.lockSettingsStore.areWatchActionsAllowed,
-            watchCommand: watchRelayStore.latestCommand,
-            timezoneOffset: this.timezoneOffset
+            watchCommand: watchRelayStore.latestCommand
         }
     }
 
     private get snapshot(): DisplaySnapshot {
         const { authStore, clockStore } = this.dependencies
 
-        return this.source
-            ? buildDisplaySnapshot({ ...this.source, toDeviceTime: (time) => clockStore.toDeviceTime(time) }, clockStore.getTime())
-            : buildMessageSnapshot(translate(authStore.accountStore ? "Snapshot_NoData" : "Snapshot_SignedOut"))
+        if (this.selection === null) {
+            return buildMessageSnapshot(translate(authStore.accountStore ? "Snapshot_NoData" : "Snapshot_SignedOut"))
+        }
+
+        return buildDisplaySnapshot({
+            ...this.selection,
+            visibleCars: this.timelineStores.map(({ inputs: { car, knowledge }, timeline }) => ({ car, knowledge, timeline })),
+            toDeviceTime: (time) => clockStore.toDeviceTime(time)
+        })
     }
 
     start(): void {
         const { authStore, clockStore, deviceStore, signal } = this.dependencies
         // The surfaces already show the cached cars, and building their timelines would delay the first screen.
-        const isLaunchingWithCache = deviceStore.isForeground && this.source !== null
+        const isLaunchingWithCache = deviceStore.isForeground && this.selection !== null
 
         // A clock tick, and leaving the app, make up for a publication that was skipped or failed.
         reaction(
-            () => [this.source, authStore.accountStore, clockStore.now, deviceStore.isForeground],
+            () => [
+                this.selection,
+                ...this.timelineStores.map(({ inputs }) => inputs),
+                authStore.accountStore,
+                clockStore.now,
+                deviceStore.isForeground
+            ],
             () => this.queue.add(() => this.publishIfChanged(this.snapshot)).catch(logError),
-            { fireImmediately: !isLaunchingWithCache, signal }
+            { equals: compareShallow, fireImmediately: !isLaunchingWithCache, signal }
         )
     }
 

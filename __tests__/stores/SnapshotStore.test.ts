@@ -30,6 +30,16 @@ test("unchanged content is not published again", async () => {
     expect(phone.recorded.snapshots).toEqual([])
 })
 
+test("an update of one car does not rebuild the timeline of another", async () => {
+    const app = await startSignedIn()
+    const getOtherTimeline = () => app.account.carListStore.findCar(CAR_B.vin).timelineStore.timeline
+    const previousTimeline = getOtherTimeline()
+
+    await syncReadings(app, { batteryPct: 65 })
+
+    expect(getOtherTimeline()).toBe(previousTimeline)
+})
+
 test("a launch does not empty the surfaces while the cache loads", async () => {
     const { phone } = await startSignedIn()
     const lastSnapshot = phone.recorded.snapshots.splice(0).at(-1)

@@ -2,29 +2,30 @@ import { buildLinkUrl } from "models/appLink"
 import { OwnedCar } from "models/car"
 import { getReportedAt } from "models/carStatus"
 import { isCommandSupported } from "models/commandDefinitions"
-import { DisplaySnapshot, SNAPSHOT_VERSION, SnapshotCar, SnapshotCommand, WATCH_ACTION_TYPES } from "models/displaySnapshot"
+import { DisplaySnapshot, SNAPSHOT_VERSION, SnapshotCar, SnapshotCommand, SnapshotEntry, WATCH_ACTION_TYPES } from "models/displaySnapshot"
 import { CarKnowledge } from "models/freshness"
 import { EpochMs } from "models/time"
-import { Units } from "models/units"
-import { buildTimeline } from "services/snapshot/buildTimeline"
 import { translate } from "utils/i18n"
 
 interface VisibleCar {
     car: OwnedCar
     knowledge: CarKnowledge | null
+    timeline: SnapshotEntry[]
 }
 
-export interface SnapshotSource {
-    visibleCars: VisibleCar[]
+export interface SnapshotSelection {
     selectedCarId: string
-    units: Units
     areWatchActionsAllowed: boolean
     watchCommand: SnapshotCommand | null
+}
+
+interface SnapshotSource extends SnapshotSelection {
+    visibleCars: VisibleCar[]
     toDeviceTime(time: EpochMs): EpochMs
 }
 
-const buildSnapshotCar = ({ car, knowledge }: VisibleCar, source: SnapshotSource, now: EpochMs): SnapshotCar => {
-    const { areWatchActionsAllowed, selectedCarId, toDeviceTime, units, watchCommand } = source
+const buildSnapshotCar = ({ car, knowledge, timeline }: VisibleCar, source: SnapshotSource): SnapshotCar => {
+    const { areWatchActionsAllowed, selectedCarId, toDeviceTime, watchCommand } = source
     const { capabilities, carId, nickname } = car
     const isSelected = carId === selectedCarId
     const reportedAt = knowledge && getReportedAt(knowledge.state, "battery")
@@ -40,7 +41,7 @@ const buildSnapshotCar = ({ car, knowledge }: VisibleCar, source: SnapshotSource
         allowedActions: isSelected && areWatchActionsAllowed ? WATCH_ACTION_TYPES.filter((type) => isCommandSupported(type, capabilities)) : [],
         actionsHint: areWatchActionsAllowed ? null : translate("Watch_ActionsNotAllowed"),
         command: isSelected ? watchCommand : null,
-        timeline: knowledge ? buildTimeline({ ...knowledge, car, units, toDeviceTime }, now) : []
+        timeline
     }
 }
 
@@ -52,9 +53,9 @@ export const buildMessageSnapshot = (message: string): DisplaySnapshot => ({
     noDataMessage: message
 })
 
-export const buildDisplaySnapshot = (source: SnapshotSource, now: EpochMs): DisplaySnapshot => ({
+export const buildDisplaySnapshot = (source: SnapshotSource): DisplaySnapshot => ({
     version: SNAPSHOT_VERSION,
-    cars: source.visibleCars.map((visibleCar) => buildSnapshotCar(visibleCar, source, now)),
+    cars: source.visibleCars.map((visibleCar) => buildSnapshotCar(visibleCar, source)),
     selectedCarId: source.selectedCarId,
     missingCarMessage: translate("Snapshot_MissingCar"),
     noDataMessage: translate("Snapshot_NoData")

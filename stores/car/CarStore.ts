@@ -24,6 +24,7 @@ import { RefreshStore } from "stores/car/RefreshStore"
 import { ReminderStore } from "stores/car/ReminderStore"
 import { StationStore } from "stores/car/StationStore"
 import { SyncStore } from "stores/car/SyncStore"
+import { TimelineStore } from "stores/car/TimelineStore"
 import { ClockStore } from "stores/ClockStore"
 import { DeviceStore } from "stores/DeviceStore"
 import { NotificationPermissionStore } from "stores/NotificationPermissionStore"
@@ -69,6 +70,7 @@ export class CarStore {
     readonly stateStore: CarStateStore
     readonly stationStore: StationStore
     readonly syncStore: SyncStore
+    readonly timelineStore: TimelineStore
 
     private readonly abortController: AbortController
 
@@ -95,6 +97,7 @@ export class CarStore {
         this.syncStore = new SyncStore(shared)
         this.liveStreamStore = new LiveStreamStore(shared)
         this.freshnessStore = new FreshnessStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
+        this.timelineStore = new TimelineStore({ ...shared, freshnessStore: this.freshnessStore })
         this.presenceStore = new PresenceStore({ ...shared, liveStreamStore: this.liveStreamStore, syncStore: this.syncStore })
         this.reminderStore = new ReminderStore({ ...shared, presenceStore: this.presenceStore })
         this.plugInReminderStore = new PlugInReminderStore({ ...shared, presenceStore: this.presenceStore })

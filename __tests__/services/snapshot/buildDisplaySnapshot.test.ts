@@ -3,6 +3,7 @@ import { getTimeAfter, START_TIME } from "__tests__/support/phone"
 import { CAR_A, CAR_A_READINGS } from "dev/fakes/cannedData"
 import { selectSnapshotEntry } from "models/displaySnapshot"
 import { buildDisplaySnapshot } from "services/snapshot/buildDisplaySnapshot"
+import { buildTimeline } from "services/snapshot/buildTimeline"
 
 const SOURCE = {
     car: { ...CAR_A, carId: "car-1", nickname: "Bear", hidden: false },
@@ -17,9 +18,9 @@ const SOURCE = {
 }
 
 const buildCar = (changes = {}, now = START_TIME) => {
-    const { car, state, completeAt, failedGroups, ...settings } = { ...SOURCE, ...changes }
+    const source = { ...SOURCE, ...changes }
 
-    return buildDisplaySnapshot({ ...settings, visibleCars: [{ car, knowledge: { state, completeAt, failedGroups } }] }, now).cars[0]
+    return buildDisplaySnapshot({ ...source, visibleCars: [{ car: source.car, knowledge: source, timeline: buildTimeline(source, now) }] }).cars[0]
 }
 
 test("the readings are formatted in the owner's units", () => {
