@@ -1,3 +1,4 @@
+import { runInAction } from "mobx"
 import { makePersistable } from "mobx-persist-store"
 import { RecordStorage } from "services/storage/RecordStorage"
 import { StoredRecord } from "services/storage/StoredRecord"
@@ -26,6 +27,9 @@ export const persistStore = async <Data extends object>(
     const storedData = await (isCache ? pendingRead.catch(logError) : pendingRead)
     const reportSaveError = isCache ? logError : () => toaster.show({ type: "error", title: translate("Storage_SaveFailed") })
 
+    // The library would run `JSON.parse` on the parsed data, and catch one error for each record.
+    runInAction(() => Object.assign(store, storedData))
+
     const persistedStore = await makePersistable(
         store,
         {
@@ -33,7 +37,7 @@ export const persistStore = async <Data extends object>(
             properties: Object.keys(record.defaults) as (keyof Data)[],
             stringify: false,
             storage: {
-                getItem: <Item>() => storedData as Item | null,
+                getItem: () => null,
                 setItem: (_name, data) => recordStorage.write(record, data).catch(reportSaveError),
                 removeItem: () => recordStorage.remove([record.key])
             }
