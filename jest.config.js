@@ -1,7 +1,7 @@
 // Tests assert local times of day, so they run in one time zone on every machine.
 process.env.TZ = "Europe/London"
 
-const UNTRANSPILED_APP_PACKAGES = ["react-native[^/]*", "@react-native[^/]*", "@react-navigation", "@notifee", "@rnmapbox", "mobx[^/]*"]
+const UNTRANSPILED_APP_PACKAGES = ["react-native[^/]*", "@react-native[^/]*", "@react-navigation", "@notifee", "@rnmapbox", "mobx", "mobx-react[^/]*"]
 const ESM_PACKAGES = [
     "@noble",
     "geokdbush",
@@ -19,8 +19,8 @@ const ESM_PACKAGES = [
 // services/api and services/storage are tested without React Native.
 const REACT_NATIVE_TEST_DIRECTORIES = "acceptance|components|hooks|screens|services(?!/(api|storage)/)"
 // In Jest's sandbox, reading a global is about 100 times slower than reading an injected one.
-// A name cannot be injected if tests replace it (`Date`) or a module declares it (`Set`).
-const INJECTED_GLOBALS = ["Array", "Error", "JSON", "Map", "Math", "Number", "Object", "Promise", "Reflect", "RegExp", "String", "Symbol"]
+// A name cannot be injected if tests replace it (`Date`) or a module declares it (`Set`, `Symbol`).
+const INJECTED_GLOBALS = ["Array", "Error", "JSON", "Map", "Math", "Number", "Object", "Promise", "Reflect", "RegExp", "String"]
 
 const createPlatformProject = (platform) => ({
     displayName: platform,
@@ -52,6 +52,7 @@ const nodeProject = {
 module.exports = {
     projects: [nodeProject, createPlatformProject("ios"), createPlatformProject("android")],
     maxWorkers: "100%",
+    testSequencer: "<rootDir>/__tests__/support/TestSequencer.js",
     // The first render in a worker transforms React Native's lazily loaded modules.
     testTimeout: 120_000
 }

@@ -5,10 +5,11 @@ const path = require("node:path")
 
 const [[presetName, presetOptions]] = require("../../babel.config").presets
 
+// This profile keeps classes as they are. Node 20 runs Babel's replacement for a subclass so slowly that screen tests take 30% longer.
+const testOptions = { ...presetOptions, unstable_transformProfile: "hermes-stable", lazyImportExportTransform: () => true }
+
 // As with Metro's inline requires, a module loads on first use. Tests and benchmarks register hooks, so their imports load at once.
-const babelTransformer = createTransformer({
-    overrides: [{ exclude: /__tests__|benchmarks/, presets: [[presetName, { ...presetOptions, lazyImportExportTransform: () => true }]] }]
-})
+const babelTransformer = createTransformer({ overrides: [{ exclude: /__tests__|benchmarks/, presets: [[presetName, testOptions]] }] })
 
 const hashValues = (values) => createHash("sha256").update(values.join("\0")).digest("hex")
 

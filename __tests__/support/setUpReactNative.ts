@@ -4,3 +4,6 @@ jest.mock("react-native-safe-area-context", () => jest.requireActual("react-nati
 
 // React's development build captures a stack trace for every element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10
+
+// The preset's `performance.now` is a mock, which would record each of the scheduler's calls.
+performance.now = Date.now
