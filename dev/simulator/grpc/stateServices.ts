@@ -6,7 +6,7 @@ import * as encoders from "dev/simulator/grpc/encoders"
 import * as settingEncoders from "dev/simulator/grpc/settingEncoders"
 import { SimulatorControl } from "dev/simulator/SimulatorControl"
 import { StateGroup } from "models/carState"
-import { EventEmitter, on } from "node:events"
+import { Readable } from "node:stream"
 import { AmpLimitService } from "server/polestar/generated/amp_limit_pb"
 import { AvailabilityService } from "server/polestar/generated/availability_pb"
 import { BatteryService } from "server/polestar/generated/battery_pb"
@@ -50,17 +50,17 @@ const createHandlers = <Response>({ control, group }: GroupContext, encodeRespon
             throw new ConnectError("Functionality not supported", Code.Unimplemented)
         }
 
-        const reports = new EventEmitter()
-        const laterReports = on(reports, group, { signal: context.signal })
-        const unsubscribe = car.subscribe((reportedGroup) => reportedGroup === group && reports.emit(group, car.getReport(group)))
+        // `events.on` would reserve 32 kB for each stream, and the cluster benchmark opens 12,000.
+        const responses = new Readable({ objectMode: true, read: () => undefined, signal: context.signal })
+        const pushReport = (): boolean => responses.push(encodeResponse(car.getReport(group), car.definition.vin))
 
-        context.signal.addEventListener("abort", unsubscribe)
+        responses.on(
+            "close",
+            car.subscribe((reportedGroup) => reportedGroup === group && pushReport())
+        )
+        pushReport()
 
-        yield encodeResponse(car.getReport(group), car.definition.vin)
-
-        for await (const [report] of laterReports) {
-            yield encodeResponse(report, car.definition.vin)
-        }
+        yield* responses
     }
 })
 
