@@ -38,10 +38,22 @@ const overlapsByHalf = (first: Interval, second: Interval): boolean =>
 const hasSameOdometer = (first: Charge, second: Charge): boolean =>
     first.odometerKm !== null && second.odometerKm !== null && Math.abs(first.odometerKm - second.odometerKm) <= ODOMETER_TOLERANCE_KM
 
-const isSameCharge = (first: Recording, second: Recording): boolean =>
-    calculateOverlap(first.period, second.period) >= 0 &&
-    overlapsByHalf(first.levels, second.levels) &&
-    (overlapsByHalf(first.period, second.period) || hasSameOdometer(first.charge, second.charge))
+const hasEstimatedLevel = ({ startLevel, endLevel }: Charge): boolean => startLevel.accuracy === "estimated" || endLevel.accuracy === "estimated"
+
+const isSameCharge = (first: Recording, second: Recording): boolean => {
+    const overlapMs = calculateOverlap(first.period, second.period)
+
+    // An estimate stands for all the charging in its period, at whatever levels that took place.
+    if (overlapMs > 0 && (hasEstimatedLevel(first.charge) || hasEstimatedLevel(second.charge))) {
+        return true
+    }
+
+    return (
+        overlapMs >= 0 &&
+        overlapsByHalf(first.levels, second.levels) &&
+        (overlapsByHalf(first.period, second.period) || hasSameOdometer(first.charge, second.charge))
+    )
+}
 
 const getCorrection = ({ startLevel, endLevel, enteredCost, isLocationEntered, locationId }: Charge): ChargeCorrection => ({
     ...(startLevel.accuracy === "entered" && { startPct: startLevel.pct }),
@@ -56,7 +68,7 @@ const hasDifferentCorrection = (stored: Charge, imported: Charge): boolean =>
 /** Whether `imported` saw a level beyond one that `stored` could only bound. */
 const isFullerRecording = (stored: Charge, imported: Charge): boolean =>
     getAddedPct(imported) > getAddedPct(stored) &&
-    [imported.startLevel, imported.endLevel].every(({ accuracy }) => accuracy !== "estimated") &&
+    !hasEstimatedLevel(imported) &&
     ((stored.startLevel.accuracy === "bounded" && imported.startLevel.pct < stored.startLevel.pct) ||
         (stored.endLevel.accuracy === "bounded" && imported.endLevel.pct > stored.endLevel.pct))
 
@@ -75,7 +87,13 @@ const mergeCharge = (stored: Charge, imported: Charge): Charge => {
 const findDuplicates = (storedCharges: Charge[], importedCharges: Charge[]): Map<Charge, Charge[]> => {
     const storedById = new Map(storedCharges.map((charge) => [charge.id, charge]))
     const importedById = new Map(importedCharges.map((charge) => [charge.id, charge]))
-    const candidates = storedCharges.filter(({ id }) => !importedById.has(id)).map(createRecording)
+
+    // An id is the time of the reading before a charge, so two phones can give one id to charges of different times.
+    const candidates = storedCharges.map(createRecording).filter(({ charge, period }) => {
+        const imported = importedById.get(charge.id)
+
+        return imported === undefined || calculateOverlap(period, getOuterPeriod(imported)) < 0
+    })
 
     const matchRecording = (imported: Recording): Charge[] =>
         candidates.filter((candidate) => isSameCharge(candidate, imported)).map(({ charge }) => charge)

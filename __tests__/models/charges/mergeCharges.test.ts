@@ -43,6 +43,24 @@ describe("duplicates", () => {
         expect(mergeCharges([createTestCharge("01-03 12:00", "01-07 12:00")], nights)).toEqual(NO_CHANGE)
     })
 
+    test("skips an estimate whose period holds a stored charge at other levels", () => {
+        const estimate = createTestCharge("01-07 12:00", "01-08 12:00", createLevels(5, 40, "estimated"))
+
+        expect(mergeCharges([NIGHT_CHARGE], [estimate])).toEqual(NO_CHANGE)
+    })
+
+    test("adds an estimate that ends where a stored charge starts", () => {
+        const estimate = createTestCharge("01-07 12:00", "01-07 23:30", createLevels(5, 40, "estimated"))
+
+        expect(mergeCharges([NIGHT_CHARGE], [estimate]).addedCharges).toEqual([estimate])
+    })
+
+    test("skips a duplicate when the other phone gave the stored id to an earlier charge", () => {
+        const earlierCharge = createTestCharge("01-07 10:00", "01-07 14:00", { id: NIGHT_CHARGE.id })
+
+        expect(mergeCharges([NIGHT_CHARGE], [earlierCharge, createTestCharge("01-07 23:35", "03:30")])).toEqual(NO_CHANGE)
+    })
+
     test("adds a charge that the file repeats once", () => {
         expect(mergeCharges([], [NIGHT_CHARGE, { ...NIGHT_CHARGE }]).addedCharges).toHaveLength(1)
     })
