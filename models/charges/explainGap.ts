@@ -10,6 +10,10 @@ import { EpochMs, HOUR_MS } from "models/time"
 const CONSUMPTION_TOLERANCE = 0.35
 /** More than a long descent regenerates. */
 const MAX_REGENERATION_PCT = 10
+/** What the distance of such a descent, about 40 km, would use on level ground. */
+const MAX_DESCENT_DISTANCE_PCT = 10
+/** A drive that ends nearer than this to its start has lost little height. */
+const MIN_DESCENT_STRAIGHT_LINE_KM = 2
 /** A drive that used at most this much leaves the next reading close enough to stand as the charge's lower bound. */
 export const MAX_BOUNDED_DRIVE_PCT = 5
 const MAX_AVERAGE_SPEED_KMH = 130
@@ -37,17 +41,19 @@ interface Drive {
     /** Unless `isMeasured`, a lower bound: the straight line's share, or 0. */
     usedPct: number
     isMeasured: boolean
+    mayBeDescent: boolean
     latestStartTime: EpochMs
 }
 
-const measureStraightLineKm = (earlier: Stay, later: Stay): number =>
-    earlier.position && later.position ? calculateDistanceM(earlier.position, later.position) / 1000 : 0
+const measureStraightLineKm = (earlier: Stay, later: Stay): number | null =>
+    earlier.position && later.position && calculateDistanceM(earlier.position, later.position) / 1000
 
 const measureDrive = (earlier: Stay, later: Stay): Drive => {
     const from = earlier.last
     const to = later.first
     const odometerRiseKm = earlier.odometerKm === null || later.odometerKm === null ? null : later.odometerKm - earlier.odometerKm
-    const distanceKm = odometerRiseKm ?? measureStraightLineKm(earlier, later)
+    const straightLineKm = measureStraightLineKm(earlier, later)
+    const distanceKm = odometerRiseKm ?? straightLineKm ?? 0
     const minDurationMs = Math.round((Math.max(0, distanceKm) / MAX_AVERAGE_SPEED_KMH) * HOUR_MS)
     const kmPerPct = from.kmPerPct ?? to.kmPerPct
     // A distance that does not fit the time, even at twice the speed, comes from an odometer that was reported late.
@@ -58,6 +64,7 @@ const measureDrive = (earlier: Stay, later: Stay): Drive => {
         to,
         usedPct: isUsable ? distanceKm / kmPerPct : 0,
         isMeasured: isUsable && odometerRiseKm !== null,
+        mayBeDescent: (straightLineKm ?? Infinity) >= MIN_DESCENT_STRAIGHT_LINE_KM,
         latestStartTime: Math.max(from.time, to.time - minDurationMs)
     }
 }
@@ -125,8 +132,9 @@ const inferEnRoute = (drive: Drive, origin: Observation): ChargePoint[] => {
     const { to, usedPct } = drive
     const addedPct = Math.min(100, to.batteryPct + usedPct - origin.batteryPct)
     const startPct = (Math.max(0, origin.batteryPct - usedPct) + Math.min(origin.batteryPct, 100 - addedPct)) / 2
+    const driveWithoutDescent = drive.mayBeDescent ? { ...drive, usedPct: Math.max(0, usedPct - MAX_DESCENT_DISTANCE_PCT) } : drive
 
-    return hasSurplus(drive, origin.batteryPct, MAX_REGENERATION_PCT)
+    return hasSurplus(driveWithoutDescent, origin.batteryPct, MAX_REGENERATION_PCT)
         ? [inferPoint(origin.time, startPct, getAccuracy(drive)), inferPoint(to.time, startPct + addedPct, getAccuracy(drive))]
         : []
 }

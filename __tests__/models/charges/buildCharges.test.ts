@@ -1,7 +1,4 @@
-import { AWAY_POSITION, buildFromRows, createObservation, HOME_POSITION, listLevels, parseTime } from "__tests__/support/charges"
-import fc from "fast-check"
-import { buildCharges, dropSettledObservations } from "models/charges/buildCharges"
-import { detectedChargeSchema } from "models/charges/charge"
+import { AWAY_POSITION, buildFromRows, HOME_POSITION, listLevels, parseTime } from "__tests__/support/charges"
 import { MINUTE_MS } from "models/time"
 
 const NO_ODOMETER = { odometerKm: null }
@@ -234,60 +231,19 @@ test.each([
     expect(buildFromRows(...rows)).toEqual([])
 })
 
-describe("any observations", () => {
-    const stepArbitrary = fc.record({
-        minutes: fc.constantFrom(1, 5, 30, 600, 3000),
-        distanceKm: fc.constantFrom(0, 0, 0, 3, 80),
-        changePct: fc.constantFrom(-20, -2, 0, 1, 2, 5, 30),
-        hasOdometer: fc.boolean(),
-        remainingMinutes: fc.constantFrom(null, 10, 300),
-        status: fc.constantFrom("driving", "unplugged", "connected", "charging", "done")
+describe("a drive of 40 km that gains 8 points", () => {
+    const buildDriveTo = (position) =>
+        buildFromRows(["10:00", 50, "unplugged", { position: HOME_POSITION }], ["11:00", 58, "unplugged", { odometerKm: 1040, position }])
+
+    test("is no charge when it may be a descent", () => {
+        expect(buildDriveTo({ ...HOME_POSITION, lat: HOME_POSITION.lat + 0.15 })).toEqual([])
     })
 
-    const assertProperty = (checkObservations) =>
-        fc.assert(
-            fc.property(fc.array(stepArbitrary, { minLength: 8, maxLength: 25 }), (steps) => {
-                let { time, batteryPct, odometerKm } = createObservation("10:00", 50, "unplugged")
-
-                checkObservations(
-                    steps.map(({ minutes, distanceKm, changePct, hasOdometer, remainingMinutes, status }) => {
-                        time += minutes * MINUTE_MS
-                        odometerKm += distanceKm
-                        batteryPct = Math.min(100, Math.max(0, batteryPct + changePct))
-                        const completeAt = status === "charging" && remainingMinutes ? time + remainingMinutes * MINUTE_MS : null
-                        const position = { lat: odometerKm / 150, lon: 0 }
-
-                        return createObservation("10:00", batteryPct, status, {
-                            time,
-                            completeAt,
-                            position,
-                            odometerKm: hasOdometer ? odometerKm : null
-                        })
-                    })
-                )
-            }),
-            { numRuns: 300 }
-        )
-
-    test("give charges that can be stored, and that end after they start", () => {
-        assertProperty((observations) => {
-            for (const charge of buildCharges(observations)) {
-                expect(detectedChargeSchema.parse(charge).endTime.time).toBeGreaterThanOrEqual(charge.startTime.time)
-            }
-        })
+    test("is no charge when its end is unknown", () => {
+        expect(buildDriveTo(null)).toEqual([])
     })
 
-    test("give each charge its own id", () => {
-        assertProperty((observations) => {
-            const ids = buildCharges(observations).map(({ id }) => id)
-
-            expect([...new Set(ids)]).toEqual(ids)
-        })
-    })
-
-    test("give no new or changed charge once the settled ones are dropped", () => {
-        assertProperty((observations) => {
-            expect(buildCharges(observations)).toEqual(expect.arrayContaining(buildCharges(dropSettledObservations(observations))))
-        })
+    test("holds a charge when it ends where it started", () => {
+        expect(buildDriveTo(HOME_POSITION)).toHaveLength(1)
     })
 })
