@@ -1,6 +1,7 @@
 import { faClockRotateLeft } from "@fortawesome/free-solid-svg-icons/faClockRotateLeft"
 import { faLocationDot } from "@fortawesome/free-solid-svg-icons/faLocationDot"
 import { faTriangleExclamation } from "@fortawesome/free-solid-svg-icons/faTriangleExclamation"
+import CarNameCaption from "components/car/CarNameCaption"
 import ChargeRow from "components/history/ChargeRow"
 import MonthBars from "components/history/MonthBars"
 import MonthCard from "components/history/MonthCard"
@@ -104,6 +105,7 @@ const ChargeHistory = ({ navigation }: StackScreenProps<"ChargeHistory">): React
 
     return (
         <ScrollScreen placement="stack">
+            <CarNameCaption />
             <UnreadableDataNotice />
             {renderContent()}
         </ScrollScreen>

@@ -1,3 +1,4 @@
+import CarNameCaption from "components/car/CarNameCaption"
 import CarScreen from "components/car/CarScreen"
 import ScheduleEditor from "components/charging/ScheduleEditor"
 import { StateGroup } from "models/carState"
@@ -7,7 +8,12 @@ const DISPLAYED_GROUPS: StateGroup[] = ["chargeSchedule"]
 
 const ChargeSchedule = (): ReactElement => (
     <CarScreen groups={DISPLAYED_GROUPS} placement="stack">
-        {(state) => <ScheduleEditor state={state} />}
+        {(state) => (
+            <>
+                <CarNameCaption />
+                <ScheduleEditor state={state} />
+            </>
+        )}
     </CarScreen>
 )
 

@@ -1,6 +1,7 @@
 import ActionButtons from "components/actions/ActionButtons"
 import CommandFailureNotice from "components/actions/CommandFailureNotice"
 import AppText from "components/AppText"
+import CarNameCaption from "components/car/CarNameCaption"
 import { describeNextOccurrence, describeTimerDays } from "components/climateTimers/describeTimer"
 import WeekdayPicker from "components/climateTimers/WeekdayPicker"
 import DailyTimeRow from "components/DailyTimeRow"
@@ -57,6 +58,7 @@ const ClimateTimer = ({ navigation, route }: StackScreenProps<"ClimateTimer">): 
 
     return (
         <ScrollScreen placement="stack">
+            <CarNameCaption />
             <FigureCard
                 label={translate("Timer_ReadyAt")}
                 figure={getClockFigure(formatDailyTime(values.readyAt, settingsStore.units))}

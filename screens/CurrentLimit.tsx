@@ -1,3 +1,4 @@
+import CarNameCaption from "components/car/CarNameCaption"
 import CarScreen from "components/car/CarScreen"
 import CurrentLimitEditor from "components/charging/CurrentLimitEditor"
 import { StateGroup } from "models/carState"
@@ -7,7 +8,12 @@ const DISPLAYED_GROUPS: StateGroup[] = ["currentLimit"]
 
 const CurrentLimit = (): ReactElement => (
     <CarScreen groups={DISPLAYED_GROUPS} placement="stack">
-        {(state) => <CurrentLimitEditor state={state} />}
+        {(state) => (
+            <>
+                <CarNameCaption />
+                <CurrentLimitEditor state={state} />
+            </>
+        )}
     </CarScreen>
 )
 

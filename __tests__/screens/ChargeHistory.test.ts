@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native"
 import { AWAY_POSITION, createTestCharge, HOME, parseTime } from "__tests__/support/charges"
 import { answerConfirmation } from "__tests__/support/confirmation"
 import { applyChange, launchSignedIn, openTab, pressButton, selectOption } from "__tests__/support/renderApp"
+import { CAR_B } from "dev/fakes/cannedData"
 
 // Car A has 75 kWh, so 38% to 80% draws 35 kWh, which costs £2.45 off-peak.
 const CHARGES = [
@@ -19,6 +20,8 @@ const openHistory = async (charges = CHARGES) => {
     })
     await openTab("Charging")
     await pressButton("Charging history")
+
+    return account
 }
 
 const typeText = (label, text) => applyChange(() => fireEvent.changeText(screen.getByLabelText(label), text))
@@ -33,6 +36,20 @@ test("is empty before the first charge", async () => {
     await openHistory([])
 
     expect(screen.getByText("No charges yet")).toBeOnTheScreen()
+})
+
+test("names the car when the owner has two", async () => {
+    await openHistory([])
+
+    expect(screen.getByRole("heading", { name: "Polestar 2" })).toBeOnTheScreen()
+})
+
+test("does not name the only visible car", async () => {
+    const { carListStore } = await openHistory([])
+
+    await applyChange(() => carListStore.setCarHidden(CAR_B.vin, true))
+
+    expect(screen.queryByText("Polestar 2")).not.toBeOnTheScreen()
 })
 
 test("its row on the Charging tab shows the last charge", async () => {
