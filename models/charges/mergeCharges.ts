@@ -2,6 +2,8 @@ import { Charge, detectedChargeSchema, getAddedPct, getOuterPeriod } from "model
 import { applyCorrection, ChargeCorrection, mergeDetectedCharge } from "models/charges/chargeChanges"
 
 const ODOMETER_TOLERANCE_KM = 1
+/** Two phones read the car at different times, so the periods of consecutive charges can overlap by this share of the shorter one. */
+const PERIOD_OVERLAP_TOLERANCE = 0.1
 
 export interface ChargeMerge {
     addedCharges: Charge[]
@@ -32,8 +34,9 @@ const createRecording = (charge: Charge): Recording => ({
 /** Negative for disjoint intervals. */
 const calculateOverlap = (first: Interval, second: Interval): number => Math.min(first.end, second.end) - Math.max(first.start, second.start)
 
-const overlapsByHalf = (first: Interval, second: Interval): boolean =>
-    calculateOverlap(first, second) >= Math.min(first.end - first.start, second.end - second.start) / 2
+const getShorterLength = (first: Interval, second: Interval): number => Math.min(first.end - first.start, second.end - second.start)
+
+const overlapsByHalf = (first: Interval, second: Interval): boolean => calculateOverlap(first, second) >= getShorterLength(first, second) / 2
 
 const hasSameOdometer = (first: Charge, second: Charge): boolean =>
     first.odometerKm !== null && second.odometerKm !== null && Math.abs(first.odometerKm - second.odometerKm) <= ODOMETER_TOLERANCE_KM
@@ -42,9 +45,10 @@ const hasEstimatedLevel = ({ startLevel, endLevel }: Charge): boolean => startLe
 
 const isSameCharge = (first: Recording, second: Recording): boolean => {
     const overlapMs = calculateOverlap(first.period, second.period)
+    const toleranceMs = getShorterLength(first.period, second.period) * PERIOD_OVERLAP_TOLERANCE
 
     // An estimate stands for all the charging in its period, at whatever levels that took place.
-    if (overlapMs > 0 && (hasEstimatedLevel(first.charge) || hasEstimatedLevel(second.charge))) {
+    if (overlapMs > toleranceMs && (hasEstimatedLevel(first.charge) || hasEstimatedLevel(second.charge))) {
         return true
     }
 

@@ -55,6 +55,18 @@ describe("duplicates", () => {
         expect(mergeCharges([NIGHT_CHARGE], [estimate]).addedCharges).toEqual([estimate])
     })
 
+    test("adds an old phone's last estimate, which ends minutes after the new phone's first reading", () => {
+        const estimate = enterCost(createTestCharge("01-07 07:00", "01-07 23:35", createLevels(20, 80, "estimated")), 35, 1)
+
+        expect(mergeCharges([NIGHT_CHARGE], [estimate])).toEqual({ ...NO_CHANGE, addedCharges: [estimate] })
+    })
+
+    test("adds an old phone's last charge, which ends minutes after the new phone's first estimate starts", () => {
+        const estimate = createTestCharge("03:25", "21:00", createLevels(20, 80, "estimated"))
+
+        expect(mergeCharges([estimate], [NIGHT_CHARGE]).addedCharges).toEqual([NIGHT_CHARGE])
+    })
+
     test("skips a duplicate when the other phone gave the stored id to an earlier charge", () => {
         const earlierCharge = createTestCharge("01-07 10:00", "01-07 14:00", { id: NIGHT_CHARGE.id })
 
