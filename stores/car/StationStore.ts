@@ -1,4 +1,4 @@
-import { computed, makeAutoObservable, observableRef } from "mobx"
+import { computed, computedStruct, makeAutoObservable, observableRef } from "mobx"
 import { calculateDistanceM, Position } from "models/position"
 import { getStationRankKw, MeasuredStation, MIN_POWER_KW_BY_FILTER, StationFilter, StationList } from "models/station"
 import { ApiErrorCode } from "services/api/ApiError"
@@ -34,7 +34,9 @@ export class StationStore {
         makeAutoObservable<this, "area" | "carQueries" | "dependencies">(this, {
             area: observableRef,
             carQueries: computed({ keepAlive: true }),
-            dependencies: false
+            dependencies: false,
+            nearestRapidStation: computedStruct,
+            stations: computedStruct
         })
     }
 

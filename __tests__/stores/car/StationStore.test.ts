@@ -1,5 +1,6 @@
 import { advanceTime, restartSignedIn, startSignedIn, syncReadings } from "__tests__/support/phone"
 import { CAR_B, STATION_LIST, UNDESCRIBED_STATION } from "dev/fakes/cannedData"
+import { reaction } from "mobx"
 import { MINUTE_MS } from "models/time"
 
 const MAP_CENTER = { lat: 51.38214, lon: -2.35872 }
@@ -31,6 +32,16 @@ test.each([
     await loadStations(app)
 
     expect(getUnfilteredSearches(app)).toHaveLength(expectedCount)
+})
+
+test("an update that changes no station does not notify the map", async () => {
+    const app = await startWithStations()
+    const handleChange = jest.fn()
+    reaction(() => [app.stationStore.stations, app.stationStore.nearestRapidStation], handleChange, { signal: app.root.signal })
+
+    await syncReadings(app, { locked: false })
+
+    expect(handleChange).not.toHaveBeenCalled()
 })
 
 test("cached stations are measured and sorted from the car's current position", async () => {
