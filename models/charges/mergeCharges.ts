@@ -87,17 +87,18 @@ const mergeCharge = (stored: Charge, imported: Charge): Charge => {
         : charge
 }
 
+/** An id is the time of the reading before a charge, so two phones can give one id to charges of different times. */
+const resolveIdCollision = (imported: Charge, stored: Charge | undefined): Charge =>
+    stored && calculateOverlap(getOuterPeriod(stored), getOuterPeriod(imported)) < 0
+        ? { ...imported, id: `${imported.id}-${imported.startTime.time}` }
+        : imported
+
 /** Returns the stored charges that each of `importedCharges` duplicates: the one with its id, else another phone's recordings of it. */
 const findDuplicates = (storedCharges: Charge[], importedCharges: Charge[]): Map<Charge, Charge[]> => {
     const storedById = new Map(storedCharges.map((charge) => [charge.id, charge]))
-    const importedById = new Map(importedCharges.map((charge) => [charge.id, charge]))
-
-    // An id is the time of the reading before a charge, so two phones can give one id to charges of different times.
-    const candidates = storedCharges.map(createRecording).filter(({ charge, period }) => {
-        const imported = importedById.get(charge.id)
-
-        return imported === undefined || calculateOverlap(period, getOuterPeriod(imported)) < 0
-    })
+    const distinctCharges = importedCharges.map((charge) => resolveIdCollision(charge, storedById.get(charge.id)))
+    const importedById = new Map(distinctCharges.map((charge) => [charge.id, charge]))
+    const candidates = storedCharges.filter(({ id }) => !importedById.has(id)).map(createRecording)
 
     const matchRecording = (imported: Recording): Charge[] =>
         candidates.filter((candidate) => isSameCharge(candidate, imported)).map(({ charge }) => charge)

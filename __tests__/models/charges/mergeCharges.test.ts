@@ -67,12 +67,6 @@ describe("duplicates", () => {
         expect(mergeCharges([estimate], [NIGHT_CHARGE]).addedCharges).toEqual([NIGHT_CHARGE])
     })
 
-    test("skips a duplicate when the other phone gave the stored id to an earlier charge", () => {
-        const earlierCharge = createTestCharge("01-07 10:00", "01-07 14:00", { id: NIGHT_CHARGE.id })
-
-        expect(mergeCharges([NIGHT_CHARGE], [earlierCharge, createTestCharge("01-07 23:35", "03:30")])).toEqual(NO_CHANGE)
-    })
-
     test("adds a charge that the file repeats once", () => {
         expect(mergeCharges([], [NIGHT_CHARGE, { ...NIGHT_CHARGE }]).addedCharges).toHaveLength(1)
     })
@@ -81,6 +75,22 @@ describe("duplicates", () => {
         const stored = createTestCharge("01-07 23:25", "01:00", createLevels(38, 55, "bounded"))
 
         expect(listLevels(mergeCharges([stored], [NIGHT_CHARGE]).updatedCharges)).toEqual(["38 to 80"])
+    })
+})
+
+describe("an earlier charge to which the other phone gave the stored id", () => {
+    const earlierCharge = createTestCharge("01-07 10:00", "01-07 14:00", { id: NIGHT_CHARGE.id })
+
+    test("is added, and the duplicate of the stored charge is not", () => {
+        const { addedCharges } = mergeCharges([NIGHT_CHARGE], [earlierCharge, createTestCharge("01-07 23:35", "03:30")])
+
+        expect(addedCharges).toEqual([{ ...earlierCharge, id: expect.not.stringMatching(`^${NIGHT_CHARGE.id}$`) }])
+    })
+
+    test("is not added again by a second restore", () => {
+        const { addedCharges } = mergeCharges([NIGHT_CHARGE], [earlierCharge])
+
+        expect(mergeCharges([NIGHT_CHARGE, ...addedCharges], [earlierCharge])).toEqual(NO_CHANGE)
     })
 })
 
