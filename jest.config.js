@@ -52,6 +52,8 @@ const nodeProject = {
 module.exports = {
     projects: [nodeProject, createPlatformProject("ios"), createPlatformProject("android")],
     maxWorkers: "100%",
+    // Unbounded workers grow to 2 GB, and Jest then reports that they did not exit in time.
+    workerIdleMemoryLimit: "1GB",
     testSequencer: "<rootDir>/__tests__/support/TestSequencer.js",
     // The first render in a worker transforms React Native's lazily loaded modules.
     testTimeout: 120_000
