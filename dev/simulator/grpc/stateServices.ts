@@ -53,11 +53,9 @@ const createHandlers = <Response>({ control, group }: GroupContext, encodeRespon
         // `events.on` would reserve 32 kB for each stream, and the cluster benchmark opens 12,000.
         const responses = new Readable({ objectMode: true, read: () => undefined, signal: context.signal })
         const pushReport = (): boolean => responses.push(encodeResponse(car.getReport(group), car.definition.vin))
+        const unsubscribe = car.subscribe((reportedGroup) => reportedGroup === group && pushReport())
 
-        responses.on(
-            "close",
-            car.subscribe((reportedGroup) => reportedGroup === group && pushReport())
-        )
+        responses.on("close", unsubscribe)
         pushReport()
 
         yield* responses
